@@ -1,0 +1,57 @@
+import type { CalendarDate } from "../calendar-date"
+import type { GeoPoint } from "../geometry"
+import type { ProjectChild } from "../sync/synced-document"
+
+export const RECORD_STATUSES = ["draft", "queued", "submitted", "reviewed"] as const
+
+/** `draft` and `queued` exist only on the author's phone. */
+export type RecordStatus = (typeof RECORD_STATUSES)[number]
+
+export const RECORD_STATUS_LABELS: Record<RecordStatus, string> = {
+  draft: "Draft",
+  queued: "Waiting to sync",
+  submitted: "Submitted",
+  reviewed: "Reviewed",
+}
+
+export interface RecordLocation extends GeoPoint {
+  source: "gps" | "manual"
+  accuracyM: number | null
+}
+
+/** Strokes as SVG path data in a box of `width` by `height`. */
+export interface Signature {
+  path: string
+  width: number
+  height: number
+}
+
+/** A list holds the chosen options of a multiple choice, or the media ids of a file field. */
+export type FieldValue = string | number | boolean | string[] | RecordLocation | Signature
+
+/** Answers by field key. An unanswered field is absent. */
+export type FieldValues = Record<string, FieldValue>
+
+export interface RecordReview {
+  outcome: "accepted" | "correction_requested"
+  comment: string
+  reviewerId: string
+  reviewedAt: number
+}
+
+export interface FieldRecord extends ProjectChild {
+  templateId: string
+  templateVersion: number
+  parcelId: string | null
+  assetId: string | null
+  correctsRecordId: string | null
+  location: RecordLocation | null
+  values: FieldValues
+  status: "submitted" | "reviewed"
+  review: RecordReview | null
+  authorId: string
+  /** The observation time. */
+  createdAt: number
+  /** The date of `createdAt` in the project's time zone. */
+  recordDate: CalendarDate
+}

@@ -1,0 +1,69 @@
+import type { AreaGeometry } from "../geometry"
+import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
+
+export const METRIC_KEYS = [
+  "windSpeedMs",
+  "irradianceKwhM2",
+  "slopePct",
+  "gridDistanceKm",
+  "protectedOverlapPct",
+  "dwellingsWithin500m",
+] as const
+
+export type MetricKey = (typeof METRIC_KEYS)[number]
+
+/** A metric that no data covers is absent, never 0. */
+export type SiteMetrics = Partial<Record<MetricKey, number>>
+
+export type MetricWeights = Record<MetricKey, number>
+
+export interface MetricSource {
+  /** A dataset's attribution, or the name of the member who entered the value. */
+  name: string
+  at: number
+}
+
+export type MetricSources = Partial<Record<MetricKey, MetricSource>>
+
+export const SITE_STATUSES = ["candidate", "shortlisted", "rejected"] as const
+
+export type SiteStatus = (typeof SITE_STATUSES)[number]
+
+export const SITE_STATUS_LABELS: Record<SiteStatus, string> = {
+  candidate: "Candidate",
+  shortlisted: "Shortlisted",
+  rejected: "Rejected",
+}
+
+export interface CandidateSite extends ProjectChild, CreatedByUser {
+  name: string
+  geometry: AreaGeometry
+  areaHa: number
+  status: SiteStatus
+  rejectionReason: string | null
+  score: number | null
+  /** Computed by `screenSite` from the region datasets. */
+  metrics: SiteMetrics
+  metricSources: MetricSources
+  manualMetrics: SiteMetrics
+  manualMetricSources: MetricSources
+  /** Null while the site uses the project's default weights. */
+  weights: MetricWeights | null
+  constraintsFetchedAt: number | null
+  /** A hash of the outline that `metrics` describe. They are outdated once `geometry` differs. */
+  screenedGeometryHash: string | null
+}
+
+/** The values that the rules require of a new site in the fields that the server writes. */
+export const NEW_SITE_STATE = {
+  status: "candidate",
+  rejectionReason: null,
+  score: null,
+  metrics: {},
+  metricSources: {},
+  manualMetrics: {},
+  manualMetricSources: {},
+  weights: null,
+  constraintsFetchedAt: null,
+  screenedGeometryHash: null,
+} satisfies Partial<CandidateSite>

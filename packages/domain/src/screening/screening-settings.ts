@@ -1,0 +1,29 @@
+import type { MetricWeights } from "./candidate-site"
+import type { ConstraintKind } from "./constraint-layer"
+
+/** Distances in metres. `propertyLines` applies only to capacity under lease. */
+export type Setbacks = Record<ConstraintKind | "propertyLines", number>
+
+export type ArrayType = "fixed_tilt" | "tracking"
+
+export interface LandUseLimits {
+  setbacksM: Setbacks
+  maxSlopePct: number | null
+}
+
+export interface WindSettings extends LandUseLimits {
+  ratedPowerMw: number
+  rotorDiameterM: number
+  hubHeightM: number
+  spacingRotorDiameters: number
+}
+
+export interface SolarSettings extends LandUseLimits {
+  arrayType: ArrayType
+}
+
+export interface ScreeningSettings {
+  weights: MetricWeights
+  wind: WindSettings
+  solar: SolarSettings
+}
