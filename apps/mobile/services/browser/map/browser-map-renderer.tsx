@@ -1,0 +1,129 @@
+import "maplibre-gl/dist/maplibre-gl.css"
+import type { GeoPoint } from "@acrewatt/domain/geometry"
+import { toGeoPoint, toPosition } from "@acrewatt/domain/maps/position"
+import {
+  AttributionControl,
+  Layer,
+  type LayerProps,
+  Map as BrowserMap,
+  type MapLayerMouseEvent,
+  type MapProps,
+  type MapRef,
+  Marker,
+  Source,
+  type ViewState,
+} from "@vis.gl/react-maplibre"
+import maplibre, { type LngLat } from "maplibre-gl"
+import { memo, type ReactElement, useImperativeHandle, useRef } from "react"
+import type { MapCamera, MapOverlay, MapRendererProps } from "@/services/map-services"
+import { useLongPress } from "./use-long-press"
+
+function toMapCamera({ latitude, longitude, zoom }: ViewState): MapCamera {
+  return { center: toWrappedPoint(new maplibre.LngLat(longitude, latitude)), zoom }
+}
+
+/** maplibre-gl repeats the world, and reports longitudes beyond ±180 on the copies. */
+function toWrappedPoint(lngLat: LngLat): GeoPoint {
+  return toGeoPoint(lngLat.wrap().toArray())
+}
+
+// The two map libraries declare the style specification in different package versions, hence the
+// type assertions on layers and the style.
+const OverlaySource = memo(function OverlaySource({ overlay }: { overlay: MapOverlay }) {
+  return (
+    <Source id={overlay.id} type="geojson" data={overlay.data}>
+      {overlay.layers.map((layer) => (
+        <Layer key={layer.id} {...(layer as LayerProps)} />
+      ))}
+    </Source>
+  )
+})
+
+export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactElement {
+  const mapRef = useRef<MapRef>(null)
+  const isStyleLoadedRef = useRef(false)
+  const longPress = useLongPress(props.onLongPress)
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({ center, zoom }, duration) =>
+      mapRef.current?.easeTo({ center: toPosition(center), zoom, duration }),
+  }))
+
+  function handleClick({ target: map, point, lngLat }: MapLayerMouseEvent): void {
+    if (longPress.hasFired()) return
+    const features = map
+      .queryRenderedFeatures(point)
+      .filter((feature) => props.overlays.some((overlay) => overlay.id === feature.source))
+    props.onPress({ point: toWrappedPoint(lngLat), features })
+  }
+
+  function handleStyleData(): void {
+    if (isStyleLoadedRef.current) return
+    isStyleLoadedRef.current = true
+    props.onStyleLoad()
+  }
+
+  function handleError(): void {
+    // Later errors are tiles that cannot be fetched, which is normal without a connection.
+    if (!isStyleLoadedRef.current) props.onStyleError()
+  }
+
+  return (
+    <BrowserMap
+      ref={mapRef}
+      mapLib={maplibre}
+      mapStyle={props.mapStyle as MapProps["mapStyle"]}
+      style={{ position: "absolute", inset: 0, isolation: "isolate" }}
+      initialViewState={{ ...props.initialCamera.center, zoom: props.initialCamera.zoom }}
+      interactive={props.isInteractive}
+      dragRotate={false}
+      maxPitch={0}
+      attributionControl={false}
+      onLoad={({ target: map }) => {
+        map.touchZoomRotate.disableRotation()
+        map.keyboard.disableRotation()
+      }}
+      onClick={handleClick}
+      onMouseDown={(event) => longPress.start(toWrappedPoint(event.lngLat))}
+      onTouchStart={(event) =>
+        event.points.length === 1
+          ? longPress.start(toWrappedPoint(event.lngLat))
+          : longPress.cancel()
+      }
+      onMouseUp={longPress.cancel}
+      onTouchEnd={longPress.cancel}
+      onTouchCancel={longPress.cancel}
+      onMoveStart={longPress.cancel}
+      onMove={(event) => props.onCameraMove(toMapCamera(event.viewState))}
+      onMoveEnd={(event) => props.onCameraIdle(toMapCamera(event.viewState))}
+      onStyleData={handleStyleData}
+      onError={handleError}
+    >
+      <AttributionControl
+        compact={false}
+        style={{
+          marginBottom: props.attributionInset + 2,
+          marginRight: 8,
+          background: "none",
+          color: props.attributionColor,
+          fontSize: 10,
+        }}
+      />
+      {props.overlays.map((overlay) => (
+        <OverlaySource key={overlay.id} overlay={overlay} />
+      ))}
+      {props.markers.map((marker) => (
+        <Marker
+          key={marker.id}
+          {...marker.point}
+          onClick={(event) => {
+            event.originalEvent.stopPropagation()
+            marker.onPress?.()
+          }}
+        >
+          {marker.content}
+        </Marker>
+      ))}
+    </BrowserMap>
+  )
+}

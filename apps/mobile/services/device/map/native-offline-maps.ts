@@ -1,0 +1,96 @@
+import {
+  OfflineManager,
+  type OfflinePack,
+  type OfflinePackStatus,
+} from "@maplibre/maplibre-react-native"
+import { difference, meanBy, sumBy } from "es-toolkit"
+import type { OfflineMapRequest, OfflineMaps, OfflineMapStatus } from "@/services/map-services"
+
+/** `percentage` can reach 100 before the tile count is known, while the pack is incomplete. */
+const MAX_INCOMPLETE_PROGRESS = 0.99
+
+function combineStatuses(statuses: (OfflinePackStatus | undefined)[]): OfflineMapStatus {
+  return {
+    progress: meanBy(statuses, (status) =>
+      status?.state === "complete"
+        ? 1
+        : Math.min((status?.percentage ?? 0) / 100, MAX_INCOMPLETE_PROGRESS),
+    ),
+    sizeBytes: sumBy(statuses, (status) => status?.completedResourceSize ?? 0),
+  }
+}
+
+async function getProjectPacks(projectId: string): Promise<OfflinePack[]> {
+  const packs = await OfflineManager.getPacks()
+  return packs.filter((pack) => pack.metadata.projectId === projectId)
+}
+
+async function deletePacks(packs: OfflinePack[]): Promise<void> {
+  for (const pack of packs) {
+    OfflineManager.removeListener(pack.id)
+    await OfflineManager.deletePack(pack.id)
+  }
+}
+
+function downloadPack(
+  { projectId, bounds, maxZoom }: OfflineMapRequest,
+  styleUrl: string,
+  onStatus: (status: OfflinePackStatus) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    function handleStatus(status: OfflinePackStatus): void {
+      onStatus(status)
+      if (status.state === "complete") resolve()
+    }
+
+    function handleAbort(): void {
+      reject(new Error(`Download of styleUrl ${styleUrl} was aborted`))
+    }
+
+    OfflineManager.createPack(
+      { mapStyle: styleUrl, bounds, minZoom: 0, maxZoom, metadata: { projectId } },
+      (_pack, status) => handleStatus(status),
+      (_pack, error) => reject(new Error(error.message)),
+    )
+      .then(async (pack) => {
+        signal.addEventListener("abort", handleAbort)
+        if (signal.aborted) handleAbort()
+        // A pack whose resources are cached can complete before its listeners are attached.
+        handleStatus(await pack.status())
+      })
+      .catch(reject)
+  })
+}
+
+export const nativeOfflineMaps: OfflineMaps = {
+  async download(request, onProgress, signal) {
+    const previousPacks = await getProjectPacks(request.projectId)
+    const statuses = new Map<string, OfflinePackStatus>()
+
+    function reportStatus(styleUrl: string, status: OfflinePackStatus): void {
+      statuses.set(styleUrl, status)
+      onProgress(combineStatuses(request.styleUrls.map((url) => statuses.get(url))))
+    }
+
+    try {
+      for (const styleUrl of request.styleUrls) {
+        await downloadPack(request, styleUrl, (status) => reportStatus(styleUrl, status), signal)
+      }
+    } catch (error) {
+      await deletePacks(difference(await getProjectPacks(request.projectId), previousPacks))
+      throw error
+    }
+    await deletePacks(previousPacks)
+  },
+
+  async getStatus(projectId) {
+    const packs = await getProjectPacks(projectId)
+    if (packs.length === 0) return null
+    return combineStatuses(await Promise.all(packs.map((pack) => pack.status())))
+  },
+
+  async remove(projectId) {
+    await deletePacks(await getProjectPacks(projectId))
+  },
+}
