@@ -12,6 +12,15 @@ export const METRIC_KEYS = [
 
 export type MetricKey = (typeof METRIC_KEYS)[number]
 
+export const METRIC_LABELS: Record<MetricKey, string> = {
+  windSpeedMs: "Wind speed",
+  irradianceKwhM2: "Irradiance",
+  slopePct: "Slope",
+  gridDistanceKm: "Distance to grid",
+  protectedOverlapPct: "Protected land",
+  dwellingsWithin500m: "Homes within 500 m",
+}
+
 /** A metric that no data covers is absent, never 0. */
 export type SiteMetrics = Partial<Record<MetricKey, number>>
 
@@ -24,6 +33,11 @@ export interface MetricSource {
 }
 
 export type MetricSources = Partial<Record<MetricKey, MetricSource>>
+
+export interface SourcedMetrics {
+  metrics: SiteMetrics
+  metricSources: MetricSources
+}
 
 export const SITE_STATUSES = ["candidate", "shortlisted", "rejected"] as const
 

@@ -4,6 +4,9 @@ import type { ConstraintKind } from "./constraint-layer"
 /** Distances in metres. `propertyLines` applies only to capacity under lease. */
 export type Setbacks = Record<ConstraintKind | "propertyLines", number>
 
+/** A hybrid project has both. */
+export type GenerationType = "wind" | "solar"
+
 export type ArrayType = "fixed_tilt" | "tracking"
 
 export interface LandUseLimits {

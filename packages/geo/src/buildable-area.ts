@@ -1,0 +1,187 @@
+import type { AreaGeometry } from "@acrewatt/domain/geometry"
+import { CONSTRAINT_KINDS, type ConstraintKind } from "@acrewatt/domain/screening/constraint-layer"
+import {
+  type Constraints,
+  getRasterLayers,
+  getVectorLayers,
+} from "@acrewatt/domain/screening/constraints"
+import {
+  difference,
+  FillRule,
+  getBoundsPaths,
+  intersect,
+  type Paths64,
+  Rect64Utils,
+} from "clipper2-ts"
+import { range } from "es-toolkit"
+import type { MultiPolygon } from "geojson"
+import { expandBoundingBox } from "./bounding-box"
+import type { Computation } from "./computation"
+import { searchFeatures } from "./feature-search"
+import { getPathsAreaHa, unprojectArea } from "./paths"
+import { CENTIMETRES_PER_METRE } from "./projection"
+import { subtractSetback } from "./setback-subtraction"
+import { type ProjectedSite, projectShapes, projectSite, type Shape } from "./shapes"
+import { findSteepLand } from "./slope"
+
+/** A large site is processed in tiles, which bounds the cost of each Clipper operation. */
+const TILE_SIZE_CM = 2500 * CENTIMETRES_PER_METRE
+
+export type ExclusionCause = ConstraintKind | "slope"
+
+export interface BuildLimits {
+  setbacksM: Record<ConstraintKind, number>
+  maxSlopePct: number | null
+}
+
+interface MeasuredArea {
+  areaHa: number
+  geometry: MultiPolygon
+}
+
+/** The land of a site that one cause removes. The exclusions of different causes may overlap. */
+export interface Exclusion extends MeasuredArea {
+  cause: ExclusionCause
+}
+
+export interface BuildableArea extends MeasuredArea {
+  exclusions: Exclusion[]
+}
+
+export type BuildableAreaCalculator = (
+  constraints: Constraints,
+  limits: BuildLimits,
+) => Computation<BuildableArea>
+
+interface ExclusionRule {
+  cause: ExclusionCause
+  setbackM: number
+  /** The values on which the result depends, compared by identity. */
+  dependencies: unknown[]
+  findShapes: () => Computation<Shape[]>
+}
+
+interface RuleResult {
+  dependencies: unknown[]
+  remainingLandByTile: Paths64[]
+  exclusion: Exclusion
+}
+
+/** The calculator keeps its last result for each cause and recomputes only those that changed. */
+export function createBuildableAreaCalculator(geometry: AreaGeometry): BuildableAreaCalculator {
+  const site = projectSite(geometry)
+  const tiles = splitIntoTiles(site.paths)
+  const lastResults = new Map<ExclusionCause, RuleResult>()
+
+  return function* computeBuildableArea(constraints, limits) {
+    const results: RuleResult[] = []
+    for (const rule of listRules(site, constraints, limits)) {
+      const lastResult = lastResults.get(rule.cause)
+      const result =
+        lastResult && isResultCurrent(lastResult, rule)
+          ? lastResult
+          : yield* applyRule(rule, site, tiles)
+      lastResults.set(rule.cause, result)
+      results.push(result)
+    }
+
+    const buildablePaths: Paths64 = []
+    for (const [tileIndex, tile] of tiles.entries()) {
+      const [firstLand = tile, ...otherLands] = results
+        .map(({ remainingLandByTile }) => remainingLandByTile[tileIndex] ?? tile)
+        .filter((land) => land !== tile)
+      buildablePaths.push(
+        ...otherLands.reduce(
+          (common, land) => intersect(common, land, FillRule.NonZero),
+          firstLand,
+        ),
+      )
+      yield
+    }
+    return {
+      ...measurePaths(buildablePaths, site),
+      exclusions: results.map(({ exclusion }) => exclusion),
+    }
+  }
+}
+
+function listRules(
+  site: ProjectedSite,
+  constraints: Constraints,
+  { setbacksM, maxSlopePct }: BuildLimits,
+): ExclusionRule[] {
+  const setbackRules = CONSTRAINT_KINDS.map((kind): ExclusionRule => {
+    const layers = getVectorLayers(constraints, kind)
+    const setbackM = setbacksM[kind]
+    if (!(setbackM >= 0)) {
+      throw new RangeError(`setbacksM.${kind} must be at least 0, received ${setbackM}`)
+    }
+    return {
+      cause: kind,
+      setbackM,
+      dependencies: [setbackM, ...layers.map(({ features }) => features)],
+      *findShapes() {
+        const shapes: Shape[][] = []
+        for (const { geometry } of searchFeatures(layers, expandBoundingBox(site.box, setbackM))) {
+          shapes.push(projectShapes(geometry, site.projection))
+          yield
+        }
+        return shapes.flat()
+      },
+    }
+  })
+  if (maxSlopePct === null) return setbackRules
+
+  const elevationLayers = getRasterLayers(constraints, "elevation")
+  const slopeRule: ExclusionRule = {
+    cause: "slope",
+    setbackM: 0,
+    dependencies: [maxSlopePct, ...elevationLayers],
+    findShapes: () => findSteepLand(site, elevationLayers, maxSlopePct),
+  }
+  return [...setbackRules, slopeRule]
+}
+
+function isResultCurrent({ dependencies }: RuleResult, rule: ExclusionRule): boolean {
+  return (
+    dependencies.length === rule.dependencies.length &&
+    dependencies.every((dependency, index) => dependency === rule.dependencies[index])
+  )
+}
+
+function* applyRule(
+  rule: ExclusionRule,
+  site: ProjectedSite,
+  tiles: Paths64[],
+): Computation<RuleResult> {
+  const shapes = yield* rule.findShapes()
+  const setbackCm = Math.round(rule.setbackM * CENTIMETRES_PER_METRE)
+  const remainingLandByTile: Paths64[] = []
+  const removedPaths: Paths64 = []
+  for (const tile of tiles) {
+    const remainingLand = yield* subtractSetback(tile, shapes, setbackCm)
+    remainingLandByTile.push(remainingLand)
+    if (remainingLand !== tile)
+      removedPaths.push(...difference(tile, remainingLand, FillRule.NonZero))
+    yield
+  }
+  const exclusion = { cause: rule.cause, ...measurePaths(removedPaths, site) }
+  return { dependencies: rule.dependencies, remainingLandByTile, exclusion }
+}
+
+function measurePaths(paths: Paths64, { projection }: ProjectedSite): MeasuredArea {
+  return { areaHa: getPathsAreaHa(paths), geometry: unprojectArea(paths, projection) }
+}
+
+function splitIntoTiles(paths: Paths64): Paths64[] {
+  if (paths.length === 0) return []
+  const bounds = getBoundsPaths(paths)
+  return range(bounds.left, bounds.right, TILE_SIZE_CM)
+    .flatMap((left) =>
+      range(bounds.top, bounds.bottom, TILE_SIZE_CM).map((top) =>
+        Rect64Utils.asPath({ left, top, right: left + TILE_SIZE_CM, bottom: top + TILE_SIZE_CM }),
+      ),
+    )
+    .map((square) => intersect(paths, [square], FillRule.NonZero))
+    .filter((tile) => tile.length > 0)
+}

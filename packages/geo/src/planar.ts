@@ -1,0 +1,66 @@
+// Distances and centroids of projected paths, in the units of their projection.
+import type { Path64, Paths64, Point64 } from "clipper2-ts"
+import { forEachRingEdge } from "./positions"
+
+function getSquaredDistanceToSegment(point: Point64, start: Point64, end: Point64): number {
+  const segmentX = end.x - start.x
+  const segmentY = end.y - start.y
+  let offsetX = point.x - start.x
+  let offsetY = point.y - start.y
+  const dotProduct = offsetX * segmentX + offsetY * segmentY
+  if (dotProduct > 0) {
+    const squaredLength = segmentX * segmentX + segmentY * segmentY
+    const fraction = dotProduct < squaredLength ? dotProduct / squaredLength : 1
+    offsetX -= fraction * segmentX
+    offsetY -= fraction * segmentY
+  }
+  return offsetX * offsetX + offsetY * offsetY
+}
+
+/** `line` is open, and may be a single point. */
+export function getDistanceToLine(point: Point64, line: Path64): number {
+  let minSquaredDistance = Infinity
+  line.forEach((end, index) => {
+    const squaredDistance = getSquaredDistanceToSegment(point, line[index - 1] ?? end, end)
+    if (squaredDistance < minSquaredDistance) minSquaredDistance = squaredDistance
+  })
+  return Math.sqrt(minSquaredDistance)
+}
+
+/** Returns true if `point` is inside `rings` or at most `distance` from one of their edges. */
+export function isWithinDistance(point: Point64, rings: Paths64, distance: number): boolean {
+  const { x, y } = point
+  const squaredDistance = distance * distance
+  let isInside = false
+  for (const ring of rings) {
+    let start = ring[ring.length - 1] ?? point
+    for (const end of ring) {
+      if (getSquaredDistanceToSegment(point, start, end) <= squaredDistance) return true
+      const isCrossing =
+        start.y > y !== end.y > y &&
+        x < start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y)
+      if (isCrossing) isInside = !isInside
+      start = end
+    }
+  }
+  return isInside
+}
+
+/** Returns the area centroid, or the first vertex where `rings` have no area. */
+export function getCentroid(rings: Paths64): Point64 {
+  const origin = rings[0]?.[0] ?? { x: NaN, y: NaN }
+  let doubleArea = 0
+  let momentX = 0
+  let momentY = 0
+  for (const ring of rings) {
+    const offsets = ring.map(({ x, y }) => ({ x: x - origin.x, y: y - origin.y }))
+    forEachRingEdge(offsets, (start, end) => {
+      const crossProduct = start.x * end.y - end.x * start.y
+      doubleArea += crossProduct
+      momentX += (start.x + end.x) * crossProduct
+      momentY += (start.y + end.y) * crossProduct
+    })
+  }
+  if (doubleArea === 0) return origin
+  return { x: origin.x + momentX / (3 * doubleArea), y: origin.y + momentY / (3 * doubleArea) }
+}

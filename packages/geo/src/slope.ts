@@ -1,0 +1,78 @@
+import type { RasterLayer } from "@acrewatt/domain/screening/constraints"
+import { FillRule, type Paths64, Rect64Utils, union } from "clipper2-ts"
+import { chunk, range } from "es-toolkit"
+import type { Computation } from "./computation"
+import { findCellWindow } from "./raster-grid"
+import { findSample, listSiteRasters, readCellValue, type SiteRaster } from "./raster-sampling"
+import { createShape, type ProjectedSite, type Shape } from "./shapes"
+
+const ROWS_PER_SHAPE = 64
+
+/** Horn's method, as in `gdaldem slope`. Returns null unless all nine cells have data. */
+export function readSlopePct(raster: SiteRaster, column: number, row: number): number | null {
+  if (readCellValue(raster, column, row) === null) return null
+
+  let columnGradient = 0
+  let rowGradient = 0
+  for (let offset = -1; offset <= 1; offset++) {
+    const left = readCellValue(raster, column - 1, row + offset)
+    const right = readCellValue(raster, column + 1, row + offset)
+    const above = readCellValue(raster, column + offset, row - 1)
+    const below = readCellValue(raster, column + offset, row + 1)
+    if (left === null || right === null || above === null || below === null) return null
+    const weight = offset === 0 ? 2 : 1
+    columnGradient += (weight * (right - left)) / (8 * raster.widthM)
+    rowGradient += (weight * (below - above)) / (8 * raster.heightM)
+  }
+  return 100 * Math.hypot(columnGradient, rowGradient)
+}
+
+/** Returns the cells around the site that are steeper than `maxSlopePct` in the finest raster. */
+export function* findSteepLand(
+  site: ProjectedSite,
+  elevationLayers: RasterLayer[],
+  maxSlopePct: number,
+): Computation<Shape[]> {
+  const rasters = listSiteRasters(site, elevationLayers)
+  const shapes: Shape[] = []
+  for (const [rasterIndex, raster] of rasters.entries()) {
+    const window = findCellWindow(raster.layer.grid, site.box, 0)
+    if (!window) continue
+    const finerRasters = rasters.slice(0, rasterIndex)
+    const isSteep = (column: number, row: number): boolean =>
+      (readSlopePct(raster, column, row) ?? 0) > maxSlopePct &&
+      (finerRasters.length === 0 ||
+        !findSample(finerRasters, raster.toPosition([column + 0.5, row + 0.5]), readSlopePct))
+
+    for (const rows of chunk(range(window.startRow, window.endRow), ROWS_PER_SHAPE)) {
+      const rectangles: Paths64 = []
+      for (const row of rows) {
+        const columns = range(window.startColumn, window.endColumn).filter((column) =>
+          isSteep(column, row),
+        )
+        rectangles.push(...mergeAdjacentCells(columns, row))
+        yield
+      }
+      const paths = union(rectangles, FillRule.NonZero).map((path) =>
+        path.map(({ x, y }) => site.projection.project(raster.toPosition([x, y]))),
+      )
+      // The second union restores the ring orientation, which a north-up grid reverses.
+      if (paths.length > 0) shapes.push(createShape(true, union(paths, FillRule.NonZero)))
+    }
+  }
+  return shapes
+}
+
+/** Returns one rectangle, in cell coordinates, for each run of consecutive `columns`. */
+function mergeAdjacentCells(columns: number[], row: number): Paths64 {
+  const firstColumns = columns.filter((column, index) => columns[index - 1] !== column - 1)
+  const lastColumns = columns.filter((column, index) => columns[index + 1] !== column + 1)
+  return firstColumns.map((left, index) =>
+    Rect64Utils.asPath({
+      left,
+      top: row,
+      right: (lastColumns[index] ?? left) + 1,
+      bottom: row + 1,
+    }),
+  )
+}
