@@ -1,0 +1,55 @@
+import { SEMI_MAJOR_AXIS_M } from "@acrewatt/geo/wgs84"
+import type { Position } from "geojson"
+import proj4 from "proj4"
+import { addDatumShift } from "./datum-shift"
+import { findEpsgDefinition, parseEpsgCode } from "./epsg"
+
+/** Converts source coordinates to WGS84 `[longitude, latitude]`. */
+export type Transform = (x: number, y: number) => Position
+
+export const WGS84_CRS = "EPSG:4326"
+
+export const WGS84_TRANSFORM: Transform = (x, y) => [x, y]
+
+/** About 1 mm. Further digits of a reprojected position only enlarge the stored document. */
+const STEPS_PER_DEGREE = 1e8
+
+/**
+ * Returns the transform from `crs`, which is an EPSG code in any usual spelling, WKT or a proj4
+ * definition. Returns undefined where the system, or its shift to WGS84, is unknown.
+ */
+export function findTransform(crs: string): Transform | undefined {
+  const code = parseEpsgCode(crs.trim())
+  if (code === 4326 || code === 4979) return WGS84_TRANSFORM
+  const definition = code === undefined ? addDatumShift(crs.trim()) : findEpsgDefinition(code)
+  const source = definition === undefined ? undefined : parseProjection(definition)
+  if (source === undefined || !isDatumKnown(source)) return undefined
+
+  const converter = proj4(source, WGS84_CRS)
+  return (x, y) => converter.forward([x, y]).map(roundDegrees)
+}
+
+export function isInDegreeRange([x = NaN, y = NaN]: Position): boolean {
+  return Math.abs(x) <= 180 && Math.abs(y) <= 90
+}
+
+type Projection = InstanceType<typeof proj4.Proj>
+
+function parseProjection(definition: string): Projection | undefined {
+  // proj4 reads a local engineering grid as if it held degrees.
+  if (/^(LOCAL_CS|ENGCRS)/i.test(definition)) return undefined
+  try {
+    return new proj4.Proj(definition)
+  } catch {
+    return undefined
+  }
+}
+
+/** proj4 skips a shift that it does not know. That is right only on the modern ellipsoids. */
+function isDatumKnown({ datum, sphere }: Projection): boolean {
+  return "datum_params" in datum || datum.a === SEMI_MAJOR_AXIS_M || sphere === true
+}
+
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE
+}

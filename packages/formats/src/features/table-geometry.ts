@@ -1,0 +1,102 @@
+import { wktToGeoJSON } from "betterknown"
+import { findTransform, type Transform, WGS84_CRS } from "../crs/transform"
+import { getCellText, isMissingValue, type Table, type TableRow } from "../tables/table"
+import { createNumberReader } from "../tables/table-numbers"
+import {
+  type AxisColumns,
+  findAxisColumns,
+  findWktColumnIndex,
+  getHeadingWords,
+} from "./coordinate-columns"
+import type { ReadOptions } from "./feature-layer"
+import { createImpliedWgs84Transform, getAnsweredTransform } from "./layer-builder"
+import { parseDegrees } from "./parse-degrees"
+
+const UNREADABLE_GEOMETRY = { type: "Point", coordinates: [NaN, NaN] }
+
+export interface GeometryReader {
+  /** The columns that hold the geometry, and so are not properties. */
+  columnIndexes: number[]
+  readGeometry: (row: TableRow) => unknown
+  transform: Transform
+}
+
+/** Returns undefined where neither the headings nor the user's answer name the coordinates. */
+export function createGeometryReader(
+  table: Table,
+  options: ReadOptions,
+): GeometryReader | undefined {
+  const axes = findAxisColumns(table) ?? findAnsweredColumns(table, options)
+  const axisIndexes = axes ? [axes.xIndex, axes.yIndex] : []
+  const wktIndex = findWktColumnIndex(table)
+  if (!axes && wktIndex === -1) return undefined
+
+  const sourceIndexes = wktIndex === -1 ? axisIndexes : [wktIndex]
+  const message = "This table does not state the coordinate system of its positions."
+  return {
+    columnIndexes: [...axisIndexes, wktIndex],
+    readGeometry:
+      axes && wktIndex === -1
+        ? createPointReader(table, axes, axes.isGeographic || options.crs === WGS84_CRS)
+        : (row) => parseWkt(getCellText(row, wktIndex)),
+    transform:
+      findStatedTransform(table, sourceIndexes) ??
+      (axes?.isGeographic
+        ? createImpliedWgs84Transform(options)
+        : getAnsweredTransform(message, options)),
+  }
+}
+
+function findAnsweredColumns(table: Table, options: ReadOptions): AxisColumns | undefined {
+  const xIndex = table.columnNames.indexOf(options.coordinateColumns?.x ?? "")
+  const yIndex = table.columnNames.indexOf(options.coordinateColumns?.y ?? "")
+  return xIndex === -1 || yIndex === -1 ? undefined : { xIndex, yIndex, isGeographic: false }
+}
+
+/** Finds an EPSG code in a heading, such as "Easting (EPSG:32605)", or before well-known text. */
+function findStatedTransform(table: Table, columnIndexes: number[]): Transform | undefined {
+  const texts = columnIndexes.flatMap((index) => [
+    table.columnNames[index],
+    table.rows[0]?.cells[index],
+  ])
+  const code = /(?:EPSG|SRID)\D{0,2}(\d{4,6})/i.exec(texts.join(" "))?.[1]
+  return code === undefined ? undefined : findTransform(code)
+}
+
+function createPointReader(
+  table: Table,
+  { xIndex, yIndex }: AxisColumns,
+  isInDegrees: boolean,
+): (row: TableRow) => unknown {
+  const createReader = isInDegrees ? createDegreeReader : createNumberReader
+  const readX = createReader(table, xIndex)
+  const readY = createReader(table, yIndex)
+  return (row) => {
+    if (isMissingValue(row.cells[xIndex]) && isMissingValue(row.cells[yIndex])) return null
+    const coordinates = [readX(row), readY(row)]
+    // Registers write 0, 0 for a position that is not known.
+    return coordinates.every((value) => value === 0) ? null : { type: "Point", coordinates }
+  }
+}
+
+function createDegreeReader(table: Table, columnIndex: number): (row: TableRow) => number | null {
+  const heading = `${table.columnNames[columnIndex]} ${table.columnUnits[columnIndex] ?? ""}`
+  const hemisphereWords = getHeadingWords(heading).filter((word) =>
+    /^([nsew]|north|south|east|west)$/.test(word),
+  )
+  // "Longitude (°W)" holds western longitudes without their sign.
+  const isNegative = hemisphereWords.length === 1 && /^[sw]/.test(hemisphereWords.join())
+  return (row) => {
+    const degrees = parseDegrees(getCellText(row, columnIndex))
+    return degrees !== null && isNegative ? -Math.abs(degrees) : degrees
+  }
+}
+
+function parseWkt(text: string): unknown {
+  if (isMissingValue(text)) return null
+  try {
+    return wktToGeoJSON(text.replace(/^SRID=\d+;/i, ""))
+  } catch {
+    return UNREADABLE_GEOMETRY
+  }
+}

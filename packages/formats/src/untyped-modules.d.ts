@@ -1,0 +1,15 @@
+declare module "proj4js-definitions" {
+  const definitions: [name: string, definition: string][]
+  export default definitions
+}
+
+declare module "shapefile/dist/shapefile.js" {
+  import type { Geometry } from "geojson"
+
+  interface GeometrySource {
+    read(): Promise<{ done: true } | { done: false; value: Geometry | null }>
+  }
+
+  const shapefile: { openShp(bytes: Uint8Array): Promise<GeometrySource> }
+  export default shapefile
+}
