@@ -1,11 +1,12 @@
 import type { BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
+import type { MapCamera } from "@acrewatt/domain/maps/viewport"
 import type {
   CircleLayerSpecification,
   FillLayerSpecification,
   LineLayerSpecification,
   StyleSpecification,
 } from "@maplibre/maplibre-react-native"
-import type { Feature, GeoJSON } from "geojson"
+import type { Feature, FeatureCollection } from "geojson"
 import type { ComponentType, ReactElement, Ref } from "react"
 
 /** Style URLs of the configured map provider. Without `street`, the bundled fallback is shown. */
@@ -13,12 +14,6 @@ export interface MapStyleUrls {
   street: string | undefined
   streetDark: string | undefined
   satellite: string | undefined
-}
-
-/** The map is always north up and seen from above. `center` is the middle of the view. */
-export interface MapCamera {
-  center: GeoPoint
-  zoom: number
 }
 
 export type MapLayer =
@@ -29,7 +24,7 @@ export type MapLayer =
 /** A GeoJSON source with its style-spec layers, bottom first. */
 export interface MapOverlay {
   id: string
-  data: GeoJSON
+  data: FeatureCollection
   layers: MapLayer[]
 }
 
@@ -37,6 +32,8 @@ export interface MapOverlay {
 export interface MapMarker {
   id: string
   point: GeoPoint
+  /** The distance below `point`, in points. */
+  offsetY: number
   content: ReactElement
   onPress?: () => void
 }

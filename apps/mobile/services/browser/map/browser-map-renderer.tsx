@@ -1,6 +1,7 @@
 import "maplibre-gl/dist/maplibre-gl.css"
 import type { GeoPoint } from "@acrewatt/domain/geometry"
-import { toGeoPoint, toPosition } from "@acrewatt/domain/maps/position"
+import type { MapCamera } from "@acrewatt/domain/maps/viewport"
+import { toGeoPoint, toPosition } from "@acrewatt/geo/positions"
 import {
   AttributionControl,
   Layer,
@@ -13,9 +14,9 @@ import {
   Source,
   type ViewState,
 } from "@vis.gl/react-maplibre"
-import maplibre, { type LngLat } from "maplibre-gl"
+import maplibre, { type LngLat, type Marker as MarkerInstance } from "maplibre-gl"
 import { memo, type ReactElement, useImperativeHandle, useRef } from "react"
-import type { MapCamera, MapOverlay, MapRendererProps } from "@/services/map-services"
+import type { MapOverlay, MapRendererProps } from "@/services/map-services"
 import { useLongPress } from "./use-long-press"
 
 function toMapCamera({ latitude, longitude, zoom }: ViewState): MapCamera {
@@ -25,6 +26,12 @@ function toMapCamera({ latitude, longitude, zoom }: ViewState): MapCamera {
 /** maplibre-gl repeats the world, and reports longitudes beyond ±180 on the copies. */
 function toWrappedPoint(lngLat: LngLat): GeoPoint {
   return toGeoPoint(lngLat.wrap().toArray())
+}
+
+/** maplibre-gl makes each marker a button named "Map marker", which hides its content's name. */
+function removeMarkerRole(marker: MarkerInstance | null): void {
+  marker?.getElement().removeAttribute("role")
+  marker?.getElement().removeAttribute("aria-label")
 }
 
 // The two map libraries declare the style specification in different package versions, hence the
@@ -115,7 +122,10 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
       {props.markers.map((marker) => (
         <Marker
           key={marker.id}
-          {...marker.point}
+          ref={removeMarkerRole}
+          longitude={marker.point.longitude}
+          latitude={marker.point.latitude}
+          offset={[0, marker.offsetY]}
           onClick={(event) => {
             event.originalEvent.stopPropagation()
             marker.onPress?.()

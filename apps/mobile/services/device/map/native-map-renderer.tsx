@@ -1,4 +1,5 @@
-import { toGeoPoint, toPosition } from "@acrewatt/domain/maps/position"
+import type { MapCamera } from "@acrewatt/domain/maps/viewport"
+import { toGeoPoint, toPosition } from "@acrewatt/geo/positions"
 import {
   Camera,
   type CameraRef,
@@ -11,7 +12,7 @@ import {
   type ViewState,
 } from "@maplibre/maplibre-react-native"
 import { memo, type ReactElement, useImperativeHandle, useRef, useState } from "react"
-import type { MapCamera, MapOverlay, MapRendererProps } from "@/services/map-services"
+import type { MapOverlay, MapRendererProps } from "@/services/map-services"
 
 const ATTRIBUTION_MARGIN = 8
 
@@ -85,6 +86,7 @@ export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactEle
           key={marker.id}
           id={marker.id}
           lngLat={toPosition(marker.point)}
+          offset={[0, marker.offsetY]}
           onPress={(event) => {
             event.stopPropagation()
             marker.onPress?.()

@@ -6,7 +6,7 @@ import {
 import { difference, meanBy, sumBy } from "es-toolkit"
 import type { OfflineMapRequest, OfflineMaps, OfflineMapStatus } from "@/services/map-services"
 
-/** `percentage` can reach 100 before the tile count is known, while the pack is incomplete. */
+/** Until the tile count is known, `percentage` of an incomplete pack can be 100, or NaN on Android. */
 const MAX_INCOMPLETE_PROGRESS = 0.99
 
 function combineStatuses(statuses: (OfflinePackStatus | undefined)[]): OfflineMapStatus {
@@ -14,7 +14,7 @@ function combineStatuses(statuses: (OfflinePackStatus | undefined)[]): OfflineMa
     progress: meanBy(statuses, (status) =>
       status?.state === "complete"
         ? 1
-        : Math.min((status?.percentage ?? 0) / 100, MAX_INCOMPLETE_PROGRESS),
+        : Math.min((status?.percentage || 0) / 100, MAX_INCOMPLETE_PROGRESS),
     ),
     sizeBytes: sumBy(statuses, (status) => status?.completedResourceSize ?? 0),
   }
