@@ -1,0 +1,33 @@
+import { sortBy } from "es-toolkit"
+import type { FieldRecord } from "../forms/field-record"
+import { type Asset, ASSET_HEALTH_LABELS, ASSET_HEALTH_STATES, type AssetHealth } from "./asset"
+
+type HealthFields = Pick<Asset, "health" | "healthSource">
+
+type AssetRecord = Pick<FieldRecord, "id" | "values" | "createdAt" | "correctsRecordId">
+
+/** Returns null when the record is not an inspection. */
+export function getInspectionResult({ values }: Pick<FieldRecord, "values">): AssetHealth | null {
+  return (
+    ASSET_HEALTH_STATES.find((health) => ASSET_HEALTH_LABELS[health] === values.condition) ?? null
+  )
+}
+
+/**
+ * Returns the health that follows from all `records` of one asset: the result of the inspection with
+ * the latest observation time, in whatever order they were uploaded. A correction replaces the record
+ * that it corrects and keeps its observation time.
+ */
+export function getAssetHealth(records: AssetRecord[]): HealthFields {
+  const observationTimes = new Map<string | null, number>()
+  let newest: HealthFields = { health: "ok", healthSource: null }
+  for (const record of sortBy(records, ["createdAt", "id"])) {
+    const observedAt = observationTimes.get(record.correctsRecordId) ?? record.createdAt
+    observationTimes.set(record.id, observedAt)
+    const health = getInspectionResult(record)
+    if (health !== null && observedAt >= (newest.healthSource?.observedAt ?? -Infinity)) {
+      newest = { health, healthSource: { recordId: record.id, observedAt } }
+    }
+  }
+  return newest
+}

@@ -1,0 +1,63 @@
+import { millisecondsInHour } from "date-fns/constants"
+import { groupBy, mapValues, meanBy, sumBy } from "es-toolkit"
+import type { CalendarDate } from "../calendar-date"
+import type { AssetType } from "./asset"
+import { type Metric, roundReading } from "./metric"
+import { getEndTime, isSpotReading, type Reading } from "./reading"
+import { getZoneClock } from "./zone-clock"
+
+/** `value` is the day's total for energy, and its time-weighted mean for other metrics. */
+export type DailyAggregate = [value: number, coveredHours: number]
+
+/** A date with no readings is absent. */
+export type DailyAggregates = Record<CalendarDate, DailyAggregate>
+
+interface AggregationContext {
+  metric: Metric
+  assetType: AssetType
+  timeZone: string
+}
+
+/** Output below this share of the day's peak is taken as dawn or dusk. */
+const TWILIGHT_OUTPUT_RATIO = 0.15
+
+/** `readings` must be in time order. */
+export function aggregateByDay(
+  readings: Reading[],
+  { metric, assetType, timeZone }: AggregationContext,
+): DailyAggregates {
+  const clock = getZoneClock(timeZone)
+  const isSolarOutput =
+    assetType === "inverter_block" && (metric === "power" || metric === "energy")
+
+  return mapValues(
+    groupBy(readings, ({ at }) => clock.getDate(at)),
+    (dayReadings, date): DailyAggregate => {
+      const intervals = dayReadings.filter((reading) => !isSpotReading(reading))
+      if (intervals.length === 0)
+        return [roundReading(meanBy(dayReadings, ({ value }) => value)), 0]
+
+      const nightMs = isSolarOutput
+        ? getUnreportedNightMs(intervals, clock.getDayDurationMs(date))
+        : 0
+      const coveredMs = sumBy(intervals, ({ durationMs }) => durationMs) + nightMs
+      const dayValue =
+        metric === "energy"
+          ? sumBy(intervals, ({ value }) => value)
+          : sumBy(intervals, ({ value, durationMs }) => value * durationMs) / coveredMs
+      return [roundReading(dayValue), roundReading(coveredMs / millisecondsInHour)]
+    },
+  )
+}
+
+/**
+ * Many inverters log nothing at night. When a day's readings run from dawn to dusk, the rest of the
+ * day had no output; treating it as missing would double the capacity factor.
+ */
+function getUnreportedNightMs(intervals: Reading[], dayDurationMs: number): number {
+  const [first] = intervals
+  const last = intervals.at(-1)
+  const twilightOutput = Math.max(...intervals.map(({ value }) => value)) * TWILIGHT_OUTPUT_RATIO
+  if (!first || !last || first.value >= twilightOutput || last.value >= twilightOutput) return 0
+  return Math.max(0, dayDurationMs - (getEndTime(last) - first.at))
+}

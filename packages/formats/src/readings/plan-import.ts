@@ -1,0 +1,137 @@
+import {
+  isPossibleValue,
+  type Metric,
+  METRIC_DEFINITIONS,
+  toStoredValue,
+} from "@acrewatt/domain/operation/metric"
+import { getEndTime, packReadings, type Reading } from "@acrewatt/domain/operation/reading"
+import {
+  type ImportReadingsInput,
+  MAX_CALL_SPAN_MS,
+  MAX_READINGS_PER_CALL,
+  MIN_READING_TIME,
+} from "@acrewatt/domain/operation/reading-transitions"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { millisecondsInDay } from "date-fns/constants"
+import { groupBy, partition } from "es-toolkit"
+import type { ReportProgress } from "../progress"
+import type { TableRow } from "../tables/table"
+import { readColumnValues } from "./column-values"
+import type { ReadingTable } from "./reading-layout"
+import { buildReadingSeries } from "./reading-series"
+import type { TimedRows } from "./reading-times"
+import type { ColumnMapping } from "./suggest-mapping"
+
+export interface ReadingMapping {
+  columns: ColumnMapping[]
+  /** The asset for each label in the file; the label is null where the file names none. */
+  assetIdsByLabel: ReadonlyMap<string | null, string | null>
+}
+
+export interface PlannedSeries {
+  assetId: string
+  metric: Metric
+  readings: Reading[]
+  isMeterTotal: boolean
+}
+
+export type SkipCause =
+  | "undated"
+  | "impossible_date"
+  | "no_asset"
+  | "missing"
+  | "unreadable"
+  | "duplicate"
+  | "impossible_value"
+
+export interface ReadingImportPlan {
+  series: PlannedSeries[]
+  skipped: Partial<Record<SkipCause, { count: number; firstRowNumber?: number }>>
+}
+
+interface PlanOptions {
+  projectTimeZone: string
+  nowMs: number
+  onProgress?: ReportProgress
+}
+
+/** Returns the readings that an import would store, and what it would leave out. */
+export async function planReadingImport(
+  { table, timedRows, undatedRows }: ReadingTable & TimedRows,
+  { columns, assetIdsByLabel }: ReadingMapping,
+  { projectTimeZone, nowMs, onProgress }: PlanOptions,
+): Promise<ReadingImportPlan> {
+  const plan: ReadingImportPlan = { series: [], skipped: {} }
+
+  function recordSkipped(cause: SkipCause, count: number, firstRow?: TableRow): void {
+    if (count === 0) return
+    const earlier = plan.skipped[cause] ?? { count: 0, firstRowNumber: firstRow?.rowNumber }
+    plan.skipped[cause] = { ...earlier, count: earlier.count + count }
+  }
+
+  const [datedRows, misdatedRows] = partition(
+    timedRows,
+    ({ at }) => at >= MIN_READING_TIME + millisecondsInDay && at <= nowMs + millisecondsInDay,
+  )
+  recordSkipped("undated", undatedRows.length, undatedRows[0])
+  recordSkipped("impossible_date", misdatedRows.length, misdatedRows[0]?.row)
+
+  for (const [index, { columnIndex, metric, unit, assetId: columnAssetId }] of columns.entries()) {
+    if (unit === null)
+      throw new UserFacingError(`Choose the unit of “${table.columnNames[columnIndex]}”.`)
+    const { rowValues, missingCount, unreadableRows } = readColumnValues(
+      table,
+      datedRows,
+      columnIndex,
+    )
+    const { "": unassignedValues = [], ...valuesByAssetId } = groupBy(
+      rowValues,
+      ({ timedRow }) => columnAssetId ?? assetIdsByLabel.get(timedRow.assetLabel) ?? "",
+    )
+    recordSkipped("missing", missingCount)
+    recordSkipped("unreadable", unreadableRows.length, unreadableRows[0])
+    recordSkipped("no_asset", unassignedValues.length, unassignedValues[0]?.timedRow.row)
+
+    for (const [assetId, assetValues] of Object.entries(valuesByAssetId)) {
+      await onProgress?.(index / columns.length)
+      checkSingleSource(plan, assetId, metric)
+      const { readings, duplicates, isMeterTotal } = buildReadingSeries(
+        assetValues,
+        metric,
+        projectTimeZone,
+      )
+      const storedReadings = readings
+        .map(({ at, durationMs, value }) => ({ at, durationMs, value: toStoredValue(value, unit) }))
+        .filter(({ value }) => isPossibleValue(metric, value))
+      recordSkipped("duplicate", duplicates.length, duplicates[0]?.timedRow.row)
+      recordSkipped("impossible_value", readings.length - storedReadings.length)
+      if (storedReadings.length > 0)
+        plan.series.push({ assetId, metric, readings: storedReadings, isMeterTotal })
+    }
+  }
+  return plan
+}
+
+function checkSingleSource({ series }: ReadingImportPlan, assetId: string, metric: Metric): void {
+  if (series.some((other) => other.assetId === assetId && other.metric === metric)) {
+    throw new UserFacingError(
+      `Two columns give the ${METRIC_DEFINITIONS[metric].label.toLowerCase()} of the same asset. Remove one of them.`,
+    )
+  }
+}
+
+/** Splits a series into calls of `importReadings` that are within its limits. */
+export function listImportCalls({
+  assetId,
+  metric,
+  readings,
+}: Omit<PlannedSeries, "isMeterTotal">): ImportReadingsInput[] {
+  const batches: Reading[][] = []
+  for (const reading of readings) {
+    const batch = batches.at(-1) ?? []
+    const spanMs = getEndTime(reading) - (batch[0]?.at ?? -Infinity)
+    if (batch.length < MAX_READINGS_PER_CALL && spanMs < MAX_CALL_SPAN_MS) batch.push(reading)
+    else batches.push([reading])
+  }
+  return batches.map((batch) => ({ assetId, metric, runs: packReadings(batch) }))
+}

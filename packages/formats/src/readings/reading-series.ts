@@ -1,0 +1,102 @@
+import { type Metric, roundReading } from "@acrewatt/domain/operation/metric"
+import type { Reading } from "@acrewatt/domain/operation/reading"
+import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants"
+import { median, uniqBy } from "es-toolkit"
+import type { RowValue } from "./column-values"
+
+/** A little under a minute, to allow for a logger's clock drift. */
+const MIN_INTERVAL_MS = 0.9 * millisecondsInMinute
+const SHORTEST_DAY_MS = 23 * millisecondsInHour
+const LONGEST_DAY_MS = 25 * millisecondsInHour
+
+/** A step of more than this many usual intervals has missing readings in it. */
+const MAX_STEP_RATIO = 1.5
+
+export interface ReadingSeries {
+  /** In time order, in the unit of the file. */
+  readings: Reading[]
+  /** Later rows for a time that an earlier row already has. They are left out. */
+  duplicates: RowValue[]
+  /** True when the column was a running total, whose differences are the readings. */
+  isMeterTotal: boolean
+}
+
+/** Turns the values of one asset and metric into readings that each have a duration. */
+export function buildReadingSeries(
+  rowValues: RowValue[],
+  metric: Metric,
+  projectTimeZone: string,
+): ReadingSeries {
+  const points: RowValue[] = []
+  const duplicates: RowValue[] = []
+  for (const rowValue of [...rowValues].sort(compareRowValues)) {
+    const isDuplicate = rowValue.timedRow.at === points.at(-1)?.timedRow.at
+    if (isDuplicate) duplicates.push(rowValue)
+    else points.push(rowValue)
+  }
+
+  const readings = assignDurations(points, metric, projectTimeZone)
+  const isMeterTotal = metric === "energy" && isRunningTotal(readings)
+  return { readings: isMeterTotal ? toDifferences(readings) : readings, duplicates, isMeterTotal }
+}
+
+function compareRowValues({ timedRow: first }: RowValue, { timedRow: second }: RowValue): number {
+  return first.at - second.at || first.row.rowNumber - second.row.rowNumber
+}
+
+function assignDurations(points: RowValue[], metric: Metric, projectTimeZone: string): Reading[] {
+  const stepsMs = points
+    .slice(1)
+    .map(({ timedRow }, index) => timedRow.at - (points[index]?.timedRow.at ?? 0))
+  const intervalMs = stepsMs.length > 0 ? Math.round(median(stepsMs)) : Infinity
+  if (intervalMs < MIN_INTERVAL_MS) {
+    throw new UserFacingError(
+      "The readings are less than a minute apart. Export averages over 1 to 15 minutes.",
+    )
+  }
+  if (intervalMs > LONGEST_DAY_MS) {
+    if (metric !== "energy")
+      return points.map(({ timedRow, value }) => ({ at: timedRow.at, durationMs: 0, value }))
+    throw new UserFacingError(
+      "The period that each energy value covers is unclear. Export at least two days, with a value for each day or more often.",
+    )
+  }
+  if (intervalMs >= SHORTEST_DAY_MS) return toDailyReadings(points, projectTimeZone)
+
+  return points.map(({ timedRow, value }, index) => {
+    const stepMs = stepsMs[index] ?? Infinity
+    // Three equal long steps in a row are a logger set to a longer interval, not three gaps.
+    const isRegular =
+      stepMs === stepsMs[index - 1] && stepMs === stepsMs[index + 1] && stepMs <= millisecondsInHour
+    const durationMs = isRegular || stepMs <= intervalMs * MAX_STEP_RATIO ? stepMs : intervalMs
+    return { at: timedRow.at, durationMs, value }
+  })
+}
+
+/** A daily value belongs to the date that the file writes, whatever the file's time zone. */
+function toDailyReadings(points: RowValue[], projectTimeZone: string): Reading[] {
+  const clock = getZoneClock(projectTimeZone)
+  return uniqBy(points, ({ timedRow }) => timedRow.writtenDateMs).map(({ timedRow, value }) => {
+    const date = getZoneClock("UTC").getDate(timedRow.writtenDateMs)
+    return { at: clock.getDayStart(date), durationMs: clock.getDayDurationMs(date), value }
+  })
+}
+
+/** Energy per interval falls about as often as it rises. A meter's total falls only at a reset. */
+function isRunningTotal(readings: Reading[]): boolean {
+  const changes = readings.slice(1).map(({ value }, index) => value - (readings[index]?.value ?? 0))
+  const riseCount = changes.filter((change) => change > 0).length
+  const fallCount = changes.filter((change) => change < 0).length
+  return riseCount >= 6 && riseCount >= 6 * fallCount
+}
+
+/** The interval at a reset of the meter, or before a gap, has no known energy. */
+function toDifferences(totals: Reading[]): Reading[] {
+  return totals.flatMap(({ at, durationMs, value }, index) => {
+    const next = totals[index + 1]
+    const isKnown = next?.at === at + durationMs && next.value >= value
+    return isKnown ? [{ at, durationMs, value: roundReading(next.value - value) }] : []
+  })
+}
