@@ -17,7 +17,10 @@ const OPTION_HINTS = {
 }
 
 function normalizeName(name: string): string {
-  return name.toLowerCase().replace(/[\s_-]/g, "")
+  return name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s_-]/g, "")
 }
 
 function findColumn(readingTables: ReadingTable[], name: string): [ReadingTable, number] {

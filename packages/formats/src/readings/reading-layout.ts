@@ -22,6 +22,7 @@ export interface ReadingTable {
 const SAMPLE_ROW_COUNT = 200
 
 const TIME_HEADING_PATTERN = /time|date|stamp|epoch|zeit|datum|fecha|^(ts|at)$/i
+const NUMBER_PATTERN = /^[-+−(]?[\d.,][\d.,\s'’]*(e[-+]?\d+)?[-)]?$/i
 const TIME_OF_DAY_PATTERN = /^\d\d?:\d\d/
 const DATE_PART_HEADINGS = ["year", "month", "day", "hour", "minute"]
 
@@ -83,9 +84,7 @@ function detectLayout(table: Table): ReadingLayout {
     valueColumnIndexes: range(headings.length).filter(
       (columnIndex) =>
         !timestampColumnIndexes.includes(columnIndex) &&
-        isMajority(columnSamples[columnIndex], (text) =>
-          /^[-+−]?[\d.,][\d.,\s'’]*(e[-+]?\d+)?$/i.test(text),
-        ),
+        isMajority(columnSamples[columnIndex], (text) => NUMBER_PATTERN.test(text)),
     ),
     statedAssetLabel: findStatement(table, STATED_ASSET_PATTERN),
     statedTimeZone:

@@ -33,7 +33,7 @@ const TIME_PATTERN =
 const COMPACT_PATTERN =
   /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T\s_:]?(\d\d):?(\d\d):?(\d\d)?(Z|[-+][\d:]+)?)?$/
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/
-const YEAR_LAST_PATTERN = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)$/
+const YEAR_LAST_PATTERN = /^(\d\d?)([-/. ])(\d\d?)\2(\d{4}|\d\d)$/
 const DAY_MONTH_NAME_PATTERN = /^(?:[a-z]+,? )?(\d\d?)[-/. ]*([a-z]{3})[a-z]*[-/., ]*(\d{4}|\d\d)$/i
 const MONTH_NAME_DAY_PATTERN = /^(?:[a-z]+,? )?([a-z]{3})[a-z]*[-/. ]+(\d\d?)[-/, ]+(\d{4}|\d\d)$/i
 

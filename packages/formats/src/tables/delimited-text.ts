@@ -9,6 +9,8 @@ import type { ReadTableOptions } from "./table"
 /** In order of precedence. A comma is last because it also occurs in names and numbers. */
 const DELIMITERS = ["\t", ";", "|", ","] as const
 
+const QUOTED_FIELD_PATTERN = /(^|[\t;|,])"[^"]*(?:""[^"]*)*"/gm
+
 const DELIMITER_SAMPLE_LENGTH = 200_000
 
 /** Characters parsed between two progress reports. */
@@ -29,7 +31,7 @@ export async function readDelimitedText(
 function detectDelimiter(text: string): string {
   const lines = text
     .slice(0, DELIMITER_SAMPLE_LENGTH)
-    .replace(/"[^"\n]*"/g, "")
+    .replace(QUOTED_FIELD_PATTERN, "$1")
     .split("\n")
     .filter((line) => line.trim() !== "")
   return maxBy(DELIMITERS, (delimiter) => getLongestConsistentRun(lines, delimiter))

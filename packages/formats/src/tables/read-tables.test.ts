@@ -43,6 +43,24 @@ test("finds the header of a two-column table under key and value rows", async ()
   expect(table.columnNames).toEqual(["Time", "Power"])
 })
 
+test("finds the header under a logger's description row that is wider than the table", async () => {
+  const table = await readTextTable(
+    "TOA5,mast,CR1000,Std.22,Table1",
+    "TIMESTAMP,RECORD,WS_Avg",
+    "TS,RN,meters/second",
+    ",,Avg",
+    "2020-01-01 00:10:00,0,5.2",
+  )
+
+  expect(getContent(table)).toEqual(["TIMESTAMP,RECORD,WS_Avg", "2020-01-01 00:10:00,0,5.2"])
+})
+
+test("finds the header of a table whose last column is empty", async () => {
+  const table = await readTextTable("Layout", `${HEADER},Notes`, ...DATA)
+
+  expect(table.columnNames).toEqual(["Name", "Latitude", "Longitude", "Notes"])
+})
+
 test("accepts numbers as headings", async () => {
   const table = await readTextTable("Time,1,2,3", "2024-01-05 00:00,12,13,14")
 

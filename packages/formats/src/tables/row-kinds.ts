@@ -7,7 +7,7 @@ const MAX_PREAMBLE_ROW_COUNT = 1000
 const SAMPLE_ROW_COUNT = 50
 
 /** A number, a date or a time. */
-const VALUE_PATTERN = /^[-+−]?[.,]?\d[\d\s.,:/+\-TZEAPM]*$/i
+const VALUE_PATTERN = /^[-+−(]?[.,]?\d[\d\s.,:/+\-TZEAPM]*\)?$|\d:\d\d(:\d\d)?( ?[a-z]{2,3})?$/i
 
 const UNIT_PATTERN =
   /^([[(].*[\])]|[kmg]?wh?|kvar?|m\/s|km\/h|mph|k?wh?\/m\^?[2²]|[°º][cf]?|deg(rees)? ?[cfne]?|%|m|ft|ha|acres|hpa|rpm|hz|utc|ts|avg|smp)$/i
@@ -39,12 +39,13 @@ export function findTableStart(rows: TableRow[]): { startIndex: number; hasHeade
   const valueColumnIndexes = listValueColumnIndexes(sampleRows)
   const firstDataIndex = leadingRows.findIndex((row) => isDataRow(row, valueColumnIndexes))
   const candidates = firstDataIndex === -1 ? leadingRows : leadingRows.slice(0, firstDataIndex)
+  const dataWidth = firstDataIndex === -1 ? Infinity : Math.max(...sampleRows.map(getRowWidth))
 
   // `maxBy` returns the first of equals. Above a two-column table, a "Site, Name" row ties with the
   // header, so there the row nearest to the data takes precedence.
   const prefersLast = firstDataIndex !== -1 && filledCellCount <= 2
   const header = maxBy(prefersLast ? [...candidates].reverse() : candidates, (row) =>
-    scoreHeader(row, Math.max(...sampleRows.map(({ cells }) => cells.length))),
+    scoreHeader(row, dataWidth),
   )
   const minHeadingCount = Math.max(filledCellCount / 2, Math.min(filledCellCount, 2))
   return header && getRowWidth(header) >= minHeadingCount
@@ -52,13 +53,14 @@ export function findTableStart(rows: TableRow[]): { startIndex: number; hasHeade
     : { startIndex: Math.max(firstDataIndex, 0), hasHeader: false }
 }
 
-/** Returns the last rows that are filled like the fullest ones, which leaves out footers. */
+/** Samples the end of `rows`, which is past the preamble, and leaves out sparse rows such as footers. */
 function sampleDataRows(rows: TableRow[]): TableRow[] {
-  const lastRows = rows.slice(-SAMPLE_ROW_COUNT).filter((row) => !isCommentRow(row))
+  const lastRows = rows.slice(-2 * SAMPLE_ROW_COUNT).filter((row) => !isCommentRow(row))
   const maxFilledCount = Math.max(...lastRows.map(countFilledCells))
-  const fullRows = lastRows.filter((row) => countFilledCells(row) > maxFilledCount / 2)
+  const fullRows = lastRows.filter((row) => countFilledCells(row) > Math.min(maxFilledCount / 2, 2))
   const rowsWithValues = fullRows.filter((row) => row.cells.some(isValue))
-  return rowsWithValues.length > 0 ? rowsWithValues : fullRows
+  const dataRows = rowsWithValues.length > 0 ? rowsWithValues : fullRows
+  return dataRows.slice(Math.floor(dataRows.length / 2))
 }
 
 function listValueColumnIndexes(sampleRows: TableRow[]): number[] {
@@ -75,11 +77,15 @@ function isDataRow(row: TableRow, valueColumnIndexes: number[]): boolean {
   return isValue(cells[0]) && dataCells.length > cells.length / 2 && !isCommentRow(row)
 }
 
-/** Counts distinct headings. A number, and a cell of a comment or unit row, counts for less. */
-function scoreHeader(row: TableRow, columnCount: number): number {
-  const cells = row.cells.slice(0, columnCount).filter((cell) => !isMissingValue(cell))
+/**
+ * Counts distinct headings. Numbers count for less, and so does a row that is a comment, holds units
+ * or is wider than the data.
+ */
+function scoreHeader(row: TableRow, dataWidth: number): number {
+  const cells = row.cells.slice(0, dataWidth).filter((cell) => !isMissingValue(cell))
   const headingCount = new Set(cells).size - cells.filter(isValue).length / 4
-  return isCommentRow(row) || isUnitRow(row) ? headingCount - 0.5 : headingCount
+  if (isCommentRow(row) || isUnitRow(row)) return headingCount - 0.5
+  return getRowWidth(row) > dataWidth ? headingCount - 0.1 : headingCount
 }
 
 function countFilledCells({ cells }: TableRow): number {

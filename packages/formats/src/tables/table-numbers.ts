@@ -11,6 +11,9 @@ const DECIMAL_COMMA_PATTERN = /^[-+]?((\d+|[1-9]\d{0,2}([.\s'’]\d{3})+)(,\d+)?
 /** A number that has a different value in each convention, such as `1,234` or `1.234`. */
 const AMBIGUOUS_PATTERN = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/
 
+/** A typographic minus, an accountant's brackets, or a trailing minus. */
+const NEGATIVE_PATTERN = /^(?:−(.+)|\((.+)\)|(.+)-)$/
+
 const TABLE_SAMPLE_ROW_COUNT = 200
 
 /**
@@ -33,7 +36,7 @@ export function createNumberReader(
   return (row) => {
     const cell = row.cells[columnIndex] ?? ""
     if (typeof cell === "number") return cell
-    const text = cell.replace("−", "-")
+    const text = cell.replace(NEGATIVE_PATTERN, "-$1$2$3")
     if (!AMBIGUOUS_PATTERN.test(text)) return parseNumber(text, ".") ?? parseNumber(text, ",")
 
     const separator = getSeparator()
