@@ -12,3 +12,17 @@ export function scaleProgress(
 ): ReportProgress {
   return (fraction) => onProgress?.(start + fraction * (end - start))
 }
+
+/** Maps `items` like `Array.prototype.map`, and awaits `onProgress` before each of them. */
+export async function mapInSteps<Item, Result>(
+  items: readonly Item[],
+  onProgress: ReportProgress | undefined,
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = []
+  for (const item of items) {
+    await onProgress?.(results.length / items.length)
+    results.push(mapItem(item))
+  }
+  return results
+}

@@ -11,6 +11,7 @@ const EPSG_CODES_BY_DATUM_NAME: [RegExp, number][] = [
   [/^european.(datum.)?1950$/i, 4230],
   [/^deutsches.hauptdreiecksnetz$/i, 4314],
   [/^ordnance.survey.of.great.britain.1936$/i, 4277],
+  [/belge.1972$/i, 4313],
   [/^tm75$/i, 4300],
   [/^ntf$|^nouvelle.triangulation.francaise/i, 4275],
   [/^monte.mario$/i, 4265],
@@ -26,6 +27,8 @@ const EPSG_CODES_BY_DATUM_NAME: [RegExp, number][] = [
   [/^australian.(geodetic.datum.)?1984$/i, 4203],
   [/^south.american.(datum.)?1969$/i, 4618],
   [/^tokyo$/i, 4301],
+  [/^israel(.1993)?$/i, 4141],
+  [/^vietnam.2000$/i, 4756],
 ]
 
 /** Returns `wkt` with a TOWGS84 node, where it has none and its datum is listed above. */

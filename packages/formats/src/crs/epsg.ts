@@ -3,11 +3,15 @@ import definitions from "proj4js-definitions"
 const WEB_MERCATOR = 3857
 const WEB_MERCATOR_ALIASES = [900913, 102100, 102113]
 
+/** The bundled list omits the south and west axes of these Krovak systems. */
+const MISDEFINED_CODES = [2065, 5513]
+
 /** proj4 needs grid files for NAD27. This is the mean shift for the contiguous US, good to 10 m. */
 const NAD27_DATUM = "+ellps=clrk66 +towgs84=-8,160,176"
 
 /** Returns the proj4 definition of an EPSG code, or undefined for an unknown code. */
 export function findEpsgDefinition(code: number): string | undefined {
+  if (MISDEFINED_CODES.includes(code)) return undefined
   // Australia's GDA2020 and its MGA zones 46 to 59 are newer than the bundled list.
   if (code === 7844) return "+proj=longlat +ellps=GRS80"
   if (code >= 7846 && code <= 7859) return `+proj=utm +zone=${code - 7800} +south +ellps=GRS80`

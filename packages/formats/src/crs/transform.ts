@@ -14,6 +14,14 @@ export const WGS84_TRANSFORM: Transform = (x, y) => [x, y]
 /** About 1 mm. Further digits of a reprojected position only enlarge the stored document. */
 const STEPS_PER_DEGREE = 1e8
 
+/** WKT that proj4 accepts but misreads, compared with PROJ. The EPSG codes of these systems work. */
+const MISREAD_WKT_PATTERNS = [
+  /^(LOCAL_CS|ENGCRS)/i,
+  /South.Orientated|New.Zealand.Map.Grid|Stereographic_(North|South)_Pole/i,
+  /"Mercator(_2SP)?".*"Standard_Parallel_1",\s*(?!0(\.0*)?\])/is,
+  /"Krovak".*"X_Scale",1/s,
+]
+
 /**
  * Returns the transform from `crs`, which is an EPSG code in any usual spelling, WKT or a proj4
  * definition. Returns undefined where the system, or its shift to WGS84, is unknown.
@@ -26,7 +34,9 @@ export function findTransform(crs: string): Transform | undefined {
   if (source === undefined || !isDatumKnown(source)) return undefined
 
   const converter = proj4(source, WGS84_CRS)
-  return (x, y) => converter.forward([x, y]).map(roundDegrees)
+  // Files have x first whatever the official axis order, but westings and southings keep their sign.
+  const isAxisEnforced = source.axis.startsWith("ws")
+  return (x, y) => converter.forward([x, y], isAxisEnforced).map(roundDegrees)
 }
 
 export function isInDegreeRange([x = NaN, y = NaN]: Position): boolean {
@@ -36,8 +46,7 @@ export function isInDegreeRange([x = NaN, y = NaN]: Position): boolean {
 type Projection = InstanceType<typeof proj4.Proj>
 
 function parseProjection(definition: string): Projection | undefined {
-  // proj4 reads a local engineering grid as if it held degrees.
-  if (/^(LOCAL_CS|ENGCRS)/i.test(definition)) return undefined
+  if (MISREAD_WKT_PATTERNS.some((pattern) => pattern.test(definition))) return undefined
   try {
     return new proj4.Proj(definition)
   } catch {

@@ -1,0 +1,121 @@
+import "../test-support/phone-runtime"
+import { expect, test } from "vitest"
+import { buildSquare, buildTextFile, buildZipFile, encodeBytes } from "../test-support/sample-files"
+import { readFeatures } from "./read-features"
+
+const POINT = "<Point><coordinates>-98.3,41.2,0</coordinates></Point>"
+
+function buildKml(content) {
+  return `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${content}</Document></kml>`
+}
+
+async function readPlacemark(content) {
+  const [layer] = await readFeatures(
+    buildTextFile("a.kml", buildKml(`<Placemark>${content}</Placemark>`)),
+  )
+  return layer.features[0]
+}
+
+test("reads a KMZ with nested folders, altitudes, stray whitespace, a hole and an empty placemark", async () => {
+  const kml = buildKml(`
+    <Folder><name>Land</name><Folder><name>Leases</name>
+      <Placemark><name> North </name><Polygon>
+        <innerBoundaryIs><LinearRing><coordinates>1,1,9 2,1,9 2,2,9 1,2,9</coordinates></LinearRing></innerBoundaryIs>
+        <outerBoundaryIs><LinearRing><coordinates>
+          0, 0, 120\t4 ,0,120
+          4,\n4,120   0,4,120 0,0,120
+        </coordinates></LinearRing></outerBoundaryIs>
+      </Polygon></Placemark>
+      <Placemark><name>Notes</name></Placemark>
+    </Folder></Folder>`)
+
+  const layers = await readFeatures(buildZipFile("land.kmz", { "doc.kml": kml }))
+
+  expect(layers).toMatchObject([
+    {
+      name: "Leases",
+      features: [
+        {
+          properties: { name: "North" },
+          geometry: { type: "Polygon", coordinates: [buildSquare(0, 0, 4), buildSquare(1, 1, 1)] },
+        },
+      ],
+      skippedFeatures: [{ label: "Notes", reason: "It has no position or shape." }],
+    },
+  ])
+})
+
+test("reads a Model as a point", async () => {
+  const feature = await readPlacemark(
+    "<Model><Location><longitude>5.6</longitude><latitude>51.9</latitude></Location></Model>",
+  )
+
+  expect(feature.geometry).toEqual({ type: "Point", coordinates: [5.6, 51.9] })
+})
+
+test("reads tuples that are joined by commas", async () => {
+  const feature = await readPlacemark(
+    "<LineString><coordinates>1,2,0, 3,4,0,</coordinates></LineString>",
+  )
+
+  expect(feature.geometry.coordinates).toEqual([
+    [1, 2],
+    [3, 4],
+  ])
+})
+
+test.each(["1,2 3,x 5,6", "5,62,51,98 5,63,51,99"])(
+  "refuses the line %s instead of dropping a vertex",
+  async (coordinates) => {
+    const read = readPlacemark(`<LineString><coordinates>${coordinates}</coordinates></LineString>`)
+
+    await expect(read).rejects.toThrow("Its coordinates could not be read.")
+  },
+)
+
+test("reads the attributes that ArcGIS writes as an HTML table", async () => {
+  const table =
+    "<table><tr><td>14-220</td></tr><tr><td><table>" +
+    "<tr><td>APN</td><td>14-220</td></tr><tr><td>OWNER</td><td>Ruiz &amp; Sons</td></tr>" +
+    "</table></td></tr></table>"
+
+  const feature = await readPlacemark(`<description><![CDATA[${table}]]></description>${POINT}`)
+
+  expect(feature.properties).toEqual({ APN: "14-220", OWNER: "Ruiz & Sons" })
+})
+
+test("accepts a bare ampersand and an undeclared prefix", async () => {
+  const feature = await readPlacemark(`<kml:name xsi:type="x">Ruiz & Sons</kml:name>${POINT}`)
+
+  expect(feature.properties.name).toBe("Ruiz & Sons")
+})
+
+test("decodes the encoding that the XML declaration names", async () => {
+  const kml = buildKml(`<Placemark><name>M\xfchle</name>${POINT}</Placemark>`)
+  const bytes = encodeBytes(`<?xml version="1.0" encoding="ISO-8859-1"?>${kml}`)
+
+  const [layer] = await readFeatures({ name: "a.kml", bytes })
+
+  expect(layer.features[0].properties.name).toBe("Mühle")
+})
+
+test("reports only the links that lead out of a KMZ", async () => {
+  const buildLink = (name, href) =>
+    `<NetworkLink><name>${name}</name><Link><href>${href}</href></Link></NetworkLink>`
+  const file = buildZipFile("a.kmz", {
+    "doc.kml": buildKml(
+      buildLink("Inside", "layers/a.kml") + buildLink("Online", "https://example.test/b.kml"),
+    ),
+    "layers/a.kml": buildKml(`<Placemark>${POINT}</Placemark>`),
+  })
+
+  const layers = await readFeatures(file)
+
+  expect(layers.flatMap((layer) => layer.skippedFeatures)).toMatchObject([{ label: "Online" }])
+})
+
+test("refuses a truncated file instead of importing its first part", async () => {
+  const kml = buildKml(`<Placemark>${POINT}</Placemark>`.repeat(2)).slice(0, -40)
+
+  await expect(readFeatures(buildTextFile("a.kml", kml))).rejects.toThrow("incomplete")
+})
