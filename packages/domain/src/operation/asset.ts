@@ -15,6 +15,9 @@ export const ASSET_TYPE_LABELS: Record<AssetType, string> = {
   met_mast: "Met mast",
 }
 
+/** firestore.rules repeats this limit. */
+export const MAX_ASSET_LABEL_LENGTH = 80
+
 export const ASSET_HEALTH_STATES = ["ok", "watch", "fault", "offline"] as const
 
 export type AssetHealth = (typeof ASSET_HEALTH_STATES)[number]
