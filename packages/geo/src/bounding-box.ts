@@ -54,6 +54,12 @@ export function doBoundingBoxesIntersect(first: BoundingBox, second: BoundingBox
   )
 }
 
+export function doesBoundingBoxContain(outer: BoundingBox, inner: BoundingBox): boolean {
+  return (
+    outer[0] <= inner[0] && outer[1] <= inner[1] && inner[2] <= outer[2] && inner[3] <= outer[3]
+  )
+}
+
 export function getBoundingBoxCenter([west, south, east, north]: BoundingBox): GeoPoint {
   return { longitude: (west + east) / 2, latitude: (south + north) / 2 }
 }

@@ -5,6 +5,12 @@ import {
   getRasterLayers,
   getVectorLayers,
 } from "@acrewatt/domain/screening/constraints"
+import type {
+  BuildableArea,
+  Exclusion,
+  ExclusionCause,
+  MeasuredArea,
+} from "@acrewatt/domain/screening/site-analysis"
 import {
   difference,
   FillRule,
@@ -14,7 +20,6 @@ import {
   Rect64Utils,
 } from "clipper2-ts"
 import { range } from "es-toolkit"
-import type { MultiPolygon } from "geojson"
 import { expandBoundingBox } from "./bounding-box"
 import type { Computation } from "./computation"
 import { searchFeatures } from "./feature-search"
@@ -27,25 +32,9 @@ import { findSteepLand } from "./slope"
 /** A large site is processed in tiles, which bounds the cost of each Clipper operation. */
 const TILE_SIZE_CM = 2500 * CENTIMETRES_PER_METRE
 
-export type ExclusionCause = ConstraintKind | "slope"
-
 export interface BuildLimits {
   setbacksM: Record<ConstraintKind, number>
   maxSlopePct: number | null
-}
-
-interface MeasuredArea {
-  areaHa: number
-  geometry: MultiPolygon
-}
-
-/** The land of a site that one cause removes. The exclusions of different causes may overlap. */
-export interface Exclusion extends MeasuredArea {
-  cause: ExclusionCause
-}
-
-export interface BuildableArea extends MeasuredArea {
-  exclusions: Exclusion[]
 }
 
 export type BuildableAreaCalculator = (

@@ -1,9 +1,10 @@
-import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
+import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type {
   ArrayType,
   GenerationType,
   ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
+import type { CapacityEstimate } from "@acrewatt/domain/screening/site-analysis"
 import type { Computation } from "./computation"
 import { getAreaHa } from "./measurement"
 import { computeTurbinePositions } from "./turbine-layout"
@@ -12,12 +13,6 @@ import { computeTurbinePositions } from "./turbine-layout"
 export const SOLAR_DENSITY_MW_PER_HA: Record<ArrayType, number> = {
   fixed_tilt: 0.87,
   tracking: 0.59,
-}
-
-export interface CapacityEstimate {
-  capacityMw: number
-  /** Empty for solar. */
-  turbinePositions: GeoPoint[]
 }
 
 export function* estimateCapacity(

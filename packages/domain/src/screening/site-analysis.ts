@@ -1,0 +1,40 @@
+import type { MultiPolygon } from "geojson"
+import type { GeoPoint } from "../geometry"
+import type { SourcedMetrics } from "./candidate-site"
+import type { ConstraintKind } from "./constraint-layer"
+import type { GenerationType } from "./screening-settings"
+
+export type ExclusionCause = ConstraintKind | "slope"
+
+export interface MeasuredArea {
+  areaHa: number
+  geometry: MultiPolygon
+}
+
+/** The land of a site that one cause removes. The exclusions of different causes may overlap. */
+export interface Exclusion extends MeasuredArea {
+  cause: ExclusionCause
+}
+
+export interface BuildableArea extends MeasuredArea {
+  exclusions: Exclusion[]
+}
+
+export interface CapacityEstimate {
+  capacityMw: number
+  /** Empty for solar. */
+  turbinePositions: GeoPoint[]
+}
+
+/** What fits on a site under the setbacks of one generation type. */
+export interface SiteLayout extends CapacityEstimate {
+  type: GenerationType
+  buildableArea: BuildableArea
+}
+
+/** The geometric results for one outline. They are derived on demand and never stored. */
+export interface SiteAnalysis extends SourcedMetrics {
+  layouts: SiteLayout[]
+  /** The causes whose data does not cover the site, so that they may remove more than is shown. */
+  uncoveredCauses: ExclusionCause[]
+}
