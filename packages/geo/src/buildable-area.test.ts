@@ -44,6 +44,18 @@ test("removes a strip along a road that has no vertex near the site", () => {
   expect(computeArea([roads], { roads: 50 }).areaHa).toBeCloseTo(90, 2)
 })
 
+test("removes the setback of a road that doubles back", () => {
+  const deadEnd = buildVectorLayer("roads", [buildLine([0, -550], [0, 500], [0, -540])])
+
+  expect(computeArea([deadEnd], { roads: 50 }).areaHa).toBeCloseTo(90, 2)
+})
+
+test("removes the setback of a footprint smaller than the simplification tolerance", () => {
+  const marker = buildVectorLayer("dwellings", [buildRectangle(0, 0, 0.3, 0.3)])
+
+  expect(computeArea([marker], { dwellings: 100 }).areaHa).toBeCloseTo(100 - Math.PI, 1)
+})
+
 test("removes the setback of a feature outside the site", () => {
   const reserve = buildVectorLayer("protectedAreas", [buildRectangle(600, -900, 900, 900)])
 

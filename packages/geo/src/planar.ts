@@ -1,4 +1,4 @@
-// Distances and centroids of projected paths, in the units of their projection.
+// Operations on projected paths, in the units of their projection.
 import type { Path64, Paths64, Point64 } from "clipper2-ts"
 import { forEachRingEdge } from "./positions"
 
@@ -25,6 +25,28 @@ export function getDistanceToLine(point: Point64, line: Path64): number {
     if (squaredDistance < minSquaredDistance) minSquaredDistance = squaredDistance
   })
   return Math.sqrt(minSquaredDistance)
+}
+
+/**
+ * The Douglas-Peucker algorithm. It measures to segments, whereas Clipper's measures to infinite
+ * lines and so drops the far end of a road that doubles back.
+ */
+export function simplifyLine(line: Path64, tolerance: number): Path64 {
+  const start = line[0]
+  const end = line[line.length - 1]
+  if (!start || !end || line.length <= 2) return line
+
+  let maxSquaredDistance = tolerance * tolerance
+  let splitIndex = 0
+  line.forEach((vertex, index) => {
+    const squaredDistance = getSquaredDistanceToSegment(vertex, start, end)
+    if (squaredDistance <= maxSquaredDistance) return
+    maxSquaredDistance = squaredDistance
+    splitIndex = index
+  })
+  if (splitIndex === 0) return [start, end]
+  const head = simplifyLine(line.slice(0, splitIndex + 1), tolerance)
+  return head.concat(simplifyLine(line.slice(splitIndex), tolerance).slice(1))
 }
 
 /** Returns true if `point` is inside `rings` or at most `distance` from one of their edges. */

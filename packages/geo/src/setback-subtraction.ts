@@ -11,15 +11,16 @@ import {
   Rect64Utils,
   rectClip,
   rectClipLines,
-  simplifyPaths,
 } from "clipper2-ts"
 import type { Computation } from "./computation"
-import { isWithinDistance } from "./planar"
+import { isWithinDistance, simplifyLine } from "./planar"
 import { createShape, getBoundsDistance, type Shape } from "./shapes"
 
 /** As a fraction of the setback. It equals the error of an arc with 16 segments a quadrant. */
-const RELATIVE_TOLERANCE = 0.0012
-const MIN_TOLERANCE_CM = 10
+const RELATIVE_ARC_TOLERANCE = 0.0012
+const MIN_ARC_TOLERANCE_CM = 20
+/** Below the positional accuracy of public constraint data. */
+const SIMPLIFICATION_TOLERANCE_CM = 100
 /** Overlapping buffers intersect each other quadratically often, so few are subtracted at once. */
 const BUFFERS_PER_BATCH = 6
 
@@ -34,7 +35,7 @@ export function* subtractSetback(
 ): Computation<Paths64> {
   const landBounds = getBoundsPaths(land)
   const landCenter = getCenter(landBounds)
-  const clipBounds = expandBounds(landBounds, setbackCm + MIN_TOLERANCE_CM)
+  const clipBounds = expandBounds(landBounds, setbackCm + 2 * SIMPLIFICATION_TOLERANCE_CM)
   const candidates = shapes
     .filter((shape) => shape.isPolygon || setbackCm > 0)
     .filter((shape) => getBoundsDistance(shape.bounds, landBounds) <= setbackCm)
@@ -70,11 +71,18 @@ function clipShape(shape: Shape, bounds: Rect64): Shape[] {
 }
 
 function bufferShape({ isPolygon, paths }: Shape, setbackCm: number): Paths64 {
-  if (setbackCm === 0) return paths
-  const toleranceCm = Math.max(setbackCm * RELATIVE_TOLERANCE, MIN_TOLERANCE_CM)
-  const simplifiedPaths = simplifyPaths(paths, toleranceCm, isPolygon)
+  const simplifiedPaths = paths.map((path) => simplifyLine(path, SIMPLIFICATION_TOLERANCE_CM))
+  if (setbackCm === 0) return simplifiedPaths
+  const arcToleranceCm = Math.max(setbackCm * RELATIVE_ARC_TOLERANCE, MIN_ARC_TOLERANCE_CM)
   const endType = isPolygon ? EndType.Polygon : EndType.Round
-  return inflatePaths(simplifiedPaths, setbackCm, JoinType.Round, endType, undefined, toleranceCm)
+  return inflatePaths(
+    simplifiedPaths,
+    setbackCm,
+    JoinType.Round,
+    endType,
+    undefined,
+    arcToleranceCm,
+  )
 }
 
 function getCenter({ left, top, right, bottom }: Rect64): Point64 {

@@ -1,6 +1,8 @@
 import type { AreaGeometry } from "../geometry"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
+export const MAX_SITE_NAME_LENGTH = 80
+
 export const METRIC_KEYS = [
   "windSpeedMs",
   "irradianceKwhM2",

@@ -1,6 +1,8 @@
 import type { Feature, Geometry } from "geojson"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
+export const MAX_LAYER_NAME_LENGTH = 80
+
 export const CONSTRAINT_KINDS = [
   "protectedAreas",
   "dwellings",
@@ -30,8 +32,9 @@ export interface ConstraintLayer extends ProjectChild, CreatedByUser {
   kind: ConstraintKind
   /**
    * An imported layer is taken as complete for the project, so it yields a metric. A sketch adds
-   * features and says nothing about the rest of the area.
+   * features and says nothing about the rest of the area, and neither does a `partial` import,
+   * which has not finished.
    */
-  origin: "import" | "sketch"
+  origin: "import" | "partial" | "sketch"
   features: ConstraintFeature[]
 }
