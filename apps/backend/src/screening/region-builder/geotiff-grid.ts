@@ -74,7 +74,9 @@ function readCrs(geoKeys: GeoKeys): string | null {
     return hasDatumShift ? definition : null
   }
   const code = ProjectedCSTypeGeoKey ?? USER_DEFINED
-  return code === USER_DEFINED ? buildProjectedDefinition(geoKeys) : getEpsgDefinition(code)
+  if (code !== USER_DEFINED) return getEpsgDefinition(code)
+  const projectionTerms = findUtmTerms(geoKeys) ?? buildProjectionTerms(geoKeys)
+  return getGeographicDefinition(geoKeys).replace("+proj=longlat", projectionTerms)
 }
 
 function getGeographicDefinition(geoKeys: GeoKeys): string {
@@ -92,8 +94,14 @@ function getEpsgDefinition(code: number): string {
   return definition
 }
 
+/** EPSG numbers the UTM zones from 16001 in the north and from 16101 in the south. */
+function findUtmTerms({ ProjectionGeoKey }: GeoKeys): string | undefined {
+  const [, hemisphere, zone] = /^16([01])(\d\d)$/.exec(String(ProjectionGeoKey)) ?? []
+  return zone && `+proj=utm +zone=${Number(zone)}${hemisphere === "1" ? " +south" : ""}`
+}
+
 /** A projection without an EPSG code is stored as its parameters, whose keys depend on the method. */
-function buildProjectedDefinition(keys: GeoKeys): string {
+function buildProjectionTerms(keys: GeoKeys): string {
   const projection = PROJECTIONS_BY_METHOD_CODE[keys.ProjCoordTransGeoKey ?? USER_DEFINED]
   if (projection === undefined)
     throw createCrsError(`projection method ${keys.ProjCoordTransGeoKey}`)
@@ -120,7 +128,7 @@ function buildProjectedDefinition(keys: GeoKeys): string {
       .map(([name, value]) => `+${name}=${value}`),
     `+x_0=${falseEasting * metresPerUnit} +y_0=${falseNorthing * metresPerUnit} +to_meter=${metresPerUnit}`,
   ]
-  return getGeographicDefinition(keys).replace("+proj=longlat", terms.join(" "))
+  return terms.join(" ")
 }
 
 function createCrsError(description: string): Error {

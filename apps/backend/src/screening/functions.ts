@@ -1,0 +1,5 @@
+import type { BackendDependencies } from "../dependencies"
+
+export function createScreeningFunctions(_dependencies: BackendDependencies): object {
+  return {}
+}
