@@ -56,6 +56,9 @@ export interface Project extends SyncedDocument, CreatedByUser {
 export const NEW_PROJECT_STATE = {
   phase: "screening",
   phaseStartTimes: {},
+  flightIntervalDays: null,
   openIssueCount: 0,
   summary: null,
 } satisfies Partial<Project>
+
+export const PROJECT_DELETED_MESSAGE = "This project has been deleted."

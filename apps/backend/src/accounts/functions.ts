@@ -1,0 +1,5 @@
+import type { BackendDependencies } from "../dependencies"
+
+export function createAccountFunctions(_dependencies: BackendDependencies): object {
+  return {}
+}

@@ -1,0 +1,75 @@
+import {
+  type CollectionName,
+  type DocumentTypes,
+  getCollectionPath,
+  type ScopeId,
+} from "@acrewatt/domain/sync/collections"
+import {
+  type DocumentWrite,
+  getServerWriteFields,
+  type WriteStamp,
+} from "@acrewatt/domain/sync/document-write"
+import { decodeDocument, encodeFields } from "@acrewatt/domain/sync/firestore-encoding"
+import {
+  type CollectionReference,
+  FieldValue,
+  getFirestore,
+  type Transaction,
+} from "firebase-admin/firestore"
+
+/** An organisation, and within it a project id or `ORG_SCOPE`. */
+export interface Scope {
+  orgId: string
+  projectId: ScopeId
+}
+
+export function getCollection(
+  { orgId, projectId }: Scope,
+  collection: CollectionName,
+): CollectionReference {
+  return getFirestore().collection(getCollectionPath(orgId, projectId, collection))
+}
+
+/** Every server write goes through this, since phones pull only what has a newer `syncedAt`. */
+export function toFirestoreData(fields: Record<string, unknown>): Record<string, unknown> {
+  return { ...encodeFields(fields), syncedAt: FieldValue.serverTimestamp() }
+}
+
+/** Returns the document, which may be a tombstone. */
+export async function readDocument<Collection extends CollectionName>(
+  scope: Scope,
+  collection: Collection,
+  id: string,
+  transaction?: Transaction,
+): Promise<DocumentTypes[Collection] | undefined> {
+  const reference = getCollection(scope, collection).doc(id)
+  const data = (await (transaction ? transaction.get(reference) : reference.get())).data()
+  return data && decodeDocument<Collection>(id, data)
+}
+
+/** Returns the documents whose `field` equals `value`, with tombstones. */
+export async function queryDocuments<Collection extends CollectionName>(
+  scope: Scope,
+  collection: Collection,
+  { field, value }: { field: string; value: unknown },
+  transaction?: Transaction,
+): Promise<DocumentTypes[Collection][]> {
+  const query = getCollection(scope, collection).where(field, "==", value)
+  const { docs } = await (transaction ? transaction.get(query) : query.get())
+  return docs.map((snapshot) => decodeDocument<Collection>(snapshot.id, snapshot.data()))
+}
+
+/** `transaction` must have read each existing document, so that its `syncedAt` only ever rises. */
+export function addWrites(
+  transaction: Transaction,
+  scope: Scope,
+  writes: DocumentWrite[],
+  stamp: WriteStamp,
+): void {
+  for (const write of writes) {
+    const reference = getCollection(scope, write.collection).doc(write.documentId)
+    const data = toFirestoreData(getServerWriteFields(write, stamp))
+    if (write.operation === "create") transaction.set(reference, data)
+    else transaction.update(reference, data)
+  }
+}

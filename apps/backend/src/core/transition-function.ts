@@ -1,0 +1,134 @@
+import type { User } from "@acrewatt/domain/accounts/user"
+import {
+  type CollectionDocument,
+  getScopeId,
+  listSyncedCollections,
+} from "@acrewatt/domain/sync/collections"
+import {
+  type DocumentWrite,
+  getServerWriteFields,
+  mergeFields,
+  type WriteStamp,
+} from "@acrewatt/domain/sync/document-write"
+import { idSchema } from "@acrewatt/domain/sync/id-schema"
+import {
+  applyTransition,
+  DeletedDocumentError,
+  type DocumentQuery,
+  type Transition,
+  type TransitionRequest,
+  type TransitionResponse,
+} from "@acrewatt/domain/sync/transition"
+import { compact } from "es-toolkit"
+import { getFirestore, type Transaction } from "firebase-admin/firestore"
+import type { CallableOptions } from "firebase-functions/v2/https"
+import Joi from "joi"
+import { buildAuditWrite } from "./audit"
+import { type Callable, defineCallable } from "./callable"
+import { requireAccess, requireProject } from "./caller"
+import { addWrites, queryDocuments, readDocument, type Scope } from "./documents"
+
+interface TransitionCall<Input> {
+  actor: User
+  scope: Scope
+  stamp: WriteStamp
+  input: Input
+}
+
+async function runQuery(
+  transaction: Transaction,
+  scope: Scope,
+  query: DocumentQuery,
+): Promise<CollectionDocument[]> {
+  const { collection } = query
+  const documents =
+    "id" in query
+      ? compact([await readDocument(scope, collection, query.id, transaction)])
+      : await queryDocuments(scope, collection, query, transaction)
+  return documents.map((document) => ({ collection, document }))
+}
+
+/** Returns `stored` with `writes` applied, limited to the collections that phones cache. */
+function listResults(
+  stored: CollectionDocument[],
+  writes: DocumentWrite[],
+  { scope, stamp }: TransitionCall<unknown>,
+): CollectionDocument[] {
+  const results = new Map(
+    stored.map((entry) => [`${entry.collection}/${entry.document.id}`, entry]),
+  )
+  for (const write of writes) {
+    const key = `${write.collection}/${write.documentId}`
+    const document = mergeFields(
+      write.documentId,
+      results.get(key)?.document,
+      getServerWriteFields(write, stamp),
+    )
+    results.set(key, { collection: write.collection, document })
+  }
+  return [...results.values()].filter(({ collection }) =>
+    listSyncedCollections(getScopeId(scope.projectId, collection)).includes(collection),
+  )
+}
+
+async function commitTransition<Input>(
+  transaction: Transaction,
+  transition: Transition<Input>,
+  call: TransitionCall<Input>,
+): Promise<TransitionResponse> {
+  const { actor, scope, stamp, input } = call
+  const [project, earlierEntry, queryResults] = await Promise.all([
+    requireProject(scope, transaction),
+    readDocument(scope, "auditEntries", stamp.mutationId, transaction),
+    Promise.all(transition.listQueries(input).map((query) => runQuery(transaction, scope, query))),
+  ])
+  const documents = queryResults.flat()
+  // The audit entry has the id of the mutation, so a repeated call finds its own result.
+  if (earlierEntry)
+    return { outcome: earlierEntry.outcome, documents: listResults(documents, [], call) }
+
+  try {
+    const result = applyTransition(transition, input, { ...stamp, actor, project, documents })
+    const writes = [...result.writes, buildAuditWrite(transition.name, actor, stamp, result)]
+    addWrites(transaction, scope, writes, stamp)
+    return {
+      outcome: result.isSuperseded ? "superseded" : "applied",
+      documents: listResults(documents, writes, call),
+    }
+  } catch (error) {
+    if (!(error instanceof DeletedDocumentError)) throw error
+    return { outcome: "deleted", documents: listResults(documents, [], call) }
+  }
+}
+
+interface TransitionFunctionOptions<Input> extends CallableOptions {
+  /** Adds data that only the server has to the validated input, before the transaction. */
+  completeInput?: (input: Input, scope: Scope) => Promise<Input>
+}
+
+/** Defines the function that phones call from their queue. Export it as `transition.name`. */
+export function defineTransitionFunction<Input>(
+  transition: Transition<Input>,
+  { completeInput, ...options }: TransitionFunctionOptions<Input> = {},
+): Callable<TransitionResponse> {
+  const schema = Joi.object<TransitionRequest<Input>>({
+    mutationId: idSchema,
+    projectId: idSchema,
+    editedAt: Joi.number().integer().min(0),
+    input: transition.inputSchema,
+  })
+
+  return defineCallable(
+    schema,
+    async (data, request) => {
+      const actor = await requireAccess(request, transition.action)
+      const scope = { orgId: actor.orgId, projectId: data.projectId }
+      const stamp = { mutationId: data.mutationId, editedAt: Math.min(data.editedAt, Date.now()) }
+      const input = completeInput ? await completeInput(data.input, scope) : data.input
+      return getFirestore().runTransaction((transaction) =>
+        commitTransition(transaction, transition, { actor, scope, stamp, input }),
+      )
+    },
+    options,
+  )
+}

@@ -1,0 +1,3 @@
+export function createDocumentFunctions(): object {
+  return {}
+}

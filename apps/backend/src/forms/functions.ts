@@ -1,0 +1,3 @@
+export function createFormFunctions(): object {
+  return {}
+}

@@ -1,0 +1,3 @@
+export function createIssueFunctions(): object {
+  return {}
+}

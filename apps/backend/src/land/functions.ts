@@ -1,0 +1,3 @@
+export function createLandFunctions(): object {
+  return {}
+}

@@ -1,0 +1,3 @@
+export function createOperationFunctions(): object {
+  return {}
+}

@@ -1,0 +1,3 @@
+export function createSummaryFunctions(): object {
+  return {}
+}

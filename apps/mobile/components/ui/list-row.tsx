@@ -1,0 +1,62 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import type { ReactNode } from "react"
+import { Pressable, View } from "react-native"
+import { cn } from "@/lib/cn"
+import { Icon } from "./icon"
+import { Text } from "./text"
+
+export interface ListRowProps {
+  title: string
+  subtitle?: string
+  leading?: ReactNode
+  /** Defaults to a chevron on a pressable row. */
+  trailing?: ReactNode
+  /** Shown under the subtitle, such as a row of chips. */
+  children?: ReactNode
+  onPress?: () => void
+  isDestructive?: boolean
+  className?: string
+}
+
+/** A row with its own gutter. Inside `ScreenScrollView`, put it in a `Panel` or use `-mx-4`. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  onPress,
+  isDestructive,
+  className,
+}: ListRowProps): ReactNode {
+  const rowClassName = cn("min-h-14 flex-row items-center gap-3 px-4 py-3", className)
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text numberOfLines={2} className={cn("font-medium", isDestructive && "text-danger-text")}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {children}
+      </View>
+      {trailing}
+    </>
+  )
+
+  if (!onPress) return <View className={rowClassName}>{content}</View>
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={cn(rowClassName, "active:bg-muted")}
+    >
+      {content}
+      {trailing === undefined && <Icon as={ChevronRight} className="text-muted-foreground" />}
+    </Pressable>
+  )
+}
+
+export function Separator(): ReactNode {
+  return <View className="mx-4 h-px bg-border" />
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native"
+import ArrowLeft from "lucide-react-native/icons/arrow-left"
+import X from "lucide-react-native/icons/x"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { IconButton } from "./icon-button"
+import { Text } from "./text"
+
+interface ScreenHeaderProps {
+  title: string
+  subtitle?: string
+  /** Replaces the back button. */
+  leading?: ReactNode
+  trailing?: ReactNode
+}
+
+export function BackButton({ variant }: { variant?: "floating" }): ReactNode {
+  const navigation = useNavigation()
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      label="Back"
+      variant={variant}
+      onPress={() => navigation.goBack()}
+    />
+  )
+}
+
+/** Leads the header of a form in place of the back button. */
+export function CloseButton(): ReactNode {
+  const navigation = useNavigation()
+  return <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading = <BackButton />,
+  trailing,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View className="min-h-14 flex-row items-center px-1">
+      <View className="min-w-12 grow basis-0 flex-row">{leading}</View>
+      <View className="max-w-[54%] items-center py-1">
+        <Text role="heading" numberOfLines={1} className="text-lg leading-6 font-bold">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-12 grow basis-0 flex-row justify-end">{trailing}</View>
+    </View>
+  )
+}

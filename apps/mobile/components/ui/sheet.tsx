@@ -1,0 +1,116 @@
+import * as Dialog from "@rn-primitives/dialog"
+import X from "lucide-react-native/icons/x"
+import { type ReactNode, useEffect } from "react"
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller"
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { scheduleOnRN } from "react-native-worklets"
+import { cn } from "@/lib/cn"
+import { IconButton } from "./icon-button"
+import { Text } from "./text"
+
+const SPRING = { duration: 250, dampingRatio: 1 }
+const ENTRY_OFFSET = 400
+const DISMISS_DISTANCE = 80
+/** The part of the screen that stays visible above a tall sheet. */
+const TOP_GAP = 32
+
+export interface SheetProps {
+  isOpen: boolean
+  onClose: () => void
+  title: string
+  /**
+   * Scrolls when it is tall. On a phone it renders in a portal, outside the caller's contexts and
+   * one render late, so keep the state of text fields in a component inside the sheet.
+   */
+  children: ReactNode
+  /** Buttons that stay visible under the content. */
+  footer?: ReactNode
+  /** Applies to the content. Use `gap-0 px-0` for list rows. */
+  className?: string
+}
+
+function SheetPanel({ onClose, title, children, footer, className }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
+  const maxHeight = useWindowDimensions().height - insets.top - TOP_GAP - keyboardHeight
+  const offset = useSharedValue(ENTRY_OFFSET)
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+
+  useEffect(() => offset.set(withSpring(0, SPRING)), [offset])
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose)
+      offset.set(withSpring(0, SPRING))
+    })
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <Animated.View style={slideStyle}>
+        <Dialog.Content aria-label={title}>
+          <View
+            className="w-full max-w-xl self-center rounded-t-3xl bg-card"
+            style={{ maxHeight, paddingBottom: insets.bottom }}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} className="pt-2">
+                <View className="h-1 w-10 self-center rounded-full bg-border" />
+                <View className="min-h-14 justify-center py-2 pr-16 pl-4">
+                  <Dialog.Title asChild>
+                    <Text variant="heading" numberOfLines={3}>
+                      {title}
+                    </Text>
+                  </Dialog.Title>
+                </View>
+              </View>
+            </GestureDetector>
+            <IconButton
+              icon={X}
+              label="Close"
+              onPress={onClose}
+              className="absolute top-4 right-1 outline-none"
+            />
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              className="grow-0"
+            >
+              <View className={cn("gap-4 px-4 pb-4", className)}>{children}</View>
+            </ScrollView>
+            {footer ? <View className="flex-row gap-3 px-4 pt-2 pb-4">{footer}</View> : null}
+          </View>
+        </Dialog.Content>
+      </Animated.View>
+    </KeyboardStickyView>
+  )
+}
+
+/** A modal bottom sheet. It closes by drag, backdrop, close button and Android's back button. */
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen, onClose } = props
+
+  // A keyboard that the screen beneath has opened would cover the sheet.
+  useEffect(() => {
+    if (isOpen && Keyboard.isVisible()) Keyboard.dismiss()
+  }, [isOpen])
+
+  if (!isOpen) return null
+  return (
+    <Dialog.Root open onOpenChange={() => onClose()} style={styles.root}>
+      <Dialog.Portal>
+        <View className="absolute inset-0 justify-end overflow-hidden bg-black/50">
+          <Dialog.Overlay tabIndex={-1} style={StyleSheet.absoluteFill} />
+          <SheetPanel {...props} />
+        </View>
+      </Dialog.Portal>
+    </Dialog.Root>
+  )
+}
+
+/** The root is an empty view, which must not take part in its parent's layout. */
+const styles = StyleSheet.create({ root: { position: "absolute" } })

@@ -1,0 +1,52 @@
+import { range } from "es-toolkit"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated"
+import { cn } from "@/lib/cn"
+
+const PULSE = {
+  animationName: { to: { opacity: 0.5 } },
+  animationDuration: 800,
+  animationDirection: "alternate",
+  animationIterationCount: "infinite",
+} satisfies CSSAnimationProperties
+
+/** One grey block. Size it with `className`, inside a `SkeletonGroup`. */
+export function Skeleton({ className }: { className: string }): ReactNode {
+  return <View className={cn("rounded-xl bg-muted", className)} />
+}
+
+export function SkeletonGroup({
+  children,
+  className,
+}: {
+  children: ReactNode
+  className?: string
+}): ReactNode {
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={useReducedMotion() ? undefined : PULSE}
+    >
+      <View className={cn("gap-4", className)}>{children}</View>
+    </Animated.View>
+  )
+}
+
+export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
+  return (
+    <SkeletonGroup className="gap-6 p-4">
+      {range(rowCount).map((index) => (
+        <View key={index} className="flex-row items-center gap-3">
+          <Skeleton className="size-11" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-1/2" />
+            <Skeleton className="h-3 w-3/4" />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  )
+}

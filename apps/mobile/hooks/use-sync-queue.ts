@@ -1,0 +1,41 @@
+import { throttle } from "es-toolkit"
+import { useEffect, useState } from "react"
+import { useStore } from "zustand"
+import type { Notice } from "@/stores/notice-store"
+import { listQueueItems, type QueueItem } from "@/sync/queue-items"
+import { usePreferences, useWorkspace } from "./use-workspace"
+
+/** A draining queue changes hundreds of times a second. */
+const REFRESH_INTERVAL_MS = 200
+
+interface SyncQueue {
+  items: QueueItem[]
+  notices: Notice[]
+  /** Damaged files of unsent work that the user has not been told about. */
+  unreadablePaths: string[]
+}
+
+export function useSyncQueue(): SyncQueue {
+  const workspace = useWorkspace()
+  const { reportedPaths } = usePreferences()
+  const notices = useStore(workspace.notices, (state) => state.items)
+  const [items, setItems] = useState(() => listQueueItems(workspace))
+
+  useEffect(() => {
+    const { view, uploads, pushRunner, uploadRunner, connection } = workspace
+    const refreshItems = throttle(() => setItems(listQueueItems(workspace)), REFRESH_INTERVAL_MS)
+    const sources = [view, uploads, pushRunner, uploadRunner, connection]
+    const unsubscribers = sources.map((source) => source.subscribe(refreshItems))
+    refreshItems()
+    return () => {
+      refreshItems.cancel()
+      unsubscribers.forEach((unsubscribe) => unsubscribe())
+    }
+  }, [workspace])
+
+  const unreadablePaths = [workspace.drafts, workspace.mutations, workspace.uploads]
+    .flatMap((store) => store.getState().unreadablePaths)
+    .filter((path) => !reportedPaths.includes(path))
+
+  return { items, notices: [...notices.values()], unreadablePaths }
+}

@@ -1,0 +1,43 @@
+import { kebabCase, zipObject } from "es-toolkit"
+import { useMemo } from "react"
+import { useCSSVariable, useUniwind } from "uniwind"
+import type { Tone } from "@/lib/tones"
+
+const COLOR_NAMES = [
+  "background",
+  "foreground",
+  "card",
+  "muted",
+  "mutedForeground",
+  "border",
+  "input",
+  "success",
+  "successText",
+  "warning",
+  "warningText",
+  "info",
+  "infoText",
+  "danger",
+  "dangerText",
+  "mapWater",
+  "mapLand",
+  "mapPower",
+] as const
+
+const VARIABLE_NAMES = COLOR_NAMES.map((name) => `--color-${kebabCase(name)}`)
+
+export type ThemeColors = Record<(typeof COLOR_NAMES)[number], string>
+
+/** Returns the colours of global.css, for maps, charts and other props that take no class name. */
+export function useThemeColors(): ThemeColors {
+  const values = useCSSVariable(VARIABLE_NAMES).join(";")
+  return useMemo(() => zipObject([...COLOR_NAMES], values.split(";")), [values])
+}
+
+export function useIsDarkTheme(): boolean {
+  return useUniwind().theme === "dark"
+}
+
+export function getToneColor(colors: ThemeColors, tone: Tone): string {
+  return tone === "neutral" ? colors.mutedForeground : colors[tone]
+}

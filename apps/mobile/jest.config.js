@@ -1,0 +1,48 @@
+/** Large CommonJS packages. Many of the others ship only ES modules, JSX or TypeScript. */
+const PACKAGES_WITHOUT_TRANSFORM = [
+  "@?firebase(-admin)?",
+  "@google-cloud",
+  "@grpc",
+  "@babel",
+  "@react-native/babel-preset",
+  "google-[^/]+",
+  "protobufjs",
+  "date-fns",
+  "es-toolkit",
+  "joi",
+  "react",
+  "react-test-renderer",
+  "sharp",
+]
+
+function buildProject(platform) {
+  const babelTransform = [
+    "babel-jest",
+    { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+  ]
+  return {
+    preset: `jest-expo/${platform}`,
+    rootDir: `${__dirname}/../..`,
+    roots: ["<rootDir>/apps/mobile"],
+    testMatch: ["**/*.test.tsx"],
+    // Resolves Firebase to its Node build, which can reach the emulators from Jest.
+    testEnvironment: "node",
+    transform: {
+      "\\.mjs$": babelTransform,
+      "\\.[jt]sx?$": babelTransform,
+    },
+    transformIgnorePatterns: [`/node_modules/(${PACKAGES_WITHOUT_TRANSFORM.join("|")})/`],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/apps/mobile/$1" },
+    setupFilesAfterEnv: ["<rootDir>/apps/mobile/test-support/jest-setup.ts"],
+  }
+}
+
+// Without this, Expo replaces `fetch` with a stub that never answers.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1"
+
+module.exports = {
+  projects: [buildProject("ios"), buildProject("android")],
+  testTimeout: 180_000,
+  // The Firebase clients keep their connections open.
+  forceExit: true,
+}

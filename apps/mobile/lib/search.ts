@@ -1,0 +1,13 @@
+import { deburr } from "es-toolkit"
+
+/** Returns `text` in the form that searches compare: lower case and without accents. */
+export function normalizeSearchText(text: string): string {
+  const lowerCaseText = text.toLowerCase()
+  return /^[ -~]*$/.test(lowerCaseText) ? lowerCaseText : deburr(lowerCaseText)
+}
+
+/** Returns a test of whether a normalized text holds every word of `query`, in any order. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean)
+  return (normalizedText) => words.every((word) => normalizedText.includes(word))
+}

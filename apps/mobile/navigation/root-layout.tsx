@@ -1,0 +1,16 @@
+import { PortalHost } from "@rn-primitives/portal"
+import type { ReactElement, ReactNode } from "react"
+import { ConfirmationHost } from "@/components/ui/confirmation-host"
+import { ToastHost } from "@/components/ui/toast-host"
+
+/** Draws sheets and toasts above every screen, where they can still navigate. */
+export function renderRootLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <ConfirmationHost />
+      <PortalHost />
+      <ToastHost />
+    </>
+  )
+}

@@ -1,0 +1,48 @@
+import { createStaticNavigation, DefaultTheme, type Theme } from "@react-navigation/native"
+import { type ReactNode, useEffect } from "react"
+import { Uniwind } from "uniwind"
+import { useSessionState } from "@/hooks/use-services"
+import { useIsDarkTheme, useThemeColors } from "@/hooks/use-theme-colors"
+import { RootStack } from "./root-stack"
+
+const Navigation = createStaticNavigation(RootStack)
+
+function useNavigationTheme(): Theme {
+  const { background, foreground, border, danger } = useThemeColors()
+  return {
+    dark: useIsDarkTheme(),
+    colors: {
+      background,
+      card: background,
+      primary: foreground,
+      text: foreground,
+      border,
+      notification: danger,
+    },
+    fonts: DefaultTheme.fonts,
+  }
+}
+
+export function RootNavigator(): ReactNode {
+  const { workspace } = useSessionState()
+  const theme = useNavigationTheme()
+
+  useEffect(() => {
+    Uniwind.setTheme(workspace?.preferences.getState().theme ?? "system")
+    return workspace?.preferences.subscribe((preferences) => Uniwind.setTheme(preferences.theme))
+  }, [workspace])
+
+  return (
+    <Navigation
+      // No screen or its state outlives a change of user or organisation.
+      key={workspace && `${workspace.userId}/${workspace.orgId}`}
+      theme={theme}
+      linking={{
+        enabled: "auto",
+        prefixes: ["acrewatt://"],
+        config: { initialRouteName: "Projects" },
+      }}
+      documentTitle={{ enabled: false }}
+    />
+  )
+}

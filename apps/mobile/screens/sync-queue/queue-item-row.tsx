@@ -1,0 +1,91 @@
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { compact } from "es-toolkit"
+import type { LucideIcon } from "lucide-react-native"
+import Clock from "lucide-react-native/icons/clock"
+import CloudAlert from "lucide-react-native/icons/cloud-alert"
+import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import RefreshCw from "lucide-react-native/icons/refresh-cw"
+import Wifi from "lucide-react-native/icons/wifi"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/ui/button"
+import { IconTile } from "@/components/ui/icon"
+import { ListRow } from "@/components/ui/list-row"
+import { ProgressBar } from "@/components/ui/progress-bar"
+import { Text } from "@/components/ui/text"
+import { TONE_TEXT_CLASSES } from "@/components/ui/tone-classes"
+import { useAction } from "@/hooks/use-action"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { cn } from "@/lib/cn"
+import { requestConfirmation } from "@/lib/confirmation"
+import { formatCount } from "@/lib/format-number"
+import type { Tone } from "@/lib/tones"
+import { discardQueueItem, type QueueItem, type QueueItemState } from "@/sync/queue-items"
+
+const APPEARANCES: Record<
+  QueueItemState["status"],
+  { text: string; icon: LucideIcon; tone: Tone }
+> = {
+  waiting: { text: "Waiting to sync", icon: Clock, tone: "warning" },
+  waitingForWifi: { text: "Waiting for Wi-Fi", icon: Wifi, tone: "warning" },
+  sending: { text: "Sending", icon: CloudUpload, tone: "info" },
+  retrying: { text: "Sending failed. It will be tried again.", icon: RefreshCw, tone: "warning" },
+  refused: { text: "Not sent.", icon: CloudAlert, tone: "danger" },
+}
+
+export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
+  const workspace = useWorkspace()
+  const retry = useAction(workspace.connection.reconnect)
+  const discard = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: "Discard this work?",
+      message: `“${item.label}” exists only on this phone. Export it first if you may need it.`,
+      confirmLabel: "Discard",
+      isDestructive: true,
+    })
+    if (isConfirmed) await discardQueueItem(workspace, item)
+  })
+
+  const { state, label, fileCount } = item
+  const { text, icon, tone } = APPEARANCES[state.status]
+  const projectName = workspace.view.getDocument(ORG_SCOPE, "projects", item.projectId)?.name
+  const subtitle = compact([
+    projectName,
+    fileCount > 0 && `${formatCount(fileCount, "file")} to send`,
+  ]).join(" · ")
+
+  return (
+    <ListRow
+      title={label}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone={tone} />}
+      className="items-start"
+    >
+      <Text className={cn("text-sm font-medium", TONE_TEXT_CLASSES[tone])}>
+        {state.status === "refused" ? `${text} ${state.reason}` : text}
+      </Text>
+      {state.status === "sending" && fileCount > 0 && (
+        <ProgressBar
+          label={`Upload of ${label}`}
+          fraction={item.uploadProgress}
+          tone="info"
+          className="mt-2"
+        />
+      )}
+      {(state.status === "refused" || state.status === "retrying") && (
+        <View className="mt-2 flex-row gap-2">
+          <Button
+            label="Retry"
+            size="small"
+            variant="secondary"
+            onPress={retry.run}
+            isLoading={retry.isPending}
+          />
+          {state.status === "refused" && (
+            <Button label="Discard" size="small" variant="ghost" onPress={discard.run} />
+          )}
+        </View>
+      )}
+    </ListRow>
+  )
+}

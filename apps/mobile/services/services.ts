@@ -1,0 +1,27 @@
+import type { AuthService } from "./auth"
+import type { CloudFunctions } from "./cloud-functions"
+import type { FileSharing } from "./file-sharing"
+import type { FileSystem } from "./file-system"
+import type { MapServices } from "./map-services"
+import type { MediaStore } from "./media-store"
+import type { Network } from "./network"
+import type { RemoteDatabase } from "./remote-database"
+
+/** The services that the stores and the sync engine use. */
+export interface SyncServices {
+  auth: AuthService
+  database: RemoteDatabase
+  functions: CloudFunctions
+  fileSystem: FileSystem
+  network: Network
+  /** Null in a build with no media vendor: original files then stay on the phone. */
+  mediaStore: MediaStore | null
+  createId: () => string
+  getDeviceTimeMs: () => number
+}
+
+/** Everything that differs between phone, browser and development. An entry point builds it. */
+export interface Services extends SyncServices {
+  map: MapServices
+  fileSharing: FileSharing
+}

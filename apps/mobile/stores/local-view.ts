@@ -1,0 +1,138 @@
+import {
+  type CollectionName,
+  type DocumentTypes,
+  getScopeId,
+  type ScopeId,
+} from "@acrewatt/domain/sync/collections"
+import {
+  getOwnerWriteFields,
+  getServerWriteFields,
+  mergeFields,
+} from "@acrewatt/domain/sync/document-write"
+import { once } from "es-toolkit"
+import { shallow } from "zustand/vanilla/shallow"
+import type { DocumentCache, DocumentsById } from "./document-cache"
+import type { ItemStore } from "./item-store"
+import { listInQueueOrder, type Mutation } from "./mutation-store"
+
+/**
+ * What screens show: the cached server documents with the queued mutations applied on top. A result
+ * keeps its identity until its collection changes, so it can be a dependency of `useMemo`.
+ */
+export interface LocalView {
+  /** Returns the documents that are not deleted, in no particular order. */
+  listDocuments: <Collection extends CollectionName>(
+    projectId: ScopeId,
+    collection: Collection,
+  ) => readonly DocumentTypes[Collection][]
+  /** Returns the document, which may be a tombstone. */
+  getDocument: <Collection extends CollectionName>(
+    projectId: ScopeId,
+    collection: Collection,
+    id: string,
+  ) => DocumentTypes[Collection] | undefined
+  /** Returns the first queued mutation of each document in `collection`, by document id. */
+  getPendingMutations: (
+    projectId: ScopeId,
+    collection: CollectionName,
+  ) => ReadonlyMap<string, Mutation>
+  subscribe: (listener: () => void) => () => void
+}
+
+interface CollectionView {
+  cached: DocumentsById | undefined
+  mutations: Mutation[]
+  edited: DocumentsById
+  pendingMutations: Map<string, Mutation>
+  listDocuments: () => DocumentTypes[CollectionName][]
+}
+
+function buildCollectionView(
+  collection: CollectionName,
+  cached: DocumentsById | undefined,
+  mutations: Mutation[],
+): CollectionView {
+  const edited: DocumentsById = new Map()
+  const pendingMutations = new Map<string, Mutation>()
+
+  for (const mutation of mutations) {
+    const getFields = mutation.call ? getServerWriteFields : getOwnerWriteFields
+    const stamp = { mutationId: mutation.id, editedAt: mutation.editedAt }
+    for (const write of mutation.writes) {
+      if (write.collection !== collection) continue
+      const id = write.documentId
+      if (!pendingMutations.has(id)) pendingMutations.set(id, mutation)
+      const current = edited.get(id) ?? cached?.get(id)
+      const isApplicable = write.operation === "create" ? !current : Boolean(current)
+      if (isApplicable) edited.set(id, mergeFields(id, current, getFields(write, stamp)))
+    }
+  }
+
+  const listDocuments = once(() => {
+    const unedited = [...(cached?.values() ?? [])].filter((document) => !edited.has(document.id))
+    return [...unedited, ...edited.values()].filter((document) => document.deletedAt === null)
+  })
+
+  return { cached, mutations, edited, pendingMutations, listDocuments }
+}
+
+export function createLocalView(
+  cache: DocumentCache,
+  mutationStore: ItemStore<Mutation>,
+): LocalView {
+  const viewsByScope = new Map<ScopeId, Partial<Record<CollectionName, CollectionView>>>()
+  let mutationsByKey = groupMutations()
+
+  function groupMutations(): Map<string, Mutation[]> {
+    const groups = new Map<string, Mutation[]>()
+    for (const mutation of listInQueueOrder(mutationStore)) {
+      for (const collection of new Set(mutation.writes.map((write) => write.collection))) {
+        const key = `${getScopeId(mutation.projectId, collection)}/${collection}`
+        if (!groups.has(key)) groups.set(key, [])
+        groups.get(key)?.push(mutation)
+      }
+    }
+    return groups
+  }
+
+  function getView(projectId: ScopeId, collection: CollectionName): CollectionView {
+    const scopeId = getScopeId(projectId, collection)
+    const cached = cache.getState().scopes[scopeId]?.[collection]
+    const mutations = mutationsByKey.get(`${scopeId}/${collection}`) ?? []
+    const views = viewsByScope.get(scopeId)
+    const previous = views?.[collection]
+    if (previous && previous.cached === cached && shallow(previous.mutations, mutations))
+      return previous
+
+    const view = buildCollectionView(collection, cached, mutations)
+    viewsByScope.set(scopeId, { ...views, [collection]: view })
+    return view
+  }
+
+  mutationStore.subscribe(() => {
+    mutationsByKey = groupMutations()
+  })
+
+  cache.subscribe(({ scopes }, previous) => {
+    for (const scopeId of Object.keys(previous.scopes)) {
+      if (!scopes[scopeId]) viewsByScope.delete(scopeId)
+    }
+  })
+
+  return {
+    listDocuments: (projectId, collection) =>
+      getView(projectId, collection).listDocuments() as DocumentTypes[typeof collection][],
+
+    getDocument(projectId, collection, id) {
+      const { edited, cached } = getView(projectId, collection)
+      return (edited.get(id) ?? cached?.get(id)) as DocumentTypes[typeof collection] | undefined
+    },
+
+    getPendingMutations: (projectId, collection) => getView(projectId, collection).pendingMutations,
+
+    subscribe(listener) {
+      const unsubscribers = [cache.subscribe(listener), mutationStore.subscribe(listener)]
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
+    },
+  }
+}

@@ -1,0 +1,30 @@
+import Joi from "joi"
+import type { UnitSystem } from "@/lib/units"
+import type { FileSystem } from "@/services/file-system"
+import { openValueStore, type ValueStore } from "./value-store"
+
+export interface Preferences {
+  unitSystem: UnitSystem
+  theme: "system" | "light" | "dark"
+  isVideoWifiOnly: boolean
+  /** Unreadable files that the user has been told about. */
+  reportedPaths: string[]
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  unitSystem: "metric",
+  theme: "system",
+  isVideoWifiOnly: false,
+  reportedPaths: [],
+}
+
+const preferencesSchema = Joi.object<Preferences>({
+  unitSystem: Joi.valid("metric", "us"),
+  theme: Joi.valid("system", "light", "dark"),
+  isVideoWifiOnly: Joi.boolean(),
+  reportedPaths: Joi.array().items(Joi.string()),
+})
+
+export function openPreferenceStore(files: FileSystem): Promise<ValueStore<Preferences>> {
+  return openValueStore(files, "preferences", preferencesSchema, DEFAULT_PREFERENCES)
+}

@@ -1,0 +1,28 @@
+import { ROLES } from "@acrewatt/domain/accounts/user"
+import Joi from "joi"
+import type { AuthUser, Membership } from "@/services/auth"
+import type { FileSystem } from "@/services/file-system"
+import { openValueStore, type ValueStore } from "./value-store"
+
+/** What the app starts from, without waiting for Auth. */
+export interface SavedSession {
+  user: AuthUser | null
+  /** By user id. A removed member's entry stays, so that their unsent work can still be exported. */
+  lastMemberships: Record<string, Membership>
+}
+
+const membershipSchema = Joi.object<Membership>({ orgId: Joi.string(), role: Joi.valid(...ROLES) })
+
+const sessionSchema = Joi.object<SavedSession>({
+  user: Joi.object<AuthUser>({
+    id: Joi.string(),
+    email: Joi.string().allow(""),
+    isEmailVerified: Joi.boolean(),
+    membership: membershipSchema.allow(null),
+  }).allow(null),
+  lastMemberships: Joi.object().pattern(Joi.string(), membershipSchema),
+})
+
+export function openSessionStore(files: FileSystem): Promise<ValueStore<SavedSession>> {
+  return openValueStore(files, "session", sessionSchema, { user: null, lastMemberships: {} })
+}

@@ -1,0 +1,56 @@
+import type { FileSystem } from "@/services/file-system"
+import { openCursorStore, type PullCursor } from "./cursor-store"
+import { createDocumentCache, type DocumentCache } from "./document-cache"
+import { createDownloadCache, type DownloadCache } from "./download-cache"
+import { type Draft, openDraftStore } from "./draft-store"
+import type { ItemStore } from "./item-store"
+import { createLocalView, type LocalView } from "./local-view"
+import { type Mutation, openMutationStore } from "./mutation-store"
+import { type Notice, openNoticeStore } from "./notice-store"
+import { openPreferenceStore, type Preferences } from "./preference-store"
+import { openUploadStore, type Upload } from "./upload-store"
+import type { ValueStore } from "./value-store"
+
+/** The local data of one user in one organisation. */
+export interface UserStores {
+  /** The user's own directory. See local-paths.ts. */
+  files: FileSystem
+  drafts: ItemStore<Draft>
+  mutations: ItemStore<Mutation>
+  uploads: ItemStore<Upload>
+  notices: ItemStore<Notice>
+  cursors: ItemStore<PullCursor>
+  preferences: ValueStore<Preferences>
+  cache: DocumentCache
+  downloads: DownloadCache
+  view: LocalView
+}
+
+export async function openUserStores(
+  files: FileSystem,
+  createId: () => string,
+): Promise<UserStores> {
+  const [drafts, mutations, uploads, notices, cursors, preferences] = await Promise.all([
+    openDraftStore(files),
+    openMutationStore(files),
+    openUploadStore(files),
+    openNoticeStore(files),
+    openCursorStore(files),
+    openPreferenceStore(files),
+  ])
+  const cache = createDocumentCache(files, cursors, createId)
+  const view = createLocalView(cache, mutations)
+  const downloads = createDownloadCache(files)
+  return {
+    files,
+    drafts,
+    mutations,
+    uploads,
+    notices,
+    cursors,
+    preferences,
+    cache,
+    downloads,
+    view,
+  }
+}

@@ -1,0 +1,91 @@
+import { getCollectionPath } from "@acrewatt/domain/sync/collections"
+import {
+  getOwnerWriteFields,
+  mergeFields,
+  type WriteStamp,
+} from "@acrewatt/domain/sync/document-write"
+import type {
+  MutationOutcome,
+  TransitionRequest,
+  TransitionResponse,
+} from "@acrewatt/domain/sync/transition"
+import type { RemoteDocument, RemoteWrite } from "@/services/remote-database"
+import { isRemoteError, RemoteError } from "@/services/remote-error"
+import type { Mutation, QueuedWrite } from "@/stores/mutation-store"
+import type { SyncContext } from "./sync-context"
+
+interface WritePlan extends TransitionResponse {
+  writes: RemoteWrite[]
+}
+
+type DirectWrites = Pick<Mutation, "projectId" | "writes">
+
+/** Returns the outcome of `write` if `stored` already decides it, or null if it must be sent. */
+function getSettledOutcome(
+  write: QueuedWrite,
+  stored: RemoteDocument,
+  { mutationId, editedAt }: WriteStamp,
+): MutationOutcome | null {
+  // Ids are unique to one create, so an existing document means that an acknowledgement was lost.
+  if (write.operation === "create" || stored.mutationId === mutationId) return "applied"
+  if (stored.deletedAt !== null) return write.operation === "delete" ? "applied" : "deleted"
+  const hasConflict = stored.mutationId !== write.baseMutationId
+  return hasConflict && stored.updatedAt > editedAt ? "superseded" : null
+}
+
+/** Sends the writes of a document's owner. Sending them again has no further effect. */
+export async function sendDirectWrites(
+  { services: { database }, orgId }: SyncContext,
+  { projectId, writes }: DirectWrites,
+  stamp: WriteStamp,
+): Promise<TransitionResponse> {
+  const getPath = (write: QueuedWrite): string =>
+    `${getCollectionPath(orgId, projectId, write.collection)}/${write.documentId}`
+
+  function buildPlan(storedDocuments: (RemoteDocument | undefined)[]): WritePlan {
+    const plan: WritePlan = { outcome: "applied", documents: [], writes: [] }
+    for (const [index, write] of writes.entries()) {
+      const { collection, documentId, operation } = write
+      const stored = storedDocuments[index]
+      if (!stored && operation !== "create") {
+        throw new RemoteError("refused", `Document ${getPath(write)} does not exist`)
+      }
+      const outcome = stored && getSettledOutcome(write, stored, stamp)
+      if (outcome) {
+        if (outcome !== "applied") plan.outcome = outcome
+        plan.documents.push({ collection, document: stored })
+        continue
+      }
+      // The rules require `updatedAt` to rise, which also stops a delayed duplicate request.
+      const editedAt = Math.max(stamp.editedAt, (stored?.updatedAt ?? 0) + 1)
+      const fields = getOwnerWriteFields(write, { ...stamp, editedAt })
+      plan.writes.push({ path: getPath(write), isCreate: !stored, fields })
+      plan.documents.push({ collection, document: mergeFields(documentId, stored, fields) })
+    }
+    return plan
+  }
+
+  if (writes.every((write) => write.operation === "create")) {
+    // New documents need no read. The rules refuse a repeat, which the transaction then recognises.
+    try {
+      const plan = buildPlan([])
+      await database.commitBatch(plan.writes)
+      return plan
+    } catch (error) {
+      if (!isRemoteError(error, "refused")) throw error
+    }
+  }
+  return database.runTransaction(writes.map(getPath), buildPlan)
+}
+
+export function sendMutation(
+  context: SyncContext,
+  mutation: Mutation,
+): Promise<TransitionResponse> {
+  const stamp = { mutationId: mutation.id, editedAt: context.clock.correctEditTime(mutation) }
+  if (!mutation.call) return sendDirectWrites(context, mutation, stamp)
+
+  const { name, input } = mutation.call
+  const request: TransitionRequest<object> = { ...stamp, projectId: mutation.projectId, input }
+  return context.services.functions.call<TransitionResponse>(name, request)
+}

@@ -1,0 +1,115 @@
+import { isEqual, omit } from "es-toolkit"
+import pLimit from "p-limit"
+import { createStore, type StoreApi } from "zustand/vanilla"
+import type { AuthUser } from "@/services/auth"
+import type { SyncServices } from "@/services/services"
+import { openSessionStore, type SavedSession } from "@/stores/session-store"
+import { REQUEST_TIMEOUT_MS, runWithTimeout } from "./timeout"
+import { openWorkspace, type Workspace } from "./workspace"
+
+export interface SessionState {
+  user: AuthUser | null
+  /** Null while `user` is null or has not joined an organisation. */
+  workspace: Workspace | null
+  /** True after Auth ended the session, until the next sign-in. The queue is intact. */
+  hasExpired: boolean
+}
+
+/** Who is signed in, and their workspace. */
+export interface Session extends StoreApi<SessionState> {
+  /** Reads the user's claims again, as is needed after a function has changed them. */
+  refreshUser: () => Promise<void>
+  /** Closes the workspace of a removed member, so that they can join another organisation. */
+  leaveOrganization: () => Promise<void>
+  /** The user's local data stays, and syncs when they sign in again. */
+  signOut: () => Promise<void>
+  close: () => void
+}
+
+/** Resolves from the saved session, without waiting for Auth. */
+export async function openSession(
+  services: SyncServices,
+  requestTimeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<Session> {
+  const savedSession = await openSessionStore(services.fileSystem)
+  const store = createStore<SessionState>(() => ({
+    user: null,
+    workspace: null,
+    hasExpired: false,
+  }))
+  const runSerially = pLimit(1)
+  let { lastMemberships } = savedSession.getState()
+
+  async function saveSession(session: SavedSession): Promise<void> {
+    if (isEqual(session, savedSession.getState())) return
+    // Full storage must not block signing in or out. Auth corrects the session on the next start.
+    await savedSession
+      .saveChanges(session)
+      .catch((error) => console.warn("Cannot save the session", error))
+  }
+
+  async function getWorkspace(user: AuthUser): Promise<Workspace | null> {
+    const membership = lastMemberships[user.id]
+    if (!membership) return null
+    const { workspace } = store.getState()
+    if (workspace?.userId === user.id && workspace.orgId === membership.orgId) return workspace
+    return openWorkspace(services, {
+      ...membership,
+      userId: user.id,
+      isRemoved: user.membership === null,
+      requestTimeoutMs,
+      onUserRefreshed: (refreshedUser) => replaceUser(user.id, refreshedUser),
+      onSessionExpired: () => replaceUser(user.id, null),
+    })
+  }
+
+  async function applyUser(user: AuthUser | null, hasExpired = false): Promise<void> {
+    const previous = store.getState().workspace
+    // Closed first, so that nothing of one user is sent with another's token.
+    if (previous?.userId !== user?.id) previous?.close()
+    if (user?.membership) lastMemberships = { ...lastMemberships, [user.id]: user.membership }
+    await saveSession({ user, lastMemberships })
+    const workspace = user && (await getWorkspace(user))
+    if (workspace !== previous) previous?.close()
+    store.setState({ user, workspace, hasExpired })
+  }
+
+  /** Applies a workspace's report about `userId`, unless that user has signed out since. */
+  function replaceUser(userId: string, user: AuthUser | null): void {
+    void runSerially(async () => {
+      if (store.getState().user?.id === userId) await applyUser(user, user === null)
+    })
+  }
+
+  await runSerially(() => applyUser(savedSession.getState().user))
+  const unsubscribe = services.auth.subscribeToSignIn(
+    (user) => void runSerially(() => applyUser(user)),
+  )
+
+  return {
+    ...store,
+
+    async refreshUser() {
+      const { user } = await runWithTimeout(services.auth.refreshUser, requestTimeoutMs)
+      await runSerially(() => applyUser(user))
+      await store.getState().workspace?.connection.reconnect()
+    },
+
+    leaveOrganization: () =>
+      runSerially(async () => {
+        const { user } = store.getState()
+        if (user) lastMemberships = omit(lastMemberships, [user.id])
+        await applyUser(user)
+      }),
+
+    async signOut() {
+      await runSerially(() => applyUser(null))
+      await services.auth.signOut()
+    },
+
+    close() {
+      unsubscribe()
+      store.getState().workspace?.close()
+    },
+  }
+}

@@ -1,0 +1,12 @@
+import type { SyncServices } from "@/services/services"
+import type { UserStores } from "@/stores/user-stores"
+import type { ServerClock } from "./server-clock"
+
+/** What every part of the sync engine works with. */
+export interface SyncContext extends UserStores {
+  services: SyncServices
+  userId: string
+  orgId: string
+  clock: ServerClock
+  requestTimeoutMs: number
+}

@@ -1,0 +1,117 @@
+import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { sortBy } from "es-toolkit"
+import type { MediaStore } from "@/services/media-store"
+import { getMediaPath, getPreviewPath } from "@/stores/local-paths"
+import type { Upload } from "@/stores/upload-store"
+import type { Connection } from "./connection"
+import { sendDirectWrites } from "./send-mutation"
+import type { SyncContext } from "./sync-context"
+import { createTaskRunner, type TaskRunner } from "./task-runner"
+import { runWithTimeout } from "./timeout"
+import type { Writer } from "./writer"
+
+const UPLOAD_CONCURRENCY = 3
+
+export function isWaitingForWifi(
+  upload: Upload,
+  isVideoWifiOnly: boolean,
+  isCellular: boolean,
+): boolean {
+  return upload.kind === "video" && isVideoWifiOnly && isCellular
+}
+
+/** Sends every preview first, so that the office sees the photos, and then the originals. */
+export function startUploads(
+  context: SyncContext,
+  connection: Connection,
+  writer: Writer,
+): TaskRunner {
+  const { files, uploads, mutations, preferences, clock, requestTimeoutMs } = context
+  const { mediaStore } = context.services
+
+  async function uploadPreview({ id, projectId }: Upload): Promise<void> {
+    const path = getPreviewPath(projectId, id)
+    // A lost preview must not hold back the original.
+    if (!(await files.getSizeBytes(path))) return
+    await connection.ensureCalibrated()
+    const editedAt = clock.getTimeMs()
+    const jpegBase64 = await files.readBase64(path)
+    const write = buildCreate("mediaPreviews", id, {
+      projectId,
+      createdBy: context.userId,
+      createdAt: editedAt,
+      jpegBase64,
+    })
+    const writes = [{ ...write, baseMutationId: null }]
+    await runWithTimeout(
+      () => sendDirectWrites(context, { projectId, writes }, { mutationId: id, editedAt }),
+      requestTimeoutMs,
+    )
+  }
+
+  async function uploadOriginal(
+    store: MediaStore,
+    upload: Upload,
+    onProgress: (fraction: number) => void,
+  ): Promise<void> {
+    const { kind, mimeType, sizeBytes, storageKey } = upload
+    const path = getMediaPath(upload.projectId, storageKey)
+    if ((await files.getSizeBytes(path)) !== sizeBytes) {
+      throw new UserFacingError(`${upload.fileName} is missing or damaged on this phone.`)
+    }
+    const file = { uri: await files.getUri(path), kind, mimeType, sizeBytes }
+    await runWithTimeout(
+      (restartTimeout) =>
+        store.put(storageKey, file, (fraction) => {
+          restartTimeout()
+          onProgress(fraction)
+        }),
+      requestTimeoutMs,
+    )
+  }
+
+  async function runNextStep(
+    upload: Upload,
+    onProgress: (fraction: number) => void,
+  ): Promise<void> {
+    const { id, projectId, groupId, label } = upload
+    if (upload.isPreviewPending) {
+      await uploadPreview(upload)
+      // The user may have deleted the media in the meantime.
+      if (uploads.getItem(id)) await uploads.saveItem({ ...upload, isPreviewPending: false })
+    } else if (mediaStore) {
+      await uploadOriginal(mediaStore, upload, onProgress)
+      if (!uploads.getItem(id)) return
+      const writes = [buildUpdate("media", id, { uploadState: "done" })]
+      await writer.saveWrites({ mutationId: `${id}-uploaded`, projectId, groupId, label, writes })
+      await uploads.removeItem(id)
+    }
+  }
+
+  function isReady(upload: Upload): boolean {
+    // While its mutation is queued, a repeated push would queue a finished upload again.
+    if (mutations.getItem(upload.mutationId)) return false
+    if (context.view.getDocument(upload.projectId, "projects", upload.projectId)?.deletedAt)
+      return false
+    if (upload.isPreviewPending) return true
+    const { isVideoWifiOnly } = preferences.getState()
+    return (
+      mediaStore !== null &&
+      !isWaitingForWifi(upload, isVideoWifiOnly, connection.getState().isCellular)
+    )
+  }
+
+  const runner = createTaskRunner({
+    connection,
+    concurrency: UPLOAD_CONCURRENCY,
+    listReadyTasks: () =>
+      sortBy(uploads.listItems().filter(isReady), [
+        (upload) => !upload.isPreviewPending,
+        "sequence",
+      ]),
+    runTask: runNextStep,
+  })
+  for (const store of [uploads, mutations, preferences]) store.subscribe(runner.startReadyTasks)
+  return runner
+}

@@ -1,0 +1,81 @@
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { createScopedFileSystem } from "@/services/file-system"
+import type { SyncServices } from "@/services/services"
+import { openUserStores } from "@/stores/user-stores"
+import { type Connection, type ConnectionOptions, openConnection } from "./connection"
+import { type Pull, startPull } from "./pull"
+import { startPush } from "./push"
+import { openServerClock } from "./server-clock"
+import type { SyncContext } from "./sync-context"
+import type { TaskRunner } from "./task-runner"
+import { startUploads } from "./uploads"
+import { createWriter, type Writer } from "./writer"
+
+/** The local data and the running sync engine of one user in one organisation. */
+export interface Workspace extends SyncContext {
+  connection: Connection
+  writer: Writer
+  pull: Pull
+  pushRunner: TaskRunner
+  uploadRunner: TaskRunner
+  close: () => void
+}
+
+type WorkspaceOptions = ConnectionOptions &
+  Pick<SyncContext, "userId" | "orgId" | "requestTimeoutMs">
+
+/** Retries refused work when the plan is renewed, and clears a project when it is deleted. */
+function watchOrganization(
+  { cache, orgId }: SyncContext,
+  connection: Connection,
+  pull: Pull,
+): void {
+  cache.subscribe((state, previousState) => {
+    const current = state.scopes[ORG_SCOPE]
+    const previous = previousState.scopes[ORG_SCOPE]
+    if (!current || !previous) return
+
+    if (previous.orgs?.has(orgId) && current.orgs !== previous.orgs) void connection.reconnect()
+
+    if (current.projects === previous.projects) return
+    for (const { id, deletedAt } of current.projects?.values() ?? []) {
+      if (deletedAt !== null && previous.projects?.get(id)?.deletedAt === null) {
+        pull.clearProject(id).catch((error) => console.warn(`Cannot clear project ${id}`, error))
+      }
+    }
+  })
+}
+
+/** Resolves once the local data is readable. It never waits for the network. */
+export async function openWorkspace(
+  services: SyncServices,
+  options: WorkspaceOptions,
+): Promise<Workspace> {
+  const { userId, orgId, requestTimeoutMs } = options
+  const files = createScopedFileSystem(services.fileSystem, `users/${userId}/${orgId}`)
+  const [stores, clock] = await Promise.all([
+    openUserStores(files, services.createId),
+    openServerClock(files, services.getDeviceTimeMs),
+  ])
+  await stores.cache.loadScope(ORG_SCOPE)
+
+  const context: SyncContext = { ...stores, services, userId, orgId, clock, requestTimeoutMs }
+  const connection = openConnection(context, options)
+  const writer = createWriter(context, connection)
+  const pull = startPull(context, connection)
+  pull.retainScope(ORG_SCOPE)
+  watchOrganization(context, connection, pull)
+
+  return {
+    ...context,
+    connection,
+    writer,
+    pull,
+    pushRunner: startPush(context, connection),
+    uploadRunner: startUploads(context, connection, writer),
+    close() {
+      pull.close()
+      connection.close()
+    },
+  }
+}

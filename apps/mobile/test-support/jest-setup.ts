@@ -1,0 +1,9 @@
+// Each file in native-modules/setup replaces the native code beneath one group of services.
+import { readdirSync } from "node:fs"
+import { configure } from "@testing-library/react-native"
+
+configure({ asyncUtilTimeout: 40_000 })
+
+for (const fileName of readdirSync(`${__dirname}/native-modules/setup`)) {
+  require(`./native-modules/setup/${fileName}`)
+}

@@ -1,0 +1,3 @@
+@import "../../apps/mobile/global.css";
+
+@source "./*.tsx";

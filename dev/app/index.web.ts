@@ -1,0 +1,11 @@
+import "./global.css"
+import { registerRootComponent } from "expo"
+import { browserLocalPersistence } from "firebase/auth"
+import { createBrowserServices } from "@/services/browser/create-browser-services"
+import { createEmulatorClients } from "../emulator-clients"
+import { createDevApp } from "./create-dev-app"
+import { DEV_CONFIG } from "./dev-config"
+
+const firebase = createEmulatorClients(browserLocalPersistence)
+
+registerRootComponent(createDevApp(createBrowserServices(DEV_CONFIG, firebase)))

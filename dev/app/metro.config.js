@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require("expo/metro-config")
+const { withUniwindConfig } = require("uniwind/metro")
+
+module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+  cssEntryFile: "./global.css",
+  dtsFile: "../../apps/mobile/uniwind-types.d.ts",
+})

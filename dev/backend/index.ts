@@ -1,0 +1,7 @@
+import path from "node:path"
+import { createFunctions } from "../../apps/backend/src/create-functions"
+
+// The emulator runs the functions in dev/backend/dist.
+export default createFunctions({
+  regionsDirectory: path.resolve("../../../.cache/regions"),
+})

@@ -1,0 +1,39 @@
+import { rm } from "node:fs/promises"
+import { createFunctionsBundler } from "../../apps/backend/scripts/bundle-functions"
+import { startBaseMapServer } from "../county/base-map-server"
+import { DEMO_FILES_DIRECTORY } from "../seed/demo-values"
+import { BACKEND_PORTS, DEV_HOST } from "../settings"
+import { FUNCTIONS_DIRECTORY, startEmulators } from "./emulators"
+import { requireCommand, requireFreePorts } from "./prerequisites"
+import { serveDirectory } from "./serve-directory"
+
+/**
+ * Starts everything that the app talks to, runs `runCommand`, and ends the process with the exit
+ * code that it returns. `signal` aborts on Ctrl-C, and the emulators stop on every path.
+ */
+export async function runWithBackend(
+  runCommand: (signal: AbortSignal) => Promise<number>,
+): Promise<never> {
+  requireCommand(
+    "firebase",
+    'Install the Firebase CLI with "npm install --global firebase-tools@14".',
+  )
+  requireCommand("java", "The Firestore emulator needs Java 17 or later.")
+  await requireFreePorts(BACKEND_PORTS)
+
+  const bundler = await createFunctionsBundler("dev/backend/index.ts", FUNCTIONS_DIRECTORY)
+  await bundler.rebuild()
+  await bundler.watch()
+  await rm(DEMO_FILES_DIRECTORY, { recursive: true, force: true })
+  await serveDirectory(DEMO_FILES_DIRECTORY, BACKEND_PORTS.demoFiles)
+  await startBaseMapServer(DEV_HOST, BACKEND_PORTS.baseMap)
+
+  const interruption = new AbortController()
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
+    process.on(signal, () => interruption.abort())
+
+  console.log("Starting the Firebase emulators")
+  const stopEmulators = await startEmulators()
+  const exitCode = await runCommand(interruption.signal).finally(stopEmulators)
+  process.exit(exitCode)
+}

@@ -1,0 +1,12 @@
+// Builds the dev app for the browser and serves it, for the browser tests.
+import { execa } from "execa"
+import { APP_PORT } from "../settings"
+import { serveDirectory } from "./serve-directory"
+
+await execa("expo", ["export", "--platform", "web", "--no-minify"], {
+  cwd: "dev/app",
+  env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  preferLocal: true,
+  stdio: "inherit",
+})
+await serveDirectory("dev/app/dist", APP_PORT, true)

@@ -1,0 +1,49 @@
+import { defineConfig } from "@playwright/test"
+import which from "which"
+import { exitWithMessage } from "../dev/scripts/prerequisites"
+import { APP_PORT } from "../dev/settings"
+
+function findChromium() {
+  const commands = [process.env.CHROMIUM_PATH, "chromium", "chromium-browser", "google-chrome"]
+  const executablePath = commands
+    .map((command) => command && which.sync(command, { nothrow: true }))
+    .find(Boolean)
+  return (
+    executablePath || exitWithMessage("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.")
+  )
+}
+
+export default defineConfig({
+  outputDir: "../test-results",
+  reporter: "list",
+  forbidOnly: true,
+  workers: "50%",
+  timeout: 180_000,
+  expect: { timeout: 40_000 },
+  use: {
+    baseURL: `http://localhost:${APP_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "America/Chicago",
+    contextOptions: { reducedMotion: "reduce" },
+    actionTimeout: 40_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] },
+  },
+  projects: [
+    { name: "flows", testDir: "flows" },
+    {
+      name: "screenshots",
+      testDir: "screenshots",
+      timeout: 420_000,
+      use: { deviceScaleFactor: 1.5 },
+    },
+  ],
+  webServer: {
+    command: "tsx dev/scripts/serve-web-build.ts",
+    cwd: "..",
+    port: APP_PORT,
+    reuseExistingServer: true,
+    timeout: 900_000,
+  },
+})

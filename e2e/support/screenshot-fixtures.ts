@@ -1,0 +1,72 @@
+import path from "node:path"
+import { AxeBuilder } from "@axe-core/playwright"
+import type { Page } from "@playwright/test"
+import { seedDemoData } from "../../dev/seed/seed-demo-data"
+import { seedOrganization, type SeededOrganization } from "../../dev/seed/seed-organization"
+import { expect, test as base } from "./fixtures"
+
+const REPAINT_DELAY_MS = 400
+
+/** Caused by the test set-up: a cut network, software WebGL and reduced motion. */
+const EXPECTED_CONSOLE_MESSAGES =
+  /Failed to load resource|@firebase\/firestore|GL Driver Message|Reduced motion setting/
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(["wcag2a", "wcag2aa"])
+    .analyze()
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(
+      ({ id, nodes }) =>
+        `${id}: ${nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`,
+    )
+}
+
+interface Fixtures {
+  /** Saves the current screen in the light and dark themes, and checks its accessibility. */
+  captureScreen: (name: string) => Promise<void>
+}
+
+interface WorkerFixtures {
+  /** An organisation with the demo data. `DEMO_PARTS=land,forms` limits what is created. */
+  demo: SeededOrganization
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  demo: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, provide) => {
+      const organization = await seedOrganization()
+      await seedDemoData(organization, process.env.DEMO_PARTS?.split(","))
+      await provide(organization)
+    },
+    { scope: "worker", timeout: 300_000 },
+  ],
+
+  captureScreen: async ({ page }, provide) => {
+    const consoleMessages = new Set<string>()
+    page.on("console", (message) => {
+      const isProblem = ["error", "warning"].includes(message.type())
+      if (isProblem && !EXPECTED_CONSOLE_MESSAGES.test(message.text()))
+        consoleMessages.add(message.text().slice(0, 300))
+    })
+
+    await provide(async (name) => {
+      for (const colorScheme of ["dark", "light"] as const) {
+        await page.emulateMedia({ colorScheme })
+        await page.waitForTimeout(REPAINT_DELAY_MS)
+        await expect(page.locator("[data-map-loading=true]:visible")).toHaveCount(0)
+        await page.screenshot({
+          path: path.join(process.env.SCREENSHOT_DIRECTORY!, `${name}-${colorScheme}.png`),
+          style: '[aria-label="Developer menu"] { display: none }',
+        })
+      }
+      expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([])
+    })
+    expect([...consoleMessages]).toEqual([])
+  },
+})
+
+export { expect }
