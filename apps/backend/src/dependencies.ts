@@ -2,4 +2,6 @@
 export interface BackendDependencies {
   /** Holds one subdirectory for each region dataset. */
   regionsDirectory: string
+  /** Removes a project's original files from the media vendor. It can be called repeatedly. */
+  removeProjectMedia: (orgId: string, projectId: string) => Promise<void>
 }
