@@ -1,3 +1,6 @@
+import { assignParcels } from "./assign-parcels"
+import { updateLease } from "./update-lease"
+
 export function createLandFunctions(): object {
-  return {}
+  return { assignParcels, updateLease }
 }

@@ -3,9 +3,16 @@ import type { GeoPoint } from "../geometry"
 import type { FieldEdits } from "../sync/field-edits"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
+/** firestore.rules repeats these limits. */
+export const MAX_ISSUE_TITLE_LENGTH = 200
+export const MAX_ISSUE_TEXT_LENGTH = 10_000
+
 export const ISSUE_STATUSES = ["open", "ready_for_review", "closed"] as const
 
 export type IssueStatus = (typeof ISSUE_STATUSES)[number]
+
+/** An issue counts as open until it is closed. */
+export const UNCLOSED_ISSUE_STATUSES: IssueStatus[] = ["open", "ready_for_review"]
 
 export const ISSUE_STATUS_LABELS: Record<IssueStatus, string> = {
   open: "Open",

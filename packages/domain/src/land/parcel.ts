@@ -3,6 +3,10 @@ import type { AreaGeometry } from "../geometry"
 import type { FieldEdits } from "../sync/field-edits"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
+/** firestore.rules repeats these limits. */
+export const MAX_PARCEL_NUMBER_LENGTH = 80
+export const MAX_OWNER_REF_LENGTH = 500
+
 export const LEASE_STATUSES = ["unknown", "contacted", "negotiating", "signed", "declined"] as const
 
 export type LeaseStatus = (typeof LEASE_STATUSES)[number]

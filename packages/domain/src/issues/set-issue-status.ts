@@ -1,0 +1,59 @@
+import Joi from "joi"
+import { hasPermission } from "../accounts/permissions"
+import type { Actor } from "../accounts/user"
+import { buildUpdate } from "../sync/document-write"
+import { idSchema } from "../sync/id-schema"
+import { mergeEdits } from "../sync/merge-edits"
+import type { Transition } from "../sync/transition"
+import { UserFacingError } from "../user-facing-error"
+import { type Issue, ISSUE_STATUSES, type IssueStatus } from "./issue"
+
+export const CLOSE_ACCESS_MESSAGE =
+  "Only the person who raised an issue, an admin or the owner can close it."
+
+export function canCloseIssue(actor: Actor, issue: Pick<Issue, "createdBy">): boolean {
+  return issue.createdBy === actor.id || hasPermission(actor.role, "reviewRecords")
+}
+
+export function describeStatusChange(title: string, status: IssueStatus): string {
+  switch (status) {
+    case "open":
+      return `Reopened “${title}”`
+    case "ready_for_review":
+      return `Marked “${title}” as ready for review`
+    case "closed":
+      return `Closed “${title}”`
+  }
+}
+
+export const setIssueStatus: Transition<{ issueId: string; status: IssueStatus }> = {
+  name: "setIssueStatus",
+  action: "editIssues",
+  inputSchema: Joi.object({ issueId: idSchema, status: Joi.valid(...ISSUE_STATUSES) }),
+  listQueries: ({ issueId }) => [{ collection: "issues", id: issueId }],
+  apply({ issueId, status }, context) {
+    const issue = context.getDocument("issues", issueId)
+    if (status === "closed" && !canCloseIssue(context.actor, issue)) {
+      throw new UserFacingError(CLOSE_ACCESS_MESSAGE)
+    }
+
+    const entry = {
+      subjectIds: [issueId],
+      summary: describeStatusChange(issue.title, status),
+      details: { status },
+    }
+    // A request for review from a phone that had not seen the sign-off must not undo it.
+    if (issue.status === "closed" && status === "ready_for_review") {
+      return { ...entry, writes: [], isSuperseded: true }
+    }
+
+    const { update, isSuperseded } = mergeEdits<Pick<Issue, "status">>(issue, { status }, context)
+    const isClosed = (update.status ?? issue.status) === "closed"
+    const closedAt = isClosed ? (issue.closedAt ?? context.editedAt) : null
+    return {
+      ...entry,
+      writes: [buildUpdate("issues", issueId, { ...update, closedAt })],
+      isSuperseded,
+    }
+  },
+}
