@@ -1,3 +1,8 @@
+import { deleteReadings } from "./delete-readings"
+import { importReadings } from "./import-readings"
+import { setFlightInterval } from "./set-flight-interval"
+import { updateAssetHealth } from "./update-asset-health"
+
 export function createOperationFunctions(): object {
-  return {}
+  return { deleteReadings, importReadings, setFlightInterval, updateAssetHealth }
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { getAssetHealth } from "./asset-health"
+import { applyInspections, getAssetHealth } from "./asset-health"
 
 function buildRecord(createdAt, condition, correctsRecordId = null) {
   return { id: `record-${createdAt}`, createdAt, values: { condition }, correctsRecordId }
@@ -30,4 +30,10 @@ test("keeps a newer result when an older inspection is corrected", () => {
   ]
 
   expect(getAssetHealth(records).health).toBe("fault")
+})
+
+test("keeps the server's health while the phone lacks the inspection behind it", () => {
+  const asset = { id: "t1", health: "fault", healthSource: { recordId: "record-2", observedAt: 2 } }
+
+  expect(applyInspections([asset], [{ ...buildRecord(1, "OK"), assetId: "t1" }])).toEqual([asset])
 })

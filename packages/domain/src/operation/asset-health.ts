@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { groupBy, sortBy } from "es-toolkit"
 import type { FieldRecord } from "../forms/field-record"
 import { type Asset, ASSET_HEALTH_LABELS, ASSET_HEALTH_STATES, type AssetHealth } from "./asset"
 
@@ -30,4 +30,24 @@ export function getAssetHealth(records: AssetRecord[]): HealthFields {
     }
   }
   return newest
+}
+
+/** Returns `assets` with the health that the server will compute once it has all of `records`. */
+export function applyInspections(
+  assets: readonly Asset[],
+  records: readonly FieldRecord[],
+): Asset[] {
+  const recordsByAssetId = groupBy(
+    records.filter(({ assetId }) => assetId !== null),
+    ({ assetId }) => String(assetId),
+  )
+  return assets.map((asset) => {
+    const assetRecords = recordsByAssetId[asset.id] ?? []
+    // During a pull, the asset can arrive before the inspection that its health comes from.
+    const hasSourceRecord =
+      asset.healthSource === null ||
+      assetRecords.some(({ id }) => id === asset.healthSource?.recordId)
+    const healthFields = getAssetHealth(assetRecords)
+    return hasSourceRecord && healthFields.healthSource ? { ...asset, ...healthFields } : asset
+  })
 }

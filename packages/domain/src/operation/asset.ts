@@ -1,8 +1,7 @@
-import type { CalendarDate } from "../calendar-date"
 import type { GeoPoint } from "../geometry"
 import { type Phase, PHASES } from "../projects/project"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
-import { type Metric, METRICS } from "./metric"
+import type { ReadingSummary } from "./reading-summary"
 
 export const ASSET_TYPES = ["turbine", "inverter_block", "substation", "met_mast"] as const
 
@@ -29,14 +28,6 @@ export const ASSET_HEALTH_LABELS: Record<AssetHealth, string> = {
   offline: "Offline",
 }
 
-/** What the server holds of an asset's readings, so that a phone fetches only blocks that exist. */
-export interface ReadingSummary {
-  /** The last date with a reading, by metric and then by year. Only those with readings are present. */
-  lastDates: Partial<Record<Metric, Record<string, CalendarDate>>>
-  /** Increases with each change. A cached block of an earlier revision may be stale. */
-  revision: number
-}
-
 export interface Asset extends ProjectChild, CreatedByUser {
   type: AssetType
   label: string
@@ -61,21 +52,12 @@ export function isAssetPhase(phase: Phase): boolean {
   return PHASES.indexOf(phase) >= PHASES.indexOf("construction")
 }
 
-/** Returns the last date with a reading in each year and metric that has any, in ascending order. */
-export function listLastReadingDates(
-  assets: readonly Asset[],
-  metrics: readonly Metric[] = METRICS,
-): CalendarDate[] {
-  return assets
-    .flatMap(({ readingSummary }) =>
-      metrics.flatMap((metric) => Object.values(readingSummary?.lastDates[metric] ?? {})),
-    )
-    .sort()
+/** A substation meters the energy of other assets, so totals leave it out. */
+export function isGenerator({ type }: Pick<Asset, "type">): boolean {
+  return type === "turbine" || type === "inverter_block"
 }
 
-export function getLastReadingDate(
-  assets: readonly Asset[],
-  metrics?: readonly Metric[],
-): CalendarDate | undefined {
-  return listLastReadingDates(assets, metrics).at(-1)
+/** Returns a key that sorts T2 before T10. */
+export function getLabelSortKey({ label }: Pick<Asset, "label">): string {
+  return label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, "0"))
 }

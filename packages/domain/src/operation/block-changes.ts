@@ -1,9 +1,8 @@
-import { isEmptyObject, omit, omitBy, uniq } from "es-toolkit"
+import { uniq } from "es-toolkit"
 import { buildCreate, buildUpdate, type DocumentWrite } from "../sync/document-write"
 import type { DocumentQuery, TransitionContext } from "../sync/transition"
 import { UserFacingError } from "../user-facing-error"
-import type { Asset } from "./asset"
-import { aggregateByDay } from "./daily-aggregate"
+import { aggregateByDay, replacePeriod } from "./daily-aggregate"
 import type { Metric } from "./metric"
 import type { Reading } from "./reading"
 import {
@@ -14,6 +13,7 @@ import {
   getBlockId,
   MAX_BLOCK_VALUES_LENGTH,
 } from "./reading-block"
+import { EMPTY_READING_SUMMARY, updateReadingSummary } from "./reading-summary"
 
 interface BlockScope {
   assetId: string
@@ -70,37 +70,18 @@ export function buildBlockWrites(
     )
   }
 
-  let lastDates = asset.readingSummary?.lastDates[metric] ?? {}
+  let summary = asset.readingSummary ?? EMPTY_READING_SUMMARY
   for (const year of listYearsOf(months)) {
     let aggregates = decodeYearValues(storedValues.get(year))
     for (const month of months.filter((candidate) => candidate.startsWith(year))) {
       const readings = changeMonth(decodeMonthValues(storedValues.get(month)), month)
       writeBlock(month, encodeMonthValues(readings), encodeMonthValues([]))
-      aggregates = {
-        ...omit(
-          aggregates,
-          Object.keys(aggregates).filter((date) => date.startsWith(month)),
-        ),
-        ...aggregateByDay(readings, { metric, assetType: asset.type, timeZone: project.timeZone }),
-      }
+      const context = { metric, assetType: asset.type, timeZone: project.timeZone }
+      aggregates = replacePeriod(aggregates, month, aggregateByDay(readings, context))
     }
     writeBlock(year, encodeYearValues(aggregates), encodeYearValues({}))
-    const lastDate = Object.keys(aggregates).sort().at(-1)
-    lastDates = lastDate ? { ...lastDates, [year]: lastDate } : omit(lastDates, [year])
+    summary = updateReadingSummary(summary, { metric, year, aggregates })
   }
-  return writes.length === 0 ? [] : [...writes, buildSummaryUpdate(asset, metric, lastDates)]
-}
-
-function buildSummaryUpdate(
-  asset: Asset,
-  metric: Metric,
-  metricLastDates: Record<string, string>,
-): DocumentWrite {
-  const { lastDates, revision } = asset.readingSummary ?? { lastDates: {}, revision: 0 }
-  return buildUpdate("assets", asset.id, {
-    readingSummary: {
-      lastDates: omitBy({ ...lastDates, [metric]: metricLastDates }, isEmptyObject),
-      revision: revision + 1,
-    },
-  })
+  if (writes.length === 0) return []
+  return [...writes, buildUpdate("assets", assetId, { readingSummary: summary })]
 }

@@ -21,6 +21,16 @@ interface AggregationContext {
 /** Output below this share of the day's peak is taken as dawn or dusk. */
 const TWILIGHT_OUTPUT_RATIO = 0.15
 
+/** Replaces the days of `period` (`YYYY` or `YYYY-MM`) with `replacement`. */
+export function replacePeriod(
+  aggregates: DailyAggregates,
+  period: string,
+  replacement: DailyAggregates,
+): DailyAggregates {
+  const otherDays = Object.entries(aggregates).filter(([date]) => !date.startsWith(period))
+  return { ...Object.fromEntries(otherDays), ...replacement }
+}
+
 /** `readings` must be in time order. */
 export function aggregateByDay(
   readings: Reading[],

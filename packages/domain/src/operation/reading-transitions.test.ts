@@ -1,9 +1,10 @@
 import { describe, expect, test } from "vitest"
 import { getServerWriteFields, mergeFields } from "../sync/document-write"
 import { applyTransition } from "../sync/transition"
-import { getLastReadingDate, NEW_ASSET_STATE } from "./asset"
+import { NEW_ASSET_STATE } from "./asset"
 import { getDailyEnergy, getProduction } from "./energy"
 import { decodeYearValues } from "./reading-block"
+import { getLastReadingDate, getRecentDailyEnergy } from "./reading-summary"
 import { deleteReadings, importReadings } from "./reading-transitions"
 
 const MS_PER_HOUR = 3_600_000
@@ -155,6 +156,16 @@ describe("importReadings", () => {
     plant.importRun("power", "2025-01-01T00:00-06:00", 0, [900])
 
     expect(plant.getProduction("2025-01-01").energyKwh).toBe(100)
+  })
+
+  test("keeps the last 30 days of energy on the asset when older readings follow", () => {
+    const plant = createPlant()
+    plant.importRun("power", "2025-01-01T00:00-06:00", 24, Array(20).fill(1))
+
+    plant.importRun("power", "2024-12-01T00:00-06:00", 24, Array(31).fill(1))
+
+    const dates = Object.keys(getRecentDailyEnergy(plant.getAsset())).sort()
+    expect([dates[0], dates.at(-1)]).toEqual(["2024-12-22", "2025-01-20"])
   })
 
   test("refuses readings before construction", () => {
