@@ -67,7 +67,7 @@ async function readSites(filePath: string): Promise<Site[]> {
 /** A region that has not been built for deployment is built into a cache directory. */
 async function loadDataset(manifestPath: string): Promise<RegionDataset> {
   const manifest = await readManifest(manifestPath)
-  const cacheDirectory = path.join(".cache/regions", manifest.fingerprint)
+  const cacheDirectory = path.join(".cache/screen-sites", manifest.fingerprint)
   return (
     (await findCurrentDataset(manifest, "apps/backend/regions")) ??
     (await findCurrentDataset(manifest, cacheDirectory)) ??

@@ -1,3 +1,74 @@
+import { NEW_SITE_STATE } from "@acrewatt/domain/screening/candidate-site"
+import { DEFAULT_SCREENING_SETTINGS } from "@acrewatt/domain/screening/default-settings"
+import { scoreSite } from "@acrewatt/domain/screening/score"
+import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import { getAreaHa } from "@acrewatt/geo/measurement"
+import { kebabCase } from "es-toolkit"
+import { measureSite } from "../../../apps/backend/src/screening/measure-site"
+import { listDatasets } from "../../../apps/backend/src/screening/regions/dataset"
+import { DEMO_REGIONS_DIRECTORY } from "../../regions/build-demo-region"
+import { DEMO_PROJECTS, toCountyPolygon } from "../demo-projects"
+import { getTimeDaysAgo } from "../demo-values"
+import { seedDocuments } from "../seed-documents"
 import type { SeededOrganization } from "../seed-organization"
+import { DEMO_SITES, type DemoSite } from "./demo-sites"
 
-export async function seedScreeningDemo(_organization: SeededOrganization): Promise<void> {}
+export async function seedScreeningDemo({ orgId, members }: SeededOrganization): Promise<void> {
+  for (const site of DEMO_SITES) {
+    await seedDocuments({ orgId, projectId: site.project.id }, [
+      await buildSiteWrite(site, members.owner.id),
+    ])
+  }
+
+  const projectId = DEMO_PROJECTS.northFork.id
+  const name = "Playa wetland"
+  // oxfmt-ignore
+  const geometry = toCountyPolygon([[-8.7, 8.5], [-8.45, 8.38], [-8.2, 8.5], [-8.18, 8.75], [-8.4, 8.88], [-8.66, 8.78]])
+  await seedDocuments({ orgId, projectId }, [
+    buildCreate("constraintLayers", kebabCase(name), {
+      projectId,
+      name,
+      kind: "exclusions",
+      origin: "sketch",
+      features: [{ type: "Feature", geometry, properties: { name } }],
+      createdBy: members.surveyor.id,
+      createdAt: getTimeDaysAgo(12),
+    }),
+  ])
+}
+
+async function buildSiteWrite(
+  { project, name, status, rejectionReason, measuredWindSpeedMs, outline }: DemoSite,
+  createdBy: string,
+): Promise<DocumentWrite> {
+  const geometry = toCountyPolygon(outline)
+  const datasets = await listDatasets(DEMO_REGIONS_DIRECTORY)
+  const measurement = await measureSite(geometry, {
+    boundary: project.boundary,
+    datasets,
+    projectLayers: [],
+  })
+  const manualMetrics = measuredWindSpeedMs ? { windSpeedMs: measuredWindSpeedMs } : {}
+  const manualSource = { name: "Entered by hand", at: getTimeDaysAgo(34), enteredBy: createdBy }
+  const { score } = scoreSite(
+    { ...measurement.metrics, ...manualMetrics },
+    DEFAULT_SCREENING_SETTINGS.weights,
+    project.technology,
+  )
+
+  return buildCreate("sites", kebabCase(name), {
+    ...NEW_SITE_STATE,
+    ...measurement,
+    projectId: project.id,
+    name,
+    geometry,
+    areaHa: getAreaHa(geometry),
+    status,
+    rejectionReason: rejectionReason ?? null,
+    score,
+    manualMetrics,
+    manualMetricSources: measuredWindSpeedMs ? { windSpeedMs: manualSource } : {},
+    createdBy,
+    createdAt: getTimeDaysAgo(Math.max(...project.phaseAgesDays) - 7),
+  })
+}

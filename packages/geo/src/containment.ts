@@ -24,3 +24,10 @@ export function isAreaInside(geometry: AreaGeometry, boundary: AreaGeometry): bo
   )
   return difference(outsidePaths, tolerancePaths, FillRule.NonZero).length === 0
 }
+
+/** Returns the refusal, written for users, of a site that is not inside `boundary`. */
+export function findBoundaryProblem(site: AreaGeometry, boundary: AreaGeometry): string | null {
+  return isAreaInside(site, boundary)
+    ? null
+    : "Site outside boundary. Keep all of it within the project."
+}

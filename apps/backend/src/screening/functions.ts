@@ -1,5 +1,12 @@
 import type { BackendDependencies } from "../dependencies"
+import { defineGetProjectConstraints } from "./get-project-constraints"
+import { defineScreenSite } from "./screen-site"
+import { setSiteStatus } from "./set-site-status"
 
-export function createScreeningFunctions(_dependencies: BackendDependencies): object {
-  return {}
+export function createScreeningFunctions({ regionsDirectory }: BackendDependencies): object {
+  return {
+    screenSite: defineScreenSite(regionsDirectory),
+    getProjectConstraints: defineGetProjectConstraints(regionsDirectory),
+    setSiteStatus,
+  }
 }

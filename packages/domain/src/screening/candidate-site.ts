@@ -1,4 +1,5 @@
 import type { AreaGeometry } from "../geometry"
+import type { FieldEdits } from "../sync/field-edits"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
 export const MAX_SITE_NAME_LENGTH = 80
@@ -29,9 +30,11 @@ export type SiteMetrics = Partial<Record<MetricKey, number>>
 export type MetricWeights = Record<MetricKey, number>
 
 export interface MetricSource {
-  /** A dataset's attribution, or the name of the member who entered the value. */
+  /** For users: a dataset's attribution, or a layer's name. */
   name: string
   at: number
+  /** The id of the member who entered the value by hand. */
+  enteredBy?: string
 }
 
 export type MetricSources = Partial<Record<MetricKey, MetricSource>>
@@ -68,6 +71,8 @@ export interface CandidateSite extends ProjectChild, CreatedByUser {
   constraintsFetchedAt: number | null
   /** A hash of the outline that `metrics` describe. They are outdated once `geometry` differs. */
   screenedGeometryHash: string | null
+  /** For `status`, `weights` and each manual metric. Absent until a function writes it. */
+  fieldEdits?: FieldEdits
 }
 
 /** The values that the rules require of a new site in the fields that the server writes. */

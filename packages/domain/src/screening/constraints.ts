@@ -45,7 +45,10 @@ export interface Constraints {
 export const EMPTY_CONSTRAINTS: Constraints = { vectorLayers: [], rasterLayers: [] }
 
 /** Returns the region data together with a project's own layers. */
-export function addProjectLayers(constraints: Constraints, layers: ConstraintLayer[]): Constraints {
+export function addProjectLayers(
+  constraints: Constraints,
+  layers: readonly ConstraintLayer[],
+): Constraints {
   const projectLayers = layers.map((layer): VectorLayer => ({
     kind: layer.kind,
     source: { name: layer.name, at: layer.updatedAt },

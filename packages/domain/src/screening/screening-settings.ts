@@ -1,6 +1,9 @@
 import type { MetricWeights } from "./candidate-site"
 import type { ConstraintKind } from "./constraint-layer"
 
+/** Phones store the constraints up to this distance from a project's boundary. */
+export const MAX_SETBACK_M = 2000
+
 /** Distances in metres. `propertyLines` applies only to capacity under lease. */
 export type Setbacks = Record<ConstraintKind | "propertyLines", number>
 

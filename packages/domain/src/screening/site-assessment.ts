@@ -7,6 +7,7 @@ import { scoreSite, type SiteScore } from "./score"
 import type { SiteAnalysis } from "./site-analysis"
 
 const RASTER_METRIC_KEYS: MetricKey[] = ["windSpeedMs", "irradianceKwhM2", "slopePct"]
+const NO_METRICS: SourcedMetrics = { metrics: {}, metricSources: {} }
 const MIN_CAPACITY_MW = 0.01
 
 const ZERO_SUB_SCORE_FINDINGS: Record<MetricKey, string> = {
@@ -40,13 +41,25 @@ export function isSiteScreened(site: CandidateSite): boolean {
   return site.screenedGeometryHash === hashGeometry(site.geometry)
 }
 
+/** Merges the metrics computed on the phone, if any, with the stored and the manual ones. */
+export function resolveMetrics(
+  site: CandidateSite,
+  local = NO_METRICS,
+  hasRegionData = false,
+): SourcedMetrics {
+  const server = selectServerMetrics(site, hasRegionData)
+  return {
+    metrics: { ...local.metrics, ...server.metrics, ...site.manualMetrics },
+    metricSources: { ...local.metricSources, ...server.metricSources, ...site.manualMetricSources },
+  }
+}
+
 export function assessSite(
   site: CandidateSite,
   analysis: SiteAnalysis,
   { technology, weights, hasRegionData }: AssessmentOptions,
 ): SiteAssessment {
-  const server = selectServerMetrics(site, hasRegionData)
-  const metrics = { ...analysis.metrics, ...server.metrics, ...site.manualMetrics }
+  const { metrics, metricSources } = resolveMetrics(site, analysis, hasRegionData)
   const siteScore = scoreSite(metrics, weights, technology)
   const capacityMw = sumBy(analysis.layouts, (layout) => layout.capacityMw)
   return {
@@ -54,11 +67,7 @@ export function assessSite(
     ...siteScore,
     site,
     metrics,
-    metricSources: {
-      ...analysis.metricSources,
-      ...server.metricSources,
-      ...site.manualMetricSources,
-    },
+    metricSources,
     buildableHa: Math.max(...analysis.layouts.map(({ buildableArea }) => buildableArea.areaHa)),
     capacityMw,
     turbinePositions: analysis.layouts.flatMap((layout) => layout.turbinePositions),
@@ -81,7 +90,7 @@ export function listScoreFindings({ breakdown }: SiteScore): string[] {
  * include unsent edits, but its rasters may be subsampled.
  */
 function selectServerMetrics(site: CandidateSite, hasRegionData: boolean): SourcedMetrics {
-  if (!isSiteScreened(site)) return { metrics: {}, metricSources: {} }
+  if (!isSiteScreened(site)) return NO_METRICS
   if (!hasRegionData) return site
   return {
     metrics: pick(site.metrics, RASTER_METRIC_KEYS),

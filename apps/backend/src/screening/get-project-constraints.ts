@@ -1,0 +1,63 @@
+import { createHash } from "node:crypto"
+import type {
+  ProjectConstraintsRequest,
+  ProjectConstraintsResponse,
+} from "@acrewatt/domain/screening/project-constraints"
+import { MAX_SETBACK_M } from "@acrewatt/domain/screening/screening-settings"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { getLengthM } from "@acrewatt/geo/measurement"
+import Joi from "joi"
+import { type Callable, defineCallable } from "../core/callable"
+import { requireMember } from "../core/caller"
+import { listDatasets } from "./regions/dataset"
+
+const MAX_DIAGONAL_M = 150_000
+/** Leaves room for escaping within the 32 MB that a function may return. */
+const MAX_JSON_LENGTH = 24_000_000
+const TOO_LARGE_MESSAGE =
+  "This project covers too much land to keep its constraints on a phone. Split it into smaller projects."
+
+const longitudeSchema = Joi.number().min(-180).max(180)
+const latitudeSchema = Joi.number().min(-90).max(90)
+
+const requestSchema = Joi.object<ProjectConstraintsRequest>({
+  boundingBox: Joi.array()
+    .length(4)
+    .ordered(longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema),
+  knownVersion: Joi.string().allow(null),
+})
+
+/** Returns the region data around a project, which the phone stores to screen sites offline. */
+export function defineGetProjectConstraints(
+  regionsDirectory: string,
+): Callable<ProjectConstraintsResponse> {
+  return defineCallable(
+    requestSchema,
+    async ({ boundingBox, knownVersion }, request) => {
+      await requireMember(request)
+      const [west, south, east, north] = boundingBox
+      // The midpoint keeps the path from taking the shorter way around the globe.
+      const diagonalM = getLengthM([
+        [west, south],
+        [(west + east) / 2, (south + north) / 2],
+        [east, north],
+      ])
+      if (!(diagonalM <= MAX_DIAGONAL_M)) throw new UserFacingError(TOO_LARGE_MESSAGE)
+
+      const datasets = await listDatasets(regionsDirectory)
+      const fingerprints = datasets.map(({ fingerprint }) => fingerprint)
+      const version = createHash("sha256")
+        .update(JSON.stringify([boundingBox, fingerprints]))
+        .digest("hex")
+      if (version === knownVersion) return { version, constraintsJson: null }
+
+      const { readConstraints } = await import("./regions/read-constraints")
+      const constraintsJson = JSON.stringify(
+        await readConstraints(datasets, boundingBox, MAX_SETBACK_M),
+      )
+      if (constraintsJson.length > MAX_JSON_LENGTH) throw new UserFacingError(TOO_LARGE_MESSAGE)
+      return { version, constraintsJson }
+    },
+    { memory: "1GiB", concurrency: 4 },
+  )
+}

@@ -1,0 +1,38 @@
+import type { AreaGeometry } from "@acrewatt/domain/geometry"
+import type { ConstraintLayer } from "@acrewatt/domain/screening/constraint-layer"
+import { addProjectLayers } from "@acrewatt/domain/screening/constraints"
+import { hashGeometry } from "@acrewatt/domain/screening/geometry-hash"
+import type { SiteMeasurement } from "@acrewatt/domain/screening/screen-site"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { getBoundingBox } from "@acrewatt/geo/bounding-box"
+import { runToCompletion } from "@acrewatt/geo/computation"
+import { findBoundaryProblem } from "@acrewatt/geo/containment"
+import { computeSiteMetrics } from "@acrewatt/geo/site-metrics"
+import { findOutlineProblem } from "@acrewatt/geo/validation"
+import type { RegionDataset } from "./regions/dataset"
+import { readConstraints } from "./regions/read-constraints"
+
+interface MeasurementContext {
+  boundary: AreaGeometry
+  datasets: RegionDataset[]
+  projectLayers: ConstraintLayer[]
+}
+
+/** The rules cannot check a geometry, so an invalid one is refused here. */
+export async function measureSite(
+  geometry: AreaGeometry,
+  { boundary, datasets, projectLayers }: MeasurementContext,
+): Promise<SiteMeasurement> {
+  const problem = findOutlineProblem(geometry)?.message ?? findBoundaryProblem(geometry, boundary)
+  if (problem) throw new UserFacingError(problem)
+
+  const constraints = addProjectLayers(
+    await readConstraints(datasets, getBoundingBox(geometry)),
+    projectLayers,
+  )
+  return {
+    ...runToCompletion(computeSiteMetrics(geometry, constraints)),
+    constraintsFetchedAt: Date.now(),
+    screenedGeometryHash: hashGeometry(geometry),
+  }
+}

@@ -1,0 +1,45 @@
+import type { Constraints } from "@acrewatt/domain/screening/constraints"
+import { getBoundingBox } from "@acrewatt/geo/bounding-box"
+import { noop } from "es-toolkit"
+import { useEffect, useMemo } from "react"
+import { useStore } from "zustand"
+import { getRegionDataStore } from "@/sync/region-data"
+import { combineConstraints } from "@/sync/site-assessments"
+import { useDocuments, useProject } from "./use-documents"
+import { useWorkspace } from "./use-workspace"
+
+interface ProjectConstraints {
+  /** The region data and the project's own layers. Null until the first read or download ends. */
+  constraints: Constraints | null
+  /** The region data alone. Null while the phone has no copy. */
+  regionConstraints: Constraints | null
+  /** The failure of the last download, or null. */
+  downloadError: unknown
+}
+
+/** Downloads the region data when the phone has none, when the boundary changes, and once a day. */
+export function useProjectConstraints(projectId: string): ProjectConstraints {
+  const workspace = useWorkspace()
+  const boundary = useProject(projectId)?.boundary
+  const layers = useDocuments(projectId, "constraintLayers")
+  const { status, connectionCount } = useStore(workspace.connection)
+  const store = useMemo(() => getRegionDataStore(workspace, projectId), [workspace, projectId])
+  const { isRead, data, error } = useStore(store)
+
+  useEffect(() => {
+    // The store keeps the error.
+    if (boundary && status === "online") store.refreshData(getBoundingBox(boundary)).catch(noop)
+  }, [store, boundary, status, connectionCount])
+
+  const regionConstraints = data?.constraints
+  const constraints = useMemo(
+    () => combineConstraints(layers, regionConstraints),
+    [layers, regionConstraints],
+  )
+  const isLoading = !isRead || (!data && !error && status !== "offline")
+  return {
+    constraints: isLoading ? null : constraints,
+    regionConstraints: regionConstraints ?? null,
+    downloadError: error,
+  }
+}
