@@ -56,16 +56,17 @@ export class UnknownCrsError extends UserFacingError {
   }
 }
 
-export interface ColumnSample {
+export interface Column {
   name: string
-  sampleValue: string
+  /** Some of its values, without empty ones. */
+  sampleValues: string[]
 }
 
 /** Reading can succeed once `ReadAnswers.coordinateColumns` is given. */
 export class UnknownCoordinateColumnsError extends UserFacingError {
-  readonly columns: ColumnSample[]
+  readonly columns: Column[]
 
-  constructor(message: string, columns: ColumnSample[]) {
+  constructor(message: string, columns: Column[]) {
     super(message)
     this.columns = columns
   }

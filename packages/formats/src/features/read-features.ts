@@ -111,6 +111,6 @@ async function readArchive(
   return layers
 }
 
-export function getBaseName(path: string): string {
+function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf("/") + 1).replace(/\.\w+$/, "")
 }

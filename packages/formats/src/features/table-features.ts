@@ -1,3 +1,4 @@
+import { parseDegrees } from "@acrewatt/domain/maps/coordinate-text"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { maxBy } from "es-toolkit"
 import { removeFormulaGuard } from "../formula-guard"
@@ -6,15 +7,16 @@ import { scaleProgress } from "../progress"
 import { readTables } from "../tables/read-tables"
 import { getCellText, isMissingValue, type Table, type TableRow } from "../tables/table"
 import {
-  type ColumnSample,
+  type Column,
   type FeatureLayer,
   type FeatureProperties,
   type ReadOptions,
   UnknownCoordinateColumnsError,
 } from "./feature-layer"
 import { addFeature, createLayer } from "./layer-builder"
-import { parseDegrees } from "./parse-degrees"
 import { createGeometryReader } from "./table-geometry"
+
+const SAMPLE_ROW_COUNT = 50
 
 /** Reads a CSV, TSV or XLSX file as one layer for each sheet that has coordinates. */
 export async function readTableFeatures(
@@ -74,11 +76,16 @@ function buildNoCoordinatesError(tables: Table[]): UserFacingError {
   return new UnknownCoordinateColumnsError(message, columns)
 }
 
-function listNumericColumns({ columnNames, rows }: Table): ColumnSample[] {
-  return columnNames.flatMap((name, columnIndex) => {
-    const row = rows.find(({ cells }) => !isMissingValue(cells[columnIndex]))
-    const sampleValue = row ? getCellText(row, columnIndex) : ""
-    const isNumeric = /^-?\d[\d\s.,]*$/.test(sampleValue) || parseDegrees(sampleValue) !== null
-    return isNumeric ? [{ name, sampleValue }] : []
-  })
+function listNumericColumns({ columnNames, rows }: Table): Column[] {
+  const isNumeric = (text: string): boolean =>
+    /^-?\d[\d\s.,]*$/.test(text) || parseDegrees(text) !== null
+  return columnNames
+    .map((name, columnIndex) => ({
+      name,
+      sampleValues: rows
+        .slice(0, SAMPLE_ROW_COUNT)
+        .map((row) => getCellText(row, columnIndex))
+        .filter((text) => !isMissingValue(text)),
+    }))
+    .filter((column) => column.sampleValues.some(isNumeric))
 }

@@ -1,3 +1,4 @@
+import { parseDegrees } from "@acrewatt/domain/maps/coordinate-text"
 import { wktToGeoJSON } from "betterknown"
 import { findTransform, type Transform, WGS84_CRS } from "../crs/transform"
 import { getCellText, isMissingValue, type Table, type TableRow } from "../tables/table"
@@ -10,8 +11,8 @@ import {
 } from "./coordinate-columns"
 import type { ReadOptions } from "./feature-layer"
 import { createImpliedWgs84Transform, getAnsweredTransform } from "./layer-builder"
-import { parseDegrees } from "./parse-degrees"
 
+const DECIMAL_PATTERN = /^-?(\d+(\.\d+)?|\.\d+)(e-?\d+)?$/i
 const UNREADABLE_GEOMETRY = { type: "Point", coordinates: [NaN, NaN] }
 
 export interface GeometryReader {
@@ -87,7 +88,8 @@ function createDegreeReader(table: Table, columnIndex: number): (row: TableRow) 
   // "Longitude (°W)" holds western longitudes without their sign.
   const isNegative = hemisphereWords.length === 1 && /^[sw]/.test(hemisphereWords.join())
   return (row) => {
-    const degrees = parseDegrees(getCellText(row, columnIndex))
+    const text = getCellText(row, columnIndex)
+    const degrees = DECIMAL_PATTERN.test(text) ? Number(text) : parseDegrees(text)
     return degrees !== null && isNegative ? -Math.abs(degrees) : degrees
   }
 }
