@@ -5,8 +5,13 @@ export type MediaKind = "photo" | "video" | "model3d" | "drone" | "document"
 
 export type MediaOwnerType = "record" | "document" | "asset" | "project" | "issue"
 
-/** `uploading` and `failed` exist only on the phone that has the file. */
-export type UploadState = "pending" | "uploading" | "done" | "failed"
+export const MEDIA_KIND_NOUNS: Record<MediaKind, string> = {
+  photo: "photo",
+  drone: "drone image",
+  document: "document",
+  model3d: "3D model",
+  video: "video",
+}
 
 const BYTES_PER_MB = 1_000_000
 
@@ -20,6 +25,8 @@ export const MAX_MEDIA_BYTES: Record<MediaKind, number> = {
 }
 
 export const MAX_PREVIEW_BYTES = 48_000
+export const MAX_FILE_NAME_LENGTH = 255
+export const MAX_CAPTION_LENGTH = 500
 
 /** A file that has been copied into the app's directory. It becomes the MediaItem with this id. */
 export interface Attachment {
@@ -43,6 +50,7 @@ export interface MediaOwner {
 }
 
 export interface MediaItem extends ProjectChild, CreatedByUser, Attachment, MediaOwner {
+  /** Progress and failures exist only on the phone that has the file. */
   uploadState: "pending" | "done"
   /** An https link to an external 3D viewer. Such an item has no file and an empty `storageKey`. */
   viewerUrl: string | null

@@ -1,0 +1,60 @@
+import * as Location from "expo-location"
+import pLimit from "p-limit"
+import { AppState } from "react-native"
+import type { LocationListener, LocationService } from "@/services/location"
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  // Android's dialog asks for network location, which a site without signal does not have.
+  mayShowUserSettingsDialog: false,
+}
+
+function watchLocation(listener: LocationListener): () => void {
+  const runSerially = pLimit(1)
+  let subscription: Location.LocationSubscription | undefined
+  let isStopped = false
+
+  function removeSubscription(): void {
+    subscription?.remove()
+    subscription = undefined
+  }
+
+  function reportFix({ coords, timestamp }: Location.LocationObject): void {
+    const { latitude, longitude, accuracy } = coords
+    if (!isStopped)
+      listener.onFix({ latitude, longitude, accuracyM: accuracy, measuredAt: timestamp })
+  }
+
+  async function subscribe(readPermission: () => Promise<{ granted: boolean }>): Promise<void> {
+    removeSubscription()
+    // iOS reports the permission as denied while location services are off.
+    const isEnabled = await Location.hasServicesEnabledAsync()
+    const isGranted = isEnabled && (await readPermission()).granted
+    if (isStopped) return
+    if (!isGranted) return listener.onUnavailable(isEnabled ? "denied" : "disabled")
+    listener.onStart()
+    subscription = await Location.watchPositionAsync(WATCH_OPTIONS, reportFix)
+  }
+
+  function restartWatch(readPermission: () => Promise<{ granted: boolean }>): void {
+    runSerially(subscribe, readPermission).catch(() => {
+      if (!isStopped) listener.onUnavailable("disabled")
+    })
+  }
+
+  restartWatch(Location.requestForegroundPermissionsAsync)
+  // The permission dialog also changes the app state, so a second request here would loop.
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") restartWatch(Location.getForegroundPermissionsAsync)
+  })
+
+  return () => {
+    isStopped = true
+    appStateSubscription.remove()
+    void runSerially(removeSubscription)
+  }
+}
+
+export const expoLocation: LocationService = { watchLocation }

@@ -1,0 +1,47 @@
+import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { getMediaPath } from "@/stores/local-paths"
+import type { SyncContext } from "./sync-context"
+import { runWithTimeout } from "./timeout"
+
+export type OriginalFile = Pick<MediaItem, "projectId" | "storageKey" | "sizeBytes" | "uploadState">
+
+function rejectDownload(cause: unknown): never {
+  throw new UserFacingError(
+    "The file could not be downloaded. Check your connection and try again.",
+    { cause },
+  )
+}
+
+/** An interrupted download leaves a shorter file. */
+async function hasLocalCopy({ files }: SyncContext, media: OriginalFile): Promise<boolean> {
+  return (
+    (await files.getSizeBytes(getMediaPath(media.projectId, media.storageKey))) === media.sizeBytes
+  )
+}
+
+async function getRemoteUrl(
+  { services: { mediaStore } }: SyncContext,
+  media: OriginalFile,
+): Promise<string> {
+  if (!mediaStore || media.uploadState !== "done") {
+    throw new UserFacingError("The file is still on the phone that added it.")
+  }
+  return runWithTimeout(() => mediaStore.getUrl(media.storageKey)).catch(rejectDownload)
+}
+
+/** Returns the URI of the local copy, or else a URL to stream from. Rejects with `UserFacingError`. */
+export async function getOriginalUri(context: SyncContext, media: OriginalFile): Promise<string> {
+  return (await hasLocalCopy(context, media))
+    ? context.files.getUri(getMediaPath(media.projectId, media.storageKey))
+    : getRemoteUrl(context, media)
+}
+
+/** Returns the URI of the local copy, downloading it first if needed. Rejects with `UserFacingError`. */
+export async function downloadOriginal(context: SyncContext, media: OriginalFile): Promise<string> {
+  const path = getMediaPath(media.projectId, media.storageKey)
+  if (!(await hasLocalCopy(context, media))) {
+    await context.files.copyFromUri(await getRemoteUrl(context, media), path).catch(rejectDownload)
+  }
+  return context.files.getUri(path)
+}
