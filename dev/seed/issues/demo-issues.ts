@@ -1,0 +1,41 @@
+import { toCalendarDate } from "@acrewatt/domain/calendar-date"
+import type { DocumentFields } from "@acrewatt/domain/sync/document-write"
+import { toGeoPoint } from "@acrewatt/geo/positions"
+import { pick } from "es-toolkit"
+import { COUNTY_TIME_ZONE, toCountyPosition } from "../demo-projects"
+import { getTimeDaysAgo } from "../demo-values"
+import type { SeededOrganization } from "../seed-organization"
+import { ISSUE_DEFINITIONS, type IssueDefinition } from "./demo-issue-definitions"
+
+const MAX_WORK_DURATION_DAYS = 14
+
+type DemoIssue = DocumentFields<"issues"> & { id: string }
+
+/** Returns the instant at `fraction` (0 to 1) of the work on an issue. */
+export function getWorkTime({ ageDays }: IssueDefinition, fraction: number): number {
+  return getTimeDaysAgo(ageDays - fraction * Math.min(ageDays, MAX_WORK_DURATION_DAYS))
+}
+
+export function buildDemoIssue(
+  { members }: SeededOrganization,
+  definition: IssueDefinition,
+): DemoIssue {
+  const { offset, reporter, assignee, dueInDays, status } = definition
+  return {
+    ...pick(definition, ["id", "projectId", "title", "description", "priority", "status"]),
+    createdBy: members[reporter].id,
+    createdAt: getWorkTime(definition, 0),
+    location: toGeoPoint(toCountyPosition(offset)),
+    assetId: null,
+    recordId: null,
+    assigneeId: assignee ? members[assignee].id : null,
+    dueDate:
+      dueInDays === undefined ? null : toCalendarDate(getTimeDaysAgo(-dueInDays), COUNTY_TIME_ZONE),
+    closedAt: status === "closed" ? getWorkTime(definition, 1) : null,
+    fieldEdits: {},
+  }
+}
+
+export function listDemoIssues(organization: SeededOrganization): DemoIssue[] {
+  return ISSUE_DEFINITIONS.map((definition) => buildDemoIssue(organization, definition))
+}
