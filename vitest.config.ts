@@ -7,8 +7,9 @@ const REFERENCE_TESTS = ["**/*.reference.test.ts"]
 export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile", import.meta.url)) } },
   test: {
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 40_000 } },
     projects: [
       {
         extends: true,

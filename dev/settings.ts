@@ -14,6 +14,7 @@ export const BACKEND_PORTS = {
   inbox: 8025,
   baseMap: 8090,
   demoFiles: 8091,
+  identityProvider: 8092,
 }
 
 export function getDevUrl(service: keyof typeof BACKEND_PORTS): string {

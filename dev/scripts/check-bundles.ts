@@ -1,12 +1,14 @@
 // Fails if a production bundle holds anything from dev/, or a phone bundle is not Hermes bytecode.
 import { readdir, readFile } from "node:fs/promises"
 import path from "node:path"
+import { FAKE_RECEIPT_PREFIX } from "../fakes/fake-receipt"
 import { DEV_PROJECT_ID } from "../settings"
 import { TEST_PASSWORD } from "../test-logins"
 import { exitWithMessage } from "./prerequisites"
 
 const DEV_ONLY_STRINGS = [
   TEST_PASSWORD,
+  FAKE_RECEIPT_PREFIX,
   DEV_PROJECT_ID,
   "acrewatt.test",
   "fake-media-store",

@@ -27,7 +27,11 @@ async function writeEmulatorConfig(): Promise<void> {
 }
 
 /** Starts the Auth, Firestore and Functions emulators. Returns a function that stops them. */
-export async function startEmulators(): Promise<() => Promise<void>> {
+export async function startEmulators({
+  isQuiet,
+}: {
+  isQuiet: boolean
+}): Promise<() => Promise<void>> {
   await writeEmulatorConfig()
   await mkdir(".cache", { recursive: true })
   const emulators = execa(
@@ -67,6 +71,8 @@ export async function startEmulators(): Promise<() => Promise<void>> {
       // The emulators report that they are ready even when the functions did not load.
       if (line.includes("Failed to load function definition")) resolve(false)
       if (line.includes("All emulators ready")) resolve(true)
+      // The Auth emulator logs verification and reset links instead of mailing them.
+      if (line.includes("follow this link") && !isQuiet) console.log(line)
     })
   })
   if (isReady) return stopEmulators

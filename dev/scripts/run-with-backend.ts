@@ -21,4 +21,4 @@ if ((await isPortInUse(BACKEND_PORTS.hub)) && (await isPortInUse(BACKEND_PORTS.d
 }
 
 const { runWithBackend } = await import("./backend")
-await runWithBackend(runCommand)
+await runWithBackend(runCommand, { isQuiet: true })

@@ -1,10 +1,15 @@
+import type { AccountServices } from "./account-services"
 import type { AuthService } from "./auth"
 import type { CloudFunctions } from "./cloud-functions"
+import type { DateInput } from "./date-input"
+import type { FilePicker } from "./file-picker"
 import type { FileSharing } from "./file-sharing"
 import type { FileSystem } from "./file-system"
+import type { LocationService } from "./location"
 import type { MapServices } from "./map-services"
 import type { MediaStore } from "./media-store"
 import type { Network } from "./network"
+import type { PreviewEncoder } from "./preview-encoder"
 import type { RemoteDatabase } from "./remote-database"
 
 /** The services that the stores and the sync engine use. */
@@ -21,7 +26,13 @@ export interface SyncServices {
 }
 
 /** Everything that differs between phone, browser and development. An entry point builds it. */
-export interface Services extends SyncServices {
+export interface Services extends SyncServices, AccountServices {
   map: MapServices
+  /** Null in a browser. */
+  openSystemSettings: (() => Promise<void>) | null
+  DateInput: DateInput
+  location: LocationService
+  encodePreview: PreviewEncoder
+  filePicker: FilePicker
   fileSharing: FileSharing
 }

@@ -45,6 +45,21 @@ async function updateUploads(context: SyncContext, mutation: Mutation): Promise<
   }
 }
 
+/** Removes the stored original of each deleted MediaItem among `documents`. */
+async function removeStoredOriginals(
+  context: SyncContext,
+  documents: CollectionDocument[],
+): Promise<void> {
+  const { mediaStore } = context.services
+  if (!mediaStore) return
+  for (const { collection, document } of documents) {
+    const { deletedAt, storageKey } = document as MediaItem
+    if (collection === "media" && deletedAt !== null && storageKey !== "") {
+      await runWithTimeout(() => mediaStore.remove(storageKey), context.requestTimeoutMs)
+    }
+  }
+}
+
 /** Sends the queued mutations. One leaves the queue only after all its local effects are saved. */
 export function startPush(context: SyncContext, connection: Connection): TaskRunner {
   async function pushMutation(mutation: Mutation): Promise<void> {
@@ -55,6 +70,7 @@ export function startPush(context: SyncContext, connection: Connection): TaskRun
     )
     await cacheDocuments(context, mutation, documents)
     await updateUploads(context, mutation)
+    await removeStoredOriginals(context, documents)
     if (outcome !== "applied") {
       await context.notices.saveItem({
         ...pick(mutation, ["id", "projectId", "label", "editedAt"]),

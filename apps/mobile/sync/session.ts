@@ -58,8 +58,8 @@ export async function openSession(
       userId: user.id,
       isRemoved: user.membership === null,
       requestTimeoutMs,
-      onUserRefreshed: (refreshedUser) => replaceUser(user.id, refreshedUser),
-      onSessionExpired: () => replaceUser(user.id, null),
+      onUserRefreshed: (refreshedUser) => void replaceUser(user.id, refreshedUser),
+      onSessionExpired: () => void replaceUser(user.id, null),
     })
   }
 
@@ -74,9 +74,9 @@ export async function openSession(
     store.setState({ user, workspace, hasExpired })
   }
 
-  /** Applies a workspace's report about `userId`, unless that user has signed out since. */
-  function replaceUser(userId: string, user: AuthUser | null): void {
-    void runSerially(async () => {
+  /** Applies Auth's answer about `userId`, unless that user has signed out since. */
+  function replaceUser(userId: string, user: AuthUser | null): Promise<void> {
+    return runSerially(async () => {
       if (store.getState().user?.id === userId) await applyUser(user, user === null)
     })
   }
@@ -91,7 +91,7 @@ export async function openSession(
 
     async refreshUser() {
       const { user } = await runWithTimeout(services.auth.refreshUser, requestTimeoutMs)
-      await runSerially(() => applyUser(user))
+      await replaceUser(user.id, user)
       await store.getState().workspace?.connection.reconnect()
     },
 

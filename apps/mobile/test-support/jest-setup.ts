@@ -7,3 +7,8 @@ configure({ asyncUtilTimeout: 40_000 })
 for (const fileName of readdirSync(`${__dirname}/native-modules/setup`)) {
   require(`./native-modules/setup/${fileName}`)
 }
+
+// The sync engine updates screens whenever the emulators answer, which no `act` scope can enclose.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})

@@ -1,4 +1,4 @@
-import { type FirebaseApp, type FirebaseOptions, initializeApp } from "firebase/app"
+import { type FirebaseApp, type FirebaseOptions, initializeApp, setLogLevel } from "firebase/app"
 import { type Auth, initializeAuth, type Persistence } from "firebase/auth"
 import { type Firestore, getFirestore } from "firebase/firestore"
 import {
@@ -25,6 +25,8 @@ export function createFirebaseClients(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClients {
+  // At the default level, each failed write is logged with the content of its documents.
+  setLogLevel("error")
   const app = initializeApp(options, appName)
   return {
     app,

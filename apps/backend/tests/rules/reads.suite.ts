@@ -1,0 +1,66 @@
+import { hasPermission } from "@acrewatt/domain/accounts/permissions"
+import { ROLES } from "@acrewatt/domain/accounts/user"
+import { listSyncedCollections } from "@acrewatt/domain/sync/collections"
+import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing"
+import { collection, doc, getDoc, getDocs, limit, query } from "firebase/firestore"
+import { beforeAll, describe, test } from "vitest"
+import {
+  type Caller,
+  getFirestoreAs,
+  type RulesOrganization,
+  seedRulesOrganization,
+} from "./rules-environment"
+
+const MANAGER_PATHS = ["/invitations", "/auditEntries"]
+const MEMBER_PATHS = [
+  "",
+  "/users",
+  "/templates",
+  "/projects",
+  ...[...listSyncedCollections("project"), "mediaPreviews", "readingBlocks"].map(
+    (name) => `/projects/project/${name}`,
+  ),
+]
+
+let active: RulesOrganization
+let expired: RulesOrganization
+
+beforeAll(async () => {
+  active = await seedRulesOrganization()
+  expired = await seedRulesOrganization({ planExpiresAt: 1 })
+})
+
+function readAs(caller: Caller, { orgId }: RulesOrganization, path: string) {
+  const firestore = getFirestoreAs(caller)
+  if (path === "") return getDoc(doc(firestore, `orgs/${orgId}`))
+  return getDocs(query(collection(firestore, `orgs/${orgId}${path}`), limit(1)))
+}
+
+describe.each([...MEMBER_PATHS, ...MANAGER_PATHS])("reads of orgs/{orgId}%s", (path) => {
+  for (const role of ROLES) {
+    if (MEMBER_PATHS.includes(path) || hasPermission(role, "manageMembers")) {
+      test(`allows the ${role}`, () => assertSucceeds(readAs(active.members[role], active, path)))
+    } else {
+      test(`denies the ${role}`, () => assertFails(readAs(active.members[role], active, path)))
+    }
+  }
+
+  test("allows a member after the plan has expired", () =>
+    assertSucceeds(readAs(expired.members.owner, expired, path)))
+
+  test("denies another organisation", () =>
+    assertFails(readAs(expired.members.owner, active, path)))
+
+  test("denies a user with no organisation", () =>
+    assertFails(readAs({ id: "newcomer" }, active, path)))
+
+  test("denies a signed-out user", () => assertFails(readAs(null, active, path)))
+})
+
+test("denies listing the organisations", async () => {
+  await assertFails(getDocs(collection(getFirestoreAs(active.members.owner), "orgs")))
+})
+
+test("denies reading a collection outside the organisations", async () => {
+  await assertFails(getDoc(doc(getFirestoreAs(active.members.owner), "signInCodes/owner")))
+})

@@ -1,0 +1,82 @@
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import { range } from "es-toolkit"
+import { Timestamp } from "firebase-admin/firestore"
+import { expect, test, vi } from "vitest"
+import { RemoteError } from "@/services/remote-error"
+import { startProjectClient } from "@/test-support/project-client"
+import { waitUntil } from "@/test-support/test-client"
+import { seedDocuments } from "../../../dev/seed/seed-documents"
+import { getCollection } from "../../backend/src/core/documents"
+
+function buildComment(id: string) {
+  return buildCreate("comments", id, { text: id })
+}
+
+test("a colleague's change appears without a refresh", async () => {
+  const { client, scope, projectId } = await startProjectClient("viewer")
+
+  await seedDocuments(scope, [buildComment("new")])
+
+  await expect
+    .poll(() => client.workspace.view.listDocuments(projectId, "comments"))
+    .toHaveLength(1)
+})
+
+test("pulls every document of a batch that shares one timestamp across pages", async () => {
+  const { client, scope, projectId } = await startProjectClient("viewer")
+  client.goOffline()
+  const comments = getCollection(scope, "comments")
+  const batch = comments.firestore.batch()
+  const data = { deletedAt: null, syncedAt: Timestamp.now() }
+  for (const index of range(250)) batch.set(comments.doc(`comment-${index}`), data)
+  await batch.commit()
+
+  client.goOnline()
+  await client.openScope(projectId)
+
+  expect(client.workspace.view.listDocuments(projectId, "comments")).toHaveLength(250)
+})
+
+test("pulls a write whose syncedAt precedes the cursor although it committed after it", async () => {
+  const { client, scope, projectId } = await startProjectClient("viewer")
+  client.goOffline()
+  const syncedAt = Timestamp.fromMillis(
+    client.workspace.cursors.getItem(projectId).pullStartedAt - 60_000,
+  )
+  await getCollection(scope, "comments").doc("late").set({ deletedAt: null, syncedAt })
+
+  await client.workspace.pull.downloadScope(projectId)
+
+  expect(client.workspace.view.getDocument(projectId, "comments", "late")).toBeDefined()
+})
+
+test("keeps the cursor when one collection fails to pull", async () => {
+  const { client, projectId } = await startProjectClient("viewer")
+  const cursor = client.workspace.cursors.getItem(projectId)
+  vi.spyOn(client.services.database, "getChanges").mockRejectedValueOnce(
+    new RemoteError("unavailable", "No response"),
+  )
+
+  await client.workspace.pull.downloadScope(projectId).catch(() => {})
+
+  expect(client.workspace.cursors.getItem(projectId)).toEqual(cursor)
+})
+
+test("listens again after a listener has failed", async () => {
+  const { client, scope, projectId } = await startProjectClient("viewer")
+  const subscribeToChanges = vi.spyOn(client.services.database, "subscribeToChanges")
+  await client.workspace.connection.reconnect()
+  const [, , listener] = await waitUntil(() =>
+    subscribeToChanges.mock.calls.find(([path]) => path.endsWith("comments")),
+  )
+
+  vi.useFakeTimers({ toFake: ["setTimeout"] })
+  listener.onError(new RemoteError("unavailable", "The stream was closed"))
+  vi.advanceTimersByTime(30_000)
+  vi.useRealTimers()
+  await seedDocuments(scope, [buildComment("new")])
+
+  await expect
+    .poll(() => client.workspace.view.listDocuments(projectId, "comments"))
+    .toHaveLength(1)
+})

@@ -1,0 +1,74 @@
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { getAuth } from "firebase-admin/auth"
+import { describe, expect, test, vi } from "vitest"
+import { startProjectClient } from "@/test-support/project-client"
+import { queueRecord } from "@/test-support/queue-record"
+import { waitUntil } from "@/test-support/test-client"
+import { listQueueItems } from "./queue-items"
+
+test("opens on cached data while Auth is stalled", async () => {
+  const { client } = await startProjectClient("surveyor")
+  vi.spyOn(client.services.auth, "refreshUser").mockReturnValue(new Promise(() => {}))
+  vi.spyOn(client.services.auth, "subscribeToSignIn").mockReturnValue(() => {})
+
+  await client.restartApp()
+
+  expect(client.workspace.view.listDocuments(ORG_SCOPE, "projects")).toHaveLength(1)
+})
+
+test("keeps the queue when Auth ends the session, and sends it after the next sign-in", async () => {
+  const { client, members, projectId, listServerDocuments } = await startProjectClient("surveyor")
+  client.goOffline()
+  await queueRecord(client.workspace, projectId)
+  await getAuth().updateUser(members.surveyor.id, { disabled: true })
+  client.goOnline()
+  await waitUntil(() => client.session.getState().hasExpired)
+
+  await getAuth().updateUser(members.surveyor.id, { disabled: false })
+  await client.signIn(members.surveyor)
+  await client.waitUntilSynced()
+
+  expect(await listServerDocuments("records")).toHaveLength(1)
+})
+
+describe("a second user on a phone with the first user's queued work", () => {
+  async function switchUserWithQueuedRecord() {
+    const context = await startProjectClient("surveyor")
+    const { client, members, projectId } = context
+    client.goOffline()
+    await queueRecord(client.workspace, projectId, 1)
+    await client.session.signOut()
+    client.goOnline()
+    await client.signIn(members.contractor)
+    await client.openScope(projectId)
+    return context
+  }
+
+  test("sees none of it", async () => {
+    const { client, projectId } = await switchUserWithQueuedRecord()
+
+    expect(client.workspace.view.listDocuments(projectId, "records")).toEqual([])
+    expect(listQueueItems(client.workspace)).toEqual([])
+  })
+
+  test("sends none of it", async () => {
+    const { client, members, projectId, listServerDocuments } = await switchUserWithQueuedRecord()
+
+    await queueRecord(client.workspace, projectId)
+    await client.waitUntilSynced()
+
+    expect(await listServerDocuments("records")).toMatchObject([
+      { authorId: members.contractor.id },
+    ])
+  })
+
+  test("leaves it to be sent in the first user's name when they return", async () => {
+    const { client, members, listServerDocuments } = await switchUserWithQueuedRecord()
+
+    await client.session.signOut()
+    await client.signIn(members.surveyor)
+    await client.waitUntilSynced()
+
+    expect(await listServerDocuments("records")).toMatchObject([{ authorId: members.surveyor.id }])
+  })
+})

@@ -1,0 +1,70 @@
+import { describe, expect, test, vi } from "vitest"
+import { getMediaDirectory } from "@/stores/local-paths"
+import { startProjectClient } from "@/test-support/project-client"
+import { queueRecord } from "@/test-support/queue-record"
+import { waitUntil } from "@/test-support/test-client"
+import { listQueueItems } from "./queue-items"
+
+test("a failed upload is sent by a retry", async () => {
+  const { client, projectId, listServerDocuments } = await startProjectClient("surveyor")
+  vi.spyOn(client.services.mediaStore, "put").mockRejectedValueOnce(new Error("Connection reset"))
+  await queueRecord(client.workspace, projectId, 1)
+  await waitUntil(() => listQueueItems(client.workspace)[0].state.status === "retrying")
+
+  await client.workspace.connection.reconnect()
+  await client.waitUntilSynced()
+
+  expect(await listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
+})
+
+test("a file that has become empty is reported and not uploaded", async () => {
+  const { client, projectId } = await startProjectClient("surveyor")
+  const put = vi.spyOn(client.services.mediaStore, "put")
+  client.goOffline()
+  const { mediaIds } = await queueRecord(client.workspace, projectId, 1)
+  await client.workspace.files.writeFile(`${getMediaDirectory(projectId)}/${mediaIds[0]}.jpg`, "")
+
+  client.goOnline()
+
+  await expect
+    .poll(() => listQueueItems(client.workspace)[0].state)
+    .toEqual({ status: "refused", reason: "photo.jpg is missing or damaged on this phone." })
+  expect(put).not.toHaveBeenCalled()
+})
+
+describe("without a MediaStore", () => {
+  async function syncRecordWithPhoto() {
+    const context = await startProjectClient("surveyor", {
+      overrideServices: () => ({ mediaStore: null }),
+    })
+    await queueRecord(context.client.workspace, context.projectId, 1)
+    await context.client.waitUntilSynced()
+    return context
+  }
+
+  test("the preview is sent, and the original does not count as waiting", async () => {
+    const { listServerDocuments } = await syncRecordWithPhoto()
+
+    expect(await listServerDocuments("mediaPreviews")).toMatchObject([
+      { jpegBase64: btoa("preview") },
+    ])
+  })
+
+  test("clearing the project keeps the only copy of the photo", async () => {
+    const { client, projectId } = await syncRecordWithPhoto()
+
+    await client.workspace.pull.clearProject(projectId)
+
+    expect(await client.workspace.files.listNames(getMediaDirectory(projectId))).toHaveLength(2)
+  })
+
+  test("the original is uploaded once a build has a MediaStore", async () => {
+    const { client, listServerDocuments } = await syncRecordWithPhoto()
+
+    client.services.mediaStore = { put: async () => {} }
+    await client.restartApp()
+    await client.waitUntilSynced()
+
+    expect(await listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
+  })
+})
