@@ -1,3 +1,4 @@
+import { attempt } from "es-toolkit"
 import type { GeoPoint } from "../geometry"
 import { UserFacingError } from "../user-facing-error"
 
@@ -47,6 +48,13 @@ export function parseCoordinates(text: string): GeoPoint {
     throw new UserFacingError("The longitude is between -180 and 180.")
   }
   return { latitude: latitude.degrees, longitude: longitude.degrees }
+}
+
+/** Reads one angle in any notation that `parseCoordinates` accepts. Returns null for other text. */
+export function parseDegrees(text: string): number | null {
+  if (text.length > MAX_COORDINATE_TEXT_LENGTH) return null
+  const [, angle] = attempt(() => parseAngle(normalizeText(text)))
+  return angle?.degrees ?? null
 }
 
 function normalizeText(text: string): string {

@@ -15,7 +15,7 @@ import {
   type ViewState,
 } from "@vis.gl/react-maplibre"
 import maplibre, { type LngLat, type Marker as MarkerInstance } from "maplibre-gl"
-import { memo, type ReactElement, useImperativeHandle, useRef } from "react"
+import { memo, type ReactElement, useImperativeHandle, useRef, useState } from "react"
 import type { MapOverlay, MapRendererProps } from "@/services/map-services"
 import { useLongPress } from "./use-long-press"
 
@@ -49,6 +49,7 @@ const OverlaySource = memo(function OverlaySource({ overlay }: { overlay: MapOve
 export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactElement {
   const mapRef = useRef<MapRef>(null)
   const isStyleLoadedRef = useRef(false)
+  const [isIdle, setIsIdle] = useState(false)
   const longPress = useLongPress(props.onLongPress)
 
   useImperativeHandle(ref, () => ({
@@ -76,64 +77,72 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
   }
 
   return (
-    <BrowserMap
-      ref={mapRef}
-      mapLib={maplibre}
-      mapStyle={props.mapStyle as MapProps["mapStyle"]}
+    <div
+      data-map-loading={!isIdle}
       style={{ position: "absolute", inset: 0, isolation: "isolate" }}
-      initialViewState={{ ...props.initialCamera.center, zoom: props.initialCamera.zoom }}
-      interactive={props.isInteractive}
-      dragRotate={false}
-      maxPitch={0}
-      attributionControl={false}
-      onLoad={({ target: map }) => {
-        map.touchZoomRotate.disableRotation()
-        map.keyboard.disableRotation()
-      }}
-      onClick={handleClick}
-      onMouseDown={(event) => longPress.start(toWrappedPoint(event.lngLat))}
-      onTouchStart={(event) =>
-        event.points.length === 1
-          ? longPress.start(toWrappedPoint(event.lngLat))
-          : longPress.cancel()
-      }
-      onMouseUp={longPress.cancel}
-      onTouchEnd={longPress.cancel}
-      onTouchCancel={longPress.cancel}
-      onMoveStart={longPress.cancel}
-      onMove={(event) => props.onCameraMove(toMapCamera(event.viewState))}
-      onMoveEnd={(event) => props.onCameraIdle(toMapCamera(event.viewState))}
-      onStyleData={handleStyleData}
-      onError={handleError}
     >
-      <AttributionControl
-        compact={false}
-        style={{
-          marginBottom: props.attributionInset + 2,
-          marginRight: 8,
-          background: "none",
-          color: props.attributionColor,
-          fontSize: 10,
+      <BrowserMap
+        ref={mapRef}
+        mapLib={maplibre}
+        mapStyle={props.mapStyle as MapProps["mapStyle"]}
+        initialViewState={{ ...props.initialCamera.center, zoom: props.initialCamera.zoom }}
+        interactive={props.isInteractive}
+        dragRotate={false}
+        maxPitch={0}
+        attributionControl={false}
+        onLoad={({ target: map }) => {
+          map.touchZoomRotate.disableRotation()
+          map.keyboard.disableRotation()
         }}
-      />
-      {props.overlays.map((overlay) => (
-        <OverlaySource key={overlay.id} overlay={overlay} />
-      ))}
-      {props.markers.map((marker) => (
-        <Marker
-          key={marker.id}
-          ref={removeMarkerRole}
-          longitude={marker.point.longitude}
-          latitude={marker.point.latitude}
-          offset={[0, marker.offsetY]}
-          onClick={(event) => {
-            event.originalEvent.stopPropagation()
-            marker.onPress?.()
+        onClick={handleClick}
+        onMouseDown={(event) => longPress.start(toWrappedPoint(event.lngLat))}
+        onTouchStart={(event) =>
+          event.points.length === 1
+            ? longPress.start(toWrappedPoint(event.lngLat))
+            : longPress.cancel()
+        }
+        onMouseUp={longPress.cancel}
+        onTouchEnd={longPress.cancel}
+        onTouchCancel={longPress.cancel}
+        onMoveStart={() => {
+          longPress.cancel()
+          setIsIdle(false)
+        }}
+        onMove={(event) => props.onCameraMove(toMapCamera(event.viewState))}
+        onMoveEnd={(event) => props.onCameraIdle(toMapCamera(event.viewState))}
+        onStyleData={handleStyleData}
+        onIdle={() => setIsIdle(true)}
+        onError={handleError}
+      >
+        <AttributionControl
+          compact={false}
+          style={{
+            marginBottom: props.attributionInset + 2,
+            marginRight: 8,
+            background: "none",
+            color: props.attributionColor,
+            fontSize: 10,
           }}
-        >
-          {marker.content}
-        </Marker>
-      ))}
-    </BrowserMap>
+        />
+        {props.overlays.map((overlay) => (
+          <OverlaySource key={overlay.id} overlay={overlay} />
+        ))}
+        {props.markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            ref={removeMarkerRole}
+            longitude={marker.point.longitude}
+            latitude={marker.point.latitude}
+            offset={[0, marker.offsetY]}
+            onClick={(event) => {
+              event.originalEvent.stopPropagation()
+              marker.onPress?.()
+            }}
+          >
+            {marker.content}
+          </Marker>
+        ))}
+      </BrowserMap>
+    </div>
   )
 }

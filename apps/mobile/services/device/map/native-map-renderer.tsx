@@ -34,6 +34,10 @@ const OverlaySource = memo(function OverlaySource({ overlay }: { overlay: MapOve
 export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactElement {
   const mapRef = useRef<MapRef>(null)
   const cameraRef = useRef<CameraRef>(null)
+  // Given an object, the library would serialise it again on every render.
+  const [mapStyle] = useState(() =>
+    typeof props.mapStyle === "string" ? props.mapStyle : JSON.stringify(props.mapStyle),
+  )
   const [initialViewState] = useState({
     center: toPosition(props.initialCamera.center),
     zoom: props.initialCamera.zoom,
@@ -53,7 +57,7 @@ export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactEle
   return (
     <NativeMap
       ref={mapRef}
-      mapStyle={props.mapStyle}
+      mapStyle={mapStyle}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
       dragPan={props.isInteractive}

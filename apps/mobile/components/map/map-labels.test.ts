@@ -1,0 +1,18 @@
+import { expect, test } from "vitest"
+import { selectVisibleLabels } from "./map-labels"
+
+const viewport = { center: { latitude: 50, longitude: 6 }, zoom: 12, width: 390, height: 700 }
+
+function createLabel(id: string, longitude: number) {
+  return { id, text: id, point: { latitude: 50, longitude } }
+}
+
+test("keeps the first of two overlapping labels", () => {
+  const labels = [createLabel("T1", 6), createLabel("T2", 6.001), createLabel("T3", 6.02)]
+
+  expect(selectVisibleLabels(labels, viewport).map((label) => label.id)).toEqual(["T1", "T3"])
+})
+
+test("omits a label outside the view", () => {
+  expect(selectVisibleLabels([createLabel("T1", 6.1)], viewport)).toEqual([])
+})

@@ -1,0 +1,77 @@
+import type { BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
+import { toGeoPoint, toPosition } from "@acrewatt/geo/positions"
+import Supercluster from "supercluster"
+
+export interface MapPin {
+  kind: "record" | "issue"
+  id: string
+  point: GeoPoint
+}
+
+/** One or more pins that would overlap on screen. */
+export interface PinCluster {
+  id: string
+  point: GeoPoint
+  recordCount: number
+  issueCount: number
+  listPins: () => MapPin[]
+}
+
+/** In points. It keeps the 48-point touch targets of neighbouring clusters apart. */
+const CLUSTER_RADIUS = 56
+
+/** Returns a pin for each of `items` that has a location. */
+export function createPins(
+  kind: MapPin["kind"],
+  items: readonly { id: string; location: GeoPoint | null }[],
+): MapPin[] {
+  return items.flatMap(({ id, location }) => (location ? [{ kind, id, point: location }] : []))
+}
+
+/**
+ * Clusters `pins` at one integer `zoom`, and returns a query by area. Indexing every zoom level in
+ * advance, as Supercluster does by default, would block the phone after each change to a record.
+ */
+export function indexPins(
+  pins: readonly MapPin[],
+  zoom: number,
+): (bounds: BoundingBox) => PinCluster[] {
+  const index = new Supercluster<MapPin, { issueCount: number }>({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: CLUSTER_RADIUS,
+    map: (pin) => ({ issueCount: pin.kind === "issue" ? 1 : 0 }),
+    reduce(total, { issueCount }) {
+      total.issueCount += issueCount
+    },
+  }).load(
+    pins.map((pin) => ({
+      type: "Feature",
+      geometry: { type: "Point", coordinates: toPosition(pin.point) },
+      properties: pin,
+    })),
+  )
+
+  return (bounds) =>
+    index.getClusters(bounds, zoom).map(({ geometry, properties }) => {
+      if (!("cluster" in properties)) return toSingleCluster(properties)
+      const { cluster_id: clusterId, point_count: pinCount, issueCount } = properties
+      return {
+        id: `cluster-${clusterId}`,
+        point: toGeoPoint(geometry.coordinates),
+        recordCount: pinCount - issueCount,
+        issueCount,
+        listPins: () => index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties),
+      }
+    })
+}
+
+function toSingleCluster(pin: MapPin): PinCluster {
+  return {
+    id: `${pin.kind}-${pin.id}`,
+    point: pin.point,
+    recordCount: pin.kind === "record" ? 1 : 0,
+    issueCount: pin.kind === "issue" ? 1 : 0,
+    listPins: () => [pin],
+  }
+}
