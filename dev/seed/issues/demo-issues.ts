@@ -4,6 +4,7 @@ import { toGeoPoint } from "@acrewatt/geo/positions"
 import { pick } from "es-toolkit"
 import { COUNTY_TIME_ZONE, toCountyPosition } from "../demo-projects"
 import { getTimeDaysAgo } from "../demo-values"
+import { PRAIRIE_GATE_TURBINES } from "../operation/demo-assets"
 import type { SeededOrganization } from "../seed-organization"
 import { ISSUE_DEFINITIONS, type IssueDefinition } from "./demo-issue-definitions"
 
@@ -16,17 +17,25 @@ export function getWorkTime({ ageDays }: IssueDefinition, fraction: number): num
   return getTimeDaysAgo(ageDays - fraction * Math.min(ageDays, MAX_WORK_DURATION_DAYS))
 }
 
+function resolvePosition(
+  position: IssueDefinition["position"],
+): Pick<DemoIssue, "location" | "assetId"> {
+  if (typeof position !== "string")
+    return { location: toGeoPoint(toCountyPosition(position)), assetId: null }
+  const turbine = PRAIRIE_GATE_TURBINES.find(({ id }) => id === position)
+  return { location: turbine?.location ?? null, assetId: position }
+}
+
 export function buildDemoIssue(
   { members }: SeededOrganization,
   definition: IssueDefinition,
 ): DemoIssue {
-  const { offset, reporter, assignee, dueInDays, status } = definition
+  const { position, reporter, assignee, dueInDays, status } = definition
   return {
     ...pick(definition, ["id", "projectId", "title", "description", "priority", "status"]),
     createdBy: members[reporter].id,
     createdAt: getWorkTime(definition, 0),
-    location: toGeoPoint(toCountyPosition(offset)),
-    assetId: null,
+    ...resolvePosition(position),
     recordId: null,
     assigneeId: assignee ? members[assignee].id : null,
     dueDate:

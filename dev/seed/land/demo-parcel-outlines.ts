@@ -32,7 +32,8 @@ export function listParcelOutlines(
   cellSizeKm: number,
   random: SeededRandom,
 ): AreaGeometry[] {
-  const offsetsKm = range(-GRID_HALF_WIDTH_KM, GRID_HALF_WIDTH_KM, cellSizeKm)
+  const cellsToEdge = Math.ceil(GRID_HALF_WIDTH_KM / cellSizeKm)
+  const offsetsKm = range(-cellsToEdge, cellsToEdge).map((index) => index * cellSizeKm)
   return offsetsKm
     .flatMap((west) => offsetsKm.flatMap((south) => splitCell([west, south], cellSizeKm, random)))
     .map((cell) => clipArea(boundary, getPositionsBoundingBox(cell.map(toCountyPosition))))

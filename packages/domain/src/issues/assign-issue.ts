@@ -1,8 +1,7 @@
 import Joi from "joi"
-import type { Actor } from "../accounts/user"
+import type { Actor, User } from "../accounts/user"
 import { calendarDateSchema } from "../calendar-date-schema"
 import { listAssigneeQueries, requireAssignee } from "../land/assignee"
-import type { AuditDetails } from "../sync/audit-entry"
 import { buildUpdate } from "../sync/document-write"
 import { idSchema } from "../sync/id-schema"
 import { mergeEdits } from "../sync/merge-edits"
@@ -21,9 +20,13 @@ export function canAssignIssue(actor: Actor, issue: Issue): boolean {
   return canCloseIssue(actor, issue) || issue.assigneeId === null || issue.assigneeId === actor.id
 }
 
-export function describeAssignment(title: string, { assigneeName, dueDate }: AuditDetails): string {
-  if (assigneeName === undefined) return `${dueDate ? "Set" : "Cleared"} the due date of “${title}”`
-  return assigneeName ? `Assigned “${title}” to ${assigneeName}` : `Unassigned “${title}”`
+function describeAssignment(
+  title: string,
+  { assigneeId, dueDate }: Partial<IssueAssignment>,
+  assignee: User | null,
+): string {
+  if (assigneeId === undefined) return `${dueDate ? "Set" : "Cleared"} the due date of “${title}”`
+  return assignee ? `Assigned “${title}” to ${assignee.displayName}` : `Unassigned “${title}”`
 }
 
 export const assignIssue: Transition<{ issueId: string; changes: Partial<IssueAssignment> }> = {
@@ -44,19 +47,15 @@ export const assignIssue: Transition<{ issueId: string; changes: Partial<IssueAs
     const issue = context.getDocument("issues", issueId)
     if (!canAssignIssue(context.actor, issue)) throw new UserFacingError(ASSIGN_ACCESS_MESSAGE)
 
-    const { assigneeId, dueDate } = changes
-    const details: AuditDetails = {}
-    if (dueDate !== undefined) details.dueDate = dueDate
-    if (assigneeId !== undefined) {
-      details.assigneeName =
-        assigneeId && requireAssignee(context, assigneeId, "editIssues").displayName
-    }
+    const assignee = changes.assigneeId
+      ? requireAssignee(context, changes.assigneeId, "editIssues")
+      : null
     const { update, isSuperseded } = mergeEdits<IssueAssignment>(issue, changes, context)
     return {
       writes: [buildUpdate("issues", issueId, update)],
       subjectIds: [issueId],
-      summary: describeAssignment(issue.title, details),
-      details,
+      summary: describeAssignment(issue.title, changes, assignee),
+      details: changes,
       isSuperseded,
     }
   },

@@ -45,7 +45,7 @@ export const assignParcels: Transition<ParcelAssignment> = {
       summary: assignee
         ? `Assigned ${subject} to ${assignee.displayName}`
         : `Unassigned ${subject}`,
-      details: { assigneeName: assignee?.displayName ?? null },
+      details: { assigneeId },
       isSuperseded: results.some((result) => result.isSuperseded),
     }
   },

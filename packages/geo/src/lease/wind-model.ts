@@ -1,0 +1,72 @@
+import type { WindSettings } from "@acrewatt/domain/screening/screening-settings"
+import type { SiteLayout } from "@acrewatt/domain/screening/site-analysis"
+import { getBounds, type Paths64, type Point64, type Rect64 } from "clipper2-ts"
+import { orderBy } from "es-toolkit"
+import { getDistanceToLine, isWithinDistance } from "../planar"
+import { toPosition } from "../positions"
+import { CENTIMETRES_PER_METRE, type Projection } from "../projection"
+import { expandBounds, getBoundsDistance } from "../shapes"
+import { createBoundsSearch } from "./bounds-index"
+import type { CapacityModel } from "./capacity-model"
+import { GAP_MARGIN_CM, mergeParcels } from "./projected-parcel"
+
+interface Turbine {
+  point: Point64
+  bounds: Rect64
+}
+
+/** Where sites overlap or adjoin, a turbine too close to one of a larger site is omitted. */
+function mergeLayouts(layouts: SiteLayout[], spacingCm: number, projection: Projection): Turbine[] {
+  let turbines: Turbine[] = []
+  for (const { turbinePositions } of orderBy(layouts, ["capacityMw"], ["desc"])) {
+    const searchTurbines = createBoundsSearch(turbines)
+    const spacedTurbines = turbinePositions
+      .map((position) => projection.project(toPosition(position)))
+      .map((point) => ({ point, bounds: getBounds([point]) }))
+      .filter(({ bounds }) =>
+        searchTurbines(expandBounds(bounds, spacingCm)).every(
+          (other) => getBoundsDistance(bounds, other.bounds) >= spacingCm,
+        ),
+      )
+    turbines = [...turbines, ...spacedTurbines]
+  }
+  return turbines
+}
+
+function hasClearance(point: Point64, rings: Paths64, clearanceCm: number): boolean {
+  return (
+    isWithinDistance(point, rings, 0) &&
+    rings.every((ring) => getDistanceToLine(point, [...ring, ...ring.slice(0, 1)]) >= clearanceCm)
+  )
+}
+
+/** Keeps the turbines at the positions of the sites' estimates. Each is secured wholly or not at all. */
+export function createWindModel(
+  layouts: SiteLayout[],
+  settings: WindSettings,
+  projection: Projection,
+): CapacityModel {
+  const { ratedPowerMw, rotorDiameterM, spacingRotorDiameters, setbacksM } = settings
+  const clearanceCm = Math.round(setbacksM.propertyLines * CENTIMETRES_PER_METRE) + GAP_MARGIN_CM
+  const turbines = mergeLayouts(
+    layouts,
+    rotorDiameterM * spacingRotorDiameters * CENTIMETRES_PER_METRE,
+    projection,
+  )
+  const searchTurbines = createBoundsSearch(turbines)
+
+  return {
+    estimatedMw: turbines.length * ratedPowerMw,
+    clearanceCm,
+    regions: turbines.map((turbine) => turbine.bounds),
+    getSecuredMw(region, signedParcels) {
+      const regionTurbines = searchTurbines(region)
+      if (regionTurbines.length === 0) return 0
+      const signedLand = mergeParcels(signedParcels)
+      return (
+        regionTurbines.filter(({ point }) => hasClearance(point, signedLand, clearanceCm)).length *
+        ratedPowerMw
+      )
+    },
+  }
+}
