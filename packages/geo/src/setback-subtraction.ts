@@ -14,7 +14,7 @@ import {
 } from "clipper2-ts"
 import type { Computation } from "./computation"
 import { isWithinDistance, simplifyLine } from "./planar"
-import { createShape, getBoundsDistance, type Shape } from "./shapes"
+import { createShape, expandBounds, getBoundsDistance, type Shape } from "./shapes"
 
 /** As a fraction of the setback. It equals the error of an arc with 16 segments a quadrant. */
 const RELATIVE_ARC_TOLERANCE = 0.0012
@@ -87,8 +87,4 @@ function bufferShape({ isPolygon, paths }: Shape, setbackCm: number): Paths64 {
 
 function getCenter({ left, top, right, bottom }: Rect64): Point64 {
   return { x: (left + right) / 2, y: (top + bottom) / 2 }
-}
-
-function expandBounds({ left, top, right, bottom }: Rect64, margin: number): Rect64 {
-  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin }
 }

@@ -47,3 +47,7 @@ export function getBoundsDistance(first: Rect64, second: Rect64): number {
     Math.max(0, first.top - second.bottom, second.top - first.bottom),
   )
 }
+
+export function expandBounds({ left, top, right, bottom }: Rect64, margin: number): Rect64 {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin }
+}
