@@ -1,5 +1,25 @@
+import {
+  removeChecklistItem,
+  saveChecklistItem,
+  setChecklistItemDone,
+} from "@acrewatt/domain/lifecycle/checklist-transitions"
+import { defineTransitionFunction } from "../core/transition-function"
 import type { BackendDependencies } from "../dependencies"
+import { advancePhase } from "./advance-phase"
+import { createDeleteProject } from "./delete-project"
+import { createFinishProjectDeletions } from "./finish-project-deletions"
+import { revertPhase } from "./revert-phase"
+import { seedChecklist } from "./seed-checklist"
 
-export function createLifecycleFunctions(_dependencies: BackendDependencies): object {
-  return {}
+export function createLifecycleFunctions(dependencies: BackendDependencies): object {
+  return {
+    seedChecklist,
+    saveChecklistItem: defineTransitionFunction(saveChecklistItem),
+    setChecklistItemDone: defineTransitionFunction(setChecklistItemDone),
+    removeChecklistItem: defineTransitionFunction(removeChecklistItem),
+    advancePhase,
+    revertPhase,
+    deleteProject: createDeleteProject(dependencies),
+    finishProjectDeletions: createFinishProjectDeletions(dependencies),
+  }
 }

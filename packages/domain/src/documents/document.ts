@@ -1,4 +1,5 @@
-import type { Discipline } from "../forms/template"
+import Joi from "joi"
+import { type Discipline, DISCIPLINES } from "../forms/template"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
 export const DOCUMENT_STATUSES = ["draft", "in_review", "approved", "superseded"] as const
@@ -22,6 +23,22 @@ export interface ProjectDocument extends ProjectChild, CreatedByUser {
   currentVersion: number
 }
 
+export type DocumentDetails = Pick<ProjectDocument, "title" | "discipline">
+
+/** firestore.rules repeats these limits. */
+export const MAX_DOCUMENT_TITLE_LENGTH = 200
+export const MAX_LINKED_RECORD_COUNT = 200
+
+export const documentDetailsSchema = Joi.object<DocumentDetails>({
+  title: Joi.string().trim().max(MAX_DOCUMENT_TITLE_LENGTH).required().messages({
+    "string.empty": "Enter a title",
+    "string.max": "Use at most {#limit} characters",
+  }),
+  discipline: Joi.valid(...DISCIPLINES)
+    .required()
+    .messages({ "any.required": "Choose a folder" }),
+})
+
 /** The values that the rules require of a new document in the fields that the server writes. */
 export const NEW_DOCUMENT_STATE = {
   status: "draft",
@@ -33,6 +50,8 @@ export interface DocumentVersion extends ProjectChild {
   version: number
   status: DocumentStatus
   statusChangedAt: number
+  /** Null while the version has the status with which it was uploaded. */
+  statusChangedBy: string | null
   /** The MediaItem that carries the file and its upload state. */
   mediaId: string
   storageKey: string
