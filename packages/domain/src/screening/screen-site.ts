@@ -1,8 +1,8 @@
-import { isNotNil, mapValues, omit, pickBy } from "es-toolkit"
+import { mapValues } from "es-toolkit"
 import Joi from "joi"
 import { buildUpdate } from "../sync/document-write"
-import { buildFieldEdit, isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
+import { mergeEdits } from "../sync/merge-edits"
 import type { Transition, TransitionContext } from "../sync/transition"
 import {
   type CandidateSite,
@@ -15,7 +15,7 @@ import { getScreeningSettings } from "./default-settings"
 import { scoreSite } from "./score"
 import { resolveMetrics } from "./site-assessment"
 
-export const MAX_WEIGHT = 5
+export const MAX_WEIGHT = 10
 
 /** The largest value that can be entered by hand. The smallest is 0. */
 export const MAX_METRIC_VALUES: Record<MetricKey, number> = {
@@ -27,17 +27,26 @@ export const MAX_METRIC_VALUES: Record<MetricKey, number> = {
   dwellingsWithin500m: 10_000,
 }
 
+export const MANUAL_METRIC_SCHEMAS = mapValues(MAX_METRIC_VALUES, (max, key) => {
+  const schema = Joi.number().min(0).max(max)
+  return key === "dwellingsWithin500m" ? schema.integer() : schema
+})
+
 export type SiteMeasurement = Pick<
   CandidateSite,
   "metrics" | "metricSources" | "constraintsFetchedAt" | "screenedGeometryHash"
 >
 
+/** Null removes the value that was entered by hand. */
+type MetricEdits = Partial<Record<MetricKey, number | null>>
+
+type SiteEdits = MetricEdits & Pick<ScreenSiteInput, "weights">
+
 interface ScreenSiteInput {
   siteId: string
   /** Null returns the site to the project's default weights. */
   weights?: MetricWeights | null
-  /** Null removes the value that was entered by hand. */
-  manualMetrics?: Partial<Record<MetricKey, number | null>>
+  manualMetrics?: MetricEdits
   /** Added by the function. `inputSchema` refuses it from a caller. */
   measurement?: SiteMeasurement
 }
@@ -52,72 +61,68 @@ export const screenSiteTransition: Transition<ScreenSiteInput> = {
       .allow(null)
       .optional(),
     manualMetrics: Joi.object(
-      mapValues(MAX_METRIC_VALUES, (max) => Joi.number().min(0).max(max).allow(null).optional()),
+      mapValues(MANUAL_METRIC_SCHEMAS, (schema) => schema.allow(null).optional()),
     ).optional(),
   }),
   listQueries: ({ siteId }) => [{ collection: "sites", id: siteId }],
-  apply(input, context) {
-    const { siteId, weights, manualMetrics = {}, measurement } = input
+  apply({ siteId, measurement, manualMetrics, ...weightChange }, context) {
     const site = context.getDocument("sites", siteId)
-    const editedKeys = METRIC_KEYS.filter((key) => manualMetrics[key] !== undefined)
-    const editedFields = weights === undefined ? editedKeys : [...editedKeys, "weights"]
-    const result = {
-      subjectIds: [siteId],
-      summary: describeChange(site, editedKeys, weights !== undefined),
+    const changes = { ...manualMetrics, ...weightChange }
+    const stored = {
+      ...site.manualMetrics,
+      weights: site.weights,
+      fieldEdits: site.fieldEdits ?? {},
     }
-    if (editedFields.some((field) => isEditSuperseded(site.fieldEdits?.[field], context))) {
-      return { ...result, writes: [], isSuperseded: true }
-    }
-
+    const { update, isSuperseded } = mergeEdits<SiteEdits>(stored, changes, context)
+    const { fieldEdits, weights = site.weights, ...metricEdits } = update
     const fields = {
       ...measurement,
-      ...(weights !== undefined && { weights }),
-      ...(editedKeys.length > 0 && mergeManualMetrics(site, manualMetrics, editedKeys, context)),
-      fieldEdits: {
-        ...site.fieldEdits,
-        ...Object.fromEntries(editedFields.map((field) => [field, buildFieldEdit(context)])),
-      },
+      ...mergeManualMetrics(site, metricEdits, context),
+      weights,
+      fieldEdits,
     }
-    const editedSite = { ...site, ...fields }
+
     const { project } = context
+    const { metrics } = resolveMetrics({ ...site, ...fields })
     const { score } = scoreSite(
-      resolveMetrics(editedSite).metrics,
-      editedSite.weights ?? getScreeningSettings(project).weights,
+      metrics,
+      weights ?? getScreeningSettings(project).weights,
       project.technology,
     )
     return {
-      ...result,
       writes: [buildUpdate("sites", siteId, { ...fields, score })],
+      subjectIds: [siteId],
+      summary: describeChanges(site, changes),
       details: { score },
+      isSuperseded,
     }
   },
 }
 
 function mergeManualMetrics(
   site: CandidateSite,
-  edits: NonNullable<ScreenSiteInput["manualMetrics"]>,
-  editedKeys: MetricKey[],
+  edits: MetricEdits,
   { actor, editedAt }: TransitionContext,
 ): Pick<CandidateSite, "manualMetrics" | "manualMetricSources"> {
-  const enteredMetrics = pickBy(edits, isNotNil) as CandidateSite["manualMetrics"]
-  const source = { name: "Entered by hand", at: editedAt, enteredBy: actor.id }
-  return {
-    manualMetrics: { ...omit(site.manualMetrics, editedKeys), ...enteredMetrics },
-    manualMetricSources: {
-      ...omit(site.manualMetricSources, editedKeys),
-      ...mapValues(enteredMetrics, () => source),
-    },
+  const manualMetrics = { ...site.manualMetrics }
+  const manualMetricSources = { ...site.manualMetricSources }
+  for (const key of METRIC_KEYS) {
+    const value = edits[key]
+    if (value === null) {
+      delete manualMetrics[key]
+      delete manualMetricSources[key]
+    } else if (value !== undefined) {
+      manualMetrics[key] = value
+      manualMetricSources[key] = { name: "Entered by hand", at: editedAt, enteredBy: actor.id }
+    }
   }
+  return { manualMetrics, manualMetricSources }
 }
 
-function describeChange(
-  { name }: CandidateSite,
-  editedKeys: MetricKey[],
-  hasWeights: boolean,
-): string {
-  const subjects = [
-    ...editedKeys.map((key) => METRIC_LABELS[key].toLowerCase()),
-    ...(hasWeights ? ["weights"] : []),
-  ]
+function describeChanges({ name }: CandidateSite, changes: SiteEdits): string {
+  const subjects = METRIC_KEYS.filter((key) => key in changes).map((key) =>
+    METRIC_LABELS[key].toLowerCase(),
+  )
+  if ("weights" in changes) subjects.push("weights")
   return subjects.length > 0 ? `Changed the ${subjects.join(", ")} of ${name}` : `Screened ${name}`
 }

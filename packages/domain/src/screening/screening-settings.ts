@@ -12,6 +12,11 @@ export type GenerationType = "wind" | "solar"
 
 export type ArrayType = "fixed_tilt" | "tracking"
 
+export const ARRAY_TYPE_LABELS: Record<ArrayType, string> = {
+  fixed_tilt: "Fixed tilt",
+  tracking: "Single-axis tracking",
+}
+
 export interface LandUseLimits {
   setbacksM: Setbacks
   maxSlopePct: number | null

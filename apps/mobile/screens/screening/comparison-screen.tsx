@@ -1,0 +1,93 @@
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import type { StaticScreenProps } from "@react-navigation/native"
+import { compact, uniq, without } from "es-toolkit"
+import Columns3 from "lucide-react-native/icons/columns-3"
+import { type ReactNode, useState } from "react"
+import { ScrollView, View } from "react-native"
+import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
+import { EmptyState } from "@/components/ui/empty-state"
+import { Pill } from "@/components/ui/pills"
+import { Screen } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { ListSkeleton } from "@/components/ui/skeleton"
+import { useBottomInset } from "@/components/ui/use-bottom-inset"
+import { useProject } from "@/hooks/use-documents"
+import { useSiteAssessments } from "@/hooks/use-site-assessments"
+import { ComparisonHeader, ComparisonTable } from "./comparison-table"
+
+const MAX_COLUMN_COUNT = 3
+
+/** Starts with `siteId`, if given, and the highest ranked sites. */
+export function ComparisonScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; siteId?: string }>): ReactNode {
+  const { projectId, siteId } = route.params
+  const project = useProject(projectId)
+  const assessments = useSiteAssessments(projectId)
+  const bottomInset = useBottomInset()
+  const [chosenIds, setChosenIds] = useState<string[]>()
+  if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
+
+  const rankedIds = (assessments ?? []).map(({ site }) => site.id)
+  const selectedIds = chosenIds ?? uniq(compact([siteId, ...rankedIds])).slice(0, MAX_COLUMN_COUNT)
+  const columns = (assessments ?? []).filter(({ site }) => selectedIds.includes(site.id))
+
+  /** A site beyond the limit replaces the one that was selected last. */
+  function toggleSite(id: string): void {
+    setChosenIds(
+      selectedIds.includes(id)
+        ? without(selectedIds, id)
+        : [...selectedIds.slice(0, MAX_COLUMN_COUNT - 1), id],
+    )
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Compare sites" subtitle={project.name} />
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 px-4"
+        >
+          {assessments?.map(({ site }) => (
+            <Pill
+              key={site.id}
+              role="checkbox"
+              label={site.name}
+              isSelected={selectedIds.includes(site.id)}
+              onPress={() => toggleSite(site.id)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      {!assessments && <ListSkeleton />}
+      {assessments && columns.length < 2 && (
+        <WhenLoaded scopeId={projectId}>
+          <EmptyState
+            icon={Columns3}
+            title="Compare two or three sites"
+            message={
+              assessments.length < 2
+                ? "Draw another site to see them side by side."
+                : "Choose them above."
+            }
+          />
+        </WhenLoaded>
+      )}
+      {columns.length >= 2 && (
+        <ScrollView
+          stickyHeaderIndices={[0]}
+          contentContainerStyle={{ paddingBottom: bottomInset + 16 }}
+        >
+          <View className="bg-background">
+            <ComparisonHeader assessments={columns} />
+          </View>
+          <View className="px-4">
+            <ComparisonTable assessments={columns} technology={project.technology} />
+          </View>
+        </ScrollView>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,55 @@
+import type { ConstraintKind } from "@acrewatt/domain/screening/constraint-layer"
+import type {
+  Exclusion,
+  ExclusionCause,
+  SiteAnalysis,
+  SiteLayout,
+} from "@acrewatt/domain/screening/site-analysis"
+import { round } from "es-toolkit"
+import type { LucideIcon } from "lucide-react-native"
+import Ban from "lucide-react-native/icons/ban"
+import House from "lucide-react-native/icons/house"
+import Route from "lucide-react-native/icons/route"
+import Trees from "lucide-react-native/icons/trees"
+import UtilityPole from "lucide-react-native/icons/utility-pole"
+import type { ThemeColors } from "@/hooks/use-theme-colors"
+import { formatArea, type UnitSystem } from "@/lib/units"
+
+export const CONSTRAINT_ICONS: Record<ConstraintKind, LucideIcon> = {
+  protectedAreas: Trees,
+  dwellings: House,
+  roads: Route,
+  powerLines: UtilityPole,
+  exclusions: Ban,
+}
+
+/** The colour in which the map shows the land that each cause removes. */
+export const EXCLUSION_COLOR_NAMES: Record<ExclusionCause, keyof ThemeColors> = {
+  protectedAreas: "danger",
+  dwellings: "warning",
+  roads: "mutedForeground",
+  powerLines: "mapPower",
+  exclusions: "danger",
+  slope: "info",
+}
+
+/** Returns the causes that limit building but lack data, so that the buildable area is an upper bound. */
+export function listDataGaps({ layouts, uncoveredCauses }: SiteAnalysis): ExclusionCause[] {
+  return uncoveredCauses.filter((cause) => layouts.some((layout) => findExclusion(layout, cause)))
+}
+
+function findExclusion(layout: SiteLayout, cause: ExclusionCause): Exclusion | undefined {
+  return layout.buildableArea.exclusions.find((exclusion) => exclusion.cause === cause)
+}
+
+export function describeExclusion(
+  cause: ExclusionCause,
+  layout: SiteLayout,
+  { uncoveredCauses }: SiteAnalysis,
+  unitSystem: UnitSystem,
+): string {
+  const areaHa = round(findExclusion(layout, cause)?.areaHa ?? 0, 2)
+  const isUncovered = uncoveredCauses.includes(cause)
+  if (areaHa === 0) return isUncovered ? "No data here" : "Removes nothing"
+  return `Removes ${formatArea(areaHa, unitSystem)}${isUncovered ? " or more" : ""}`
+}

@@ -1,0 +1,173 @@
+import type { Project } from "@acrewatt/domain/projects/project"
+import {
+  type CandidateSite,
+  type MetricKey,
+  SITE_STATUS_LABELS,
+} from "@acrewatt/domain/screening/candidate-site"
+import {
+  getScreeningSettings,
+  listGenerationTypes,
+} from "@acrewatt/domain/screening/default-settings"
+import { scoreSite } from "@acrewatt/domain/screening/score"
+import {
+  ARRAY_TYPE_LABELS,
+  type GenerationType,
+  type ScreeningSettings,
+} from "@acrewatt/domain/screening/screening-settings"
+import { resolveMetrics } from "@acrewatt/domain/screening/site-assessment"
+import { getBoundingBox } from "@acrewatt/geo/bounding-box"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { maxBy } from "es-toolkit"
+import Scale from "lucide-react-native/icons/scale"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { MissingItemScreen } from "@/components/load-states"
+import { MapCard } from "@/components/map/map-card"
+import { SyncBadge } from "@/components/sync-badge"
+import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
+import { Chip } from "@/components/ui/chip"
+import { IconTile } from "@/components/ui/icon"
+import { ListRow } from "@/components/ui/list-row"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Panel } from "@/components/ui/section"
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
+import { useDocument, useProject } from "@/hooks/use-documents"
+import { useSiteAssessment } from "@/hooks/use-site-assessments"
+import { formatCount } from "@/lib/format-number"
+import { SITE_STATUS_TONES } from "@/lib/tones"
+import { formatCapacity } from "@/lib/units"
+import { MetricRow } from "./metric-row"
+import { MetricSheet } from "./metric-sheet"
+import { NearbyConstraints } from "./nearby-constraints"
+import { SiteMenu } from "./site-menu"
+import { SiteNotices } from "./site-notices"
+import { useSiteOverlays } from "./site-overlays"
+import { SiteStatusBar } from "./site-status-bar"
+import { SiteSummary } from "./site-summary"
+import { useScoreCheck } from "./use-score-check"
+
+export function SiteScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; siteId: string }>): ReactNode {
+  const { projectId, siteId } = route.params
+  const project = useProject(projectId)
+  const site = useDocument(projectId, "sites", siteId)
+  if (!project || !site) return <MissingItemScreen scopeId={projectId} noun="site" />
+  return <SiteScreening key={siteId} project={project} site={site} />
+}
+
+function SiteScreening({ project, site }: { project: Project; site: CandidateSite }): ReactNode {
+  const navigation = useNavigation()
+  const assessment = useSiteAssessment(site)
+  const largestLayout = maxBy(assessment?.layouts ?? [], (layout) => layout.buildableArea.areaHa)
+  const overlays = useSiteOverlays(site, largestLayout?.buildableArea, assessment?.turbinePositions)
+  const [openMetricKey, setOpenMetricKey] = useState<MetricKey | null>(null)
+  useScoreCheck(site, assessment)
+
+  const routeParams = { projectId: project.id, siteId: site.id }
+  const settings = getScreeningSettings(project)
+  // The stored metrics stand in until the phone has computed its own.
+  const { metrics, metricSources } = assessment ?? resolveMetrics(site)
+  const siteScore = scoreSite(metrics, site.weights ?? settings.weights, project.technology)
+  const openMetric = siteScore.breakdown.find(({ key }) => key === openMetricKey)
+
+  function openBuildableArea(): void {
+    navigation.navigate("BuildableArea", routeParams)
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={site.name} subtitle={project.name} trailing={<SiteMenu site={site} />} />
+      <ScreenScrollView>
+        <View className="gap-4">
+          <View>
+            <MapCard
+              label="Map of the buildable area"
+              bounds={getBoundingBox(site.geometry)}
+              overlays={overlays}
+              onPress={openBuildableArea}
+              className="md:h-80"
+            />
+            <View className="pointer-events-none absolute top-2 left-2 items-start gap-1.5">
+              {site.status !== "candidate" && (
+                <Chip
+                  label={SITE_STATUS_LABELS[site.status]}
+                  tone={SITE_STATUS_TONES[site.status]}
+                  className="bg-card"
+                />
+              )}
+              <View className="rounded-full bg-card">
+                <SyncBadge projectId={project.id} collection="sites" id={site.id} />
+              </View>
+            </View>
+          </View>
+          {assessment || siteScore.score !== null ? (
+            <>
+              <SiteSummary
+                site={site}
+                siteScore={siteScore}
+                assessment={assessment}
+                onOpenAssumptions={openBuildableArea}
+              />
+              {assessment && <SiteNotices assessment={assessment} />}
+              <View className="-my-2">
+                {siteScore.breakdown.map((metric) => (
+                  <MetricRow
+                    key={metric.key}
+                    metric={metric}
+                    onPress={() => setOpenMetricKey(metric.key)}
+                  />
+                ))}
+              </View>
+            </>
+          ) : (
+            <SkeletonGroup>
+              <Skeleton className="h-19" />
+              {siteScore.breakdown.map(({ key }) => (
+                <Skeleton key={key} className="h-10" />
+              ))}
+            </SkeletonGroup>
+          )}
+        </View>
+        <Panel>
+          <ListRow
+            title="Weights"
+            subtitle={site.weights ? "Set for this site" : "Project defaults"}
+            leading={<IconTile icon={Scale} />}
+            onPress={() => navigation.navigate("SiteWeights", routeParams)}
+          />
+          {listGenerationTypes(project.technology).map((type) => (
+            <ListRow
+              key={type}
+              title={type === "wind" ? "Setbacks and turbines" : "Setbacks and array"}
+              subtitle={describeAssumptions(type, settings, assessment?.turbinePositions.length)}
+              leading={<IconTile icon={TECHNOLOGY_ICONS[type]} />}
+              onPress={() => navigation.navigate("BuildableArea", { ...routeParams, type })}
+            />
+          ))}
+        </Panel>
+        {assessment && <NearbyConstraints assessment={assessment} />}
+      </ScreenScrollView>
+      <SiteStatusBar site={site} />
+      {openMetric && (
+        <MetricSheet
+          site={site}
+          metric={openMetric}
+          source={metricSources[openMetric.key]}
+          onClose={() => setOpenMetricKey(null)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function describeAssumptions(
+  type: GenerationType,
+  { wind, solar }: ScreeningSettings,
+  turbineCount: number | undefined,
+): string {
+  if (type === "solar") return ARRAY_TYPE_LABELS[solar.arrayType]
+  const turbines = turbineCount === undefined ? "Turbines" : formatCount(turbineCount, "turbine")
+  return `${turbines} of ${formatCapacity(wind.ratedPowerMw)}`
+}

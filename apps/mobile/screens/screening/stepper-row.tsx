@@ -1,0 +1,123 @@
+import { clamp, round } from "es-toolkit"
+import Minus from "lucide-react-native/icons/minus"
+import Plus from "lucide-react-native/icons/plus"
+import { type ReactNode, useState } from "react"
+import { TextInput, View } from "react-native"
+import { FieldError } from "@/components/ui/form-field"
+import { IconButton } from "@/components/ui/icon-button"
+import { Text } from "@/components/ui/text"
+import { cn } from "@/lib/cn"
+import { formatNumber } from "@/lib/format-number"
+import { playSelectionHaptic } from "@/lib/haptics"
+import { isAmbiguousNumber, parseNumber, toNumberText } from "@/lib/parse-number"
+
+interface StepperRowProps {
+  label: string
+  /** Names the field for screen readers, where `label` relies on a heading. */
+  accessibilityLabel?: string
+  description?: string
+  leading?: ReactNode
+  unit?: string
+  value: number
+  min: number
+  max: number
+  step: number
+  onChange: (value: number) => void
+}
+
+/** A number that is typed or stepped. Each valid value is reported at once. */
+export function StepperRow({
+  label,
+  accessibilityLabel = label,
+  description,
+  leading,
+  unit,
+  value,
+  min,
+  max,
+  step,
+  onChange,
+}: StepperRowProps): ReactNode {
+  const [entry, setEntry] = useState<{ text: string; initialValue: number } | null>(null)
+
+  function parseEntry(text: string): number | null {
+    const number = parseNumber(text)
+    return number !== null && number >= min && number <= max ? number : null
+  }
+
+  function handleChangeText(text: string): void {
+    const initialValue = entry?.initialValue ?? value
+    setEntry({ text, initialValue })
+    onChange(parseEntry(text) ?? initialValue)
+  }
+
+  function addStep(signedStep: number): void {
+    playSelectionHaptic()
+    setEntry(null)
+    onChange(clamp(round(value + signedStep, 2), min, max))
+  }
+
+  return (
+    <View className="gap-1 py-1.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+        <View className="min-w-24 flex-1 flex-row items-center gap-2.5">
+          {leading}
+          <View className="flex-1">
+            <Text className="font-medium">{label}</Text>
+            {description ? (
+              <Text variant="secondary" className="tabular-nums">
+                {description}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+        <View className="flex-row items-center rounded-xl bg-muted">
+          <IconButton
+            icon={Minus}
+            label={`Decrease ${accessibilityLabel}`}
+            isDisabled={value <= min}
+            onPress={() => addStep(-step)}
+            className="active:bg-border"
+          />
+          <TextInput
+            aria-label={accessibilityLabel}
+            value={entry?.text ?? toNumberText(value)}
+            onChangeText={handleChangeText}
+            onBlur={() => setEntry(null)}
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            maxLength={7}
+            maxFontSizeMultiplier={1.1}
+            className={cn(
+              "h-12 w-12 p-0 text-[16px] font-semibold text-foreground tabular-nums",
+              unit ? "text-right" : "text-center",
+            )}
+          />
+          {unit ? (
+            <Text variant="secondary" maxFontSizeMultiplier={1.1} className="min-w-7 pl-1">
+              {unit}
+            </Text>
+          ) : null}
+          <IconButton
+            icon={Plus}
+            label={`Increase ${accessibilityLabel}`}
+            isDisabled={value >= max}
+            onPress={() => addStep(step)}
+            className="active:bg-border"
+          />
+        </View>
+      </View>
+      {entry && parseEntry(entry.text) === null && (
+        <FieldError
+          message={`Enter a number from ${formatNumber(min, 1)} to ${formatNumber(max, 1)}.`}
+        />
+      )}
+      {entry && isAmbiguousNumber(entry.text) && (
+        <Text
+          variant="secondary"
+          className="text-right"
+        >{`Read as ${toNumberText(parseNumber(entry.text))}`}</Text>
+      )}
+    </View>
+  )
+}
