@@ -11,7 +11,7 @@ export interface Quantity {
 
 export const METRES_PER_FOOT = 0.3048
 export const METRES_PER_MILE = 1609.344
-const HECTARES_PER_ACRE = 0.40468564224
+export const HECTARES_PER_ACRE = 0.40468564224
 
 function toQuantity(value: number, unit: string): Quantity {
   const fractionDigits = [1, 100].filter((limit) => Math.abs(value) < limit).length

@@ -18,7 +18,7 @@ interface WritePlan extends TransitionResponse {
   writes: RemoteWrite[]
 }
 
-type DirectWrites = Pick<Mutation, "projectId" | "writes">
+type DirectWrites = Pick<Mutation, "projectId" | "writes" | "editedAt">
 
 /** Returns the outcome of `write` if `stored` already decides it, or null if it must be sent. */
 function getSettledOutcome(
@@ -36,7 +36,7 @@ function getSettledOutcome(
 /** Sends the writes of a document's owner. Sending them again has no further effect. */
 export async function sendDirectWrites(
   { services: { database }, orgId }: SyncContext,
-  { projectId, writes }: DirectWrites,
+  { projectId, writes, editedAt: queuedAt }: DirectWrites,
   stamp: WriteStamp,
 ): Promise<TransitionResponse> {
   const getPath = (write: QueuedWrite): string =>
@@ -65,8 +65,9 @@ export async function sendDirectWrites(
     return plan
   }
 
-  if (writes.every((write) => write.operation === "create")) {
-    // New documents need no read. The rules refuse a repeat, which the transaction then recognises.
+  // New documents need no read: the rules refuse a repeat with the same `updatedAt`, and the
+  // transaction then recognises it. A corrected time can differ between attempts.
+  if (stamp.editedAt === queuedAt && writes.every((write) => write.operation === "create")) {
     try {
       const plan = buildPlan([])
       await database.commitBatch(plan.writes)
@@ -86,6 +87,11 @@ export function sendMutation(
   if (!mutation.call) return sendDirectWrites(context, mutation, stamp)
 
   const { name, input } = mutation.call
-  const request: TransitionRequest<object> = { ...stamp, projectId: mutation.projectId, input }
+  const request: TransitionRequest<object> = {
+    ...stamp,
+    deviceId: context.deviceId,
+    projectId: mutation.projectId,
+    input,
+  }
   return context.services.functions.call<TransitionResponse>(name, request)
 }

@@ -7,6 +7,7 @@ export interface SyncContext extends UserStores {
   services: SyncServices
   userId: string
   orgId: string
+  deviceId: string
   clock: ServerClock
   requestTimeoutMs: number
 }

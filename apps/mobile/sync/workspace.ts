@@ -1,6 +1,7 @@
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { createScopedFileSystem } from "@/services/file-system"
 import type { SyncServices } from "@/services/services"
+import { readDeviceId } from "@/stores/device-id"
 import { openUserStores } from "@/stores/user-stores"
 import { type Connection, type ConnectionOptions, openConnection } from "./connection"
 import { type Pull, startPull } from "./pull"
@@ -53,13 +54,22 @@ export async function openWorkspace(
 ): Promise<Workspace> {
   const { userId, orgId, requestTimeoutMs } = options
   const files = createScopedFileSystem(services.fileSystem, `users/${userId}/${orgId}`)
-  const [stores, clock] = await Promise.all([
+  const [stores, clock, deviceId] = await Promise.all([
     openUserStores(files, services.createId),
     openServerClock(files, services.getDeviceTimeMs),
+    readDeviceId(files, services.createId),
   ])
   await stores.cache.loadScope(ORG_SCOPE)
 
-  const context: SyncContext = { ...stores, services, userId, orgId, clock, requestTimeoutMs }
+  const context: SyncContext = {
+    ...stores,
+    services,
+    userId,
+    orgId,
+    deviceId,
+    clock,
+    requestTimeoutMs,
+  }
   const connection = openConnection(context, options)
   const writer = createWriter(context, connection)
   const pull = startPull(context, connection)

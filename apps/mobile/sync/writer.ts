@@ -115,6 +115,7 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
           actor: { id: context.userId, role: connection.getState().role },
           project,
           mutationId,
+          deviceId: context.deviceId,
           editedAt: clock.getTimeMs(),
           documents: transition
             .listQueries(input)

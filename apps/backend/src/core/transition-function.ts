@@ -8,11 +8,11 @@ import {
   type DocumentWrite,
   getServerWriteFields,
   mergeFields,
-  type WriteStamp,
 } from "@acrewatt/domain/sync/document-write"
 import { idSchema } from "@acrewatt/domain/sync/id-schema"
 import {
   applyTransition,
+  type CallStamp,
   DeletedDocumentError,
   type DocumentQuery,
   type Transition,
@@ -31,7 +31,7 @@ import { addWrites, queryDocuments, readDocument, type Scope } from "./documents
 interface TransitionCall<Input> {
   actor: User
   scope: Scope
-  stamp: WriteStamp
+  stamp: CallStamp
   input: Input
 }
 
@@ -113,6 +113,7 @@ export function defineTransitionFunction<Input>(
 ): Callable<TransitionResponse> {
   const schema = Joi.object<TransitionRequest<Input>>({
     mutationId: idSchema,
+    deviceId: idSchema,
     projectId: idSchema,
     editedAt: Joi.number().integer().min(0),
     input: transition.inputSchema,
@@ -123,7 +124,11 @@ export function defineTransitionFunction<Input>(
     async (data, request) => {
       const actor = await requireAccess(request, transition.action)
       const scope = { orgId: actor.orgId, projectId: data.projectId }
-      const stamp = { mutationId: data.mutationId, editedAt: Math.min(data.editedAt, Date.now()) }
+      const stamp = {
+        mutationId: data.mutationId,
+        deviceId: data.deviceId,
+        editedAt: Math.min(data.editedAt, Date.now()),
+      }
       const input = completeInput ? await completeInput(data.input, scope) : data.input
       return getFirestore().runTransaction((transaction) =>
         commitTransition(transaction, transition, { actor, scope, stamp, input }),

@@ -20,5 +20,12 @@ export function callFunction<Result>(
 
 /** Wraps a transition's input as a phone's queue does. */
 export function buildTransitionRequest(projectId: string, input: object, overrides = {}) {
-  return { mutationId: randomUUID(), editedAt: Date.now(), projectId, input, ...overrides }
+  return {
+    mutationId: randomUUID(),
+    deviceId: "test-phone",
+    editedAt: Date.now(),
+    projectId,
+    input,
+    ...overrides,
+  }
 }

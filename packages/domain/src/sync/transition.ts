@@ -12,7 +12,12 @@ export type DocumentQuery =
   | { collection: CollectionName; id: string }
   | { collection: CollectionName; field: string; value: string }
 
-export interface TransitionContext extends WriteStamp {
+export interface CallStamp extends WriteStamp {
+  /** Identifies the queue that sent the call: one user on one phone. */
+  deviceId: string
+}
+
+export interface TransitionContext extends CallStamp {
   actor: Actor
   project: Project
   /** Returns a queried document. Throws if it is missing or deleted. */
@@ -51,7 +56,7 @@ export interface Transition<Input> {
 
 export type MutationOutcome = "applied" | "superseded" | "deleted"
 
-export interface TransitionRequest<Input> extends WriteStamp {
+export interface TransitionRequest<Input> extends CallStamp {
   projectId: string
   input: Input
 }
@@ -68,7 +73,7 @@ export class DeletedDocumentError extends UserFacingError {
   }
 }
 
-export interface TransitionState extends WriteStamp {
+export interface TransitionState extends CallStamp {
   actor: Actor
   project: Project
   /** The results of `listQueries`, with tombstones. */

@@ -1,0 +1,123 @@
+import { randomUUID } from "node:crypto"
+import { deleteApp } from "firebase/app"
+import { inMemoryPersistence } from "firebase/auth"
+import { createFirebaseServices } from "@/services/firebase/firebase-clients"
+import { openSession, type Session } from "@/sync/session"
+import type { Workspace } from "@/sync/workspace"
+import { waitUntil } from "@/test-support/test-client"
+import { createEmulatorClients } from "../../../../dev/emulator-clients"
+import { createFakeNetwork } from "../../../../dev/fakes/fake-network"
+import { createMemoryFileSystem } from "../../../../dev/fakes/memory-file-system"
+import type { SeededMember } from "../../../../dev/seed/seed-organization"
+import { TEST_PASSWORD } from "../../../../dev/test-logins"
+import {
+  type AppProcess,
+  type FaultObserver,
+  injectFaults,
+  type PendingFaults,
+  REQUEST_TIMEOUT_MS,
+} from "./faulty-services"
+
+/** A phone that runs the real sync engine against the emulators, on services that fail on demand. */
+export class ModelPhone {
+  readonly network = createFakeNetwork()
+  readonly faults: PendingFaults = {
+    requestFaults: [],
+    fileChangesUntilCrash: 0,
+    failingWriteCount: 0,
+  }
+  clockErrorMs = 0
+  requestTimeoutMs: number | undefined = REQUEST_TIMEOUT_MS
+  private readonly firebase = createEmulatorClients(inMemoryPersistence, randomUUID())
+  private readonly services = {
+    ...createFirebaseServices(this.firebase),
+    fileSystem: createMemoryFileSystem(),
+    network: this.network,
+    mediaStore: { put: async () => {}, getUrl: async () => "", remove: async () => {} },
+    createId: randomUUID,
+    getDeviceTimeMs: () => Date.now() + this.clockErrorMs,
+  }
+  private session?: Session
+  private process?: AppProcess
+  private processEnd = Promise.resolve()
+
+  constructor(
+    readonly member: SeededMember,
+    private readonly projectId: string,
+    private readonly observer: FaultObserver,
+  ) {}
+
+  get workspace() {
+    return this.session!.getState().workspace!
+  }
+
+  /** Starts the app again until a start has not been cut short. */
+  async ensureRunning() {
+    while (!this.process || this.process.hasEnded) {
+      const appProcess = this.startProcess()
+      const services = injectFaults(this.services, this.faults, appProcess, this.observer)
+      const startup = openSession(services, this.requestTimeoutMs).then(async (session) => {
+        if (appProcess.hasEnded) return session.close()
+        this.session = session
+        if (this.workspace) await this.openProject()
+      })
+      await Promise.race([startup, this.processEnd])
+    }
+  }
+
+  /** Returns false if the user saw an error, or the app ended before `save` had resolved. */
+  async trySave(save: (workspace: Workspace) => Promise<unknown>) {
+    await this.ensureRunning()
+    const result = save(this.workspace).then(
+      () => true,
+      () => false,
+    )
+    return Promise.race([result, this.processEnd.then(() => false)])
+  }
+
+  async signIn({ email }: SeededMember) {
+    this.clearFaults()
+    await this.ensureRunning()
+    await this.services.auth.signInWithPassword(email, TEST_PASSWORD)
+    await waitUntil(() => this.session!.getState().user?.email === email)
+    await this.openProject()
+  }
+
+  clearFaults() {
+    Object.assign(this.faults, {
+      requestFaults: [],
+      fileChangesUntilCrash: 0,
+      failingWriteCount: 0,
+    })
+  }
+
+  endProcess() {
+    this.process?.end()
+  }
+
+  async dispose() {
+    this.endProcess()
+    await deleteApp(this.firebase.app)
+  }
+
+  private startProcess() {
+    this.processEnd = new Promise((resolve) => {
+      const appProcess = {
+        hasEnded: false,
+        end: () => {
+          appProcess.hasEnded = true
+          this.session?.close()
+          // A save whose file was already complete resolves first.
+          setImmediate(resolve)
+        },
+      }
+      this.process = appProcess
+    })
+    return this.process!
+  }
+
+  private openProject() {
+    this.workspace.pull.retainScope(this.projectId)
+    return this.workspace.cache.loadScope(this.projectId)
+  }
+}

@@ -1,0 +1,61 @@
+import { NEW_PARCEL_STATE } from "@acrewatt/domain/land/parcel"
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import { range } from "es-toolkit"
+import { onTestFinished } from "vitest"
+import { DEMO_PROJECTS } from "../../../../dev/seed/demo-projects"
+import { seedDocuments } from "../../../../dev/seed/seed-documents"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
+import type { FaultObserver } from "./faulty-services"
+import { ModelPhone } from "./model-phone"
+
+/** A mutation whose save resolved, so that the user was told it is safe. */
+export interface AcceptedMutation {
+  id: string
+  phone: ModelPhone
+  kind: "record" | "createComment" | "editComment" | "deleteComment" | "lease" | "forbidden"
+  documentId: string
+  mediaIds?: string[]
+  /** False once a wrong clock leaves the order against other edits open. */
+  hasReliableTime: boolean
+}
+
+/** Three phones, of which two belong to one admin, in a project with `parcelCount` parcels. */
+export async function createModelWorld(parcelCount: number) {
+  const organization = await seedOrganization()
+  const { members } = organization
+  const scope = await seedProject(organization)
+  const parcel = {
+    ...NEW_PARCEL_STATE,
+    projectId: scope.projectId,
+    createdBy: members.landman.id,
+    createdAt: 1,
+    parcelNumber: "1",
+    ownerRef: "",
+    geometry: DEMO_PROJECTS.cedarRidge.boundary,
+  }
+  await seedDocuments(
+    scope,
+    range(parcelCount).map((index) => buildCreate("parcels", `parcel-${index}`, parcel)),
+  )
+
+  const faultKinds: string[] = []
+  /** `{mutationId} {documentId}` for each direct write that the server committed. */
+  const commits: string[] = []
+  const observer: FaultObserver = {
+    onFault: (kind) => faultKinds.push(kind),
+    onCommit: ({ path, fields }) =>
+      commits.push(`${String(fields.mutationId)} ${path.split("/").at(-1)}`),
+  }
+  const phones = [members.admin, members.admin, members.landman].map(
+    (member) => new ModelPhone(member, scope.projectId, observer),
+  )
+  for (const phone of phones) {
+    onTestFinished(() => phone.dispose())
+    await phone.signIn(phone.member)
+  }
+
+  return { members, scope, phones, faultKinds, commits, accepted: [] as AcceptedMutation[] }
+}
+
+export type ModelWorld = Awaited<ReturnType<typeof createModelWorld>>
