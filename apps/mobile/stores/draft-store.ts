@@ -1,19 +1,52 @@
+import type { PartialAnswers } from "@acrewatt/domain/forms/answers"
+import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import type { Attachment } from "@acrewatt/domain/media/media-item"
 import Joi from "joi"
 import type { FileSystem } from "@/services/file-system"
 import { type ItemStore, openItemStore } from "./item-store"
 
 /** An unfinished form. Its id becomes the id of the field record. */
-export interface Draft {
-  id: string
-  projectId: string
+export interface Draft extends Pick<
+  FieldRecord,
+  | "id"
+  | "projectId"
+  | "templateId"
+  | "templateVersion"
+  | "parcelId"
+  | "assetId"
+  | "correctsRecordId"
+  | "location"
+  | "authorId"
+  | "createdAt"
+  | "recordDate"
+> {
+  /** By field key. The answer to a number field is its text as typed. */
+  answers: PartialAnswers
   attachments: Attachment[]
+  /** The field whose picker is open. Android can terminate the app while it is. */
+  pickerFieldKey: string | null
+  /** Set from the tap on Submit until the draft is removed, so that a restart can finish the job. */
+  submissionId: string | null
 }
+
+const optionalText = Joi.string().allow(null)
 
 const draftSchema = Joi.object<Draft>({
   id: Joi.string(),
   projectId: Joi.string(),
+  templateId: Joi.string(),
+  templateVersion: Joi.number(),
+  parcelId: optionalText,
+  assetId: optionalText,
+  correctsRecordId: optionalText,
+  location: Joi.object().allow(null),
+  authorId: Joi.string(),
+  createdAt: Joi.number(),
+  recordDate: Joi.string(),
+  answers: Joi.object(),
   attachments: Joi.array(),
+  pickerFieldKey: optionalText,
+  submissionId: optionalText,
 })
 
 export function openDraftStore(files: FileSystem): Promise<ItemStore<Draft>> {

@@ -37,11 +37,23 @@ export async function getOriginalUri(context: SyncContext, media: OriginalFile):
     : getRemoteUrl(context, media)
 }
 
-/** Returns the URI of the local copy, downloading it first if needed. Rejects with `UserFacingError`. */
-export async function downloadOriginal(context: SyncContext, media: OriginalFile): Promise<string> {
+async function ensureLocalCopy(context: SyncContext, media: OriginalFile): Promise<string> {
   const path = getMediaPath(media.projectId, media.storageKey)
   if (!(await hasLocalCopy(context, media))) {
     await context.files.copyFromUri(await getRemoteUrl(context, media), path).catch(rejectDownload)
   }
   return context.files.getUri(path)
+}
+
+/** Concurrent callers share one download, since they would otherwise write the same path. */
+const runningDownloads = new Map<string, Promise<string>>()
+
+/** Returns the URI of the local copy, downloading it first if needed. Rejects with `UserFacingError`. */
+export function downloadOriginal(context: SyncContext, media: OriginalFile): Promise<string> {
+  const key = `${context.userId}/${media.storageKey}`
+  const download =
+    runningDownloads.get(key) ??
+    ensureLocalCopy(context, media).finally(() => runningDownloads.delete(key))
+  runningDownloads.set(key, download)
+  return download
 }

@@ -1,3 +1,7 @@
+import { publishTemplate } from "./publish-template"
+import { reviewRecord } from "./review-record"
+import { setTemplateArchived } from "./set-template-archived"
+
 export function createFormFunctions(): object {
-  return {}
+  return { publishTemplate, setTemplateArchived, reviewRecord }
 }

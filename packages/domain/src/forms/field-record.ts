@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../calendar-date"
 import type { GeoPoint } from "../geometry"
-import type { ProjectChild } from "../sync/synced-document"
+import type { ProjectChild, SyncedDocument } from "../sync/synced-document"
 
 export const RECORD_STATUSES = ["draft", "queued", "submitted", "reviewed"] as const
 
@@ -47,6 +47,7 @@ export interface FieldRecord extends ProjectChild {
   correctsRecordId: string | null
   location: RecordLocation | null
   values: FieldValues
+  /** A record is `reviewed` whatever the outcome of its review. */
   status: "submitted" | "reviewed"
   review: RecordReview | null
   authorId: string
@@ -54,4 +55,10 @@ export interface FieldRecord extends ProjectChild {
   createdAt: number
   /** The date of `createdAt` in the project's time zone. */
   recordDate: CalendarDate
+}
+
+/** A record as lists show it: one on the server, or a draft or queued one on this phone. */
+export interface RecordEntry extends Omit<FieldRecord, keyof SyncedDocument | "status"> {
+  id: string
+  status: RecordStatus
 }

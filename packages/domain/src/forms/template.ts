@@ -1,3 +1,4 @@
+import type { Action } from "../accounts/permissions"
 import type { SyncedDocument } from "../sync/synced-document"
 
 export const DISCIPLINES = [
@@ -36,13 +37,43 @@ export const FIELD_TYPES = [
 
 export type FieldType = (typeof FIELD_TYPES)[number]
 
+export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
+  text: "Text",
+  number: "Number",
+  choice: "Single choice",
+  multi_choice: "Multiple choice",
+  boolean: "Yes or no",
+  date: "Date",
+  photo: "Photo",
+  video: "Video",
+  document: "Document",
+  location: "Location",
+  signature: "Signature",
+}
+
+/** The answer to such a field is a list of media ids. Its type is also their `MediaKind`. */
+export type FileFieldType = "photo" | "video" | "document"
+
+export function isFileFieldType(type: FieldType): type is FileFieldType {
+  return type === "photo" || type === "video" || type === "document"
+}
+
+export function hasOptions(type: FieldType): boolean {
+  return type === "choice" || type === "multi_choice"
+}
+
+/** The `max` of a text field that takes a single line. */
+export const SHORT_TEXT_LENGTH = 200
+
 export interface TemplateField {
+  /** The same in every version of the template, whatever the label becomes. */
   key: string
   label: string
   type: FieldType
   required: boolean
   options?: string[]
   min?: number
+  /** The largest number, or the length limit of a single-line text. */
   max?: number
   unit?: string
   hint?: string
@@ -50,17 +81,27 @@ export interface TemplateField {
   visibleWhen?: { key: string; value: string | boolean }
 }
 
-/** What submitting the form does besides filing a record. */
-export type TemplatePurpose = "general" | "lease" | "issue" | "inspection"
+export const TEMPLATE_PURPOSES = ["general", "lease", "issue", "inspection"] as const
 
-export interface TemplateDefinition {
-  /** The same for all versions of one template. */
-  templateId: string
-  version: number
+/** What submitting the form does besides filing a record. */
+export type TemplatePurpose = (typeof TEMPLATE_PURPOSES)[number]
+
+/** Returns the permission that submitting a form of this purpose needs. */
+export function getSubmitAction(purpose: TemplatePurpose): Action {
+  return purpose === "inspection" ? "logInspections" : "addRecords"
+}
+
+export interface TemplateContent {
   name: string
   discipline: Discipline
   purpose: TemplatePurpose
   fields: TemplateField[]
+}
+
+export interface TemplateDefinition extends TemplateContent {
+  /** The same for all versions of one template. */
+  templateId: string
+  version: number
 }
 
 /** One published version of an organisation's template. Built-in templates are bundled instead. */

@@ -1,0 +1,59 @@
+import { toCalendarDate } from "@acrewatt/domain/calendar-date"
+import { type PartialAnswers, pickVisibleAnswers } from "@acrewatt/domain/forms/answers"
+import type { FieldValues, RecordEntry } from "@acrewatt/domain/forms/field-record"
+import type { TemplateDefinition, TemplateField } from "@acrewatt/domain/forms/template"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { mapValues, omit } from "es-toolkit"
+import type { Draft } from "@/stores/draft-store"
+import { parseNumber, toNumberText } from "./parse-number"
+
+export function createDraft(
+  project: Pick<Project, "id" | "timeZone">,
+  template: TemplateDefinition,
+  fields: Pick<Draft, "id" | "authorId" | "createdAt"> & Partial<Draft>,
+): Draft {
+  return {
+    projectId: project.id,
+    templateId: template.templateId,
+    templateVersion: template.version,
+    recordDate: toCalendarDate(fields.createdAt, project.timeZone),
+    parcelId: null,
+    assetId: null,
+    correctsRecordId: null,
+    location: null,
+    answers: {},
+    attachments: [],
+    pickerFieldKey: null,
+    submissionId: null,
+    ...fields,
+  }
+}
+
+/** Returns the values that `answers` would submit. Text that is not a number becomes NaN. */
+export function parseAnswers(
+  fields: readonly TemplateField[],
+  answers: PartialAnswers,
+): FieldValues {
+  const parsed = { ...answers }
+  for (const { key, type } of fields) {
+    const text = answers[key]
+    if (type === "number" && typeof text === "string") parsed[key] = parseNumber(text)
+  }
+  return pickVisibleAnswers(fields, parsed)
+}
+
+/** The inverse of `parseAnswers`. */
+export function toDraftAnswers(values: FieldValues): PartialAnswers {
+  return mapValues(values, (value) => (typeof value === "number" ? toNumberText(value) : value))
+}
+
+/** Returns `draft` as a record, without any half-typed number. */
+export function toRecordEntry(draft: Draft, fields: readonly TemplateField[]): RecordEntry {
+  const answers = Object.entries(parseAnswers(fields, draft.answers))
+  return {
+    ...omit(draft, ["answers", "attachments", "pickerFieldKey", "submissionId"]),
+    values: Object.fromEntries(answers.filter(([, value]) => !Number.isNaN(value))),
+    status: "draft",
+    review: null,
+  }
+}

@@ -1,0 +1,39 @@
+import { findAnswerError } from "@acrewatt/domain/forms/answer-validation"
+import { isLocationAnswer, isSignatureAnswer } from "@acrewatt/domain/forms/answers"
+import type { FieldValue, FieldValues } from "@acrewatt/domain/forms/field-record"
+import { hasOptions, isFileFieldType, type TemplateField } from "@acrewatt/domain/forms/template"
+import { format, parseISO } from "date-fns"
+import { formatCount, formatNumber } from "./format-number"
+import { formatCoordinates } from "./units"
+
+const MAX_FRACTION_DIGITS = 10
+const SUMMARY_ANSWER_COUNT = 3
+
+export function formatBoolean(value: boolean): string {
+  return value ? "Yes" : "No"
+}
+
+/** Returns an answer as text for a screen or a report, with its unit. */
+export function formatAnswer(field: TemplateField, value: FieldValue): string {
+  if (typeof value === "boolean") return formatBoolean(value)
+  if (typeof value === "number")
+    return `${formatNumber(value, MAX_FRACTION_DIGITS)} ${field.unit ?? ""}`.trim()
+  if (Array.isArray(value))
+    return isFileFieldType(field.type) ? formatCount(value.length, field.type) : value.join(", ")
+  if (isLocationAnswer(value)) return formatCoordinates(value)
+  if (isSignatureAnswer(value)) return "Signed"
+  const isDate = field.type === "date" && !findAnswerError(field, value)
+  return isDate ? format(parseISO(value), "d MMM yyyy") : value
+}
+
+/** Returns the first answers that make sense without their labels, for a list row. */
+export function summarizeAnswers(fields: readonly TemplateField[], values: FieldValues): string {
+  return fields
+    .filter(({ type }) => type === "text" || hasOptions(type))
+    .flatMap((field) => {
+      const value = values[field.key]
+      return value === undefined ? [] : [formatAnswer(field, value)]
+    })
+    .slice(0, SUMMARY_ANSWER_COUNT)
+    .join(" · ")
+}

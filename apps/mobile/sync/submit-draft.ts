@@ -1,0 +1,123 @@
+import { listMediaIds } from "@acrewatt/domain/forms/answers"
+import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
+import type { TemplateDefinition } from "@acrewatt/domain/forms/template"
+import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
+import { buildIssueCreate } from "@acrewatt/domain/issues/issue-form"
+import { buildLeaseUpdate } from "@acrewatt/domain/land/lease-form"
+import { canUpdateLease, type LeaseUpdate, updateLease } from "@acrewatt/domain/land/update-lease"
+import type { Attachment } from "@acrewatt/domain/media/media-item"
+import { buildMediaCreate } from "@acrewatt/domain/media/media-writes"
+import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import { partition } from "es-toolkit"
+import { toRecordEntry } from "@/lib/drafts"
+import type { Draft } from "@/stores/draft-store"
+import { removeAttachmentFiles } from "./attachments"
+import type { Connection } from "./connection"
+import type { SyncContext } from "./sync-context"
+import type { Writer } from "./writer"
+
+interface SubmitContext extends SyncContext {
+  writer: Writer
+  connection: Connection
+}
+
+function buildRecordWrites(
+  entry: RecordEntry,
+  { purpose }: TemplateDefinition,
+  attachments: Attachment[],
+): DocumentWrite[] {
+  const { id, ...fields } = entry
+  const { projectId, authorId, createdAt } = entry
+  const raisesIssue = purpose === "issue" && entry.correctsRecordId === null
+  return [
+    buildCreate("records", id, { ...fields, status: "submitted" }),
+    ...attachments.map((attachment) =>
+      buildMediaCreate(attachment, {
+        projectId,
+        ownerType: "record",
+        ownerId: id,
+        createdBy: authorId,
+        createdAt,
+      }),
+    ),
+    ...(raisesIssue ? [buildIssueCreate(entry)] : []),
+  ]
+}
+
+/** Returns null if the form changes nothing on its parcel, or if the user may not change that parcel. */
+function getLeaseUpdate(
+  { view, userId, connection }: SubmitContext,
+  entry: RecordEntry,
+): LeaseUpdate | null {
+  const { projectId, parcelId, correctsRecordId } = entry
+  const parcel = parcelId ? view.getDocument(projectId, "parcels", parcelId) : undefined
+  const actor = { id: userId, role: connection.getState().role }
+  if (parcel?.deletedAt !== null || !canUpdateLease(actor, parcel)) return null
+
+  // A correction repeats the original's answers, and the parcel may have moved on since.
+  const original = correctsRecordId
+    ? view.getDocument(projectId, "records", correctsRecordId)
+    : undefined
+  const newAnswers = Object.entries(entry.values).filter(
+    ([key, value]) => value !== original?.values[key],
+  )
+  return buildLeaseUpdate({ ...entry, values: Object.fromEntries(newAnswers) })
+}
+
+/**
+ * Every step can be repeated. The record is queued after the lease update, so once it exists only
+ * the draft remains to be removed.
+ */
+async function completeSubmission(
+  context: SubmitContext,
+  draft: Draft,
+  template: TemplateDefinition,
+): Promise<void> {
+  const { writer, view } = context
+  const { id, projectId } = draft
+  const entry = toRecordEntry(draft, template.fields)
+  const mediaIds = listMediaIds(template.fields, entry.values)
+  const [attachments, hiddenAttachments] = partition(draft.attachments, (attachment) =>
+    mediaIds.includes(attachment.id),
+  )
+
+  await context.cache.loadScope(projectId)
+  if (!view.getDocument(projectId, "records", id)) {
+    const leaseUpdate = template.purpose === "lease" ? getLeaseUpdate(context, entry) : null
+    if (leaseUpdate) {
+      const options = { mutationId: `${draft.submissionId}-lease`, groupId: id }
+      await writer.saveTransition(updateLease, projectId, leaseUpdate, options)
+    }
+    const writes = buildRecordWrites(entry, template, attachments)
+    await writer.saveWrites({ mutationId: id, projectId, label: template.name, writes })
+  }
+  await removeAttachmentFiles(context.files, projectId, hiddenAttachments)
+  await context.drafts.removeItem(id)
+}
+
+/** Queues a validated draft as a record, with its files and its effect on a parcel or issue. */
+export async function submitDraft(
+  context: SubmitContext,
+  draft: Draft,
+  template: TemplateDefinition,
+): Promise<void> {
+  const submittedDraft = { ...draft, submissionId: context.services.createId() }
+  await context.drafts.saveItem(submittedDraft)
+  await completeSubmission(context, submittedDraft, template)
+}
+
+/** Completes the submissions that a restart interrupted. One that fails again stays a draft. */
+export async function resumeSubmissions(context: SubmitContext): Promise<void> {
+  for (const draft of context.drafts.listItems()) {
+    const template = findTemplate(context.view.listDocuments(draft.projectId, "templates"), draft)
+    if (draft.submissionId === null || !template) continue
+    await completeSubmission(context, draft, template).catch((error) =>
+      console.warn(`Cannot complete the submission of draft ${draft.id}`, error),
+    )
+  }
+}
+
+export async function deleteDraft({ drafts, files }: SyncContext, draft: Draft): Promise<void> {
+  await drafts.removeItem(draft.id)
+  await removeAttachmentFiles(files, draft.projectId, draft.attachments)
+}

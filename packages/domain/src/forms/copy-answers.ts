@@ -1,0 +1,42 @@
+import { pick } from "es-toolkit"
+import { findAnswerError } from "./answer-validation"
+import type { FieldValues } from "./field-record"
+import { isPurposeField } from "./purpose-fields"
+import { type FieldType, type TemplateContent, type TemplateField } from "./template"
+
+const REPEATABLE_TYPES: readonly FieldType[] = ["text", "number", "choice", "multi_choice"]
+
+/** An answer from another version of the template may no longer fit its field. */
+function pickValidAnswers(fields: TemplateField[], values: FieldValues): FieldValues {
+  const validFields = fields.filter((field) => !findAnswerError(field, values[field.key]))
+  return pick(
+    values,
+    validFields.map((field) => field.key),
+  )
+}
+
+/**
+ * Returns the answers that a new report takes over from the previous one. Yes-or-no answers and
+ * conditional fields describe one event, such as an incident, so they are asked again.
+ */
+export function getRepeatableAnswers(
+  { fields, purpose }: TemplateContent,
+  previous: FieldValues,
+): FieldValues {
+  const repeatableFields = fields.filter(
+    ({ key, type, visibleWhen }) =>
+      REPEATABLE_TYPES.includes(type) && !visibleWhen && !isPurposeField(purpose, key),
+  )
+  return pickValidAnswers(repeatableFields, previous)
+}
+
+/** Returns the answers that a correction starts with. It refers to the original's files, and is signed again. */
+export function getCorrectionAnswers(
+  { fields }: TemplateContent,
+  original: FieldValues,
+): FieldValues {
+  return pickValidAnswers(
+    fields.filter(({ type }) => type !== "signature"),
+    original,
+  )
+}
