@@ -21,7 +21,7 @@ export interface SyncServices {
   network: Network
   /** Null in a build with no media vendor: original files then stay on the phone. */
   mediaStore: MediaStore | null
-  map?: Pick<MapServices, "offlineMaps">
+  map: Pick<MapServices, "offlineMaps">
   createId: () => string
   getDeviceTimeMs: () => number
 }

@@ -105,7 +105,7 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
       await files.removePath(getDownloadDirectory(projectId))
       const unsentMediaIds = getUnsentMediaIds(context)
       await removeMediaFiles(files, projectId, (mediaId) => !unsentMediaIds.has(mediaId))
-      await context.services.map?.offlineMaps?.remove(projectId)
+      await context.services.map.offlineMaps?.remove(projectId)
     },
 
     close: () => retainedScopes.forEach(stopFollowing),

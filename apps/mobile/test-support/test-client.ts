@@ -39,6 +39,7 @@ export async function startTestClient(member: { email: string }, options: TestCl
       demoFilesUrl: getDevUrl("demoFiles"),
       shouldFailUpload: async () => !(await network.getState()).isConnected,
     }),
+    map: { offlineMaps: null },
     createId: randomUUID,
     getDeviceTimeMs: Date.now,
   }

@@ -34,6 +34,7 @@ export class ModelPhone {
     fileSystem: createMemoryFileSystem(),
     network: this.network,
     mediaStore: { put: async () => {}, getUrl: async () => "", remove: async () => {} },
+    map: { offlineMaps: null },
     createId: randomUUID,
     getDeviceTimeMs: () => Date.now() + this.clockErrorMs,
   }
