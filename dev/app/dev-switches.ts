@@ -1,8 +1,19 @@
 import { createStore } from "zustand/vanilla"
 import type { Network, NetworkState } from "@/services/network"
+import type { StoreResponse } from "../fakes/fake-billing"
+
+interface DevSwitches {
+  isOffline: boolean
+  areUploadsFailing: boolean
+  storeResponse: StoreResponse
+}
 
 /** The faults that the dev menu turns on. */
-export const devSwitches = createStore(() => ({ isOffline: false, areUploadsFailing: false }))
+export const devSwitches = createStore<DevSwitches>(() => ({
+  isOffline: false,
+  areUploadsFailing: false,
+  storeResponse: "purchased",
+}))
 
 /** Returns a network that reports no connection while the `isOffline` switch is on. */
 export function createSwitchableNetwork(network: Network): Network {

@@ -25,5 +25,14 @@ export interface AuthService {
   /** Fetches a new ID token. Rejects with `RemoteError`. */
   refreshUser: () => Promise<RefreshedUser>
   signInWithPassword: (email: string, password: string) => Promise<void>
+  /** Signs in with the ID token of an identity provider. */
+  signInWithIdToken: (providerId: string, idToken: string) => Promise<void>
+  /** Signs in with the token that a function issued for a code or a passkey. */
+  signInWithCustomToken: (customToken: string) => Promise<void>
+  /** Creates an unverified account and signs it in. */
+  signUp: (email: string, password: string) => Promise<void>
+  sendVerificationEmail: () => Promise<void>
+  /** Resolves whether or not `email` has an account. */
+  sendPasswordReset: (email: string) => Promise<void>
   signOut: () => Promise<void>
 }

@@ -3,8 +3,14 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { FirebaseError } from "firebase/app"
 import {
   type Auth,
+  createUserWithEmailAndPassword,
   type IdTokenResult,
+  OAuthProvider,
   onAuthStateChanged,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   type User,
@@ -14,12 +20,19 @@ import { RemoteError } from "@/services/remote-error"
 import { throwConvertedError } from "./convert-error"
 
 const WRONG_CREDENTIALS_MESSAGE = "That email and password do not match. Check them and try again."
+const WEAK_PASSWORD_MESSAGE = "That password is too easy to guess. Choose a stronger one."
 
 const SIGN_IN_MESSAGES: Record<string, string> = {
   "auth/invalid-credential": WRONG_CREDENTIALS_MESSAGE,
   "auth/invalid-email": WRONG_CREDENTIALS_MESSAGE,
   "auth/user-not-found": WRONG_CREDENTIALS_MESSAGE,
   "auth/wrong-password": WRONG_CREDENTIALS_MESSAGE,
+  "auth/weak-password": WEAK_PASSWORD_MESSAGE,
+  "auth/password-does-not-meet-requirements": WEAK_PASSWORD_MESSAGE,
+  "auth/email-already-in-use": "This email already has an account. Sign in, or reset its password.",
+  "auth/account-exists-with-different-credential":
+    "This email already has an account. Sign in the way you did before.",
+  "auth/operation-not-allowed": "This way of signing in is switched off. Use another one.",
   "auth/user-disabled": "This account has been disabled.",
   "auth/too-many-requests": "Too many attempts. Wait a few minutes and try again.",
 }
@@ -28,6 +41,10 @@ function throwSignInError(error: unknown): never {
   const message = error instanceof FirebaseError ? SIGN_IN_MESSAGES[error.code] : undefined
   if (message) throw new UserFacingError(message, { cause: error })
   throwConvertedError(error)
+}
+
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof FirebaseError && error.code === code
 }
 
 function toAuthUser(user: User, { claims }: IdTokenResult): AuthUser {
@@ -41,6 +58,12 @@ function toAuthUser(user: User, { claims }: IdTokenResult): AuthUser {
 }
 
 export function createFirebaseAuth(auth: Auth): AuthService {
+  async function requireCurrentUser(): Promise<User> {
+    await auth.authStateReady()
+    if (!auth.currentUser) throw new RemoteError("unauthenticated", "auth.currentUser is null")
+    return auth.currentUser
+  }
+
   return {
     subscribeToSignIn: (listener) =>
       onAuthStateChanged(auth, async (user) => {
@@ -50,15 +73,39 @@ export function createFirebaseAuth(auth: Auth): AuthService {
       }),
 
     async refreshUser() {
-      await auth.authStateReady()
-      const user = auth.currentUser
-      if (!user) throw new RemoteError("unauthenticated", "auth.currentUser is null")
+      const user = await requireCurrentUser()
       const token = await user.getIdTokenResult(true).catch(throwConvertedError)
       return { user: toAuthUser(user, token), serverTimeMs: Number(token.claims.iat) * 1000 }
     },
 
     async signInWithPassword(email, password) {
       await signInWithEmailAndPassword(auth, email, password).catch(throwSignInError)
+    },
+
+    async signInWithIdToken(providerId, idToken) {
+      const credential = new OAuthProvider(providerId).credential({ idToken })
+      await signInWithCredential(auth, credential).catch((error) => {
+        if (!hasErrorCode(error, "auth/invalid-credential")) throwSignInError(error)
+        throw new UserFacingError("That sign-in was not accepted. Try again.", { cause: error })
+      })
+    },
+
+    async signInWithCustomToken(customToken) {
+      await signInWithCustomToken(auth, customToken).catch(throwSignInError)
+    },
+
+    async signUp(email, password) {
+      await createUserWithEmailAndPassword(auth, email, password).catch(throwSignInError)
+    },
+
+    async sendVerificationEmail() {
+      await sendEmailVerification(await requireCurrentUser()).catch(throwSignInError)
+    },
+
+    async sendPasswordReset(email) {
+      await sendPasswordResetEmail(auth, email).catch((error) => {
+        if (!hasErrorCode(error, "auth/user-not-found")) throwSignInError(error)
+      })
     },
 
     signOut: () => signOut(auth),

@@ -24,10 +24,15 @@ const SETUP_ACTIONS: readonly Action[] = [
   "revertPhase",
   "deleteProject",
   "editProjects",
+  "editOrganization",
   "manageMembers",
+  "removeMembers",
   "manageTemplates",
   "transferOrganization",
 ]
+
+/** A read-only organisation can still renew, change its owner and end a leaver's access. */
+const ACTIONS_WITHOUT_PLAN: readonly Action[] = ["buyPlan", "transferOrganization", "removeMembers"]
 
 /** Decides whether a screen offers `action`. The rules and functions enforce the same limits. */
 export function getAccess(action: Action, state: AccessState): Access {
@@ -37,7 +42,7 @@ export function getAccess(action: Action, state: AccessState): Access {
   if (!hasPermission(state.role, action)) {
     return { isAllowed: false, cause: "role", reason: describeRequiredRoles(action) }
   }
-  if (requiresPlan(action) && !isPlanWritable(state.planStatus)) {
+  if (!ACTIONS_WITHOUT_PLAN.includes(action) && !isPlanWritable(state.planStatus)) {
     return { isAllowed: false, cause: "plan", reason: PLAN_READ_ONLY_MESSAGE }
   }
   if (state.isAuthUnreachable && SETUP_ACTIONS.includes(action)) {
@@ -45,8 +50,4 @@ export function getAccess(action: Action, state: AccessState): Access {
     return { isAllowed: false, cause: "connection", reason }
   }
   return { isAllowed: true }
-}
-
-function requiresPlan(action: Action): boolean {
-  return action !== "buyPlan" && action !== "transferOrganization"
 }

@@ -12,6 +12,9 @@ export const ROLES = [
 
 export type Role = (typeof ROLES)[number]
 
+/** An organisation has one owner, who changes only by a transfer. */
+export const ASSIGNABLE_ROLES = ROLES.filter((role) => role !== "owner")
+
 export const ROLE_LABELS: Record<Role, string> = {
   owner: "Owner",
   admin: "Admin",
@@ -20,6 +23,16 @@ export const ROLE_LABELS: Record<Role, string> = {
   contractor: "Contractor",
   operator: "Operator",
   viewer: "Viewer",
+}
+
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  owner: "Holds the subscription and advances phases",
+  admin: "Manages projects, members and reviews",
+  landman: "Works parcels, leases and candidate sites",
+  surveyor: "Surveys sites, parcels and constraints",
+  contractor: "Files daily reports, issues and assets",
+  operator: "Logs inspections, readings and flights",
+  viewer: "Reads and exports, without making changes",
 }
 
 /** A member of an organisation. Its id is the Auth user id; a removed member is a tombstone. */

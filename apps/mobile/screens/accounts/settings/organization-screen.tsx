@@ -1,0 +1,131 @@
+import { organizationNameSchema } from "@acrewatt/domain/accounts/account-fields"
+import { OWNER_CANNOT_LEAVE_MESSAGE } from "@acrewatt/domain/accounts/membership"
+import type { User } from "@acrewatt/domain/accounts/user"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left"
+import Building from "lucide-react-native/icons/building"
+import Crown from "lucide-react-native/icons/crown"
+import DoorOpen from "lucide-react-native/icons/door-open"
+import { type ReactNode, useState } from "react"
+import { ConnectionNeededBanner } from "@/components/accounts/banners"
+import { MemberChoiceSheet } from "@/components/accounts/member-choice-sheet"
+import { SingleFieldForm } from "@/components/accounts/single-field-form"
+import { MissingItemScreen } from "@/components/load-states"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Panel } from "@/components/ui/section"
+import { Sheet } from "@/components/ui/sheet"
+import { Text } from "@/components/ui/text"
+import { useAccess, useOrganization } from "@/hooks/use-access"
+import { useAction } from "@/hooks/use-action"
+import { useMembers } from "@/hooks/use-documents"
+import { useServices, useSession } from "@/hooks/use-services"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { showToast } from "@/lib/toast"
+import { confirmLeaving } from "./confirm-leaving"
+import { SettingsRow } from "./settings-row"
+
+export function OrganizationScreen(): ReactNode {
+  const { functions } = useServices()
+  const session = useSession()
+  const workspace = useWorkspace()
+  const organization = useOrganization()
+  const members = useMembers()
+  const editAccess = useAccess("editOrganization")
+  const transferAccess = useAccess("transferOrganization")
+  const [openSheet, setOpenSheet] = useState<"name" | "transfer" | null>(null)
+
+  const owner = members.find((member) => member.role === "owner")
+  const colleagues = members.filter((member) => member.id !== workspace.userId)
+  const closeSheet = (): void => setOpenSheet(null)
+
+  async function renameOrganization(name: string): Promise<void> {
+    await functions.call("renameOrganization", { name })
+    closeSheet()
+  }
+
+  async function transferOrganization(newOwner: User): Promise<void> {
+    await functions.call("transferOrganization", { userId: newOwner.id })
+    await session.refreshUser()
+    showToast(`${newOwner.displayName} is now the owner`)
+  }
+
+  const leave = useAction(async () => {
+    if (!(await confirmLeaving(workspace))) return
+    await functions.call("leaveOrganization", {})
+    await session.refreshUser()
+    await session.leaveOrganization()
+  })
+
+  if (!organization) return <MissingItemScreen scopeId={ORG_SCOPE} noun="organisation" />
+
+  return (
+    <Screen>
+      <ScreenHeader title="Organisation" />
+      <ScreenScrollView>
+        <ConnectionNeededBanner />
+        <Panel>
+          <SettingsRow
+            icon={Building}
+            title="Name"
+            subtitle={organization.name}
+            onPress={editAccess.isAllowed ? () => setOpenSheet("name") : undefined}
+          >
+            {!editAccess.isAllowed && (
+              <Text variant="caption">{`You cannot rename it. ${editAccess.reason}`}</Text>
+            )}
+          </SettingsRow>
+          <SettingsRow icon={Crown} title="Owner" subtitle={owner?.displayName} />
+        </Panel>
+        <Panel>
+          {transferAccess.isAllowed && colleagues.length > 0 && (
+            <SettingsRow
+              icon={ArrowRightLeft}
+              title="Transfer ownership"
+              subtitle="Make another member the owner"
+              onPress={() => setOpenSheet("transfer")}
+            />
+          )}
+          {owner?.id === workspace.userId ? (
+            <SettingsRow
+              icon={DoorOpen}
+              title="Leave organisation"
+              subtitle={OWNER_CANNOT_LEAVE_MESSAGE}
+            />
+          ) : (
+            <SettingsRow
+              icon={DoorOpen}
+              title="Leave organisation"
+              subtitle="Your open work passes to the owner"
+              isDestructive
+              onPress={leave.run}
+              isLoading={leave.isPending}
+            />
+          )}
+        </Panel>
+      </ScreenScrollView>
+
+      <Sheet title="Rename the organisation" isOpen={openSheet === "name"} onClose={closeSheet}>
+        <SingleFieldForm
+          field={{ label: "Organisation name", autoCapitalize: "words" }}
+          schema={organizationNameSchema}
+          initialValue={organization.name}
+          submitLabel="Save"
+          onSubmit={renameOrganization}
+        />
+      </Sheet>
+      {openSheet === "transfer" && (
+        <MemberChoiceSheet
+          title="Transfer ownership"
+          message="The new owner holds the subscription and can delete projects. You become an admin, and only they can undo this."
+          choiceLabel="New owner"
+          members={colleagues}
+          confirmLabel="Transfer"
+          isDestructive
+          onConfirm={transferOrganization}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  )
+}

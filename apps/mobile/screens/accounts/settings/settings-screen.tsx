@@ -1,0 +1,138 @@
+import { hasPermission } from "@acrewatt/domain/accounts/permissions"
+import { ROLE_LABELS } from "@acrewatt/domain/accounts/user"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { useNavigation } from "@react-navigation/native"
+import Building from "lucide-react-native/icons/building"
+import ClipboardList from "lucide-react-native/icons/clipboard-list"
+import CreditCard from "lucide-react-native/icons/credit-card"
+import HardDrive from "lucide-react-native/icons/hard-drive"
+import LogOut from "lucide-react-native/icons/log-out"
+import RefreshCw from "lucide-react-native/icons/refresh-cw"
+import Users from "lucide-react-native/icons/users"
+import type { ReactNode } from "react"
+import { useStore } from "zustand"
+import { PlanStatusChip } from "@/components/accounts/plan-status-chip"
+import { describeUnsentWork } from "@/components/accounts/unsent-work"
+import { Avatar } from "@/components/ui/avatar"
+import { Button } from "@/components/ui/button"
+import { Chip } from "@/components/ui/chip"
+import { ListRow } from "@/components/ui/list-row"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Panel, Section } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useOrganization, usePlanStatus } from "@/hooks/use-access"
+import { useAction } from "@/hooks/use-action"
+import { useDocument, useMembers } from "@/hooks/use-documents"
+import { useSession, useSessionState } from "@/hooks/use-services"
+import { useSyncQueue } from "@/hooks/use-sync-queue"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { requestConfirmation } from "@/lib/confirmation"
+import { formatNumber } from "@/lib/format-number"
+import { PreferencesSection } from "./preferences-section"
+import { RemovedMemberCard } from "./removed-member-card"
+import { SettingsRow } from "./settings-row"
+
+export function SettingsScreen(): ReactNode {
+  const navigation = useNavigation()
+  const session = useSession()
+  const { user } = useSessionState()
+  const workspace = useWorkspace()
+  const { role, isRemoved } = useStore(workspace.connection)
+  const displayName = useDocument(ORG_SCOPE, "users", workspace.userId)?.displayName ?? "Profile"
+  const organization = useOrganization()
+  const memberCount = useMembers().length
+  const canOpenProjects = usePlanStatus() !== "none"
+  const unsentCount = useSyncQueue().items.length
+
+  const signOut = useAction(async () => {
+    const unsentWork = describeUnsentWork(workspace)
+    const isConfirmed =
+      unsentWork === null ||
+      (await requestConfirmation({
+        title: "Sign out with unsent work?",
+        message: `This phone has ${unsentWork} that your team cannot see yet. Nothing is lost, but nothing is sent until you sign in on this phone again.`,
+        confirmLabel: "Sign out anyway",
+        cancelLabel: "Stay signed in",
+        isDestructive: true,
+      }))
+    if (isConfirmed) await session.signOut()
+  })
+
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScreenScrollView>
+        <Panel>
+          <ListRow
+            title={displayName}
+            subtitle={user?.email}
+            leading={<Avatar name={displayName} isLarge />}
+            onPress={() => navigation.navigate("Profile")}
+            className="gap-4 py-4"
+          >
+            {!isRemoved && <Chip label={ROLE_LABELS[role]} className="mt-1 self-start" />}
+          </ListRow>
+        </Panel>
+
+        {isRemoved ? (
+          <RemovedMemberCard />
+        ) : (
+          <Section title="Organisation">
+            <Panel>
+              <SettingsRow
+                icon={Building}
+                title={organization?.name ?? "Organisation"}
+                onPress={() => navigation.navigate("Organization")}
+              />
+              <SettingsRow
+                icon={Users}
+                title="Members and roles"
+                trailing={<Text variant="secondary">{formatNumber(memberCount)}</Text>}
+                onPress={() => navigation.navigate("Members")}
+              />
+              <SettingsRow
+                icon={CreditCard}
+                title="Subscription"
+                trailing={<PlanStatusChip />}
+                onPress={() => navigation.navigate("Paywall")}
+              />
+              {canOpenProjects && hasPermission(role, "manageTemplates") && (
+                <SettingsRow
+                  icon={ClipboardList}
+                  title="Templates"
+                  onPress={() => navigation.navigate("Templates")}
+                />
+              )}
+            </Panel>
+          </Section>
+        )}
+
+        {canOpenProjects && (
+          <Section title="This phone">
+            <Panel>
+              <SettingsRow
+                icon={RefreshCw}
+                title="Sync"
+                trailing={
+                  unsentCount > 0 && (
+                    <Chip tone="warning" label={`${formatNumber(unsentCount)} waiting`} />
+                  )
+                }
+                onPress={() => navigation.navigate("SyncQueue")}
+              />
+              <SettingsRow
+                icon={HardDrive}
+                title="Offline storage"
+                onPress={() => navigation.navigate("OfflineStorage")}
+              />
+            </Panel>
+          </Section>
+        )}
+
+        <PreferencesSection />
+        <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut.run} />
+      </ScreenScrollView>
+    </Screen>
+  )
+}

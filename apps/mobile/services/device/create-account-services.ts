@@ -1,0 +1,18 @@
+import { maybeCompleteAuthSession } from "expo-web-browser"
+import type { AppConfig } from "@/lib/app-config"
+import type { AccountServices } from "@/services/account-services"
+import { createIdentityProvider } from "./expo-identity-provider"
+import { createPlatformPasskeys } from "./platform-passkeys"
+
+/** Its libraries have browser implementations, so both entry points use it. */
+export function createAccountServices(config: AppConfig): AccountServices {
+  // In a browser, a provider redirects its pop-up to the app, which passes the result to the opener.
+  maybeCompleteAuthSession()
+  return {
+    billing: null,
+    salesEmail: config.salesEmail,
+    codeChannels: config.codeChannels,
+    identityProviders: config.identityProviders.map(createIdentityProvider),
+    passkeys: config.arePasskeysEnabled ? createPlatformPasskeys() : null,
+  }
+}
