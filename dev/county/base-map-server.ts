@@ -3,6 +3,7 @@ import { createServer } from "node:http"
 import { GeoJSONVT } from "@maplibre/geojson-vt"
 import { fromGeojsonVt } from "@maplibre/vt-pbf"
 import { mapValues } from "es-toolkit"
+import { getCountryOutlines } from "../../apps/mobile/components/map/country-outlines"
 import { createBaseMapStyle } from "./base-map-style"
 import { generateBuildings, generatePowerLines, generateRoads } from "./infrastructure"
 import {
@@ -18,6 +19,7 @@ const TILE_PATH_PATTERN = /^\/tiles\/(\d+)\/(\d+)\/(\d+)\.pbf$/
 const TILE_EXTENT = 4096
 
 const LAYER_GENERATORS = {
+  countries: getCountryOutlines,
   fields: generateFields,
   protectedAreas: generateProtectedAreas,
   woods: generateWoods,

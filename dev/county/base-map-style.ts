@@ -1,5 +1,6 @@
 import type { LineLayerSpecification, StyleSpecification } from "@maplibre/maplibre-react-native"
-import { COUNTY_ATTRIBUTION, COUNTY_BOUNDS } from "./county-geometry"
+import { MAX_OUTLINE_ZOOM } from "../../apps/mobile/components/map/country-outlines"
+import { COUNTY_ATTRIBUTION } from "./county-geometry"
 
 const PALETTES = {
   light: {
@@ -51,13 +52,20 @@ export function createBaseMapStyle(theme: "light" | "dark", origin: string): Sty
       [source]: {
         type: "vector",
         tiles: [`${origin}/tiles/{z}/{x}/{y}.pbf`],
-        bounds: COUNTY_BOUNDS,
         maxzoom: 13,
         attribution: COUNTY_ATTRIBUTION,
       },
     },
     layers: [
       { id: "county-ground", type: "background", paint: { "background-color": palette.ground } },
+      {
+        id: "county-countries",
+        type: "line",
+        source,
+        "source-layer": "countries",
+        maxzoom: MAX_OUTLINE_ZOOM,
+        paint: { "line-color": palette.building, "line-width": 0.7 },
+      },
       {
         id: "county-fields",
         type: "fill",

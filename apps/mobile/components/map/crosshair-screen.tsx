@@ -22,7 +22,6 @@ import { type MapHandle, ThemedMap, type ThemedMapProps } from "./themed-map"
 
 /** The panel's rounded corners overlap the map by this much. */
 const PANEL_OVERLAP = 24
-const MIN_DESTINATION_ZOOM = 13
 
 interface CrosshairScreenProps extends Pick<
   ThemedMapProps,
@@ -60,10 +59,7 @@ export function CrosshairScreen({
   const verticalPadding = insets.top + MAP_HEADER_HEIGHT + 16
   useHardwareBack(true, onClose)
 
-  function goToPoint(center: GeoPoint): void {
-    const map = mapRef.current
-    map?.jumpTo({ center, zoom: Math.max(map.getViewport().zoom, MIN_DESTINATION_ZOOM) })
-  }
+  const goToPoint = (point: GeoPoint): void => mapRef.current?.goToPoint(point)
 
   return (
     <View className="absolute inset-0 bg-card">

@@ -1,4 +1,4 @@
-import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
+import type { AreaGeometry, BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
 import type { MapCamera } from "@acrewatt/domain/maps/viewport"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { isPointInArea } from "@acrewatt/geo/point-in-area"
@@ -23,6 +23,8 @@ interface PinPickerProps {
   /** The project's boundary, which gives orientation where there are no tiles. */
   boundary: AreaGeometry
   initialPoint: GeoPoint | null
+  /** Defaults to the surroundings of `initialPoint`, or to the boundary. */
+  initialBounds?: BoundingBox
   overlays?: MapOverlay[]
   onConfirm: (point: GeoPoint) => void
   onCancel: () => void
@@ -34,6 +36,7 @@ export function PinPicker({
   message = "Tap the spot, or move the map under the crosshair.",
   boundary,
   initialPoint,
+  initialBounds = getBoundingBox(initialPoint ? toPointGeometry(initialPoint) : boundary),
   overlays = [],
   onConfirm,
   onCancel,
@@ -47,7 +50,7 @@ export function PinPicker({
     <CrosshairScreen
       mapRef={mapRef}
       title={title}
-      initialBounds={getBoundingBox(initialPoint ? toPointGeometry(initialPoint) : boundary)}
+      initialBounds={initialBounds}
       overlays={[...overlays, boundaryOverlay]}
       onPress={({ point }) => camera && mapRef.current?.jumpTo({ ...camera, center: point })}
       onCameraChange={setCamera}

@@ -30,6 +30,7 @@ import { type MarkerContent, useMarkers } from "./use-markers"
 
 const DEFAULT_PADDING: MapPadding = { top: 24, bottom: 24, horizontal: 24 }
 const MAX_INITIAL_ZOOM = 15
+const MIN_POINT_ZOOM = 13
 const MAX_FIT_ZOOM = 20
 const MOVE_DURATION_MS = 300
 
@@ -37,6 +38,8 @@ export interface MapHandle {
   getViewport: () => MapViewport
   jumpTo: (camera: MapCamera) => void
   easeTo: (camera: MapCamera) => void
+  /** Centres `point`, and zooms in if needed until fields can be told apart. */
+  goToPoint: (point: GeoPoint) => void
   /** `padding` defaults to that of the map. */
   fitBounds: (bounds: BoundingBox, padding?: MapPadding) => void
 }
@@ -114,8 +117,13 @@ function MeasuredMap({
     getViewport: () => ({ ...cameraStore.getState(), ...size }),
     jumpTo,
     easeTo,
+    goToPoint: ({ latitude, longitude }) =>
+      jumpTo({
+        center: { latitude, longitude },
+        zoom: Math.max(cameraStore.getState().zoom, MIN_POINT_ZOOM),
+      }),
     fitBounds: (bounds, fitPadding = padding) =>
-      easeTo(fitCamera(bounds, size, fitPadding, MAX_FIT_ZOOM)),
+      jumpTo(fitCamera(bounds, size, fitPadding, MAX_FIT_ZOOM)),
   }))
 
   useEffect(() => {

@@ -121,43 +121,44 @@ export function Layer() {
 export function Marker({
   onPress,
   children,
-}: Pick<MarkerProps, "children"> & { onPress: () => void }) {
+}: Pick<MarkerProps, "children"> & { onPress: (event: object) => void }) {
   return (
-    <Pressable accessible={false} onPress={onPress}>
+    <Pressable accessible={false} onPress={() => onPress({ stopPropagation() {} })}>
       {children}
     </Pressable>
   )
 }
 
+function getMap() {
+  const { props } = screen.getAllByTestId("native-map").at(-1)!
+  return { props, state: props.mapState as MapState }
+}
+
 /** The app mounts the native map once its container is measured, which Jest does not do itself. */
-async function findMap() {
+async function waitUntilMounted() {
   const container = (await screen.findAllByTestId("map-container")).at(-1)!
   fireEvent(container, "layout", { nativeEvent: { layout: { width: 390, height: 640 } } })
-  const element = (await screen.findAllByTestId("native-map")).at(-1)!
-  return { props: element.props, state: element.props.mapState as MapState }
 }
 
 async function emitPress(handlerName: "onPress" | "onLongPress", point: GeoPoint) {
-  const { props } = await findMap()
-  const position = toPosition(point)
-  await act(async () => props[handlerName]({ nativeEvent: { lngLat: position, point: position } }))
+  await waitUntilMounted()
+  const nativeEvent = { lngLat: toPosition(point), point: toPosition(point) }
+  await act(async () => getMap().props[handlerName]({ nativeEvent }))
 }
 
 export const nativeMap = {
-  async waitUntilMounted() {
-    await findMap()
-  },
+  waitUntilMounted,
   press: (point: GeoPoint) => emitPress("onPress", point),
   longPress: (point: GeoPoint) => emitPress("onLongPress", point),
   /** Pans the map until `center` is under the crosshair. */
   async moveTo(center: GeoPoint, zoom = 15) {
-    const { state } = await findMap()
-    await act(async () => state.moveCamera({ center: toPosition(center), zoom }))
+    await waitUntilMounted()
+    await act(async () => getMap().state.moveCamera({ center: toPosition(center), zoom }))
   },
-  async getCamera() {
-    const { center, zoom } = (await findMap()).state.viewState
+  getCamera() {
+    const { center, zoom } = getMap().state.viewState
     return { center: toGeoPoint(center), zoom }
   },
-  getFeatures: async (sourceId: string) => (await findMap()).state.sources[sourceId]?.features,
-  getStyle: async () => (await findMap()).props.mapStyle,
+  getFeatures: (sourceId: string) => getMap().state.sources[sourceId]?.features,
+  getStyle: () => getMap().props.mapStyle,
 }

@@ -1,0 +1,38 @@
+import {
+  type Asset,
+  ASSET_HEALTH_LABELS,
+  ASSET_TYPE_LABELS,
+} from "@acrewatt/domain/operation/asset"
+import { useNavigation } from "@react-navigation/native"
+import { compact } from "es-toolkit"
+import type { ReactNode } from "react"
+import { Chip } from "@/components/ui/chip"
+import { formatDate } from "@/lib/format-date"
+import { ASSET_HEALTH_TONES } from "@/lib/tones"
+import { formatCapacity } from "@/lib/units"
+import { PreviewPanel } from "./preview-panel"
+
+export function AssetPreview({ asset, onClose }: { asset: Asset; onClose: () => void }): ReactNode {
+  const navigation = useNavigation()
+  const subtitle = compact([
+    ASSET_TYPE_LABELS[asset.type],
+    asset.ratedPowerKw && formatCapacity(asset.ratedPowerKw / 1000),
+    asset.healthSource
+      ? `inspected ${formatDate(asset.healthSource.observedAt)}`
+      : "not inspected yet",
+  ]).join(" · ")
+
+  return (
+    <PreviewPanel
+      collection="assets"
+      document={asset}
+      title={asset.label}
+      subtitle={subtitle}
+      status={
+        <Chip label={ASSET_HEALTH_LABELS[asset.health]} tone={ASSET_HEALTH_TONES[asset.health]} />
+      }
+      onOpen={() => navigation.navigate("Asset", { projectId: asset.projectId, assetId: asset.id })}
+      onClose={onClose}
+    />
+  )
+}

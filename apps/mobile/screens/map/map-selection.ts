@@ -1,0 +1,55 @@
+import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
+import { getAreaHa, getDistanceM } from "@acrewatt/geo/measurement"
+import { compact, sortBy } from "es-toolkit"
+import type { Point } from "geojson"
+import { toPointGeometry } from "@/components/map/overlays/overlay-data"
+import type { MapPress } from "@/services/map-services"
+import type { MapData } from "./use-map-data"
+
+/** A press selects the first of these kinds that is under it. */
+const ITEM_KINDS = ["asset", "parcel", "site", "record", "issue"] as const
+
+type ItemKind = (typeof ITEM_KINDS)[number]
+
+export interface MapItemKey {
+  kind: ItemKind
+  id: string
+}
+
+export type MapItem = {
+  [Kind in ItemKind]: { kind: Kind; document: MapData[`${Kind}s`][number] }
+}[ItemKind]
+
+/** Reads a key from route parameters or from the properties of a pressed feature. */
+export function readItemKey(
+  source: { kind?: unknown; id?: unknown } | null | undefined,
+): MapItemKey | null {
+  const kind = ITEM_KINDS.find((candidate) => candidate === source?.kind)
+  return kind && typeof source?.id === "string" ? { kind, id: source.id } : null
+}
+
+export function findItem(data: MapData, { kind, id }: MapItemKey): MapItem | null {
+  const document = data[`${kind}s`].find((candidate) => candidate.id === id)
+  return document ? ({ kind, document } as MapItem) : null
+}
+
+export function getItemGeometry(document: MapItem["document"]): AreaGeometry | Point | null {
+  if ("geometry" in document) return document.geometry
+  return document.location && toPointGeometry(document.location)
+}
+
+/** Among items of one kind, the nearest point or the smallest area is the one that was meant. */
+function getPressRank({ document }: MapItem, point: GeoPoint): number {
+  return "geometry" in document
+    ? getAreaHa(document.geometry)
+    : getDistanceM(document.location ?? point, point)
+}
+
+export function findPressedKey(data: MapData, { point, features }: MapPress): MapItemKey | null {
+  const keys = compact(features.map((feature) => readItemKey(feature.properties)))
+  const [item] = sortBy(compact(keys.map((key) => findItem(data, key))), [
+    ({ kind }) => ITEM_KINDS.indexOf(kind),
+    (candidate) => getPressRank(candidate, point),
+  ])
+  return item ? { kind: item.kind, id: item.document.id } : null
+}

@@ -1,0 +1,62 @@
+import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
+import { sortBy } from "es-toolkit"
+import Ban from "lucide-react-native/icons/ban"
+import Eye from "lucide-react-native/icons/eye"
+import PowerOff from "lucide-react-native/icons/power-off"
+import Star from "lucide-react-native/icons/star"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useMemo } from "react"
+import type { MapLabel } from "@/components/map/map-labels"
+import { createPins, type MapPin } from "@/components/map/pin-clusters"
+import { getLayerOpacity, type MapSettings } from "./map-layers"
+import type { MapItemKey } from "./map-selection"
+import type { MapData } from "./use-map-data"
+
+const ASSET_LABEL_OFFSET = 22
+const SITE_ICONS = { candidate: undefined, shortlisted: Star, rejected: Ban }
+const ASSET_ICONS = { ok: undefined, watch: Eye, fault: TriangleAlert, offline: PowerOff }
+
+export function useProjectPins({ records, issues }: MapData, settings: MapSettings): MapPin[] {
+  const showsRecords = getLayerOpacity(settings, "records") > 0
+  const showsIssues = getLayerOpacity(settings, "issues") > 0
+  const showsAssets = getLayerOpacity(settings, "assets") > 0
+
+  return useMemo(() => {
+    // The pins of an asset's records would cover it. Its own screen lists them.
+    const visibleRecords = records.filter(
+      (record) => showsRecords && !(showsAssets && record.assetId),
+    )
+    const visibleIssues = issues.filter((issue) => showsIssues && issue.status !== "closed")
+    return [...createPins("record", visibleRecords), ...createPins("issue", visibleIssues)]
+  }, [records, issues, showsRecords, showsIssues, showsAssets])
+}
+
+export function useProjectLabels(
+  { sites, assets }: MapData,
+  settings: MapSettings,
+  onSelect: (key: MapItemKey) => void,
+): MapLabel[] {
+  const showsSites = getLayerOpacity(settings, "sites") > 0
+  const showsAssets = getLayerOpacity(settings, "assets") > 0
+
+  return useMemo(() => {
+    const assetLabels = sortBy(showsAssets ? assets : [], [(asset) => asset.health === "ok"]).map(
+      ({ id, location, label, health }) => ({
+        id: `asset-${id}`,
+        point: location,
+        text: label,
+        icon: ASSET_ICONS[health],
+        offsetY: ASSET_LABEL_OFFSET,
+        onPress: () => onSelect({ kind: "asset", id }),
+      }),
+    )
+    const siteLabels = (showsSites ? sites : []).map(({ id, geometry, name, status }) => ({
+      id: `site-${id}`,
+      point: getInteriorPoint(geometry),
+      text: name,
+      icon: SITE_ICONS[status],
+      onPress: () => onSelect({ kind: "site", id }),
+    }))
+    return [...assetLabels, ...siteLabels]
+  }, [sites, assets, showsSites, showsAssets, onSelect])
+}

@@ -1,0 +1,61 @@
+import type { AreaGeometry } from "@acrewatt/domain/geometry"
+import { CONSTRAINT_KINDS } from "@acrewatt/domain/screening/constraint-layer"
+import { getVectorLayers } from "@acrewatt/domain/screening/constraints"
+import { useMemo } from "react"
+import { createAssetOverlay } from "@/components/map/overlays/asset-overlay"
+import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"
+import { createConstraintOverlay } from "@/components/map/overlays/constraint-overlay"
+import { applyOpacity } from "@/components/map/overlays/overlay-opacity"
+import { createParcelOverlay } from "@/components/map/overlays/parcel-overlay"
+import { createSiteOverlay } from "@/components/map/overlays/site-overlay"
+import { useThemeColors } from "@/hooks/use-theme-colors"
+import { getAssessmentTone } from "@/lib/score-tone"
+import type { MapOverlay } from "@/services/map-services"
+import { getLayerOpacity, type MapSettings } from "./map-layers"
+import type { MapData } from "./use-map-data"
+
+function useFadedOverlay(overlay: MapOverlay, opacity: number): MapOverlay {
+  return useMemo(() => applyOpacity(overlay, opacity), [overlay, opacity])
+}
+
+/** Returns the project's overlays, bottom first. A change to one collection rebuilds only its own. */
+export function useProjectOverlays(
+  boundary: AreaGeometry,
+  { sites, parcels, assets, constraints }: MapData,
+  settings: MapSettings,
+): MapOverlay[] {
+  const colors = useThemeColors()
+  const constraintOverlays = useMemo(
+    () =>
+      CONSTRAINT_KINDS.map((kind) => {
+        const features = getVectorLayers(constraints, kind).flatMap((layer) => layer.features)
+        return applyOpacity(
+          createConstraintOverlay(kind, features, colors),
+          getLayerOpacity(settings, kind),
+        )
+      }),
+    [constraints, colors, settings],
+  )
+  const siteOverlay = useMemo(
+    () =>
+      createSiteOverlay(
+        sites.map((site) => ({
+          ...site,
+          tone: site.assessment && getAssessmentTone(site.assessment),
+        })),
+        colors,
+      ),
+    [sites, colors],
+  )
+  const parcelOverlay = useMemo(() => createParcelOverlay(parcels, colors), [parcels, colors])
+  const boundaryOverlay = useMemo(() => createBoundaryOverlay(boundary, colors), [boundary, colors])
+  const assetOverlay = useMemo(() => createAssetOverlay(assets, colors), [assets, colors])
+
+  return [
+    ...constraintOverlays,
+    useFadedOverlay(parcelOverlay, getLayerOpacity(settings, "parcels")),
+    useFadedOverlay(siteOverlay, getLayerOpacity(settings, "sites")),
+    boundaryOverlay,
+    useFadedOverlay(assetOverlay, getLayerOpacity(settings, "assets")),
+  ]
+}

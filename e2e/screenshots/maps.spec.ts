@@ -1,0 +1,105 @@
+import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
+import { MapPage } from "../support/map-page"
+import { expect, test } from "../support/screenshot-fixtures"
+
+test("project editor", async ({ app, organization, captureScreen }) => {
+  const map = new MapPage(app)
+  await app.signIn(organization.members.owner)
+  await app.pressButton("New project")
+  await app.pressButton("Create project")
+  await captureScreen("project-new-errors")
+
+  await app.getField("Name").fill("Elk Meadow")
+  await app.chooseOption("Solar")
+  await app.getField("Capacity target").fill("90")
+  await app.pressButton("Draw boundary")
+  await app.pressButton("Go to coordinates")
+  await app.getField("Latitude and longitude").fill("-98.34, 41.178")
+  await app.pressButton("Go")
+  await captureScreen("boundary-coordinates")
+
+  await app.getField("Latitude and longitude").fill("41.178, -98.34")
+  await app.pressButton("Go")
+  await map.tap(130, 200)
+  await map.tap(330, 180)
+  await map.tap(150, 390)
+  await map.tap(320, 410)
+  await captureScreen("boundary-crossing")
+
+  await map.tap(150, 390)
+  await captureScreen("boundary-point-selected")
+
+  await app.pressButton("Remove")
+  await map.tap(150, 390)
+  await captureScreen("boundary-drawing")
+
+  await app.pressButton("Finish")
+  await captureScreen("project-new")
+})
+
+test("map previews", async ({ app, demo, captureScreen }) => {
+  const map = new MapPage(app)
+  await app.signIn(demo.members.owner)
+  await app.openPath("/projects/cedar-ridge/map")
+  await expect(app.getButton("East Bench")).toBeVisible()
+  await expect(app.getText("Loading the project…")).toBeHidden()
+  await captureScreen("map")
+
+  await app.pressButton("East Bench")
+  await expect(app.getText("Estimate")).toBeVisible()
+  await captureScreen("map-site")
+
+  await app.pressButton("Layers")
+  await captureScreen("map-layers")
+
+  await app.pressButton("Done")
+  await app.pressButton("Map tools")
+  await app.pressButton("Saved views")
+  await captureScreen("map-saved-views")
+
+  await app.pressButton("Leasing progress")
+  await map.tap(250, 290)
+  await expect(app.getText("Buildable")).toBeVisible()
+  await captureScreen("map-parcel")
+})
+
+test("map tools", async ({ app, demo, captureScreen }) => {
+  const map = new MapPage(app)
+  await app.signIn(demo.members.owner)
+  await app.openPath("/projects/north-fork/map")
+  await expect(app.getText("Loading the project…")).toBeHidden()
+  await app.pressButton("Add")
+  await captureScreen("map-add")
+
+  await app.pressButton("Close")
+  await app.pressButton("Measure")
+  await app.chooseOption("Area")
+  await map.tap(100, 260)
+  await map.tap(270, 230)
+  await map.tap(240, 440)
+  await captureScreen("map-measure")
+
+  await app.pressButton("Done")
+  await app.pressButton("Map tools")
+  await app.pressButton("Download for offline")
+  await app.pressButton("Download")
+  await expect(app.getText("Ready for offline")).toBeVisible()
+  await captureScreen("offline-download")
+
+  await app.pressButton("Back")
+  await app.page.context().grantPermissions(["geolocation"])
+  await app.goOffline()
+  await captureScreen("map-without-tiles")
+
+  await app.goOnline()
+  await app.page.context().setGeolocation({ ...COUNTY_CENTER, accuracy: 160 })
+  await app.pressButton("Go to my position")
+  await captureScreen("map-own-position")
+})
+
+test("map of a plant", async ({ app, demo, captureScreen }) => {
+  await app.signIn(demo.members.operator)
+  await app.openPath("/projects/prairie-gate/map?kind=asset&id=t17")
+  await expect(app.getButton("Details")).toBeVisible()
+  await captureScreen("map-asset")
+})
