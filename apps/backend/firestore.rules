@@ -369,11 +369,18 @@ service cloud.firestore {
             && isList(data.linkedRecordIds, 200);
         }
 
+        // Later versions can be a colleague's, or approved.
+        function canDelete() {
+          return isManager()
+            || (resource.data.currentVersion <= 1 && resource.data.status == 'draft');
+        }
+
         allow create: if isValid(request.resource.data)
           && startsWith({'status': 'draft', 'currentVersion': 0})
           && isOwnCreate('createdBy', ['projectId', 'createdAt', 'title', 'discipline',
             'linkedRecordIds', 'status', 'currentVersion']);
         allow update: if isValid(request.resource.data)
+          && (request.resource.data.deletedAt == null || canDelete())
           && isOwnUpdate('createdBy', ['title', 'discipline', 'linkedRecordIds', 'deletedAt']);
       }
 

@@ -22,7 +22,7 @@ function buildProject(platform) {
   ]
   return {
     preset: `jest-expo/${platform}`,
-    rootDir: `${__dirname}/../..`,
+    rootDir: `${import.meta.dirname}/../..`,
     roots: ["<rootDir>/apps/mobile"],
     testMatch: ["**/*.test.tsx"],
     // Resolves Firebase to its Node build, which can reach the emulators from Jest.
@@ -40,7 +40,7 @@ function buildProject(platform) {
 // Without this, Expo replaces `fetch` with a stub that never answers.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1"
 
-module.exports = {
+export default {
   projects: [buildProject("ios"), buildProject("android")],
   testTimeout: 180_000,
   // The Firebase clients keep their connections open.

@@ -10,7 +10,7 @@ function startRunner(taskIds: string[], run: () => Promise<void>) {
   const connection = createStore(() => ({ status: "online", connectionCount: 1 }))
   const runTask = vi.fn(run)
   const listReadyTasks = () => taskIds.map((id) => ({ id }))
-  createTaskRunner({ connection, concurrency: 2, listReadyTasks, runTask }).startReadyTasks()
+  createTaskRunner({ connection, concurrency: 2, listReadyTasks, runTask })
   return { connection, runTask }
 }
 

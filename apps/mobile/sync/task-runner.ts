@@ -91,6 +91,7 @@ export function createTaskRunner<Task extends { id: string }>({
     }
     startReadyTasks()
   })
+  startReadyTasks()
 
   return { ...store, startReadyTasks }
 }

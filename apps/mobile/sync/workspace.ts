@@ -7,6 +7,7 @@ import { type Connection, type ConnectionOptions, openConnection } from "./conne
 import { type Pull, startPull } from "./pull"
 import { startPush } from "./push"
 import { openServerClock } from "./server-clock"
+import { resumeSubmissions } from "./submit-draft"
 import type { SyncContext } from "./sync-context"
 import type { TaskRunner } from "./task-runner"
 import { startUploads } from "./uploads"
@@ -72,6 +73,7 @@ export async function openWorkspace(
   }
   const connection = openConnection(context, options)
   const writer = createWriter(context, connection)
+  await resumeSubmissions({ ...context, writer, connection })
   const pull = startPull(context, connection)
   pull.retainScope(ORG_SCOPE)
   watchOrganization(context, connection, pull)

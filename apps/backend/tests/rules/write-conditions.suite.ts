@@ -143,3 +143,20 @@ describe("records and their files", () => {
     },
   )
 })
+
+describe("a document of a contractor", () => {
+  test("can be deleted by them while it is a first draft", async () => {
+    const path = await seedDocument(active, "documents", "contractor", { currentVersion: 1 })
+
+    await assertSucceeds(markDeletedAs(active.members.contractor, path))
+  })
+
+  test.each([{ status: "approved" }, { currentVersion: 2 }])(
+    "cannot be deleted by them with %o",
+    async (state) => {
+      const path = await seedDocument(active, "documents", "contractor", state)
+
+      await assertFails(markDeletedAs(active.members.contractor, path))
+    },
+  )
+})

@@ -22,6 +22,7 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments } from "@/hooks/use-documents"
+import { useInterruptedDraft } from "@/hooks/use-interrupted-draft"
 import { useNow } from "@/hooks/use-now"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
 import { ProjectRow } from "./project-row"
@@ -33,6 +34,7 @@ export function ProjectListScreen(): ReactNode {
   const nowMs = useNow()
   const [query, setQuery] = useState("")
   const [phase, setPhase] = useState<Phase | "all">("all")
+  useInterruptedDraft()
 
   const matchesQuery = createSearchMatcher(query)
   const visibleProjects = sortBy(
