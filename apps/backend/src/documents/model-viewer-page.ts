@@ -6,7 +6,6 @@ export const VIEWER_HTML = `<!doctype html>
     <title>3D model</title>
     <style>
       html, body, model-viewer { width: 100%; height: 100%; margin: 0; overflow: hidden; }
-      body { background: linear-gradient(#b9d6ec, #f4f4f4); }
     </style>
     <script type="module" src="viewer.js"></script>
   </head>
@@ -59,8 +58,6 @@ window.addEventListener("message", receiveChunk)
 document.addEventListener("message", receiveChunk)
 viewer.addEventListener("load", () => sendMessage({ type: "loaded" }))
 viewer.addEventListener("error", () => sendMessage({ type: "modelError" }))
-
-if (location.hash === "#dark") document.body.style.background = "linear-gradient(#16222e, #121212)"
 
 import("./model-viewer.js").then(
   () => sendMessage({ type: "read", offset }),

@@ -1,11 +1,128 @@
-import type { ReactNode } from "react"
+import { DOCUMENT_STATUS_LABELS, DOCUMENT_STATUSES } from "@acrewatt/domain/documents/document"
+import { type Discipline, DISCIPLINE_LABELS } from "@acrewatt/domain/forms/template"
+import { CommonActions, useNavigation, useRoute } from "@react-navigation/native"
+import FolderOpen from "lucide-react-native/icons/folder-open"
+import SearchX from "lucide-react-native/icons/search-x"
+import { type ReactNode, useMemo, useState } from "react"
+import { View } from "react-native"
+import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
+import { SectionLink } from "@/components/section-link"
+import { EmptyState } from "@/components/ui/empty-state"
+import { List } from "@/components/ui/list"
+import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
+import { SearchField } from "@/components/ui/search-field"
+import { Section } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useAccess } from "@/hooks/use-access"
+import { useDocuments } from "@/hooks/use-documents"
+import { useHardwareBack } from "@/hooks/use-hardware-back"
+import {
+  buildDocumentEntries,
+  type DocumentFilter,
+  filterDocumentEntries,
+} from "./document-entries"
+import { DocumentRow } from "./document-row"
+import { FolderGrid } from "./folder-grid"
+import { UploadButton } from "./upload-button"
+
+const STATUS_OPTIONS = toPillOptions({ all: "All", ...DOCUMENT_STATUS_LABELS })
 
 export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
+  const navigation = useNavigation()
+  const params = useRoute().params as { status?: string } | undefined
+  const documents = useDocuments(project.id, "documents")
+  const versions = useDocuments(project.id, "documentVersions")
+  const access = useAccess("editDocuments")
+  const [query, setQuery] = useState("")
+  const [discipline, setDiscipline] = useState<Discipline | null>(null)
+  const entries = useMemo(() => buildDocumentEntries(documents, versions), [documents, versions])
+  useHardwareBack(discipline !== null, () => setDiscipline(null))
+
+  const status = DOCUMENT_STATUSES.find((candidate) => candidate === params?.status) ?? "all"
+  const matches = filterDocumentEntries(entries, { query, status, discipline: null })
+
+  function setStatus(newStatus: DocumentFilter["status"]): void {
+    navigation.dispatch(CommonActions.setParams({ status: newStatus }))
+  }
+
+  function showUnfiltered(newDiscipline: Discipline | null): void {
+    setQuery("")
+    setStatus("all")
+    setDiscipline(newDiscipline)
+  }
+
+  const emptyState = (
+    <WhenLoaded scopeId={project.id}>
+      <EmptyState
+        icon={FolderOpen}
+        title="No documents yet"
+        message={
+          access.isAllowed
+            ? "Upload leases, permits and drawings, so that the whole team opens the approved version."
+            : `Leases, permits and drawings will appear here. ${access.reason}`
+        }
+      />
+    </WhenLoaded>
+  )
+  const listHeader = (
+    <View className="gap-5 pt-2">
+      <FolderGrid entries={matches} openDiscipline={discipline} onChange={setDiscipline} />
+      <Section
+        title={discipline ? DISCIPLINE_LABELS[discipline] : "All folders"}
+        trailing={
+          discipline && <SectionLink label="All folders" onPress={() => setDiscipline(null)} />
+        }
+        className="px-4"
+      >
+        {!access.isAllowed && <Text variant="secondary">{access.reason}</Text>}
+      </Section>
+    </View>
+  )
+  const results = (
+    <>
+      <View className="gap-2 pt-2">
+        <SearchField
+          label="Search documents"
+          value={query}
+          onChangeText={setQuery}
+          className="mx-4"
+        />
+        <FilterPills label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+      </View>
+      {matches.length > 0 ? (
+        <List
+          data={filterDocumentEntries(matches, { query, status, discipline })}
+          keyExtractor={(entry) => entry.document.id}
+          renderItem={({ item }) => <DocumentRow entry={item} />}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={
+            <Text className="p-4 text-muted-foreground">Nothing here. Try another folder.</Text>
+          }
+        />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title="No matching documents"
+          message="Try another title or status."
+          action={{
+            label: "Show all documents",
+            variant: "secondary",
+            onPress: () => showUnfiltered(null),
+          }}
+        />
+      )}
+    </>
+  )
+
   return (
     <Screen>
       <ProjectTabHeader project={project} />
+      {entries.length > 0 ? results : emptyState}
+      {access.isAllowed && (
+        <UploadButton project={project} defaultDiscipline={discipline} onQueued={showUnfiltered} />
+      )}
     </Screen>
   )
 }

@@ -1,1 +1,7 @@
-export const MEDIA_SCREENS = {}
+import { GalleryScreen } from "./gallery-screen"
+import { MediaViewerScreen } from "./media-viewer-screen"
+
+export const MEDIA_SCREENS = {
+  Gallery: { screen: GalleryScreen, linking: "projects/:projectId/gallery" },
+  MediaViewer: { screen: MediaViewerScreen, linking: "projects/:projectId/media/:mediaId" },
+}

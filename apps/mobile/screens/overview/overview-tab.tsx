@@ -1,11 +1,61 @@
+import { useNavigation } from "@react-navigation/native"
+import Search from "lucide-react-native/icons/search"
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
-import { Screen } from "@/components/ui/screen"
+import { SectionLink } from "@/components/section-link"
+import { IconButton } from "@/components/ui/icon-button"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { Section } from "@/components/ui/section"
+import { AdvancePhaseButton } from "./advance-phase-button"
+import { ChecklistPanel } from "./checklist-panel"
+import { FigureCards } from "./figure-cards"
+import { LatestMedia } from "./latest-media"
+import { PhaseCard } from "./phase-card"
+import { ProjectLinks } from "./project-links"
+import { ProjectMenu } from "./project-menu"
+import { RecentActivity } from "./recent-activity"
+import { TeamSection } from "./team-section"
+import { useChecklist } from "./use-checklist"
+import { useProjectFigures } from "./use-project-figures"
 
 export function OverviewTab({ project }: ProjectTabProps): ReactNode {
+  const navigation = useNavigation()
+  const checklist = useChecklist(project.id, project.phase)
+  const { keyFigures, otherFigure } = useProjectFigures(project)
+  const params = { projectId: project.id }
+
+  const headerButtons = (
+    <>
+      <IconButton
+        icon={Search}
+        label="Search this project"
+        onPress={() => navigation.navigate("ProjectSearch", params)}
+      />
+      <ProjectMenu project={project} />
+    </>
+  )
+  const checklistLink = (
+    <SectionLink label="All phases" onPress={() => navigation.navigate("Checklist", params)} />
+  )
+
   return (
     <Screen>
-      <ProjectTabHeader project={project} />
+      <ProjectTabHeader project={project} trailing={headerButtons} />
+      <ScreenScrollView>
+        <View className="gap-2">
+          <PhaseCard project={project} />
+          <FigureCards projectId={project.id} figures={keyFigures} />
+        </View>
+        <Section title="Checklist" trailing={checklistLink}>
+          <ChecklistPanel project={project} checklist={checklist} />
+          <AdvancePhaseButton project={project} checklist={checklist} />
+        </Section>
+        <LatestMedia project={project} />
+        <RecentActivity project={project} />
+        <TeamSection />
+        <ProjectLinks projectId={project.id} figure={otherFigure} />
+      </ScreenScrollView>
     </Screen>
   )
 }

@@ -1,5 +1,6 @@
 import Joi from "joi"
 import { type Discipline, DISCIPLINES } from "../forms/template"
+import type { FieldEdits } from "../sync/field-edits"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
 export const DOCUMENT_STATUSES = ["draft", "in_review", "approved", "superseded"] as const
@@ -50,8 +51,7 @@ export interface DocumentVersion extends ProjectChild {
   version: number
   status: DocumentStatus
   statusChangedAt: number
-  /** Null while the version has the status with which it was uploaded. */
-  statusChangedBy: string | null
+  fieldEdits: FieldEdits
   /** The MediaItem that carries the file and its upload state. */
   mediaId: string
   storageKey: string

@@ -2,7 +2,7 @@ import { pick } from "es-toolkit"
 import Joi from "joi"
 import { describeRequiredRoles } from "../accounts/permissions"
 import { buildCreate, buildUpdate, type DocumentWrite } from "../sync/document-write"
-import { isEditSuperseded } from "../sync/field-edits"
+import { buildFieldEdit, isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
 import type { Transition, TransitionContext } from "../sync/transition"
 import { UserFacingError } from "../user-facing-error"
@@ -46,7 +46,7 @@ export const addDocumentVersion: Transition<{ documentId: string; mediaId: strin
           version,
           status: "draft",
           statusChangedAt: editedAt,
-          statusChangedBy: null,
+          fieldEdits: {},
           uploadedBy: actor.id,
           uploadedAt: editedAt,
           approvedBy: null,
@@ -77,17 +77,13 @@ export function describeStatusChange(
   }
 }
 
-function hasLaterStatusChange(version: DocumentVersion, context: TransitionContext): boolean {
-  const { statusChangedBy: actorId, statusChangedAt: editedAt } = version
-  return actorId !== null && isEditSuperseded({ actorId, editedAt }, context)
-}
-
 function buildStatusWrites(
   document: ProjectDocument,
   version: DocumentVersion,
   status: DocumentStatus,
-  { actor, editedAt }: TransitionContext,
+  context: TransitionContext,
 ): DocumentWrite[] {
+  const { actor, editedAt } = context
   const approvers = {
     draft: null,
     in_review: null,
@@ -97,7 +93,7 @@ function buildStatusWrites(
   const versionWrite = buildUpdate("documentVersions", version.id, {
     status,
     statusChangedAt: editedAt,
-    statusChangedBy: actor.id,
+    fieldEdits: { status: buildFieldEdit(context) },
     approvedBy: approvers[status],
   })
   return version.version === document.currentVersion
@@ -137,7 +133,8 @@ export const setDocumentVersionStatus: Transition<StatusInput> = {
       summary: describeStatusChange(status, version.version, document.title),
     }
 
-    if ([version, ...replacedVersions].some((changed) => hasLaterStatusChange(changed, context))) {
+    const lastEdits = [version, ...replacedVersions].map(({ fieldEdits }) => fieldEdits.status)
+    if (lastEdits.some((lastEdit) => isEditSuperseded(lastEdit, context))) {
       return { ...result, writes: [], isSuperseded: version.status !== status }
     }
     if (!listAllowedStatuses(context.actor, version).includes(status)) {

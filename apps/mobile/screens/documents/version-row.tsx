@@ -1,0 +1,35 @@
+import type { DocumentVersion } from "@acrewatt/domain/documents/document"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { SyncBadge } from "@/components/sync-badge"
+import { Text } from "@/components/ui/text"
+import { CheckRow } from "@/components/ui/toggle-rows"
+import { useMemberName } from "@/hooks/use-documents"
+import { formatDate } from "@/lib/format-date"
+import { formatBytes } from "@/lib/format-number"
+import { StatusChip } from "./status-chip"
+
+interface VersionRowProps {
+  version: DocumentVersion
+  isSelected: boolean
+  onSelect: () => void
+}
+
+export function VersionRow({ version, isSelected, onSelect }: VersionRowProps): ReactNode {
+  const uploaderName = useMemberName(version.uploadedBy)
+  return (
+    <CheckRow
+      role="radio"
+      title={`Version ${version.version}`}
+      subtitle={uploaderName}
+      trailing={<StatusChip status={version.status} />}
+      isChecked={isSelected}
+      onChange={onSelect}
+    >
+      <Text variant="caption">{`${formatDate(version.uploadedAt)} · ${formatBytes(version.sizeBytes)}`}</Text>
+      <View className="flex-row">
+        <SyncBadge projectId={version.projectId} collection="documentVersions" id={version.id} />
+      </View>
+    </CheckRow>
+  )
+}

@@ -1,0 +1,50 @@
+import { parseViewerUrl } from "@acrewatt/domain/documents/viewer-url"
+import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import Unlink from "lucide-react-native/icons/unlink"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { EmptyState } from "@/components/ui/empty-state"
+import { useServices } from "@/hooks/use-services"
+import { useIsOffline } from "@/hooks/use-workspace"
+import { ViewerError, ViewerLoading } from "./viewer-states"
+
+export function LinkViewer({
+  media,
+  onRetry,
+}: {
+  media: MediaItem
+  onRetry: () => void
+}): ReactNode {
+  const { WebFrame } = useServices().viewers
+  const isOffline = useIsOffline()
+  const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading")
+  const url = parseViewerUrl(media.viewerUrl ?? "")
+
+  if (!url)
+    return (
+      <EmptyState
+        icon={Unlink}
+        title="This link cannot be opened"
+        message="Only secure links that start with https:// open here."
+      />
+    )
+  if (status === "failed" || (isOffline && status === "loading")) {
+    return (
+      <ViewerError
+        message="The viewer could not be reached. It needs a connection."
+        onRetry={onRetry}
+      />
+    )
+  }
+  return (
+    <View className="flex-1">
+      <WebFrame
+        url={url}
+        title={media.caption || media.fileName}
+        onLoad={() => setStatus("loaded")}
+        onError={() => setStatus("failed")}
+      />
+      {status === "loading" && <ViewerLoading label="Opening the viewer" />}
+    </View>
+  )
+}

@@ -1,0 +1,93 @@
+import {
+  checklistLabelSchema,
+  type PhaseChecklistItem,
+} from "@acrewatt/domain/lifecycle/checklist-item"
+import { saveChecklistItem } from "@acrewatt/domain/lifecycle/checklist-transitions"
+import { type Phase, PHASE_LABELS } from "@acrewatt/domain/projects/project"
+import { joiResolver } from "@hookform/resolvers/joi"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import Joi from "joi"
+import Lock from "lucide-react-native/icons/lock"
+import type { ReactNode } from "react"
+import { useController, useForm } from "react-hook-form"
+import { MissingItemScreen } from "@/components/load-states"
+import { Banner } from "@/components/ui/banner"
+import { Button } from "@/components/ui/button"
+import { ControlledTextField } from "@/components/ui/controlled-fields"
+import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
+import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { useAccess } from "@/hooks/use-access"
+import { useAction } from "@/hooks/use-action"
+import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
+import { useDocument } from "@/hooks/use-documents"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { DocumentChoice } from "./document-choice"
+
+type ItemValues = Pick<PhaseChecklistItem, "label" | "documentId">
+
+const itemSchema = Joi.object<ItemValues>({ label: checklistLabelSchema, documentId: Joi.any() })
+
+interface ItemFormProps {
+  projectId: string
+  phase: Phase
+  item: PhaseChecklistItem | undefined
+}
+
+function ItemForm({ projectId, phase, item }: ItemFormProps): ReactNode {
+  const navigation = useNavigation()
+  const { writer, services } = useWorkspace()
+  const access = useAccess("manageChecklists")
+  const { control, handleSubmit, formState } = useForm<ItemValues>({
+    resolver: joiResolver(itemSchema),
+    defaultValues: { label: item?.label ?? "", documentId: item?.documentId ?? null },
+  })
+  const { value: documentId, onChange: setDocumentId } = useController({
+    control,
+    name: "documentId",
+  }).field
+  const markSaved = useDiscardPrompt(formState.isDirty)
+
+  const save = useAction(
+    handleSubmit(async (values) => {
+      const input = { ...values, phase, itemId: item?.id ?? services.createId(), isNew: !item }
+      if (formState.isDirty) await writer.saveTransition(saveChecklistItem, projectId, input)
+      markSaved()
+      navigation.goBack()
+    }),
+  )
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={item ? "Edit item" : "New item"}
+        subtitle={`${PHASE_LABELS[phase]} checklist`}
+        leading={<CloseButton />}
+      />
+      <ScreenScrollView>
+        {!access.isAllowed && <Banner icon={Lock} message={access.reason} />}
+        <ControlledTextField
+          control={control}
+          name="label"
+          label="What has to be done"
+          isRequired
+          autoFocus={!item}
+        />
+        <DocumentChoice projectId={projectId} value={documentId} onChange={setDocumentId} />
+      </ScreenScrollView>
+      {access.isAllowed && (
+        <BottomBar>
+          <Button label="Save" onPress={save.run} isLoading={save.isPending} className="flex-1" />
+        </BottomBar>
+      )}
+    </Screen>
+  )
+}
+
+export function ChecklistItemScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; phase: Phase; itemId?: string }>): ReactNode {
+  const { projectId, phase, itemId } = route.params
+  const item = useDocument(projectId, "checklistItems", itemId)
+  if (itemId && !item) return <MissingItemScreen scopeId={projectId} noun="checklist item" />
+  return <ItemForm projectId={projectId} phase={phase} item={item} />
+}

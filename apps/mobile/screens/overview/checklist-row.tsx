@@ -1,0 +1,97 @@
+import { toCalendarDate } from "@acrewatt/domain/calendar-date"
+import type { PhaseChecklistItem } from "@acrewatt/domain/lifecycle/checklist-item"
+import { setChecklistItemDone } from "@acrewatt/domain/lifecycle/checklist-transitions"
+import type { Project } from "@acrewatt/domain/projects/project"
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import Paperclip from "lucide-react-native/icons/paperclip"
+import { type ReactNode, useState } from "react"
+import { Pressable, View } from "react-native"
+import { SyncBadge } from "@/components/sync-badge"
+import { Chip } from "@/components/ui/chip"
+import { IconButton } from "@/components/ui/icon-button"
+import { Text } from "@/components/ui/text"
+import { CheckMark } from "@/components/ui/toggle-rows"
+import { useAccess } from "@/hooks/use-access"
+import { useAction } from "@/hooks/use-action"
+import { useDocument, useMemberName } from "@/hooks/use-documents"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { requestConfirmation } from "@/lib/confirmation"
+import { formatDate } from "@/lib/format-date"
+import { playSelectionHaptic } from "@/lib/haptics"
+import { ChecklistItemSheet } from "./checklist-item-sheet"
+import { EvidenceChip } from "./evidence-chip"
+
+export function ChecklistRow({
+  project,
+  item,
+}: {
+  project: Project
+  item: PhaseChecklistItem
+}): ReactNode {
+  const { writer } = useWorkspace()
+  const canEdit = useAccess("manageChecklists").isAllowed
+  const linkedDocument = useDocument(project.id, "documents", item.documentId)
+  const completerName = useMemberName(item.completedBy ?? "")
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  function confirmReopening(): Promise<boolean> {
+    return requestConfirmation({
+      title: `Reopen “${item.label}”?`,
+      message: `${completerName} marked it as done. That stays in the activity.`,
+      confirmLabel: "Reopen",
+    })
+  }
+
+  const toggle = useAction(async () => {
+    playSelectionHaptic()
+    if (item.done && !(await confirmReopening())) return
+    await writer.saveTransition(setChecklistItemDone, project.id, {
+      itemId: item.id,
+      done: !item.done,
+    })
+  })
+
+  return (
+    <View className="flex-row items-start">
+      <Pressable
+        role="checkbox"
+        aria-checked={item.done}
+        disabled={!canEdit}
+        onPress={() => toggle.run()}
+        className="flex-1 flex-row gap-3 pt-3 pb-2 pl-4 active:opacity-70"
+      >
+        <CheckMark isChecked={item.done} />
+        <View className="flex-1 gap-1">
+          <View>
+            <Text className="font-medium">{item.label}</Text>
+            {item.completedAt !== null && (
+              <Text variant="secondary">
+                {`${completerName} · ${formatDate(toCalendarDate(item.completedAt, project.timeZone))}`}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row flex-wrap gap-1.5">
+            <EvidenceChip project={project} itemId={item.id} />
+            {linkedDocument && <Chip label={linkedDocument.title} icon={Paperclip} />}
+            <SyncBadge projectId={project.id} collection="checklistItems" id={item.id} />
+          </View>
+        </View>
+      </Pressable>
+      {canEdit || linkedDocument ? (
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${item.label}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      ) : (
+        <View className="w-4" />
+      )}
+      <ChecklistItemSheet
+        item={item}
+        linkedDocument={linkedDocument}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  )
+}

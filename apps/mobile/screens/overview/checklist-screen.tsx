@@ -1,0 +1,61 @@
+import { type Phase, PHASE_LABELS, PHASES, type Project } from "@acrewatt/domain/projects/project"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import Lock from "lucide-react-native/icons/lock"
+import { type ReactNode, useState } from "react"
+import { MissingItemScreen } from "@/components/load-states"
+import { Banner } from "@/components/ui/banner"
+import { FloatingButton } from "@/components/ui/floating-button"
+import { ChoicePills, toPillOptions } from "@/components/ui/pills"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { useAccess } from "@/hooks/use-access"
+import { useProject } from "@/hooks/use-documents"
+import { ChecklistPanel } from "./checklist-panel"
+import { useChecklist } from "./use-checklist"
+
+function PhaseChecklists({
+  project,
+  initialPhase,
+}: {
+  project: Project
+  initialPhase: Phase
+}): ReactNode {
+  const navigation = useNavigation()
+  const access = useAccess("manageChecklists")
+  const [phase, setPhase] = useState(initialPhase)
+  const checklist = useChecklist(project.id, phase)
+
+  return (
+    <Screen>
+      <ScreenHeader title="Checklists" subtitle={project.name} />
+      <ScreenScrollView className="gap-4 pb-24">
+        <ChoicePills
+          label="Phase"
+          options={toPillOptions(PHASE_LABELS)}
+          value={phase}
+          onChange={setPhase}
+        />
+        <ChecklistPanel project={project} checklist={checklist} />
+        {!access.isAllowed && (
+          <Banner icon={Lock} message={`You cannot change the checklists. ${access.reason}`} />
+        )}
+      </ScreenScrollView>
+      {access.isAllowed && checklist.isAvailable && (
+        <FloatingButton
+          label="Add item"
+          onPress={() => navigation.navigate("ChecklistItem", { projectId: project.id, phase })}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export function ChecklistScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; phase?: Phase }>): ReactNode {
+  const project = useProject(route.params.projectId)
+  if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
+  const initialPhase = PHASES.find((phase) => phase === route.params.phase) ?? project.phase
+  return <PhaseChecklists project={project} initialPhase={initialPhase} />
+}

@@ -1,0 +1,40 @@
+import { getPhaseStartTime } from "@acrewatt/domain/lifecycle/phase-change"
+import { PHASE_LABELS, PHASES, type Project } from "@acrewatt/domain/projects/project"
+import { getAreaHa } from "@acrewatt/geo/measurement"
+import { differenceInDays } from "date-fns"
+import { type ReactNode, useMemo } from "react"
+import { View } from "react-native"
+import { OutlineThumbnail } from "@/components/outline-thumbnail"
+import { Card } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useNow } from "@/hooks/use-now"
+import { useUnitSystem } from "@/hooks/use-workspace"
+import { formatCount } from "@/lib/format-number"
+import { formatArea } from "@/lib/units"
+import { PhaseTimeline } from "./phase-timeline"
+
+export function PhaseCard({ project }: { project: Project }): ReactNode {
+  const nowMs = useNow()
+  const unitSystem = useUnitSystem()
+  const areaHa = useMemo(() => getAreaHa(project.boundary), [project.boundary])
+  const dayCount = differenceInDays(nowMs, getPhaseStartTime(project, project.phase) ?? nowMs)
+  const duration = dayCount > 0 ? `${formatCount(dayCount, "day")} so far` : "started today"
+
+  return (
+    <Card className="gap-4 px-0">
+      <View className="flex-row items-center gap-3 px-4">
+        <View className="flex-1">
+          <Text variant="secondary">
+            {`Phase ${PHASES.indexOf(project.phase) + 1} of ${PHASES.length} · ${duration}`}
+          </Text>
+          <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {PHASE_LABELS[project.phase]}
+          </Text>
+          <Text variant="secondary">{`${formatArea(areaHa, unitSystem)} project area`}</Text>
+        </View>
+        <OutlineThumbnail geometry={project.boundary} size={72} />
+      </View>
+      <PhaseTimeline project={project} />
+    </Card>
+  )
+}

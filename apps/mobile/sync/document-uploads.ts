@@ -1,0 +1,42 @@
+import { type DocumentDetails, NEW_DOCUMENT_STATE } from "@acrewatt/domain/documents/document"
+import { addDocumentVersion } from "@acrewatt/domain/documents/version-transitions"
+import type { Attachment } from "@acrewatt/domain/media/media-item"
+import { buildMediaCreate } from "@acrewatt/domain/media/media-writes"
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import type { Workspace } from "./workspace"
+
+/** Without an `id`, the document is created. */
+type UploadTarget = DocumentDetails & { projectId: string; id?: string }
+
+/** Queues `attachment` as the next version of `target`, and returns the document's id. */
+export async function queueDocumentUpload(
+  { writer, services, clock, userId }: Workspace,
+  target: UploadTarget,
+  attachment: Attachment,
+): Promise<string> {
+  const { projectId, title, discipline, id: documentId = services.createId() } = target
+  const origin = { projectId, createdBy: userId, createdAt: clock.getTimeMs() }
+  const documentWrite = buildCreate("documents", documentId, {
+    ...origin,
+    ...NEW_DOCUMENT_STATE,
+    title,
+    discipline,
+    linkedRecordIds: [],
+  })
+  const mediaWrite = buildMediaCreate(attachment, {
+    ...origin,
+    ownerType: "document",
+    ownerId: documentId,
+  })
+  const writes = target.id ? [mediaWrite] : [documentWrite, mediaWrite]
+  const groupId = attachment.id
+
+  await writer.saveWrites({ projectId, groupId, label: title, writes })
+  await writer.saveTransition(
+    addDocumentVersion,
+    projectId,
+    { documentId, mediaId: attachment.id },
+    { groupId },
+  )
+  return documentId
+}
