@@ -3,6 +3,7 @@ import { describeStatusChange, setIssueStatus } from "@acrewatt/domain/issues/se
 import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import { compact, groupBy } from "es-toolkit"
 import { buildAuditWrite } from "../../../apps/backend/src/core/audit"
+import { createDemoPhoto } from "../photos/demo-photos"
 import { seedDocuments } from "../seed-documents"
 import type { SeededMember, SeededOrganization } from "../seed-organization"
 import { ISSUE_DEFINITIONS, type IssueDefinition } from "./demo-issue-definitions"
@@ -49,10 +50,35 @@ function buildIssueWrites(
   ])
 }
 
+async function createIssuePhotos(
+  { orgId, members }: SeededOrganization,
+  definition: IssueDefinition,
+): Promise<DocumentWrite[]> {
+  const { id, projectId, reporter, photos = [] } = definition
+  const writesByPhoto = await Promise.all(
+    photos.map((scene, index) =>
+      createDemoPhoto(
+        { orgId, projectId },
+        {
+          id: `${id}-photo-${index}`,
+          scene,
+          ownerType: "issue",
+          ownerId: id,
+          createdBy: members[reporter].id,
+          capturedAt: getWorkTime(definition, 0),
+        },
+      ),
+    ),
+  )
+  return writesByPhoto.flat()
+}
+
 export async function seedIssuesDemo(organization: SeededOrganization): Promise<void> {
   const definitionsByProject = groupBy(ISSUE_DEFINITIONS, (definition) => definition.projectId)
   for (const [projectId, definitions] of Object.entries(definitionsByProject)) {
     const writes = definitions.flatMap((definition) => buildIssueWrites(organization, definition))
+    for (const definition of definitions)
+      writes.push(...(await createIssuePhotos(organization, definition)))
     await seedDocuments({ orgId: organization.orgId, projectId }, writes)
   }
 }

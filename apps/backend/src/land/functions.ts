@@ -1,6 +1,7 @@
 import { assignParcels } from "./assign-parcels"
+import { listMyWork } from "./list-my-work"
 import { updateLease } from "./update-lease"
 
 export function createLandFunctions(): object {
-  return { assignParcels, updateLease }
+  return { assignParcels, listMyWork, updateLease }
 }

@@ -1,1 +1,13 @@
-export const ISSUE_SCREENS = {}
+import { IssueEditorScreen } from "./issue-editor-screen"
+import { IssueScreen } from "./issue-screen"
+import { IssuesScreen } from "./issues-screen"
+
+export const ISSUE_SCREENS = {
+  Issues: { screen: IssuesScreen, linking: "projects/:projectId/issues" },
+  Issue: { screen: IssueScreen, linking: "projects/:projectId/issues/:issueId" },
+  IssueEditor: {
+    screen: IssueEditorScreen,
+    linking: "projects/:projectId/issues/:issueId/edit",
+    options: { animation: "slide_from_bottom" as const },
+  },
+}

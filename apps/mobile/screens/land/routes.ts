@@ -1,1 +1,21 @@
-export const LAND_SCREENS = {}
+import { ParcelContactScreen } from "./parcel-contact-screen"
+import { ParcelEditorScreen } from "./parcel-editor-screen"
+import { ParcelScreen } from "./parcel-screen"
+import { ParcelsScreen } from "./parcels-screen"
+
+const FORM_OPTIONS = { animation: "slide_from_bottom" as const }
+
+export const LAND_SCREENS = {
+  Parcels: { screen: ParcelsScreen, linking: "projects/:projectId/parcels" },
+  Parcel: { screen: ParcelScreen, linking: "projects/:projectId/parcels/:parcelId" },
+  ParcelContact: {
+    screen: ParcelContactScreen,
+    linking: "projects/:projectId/parcels/:parcelId/contact",
+    options: FORM_OPTIONS,
+  },
+  ParcelEditor: {
+    screen: ParcelEditorScreen,
+    linking: "projects/:projectId/parcel-editor",
+    options: FORM_OPTIONS,
+  },
+}

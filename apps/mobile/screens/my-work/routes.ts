@@ -1,1 +1,5 @@
-export const MY_WORK_SCREENS = {}
+import { MyWorkScreen } from "./my-work-screen"
+
+export const MY_WORK_SCREENS = {
+  MyWork: { screen: MyWorkScreen, linking: "my-work" },
+}

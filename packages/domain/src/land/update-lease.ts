@@ -3,9 +3,10 @@ import { hasPermission } from "../accounts/permissions"
 import type { Actor } from "../accounts/user"
 import { calendarDateSchema } from "../calendar-date-schema"
 import { buildUpdate } from "../sync/document-write"
+import { isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
 import { mergeEdits } from "../sync/merge-edits"
-import type { Transition } from "../sync/transition"
+import type { Transition, TransitionContext } from "../sync/transition"
 import { UserFacingError } from "../user-facing-error"
 import {
   type LandownerContact,
@@ -61,6 +62,19 @@ export function describeLeaseChanges(parcelNumber: string, changes: Partial<Leas
   return `Updated the ${contact === undefined ? "access notes" : "contact"} of parcel ${parcelNumber}`
 }
 
+/** Signing or declining ends the follow-up that was set before it. */
+function isFollowUpObsolete(
+  parcel: Parcel,
+  newStatus: LeaseStatus | undefined,
+  context: TransitionContext,
+): boolean {
+  return (
+    (newStatus === "signed" || newStatus === "declined") &&
+    newStatus !== parcel.leaseStatus &&
+    !isEditSuperseded(parcel.fieldEdits.followUpDate, context)
+  )
+}
+
 export const updateLease: Transition<LeaseUpdate> = {
   name: "updateLease",
   action: "updateLeases",
@@ -84,8 +98,11 @@ export const updateLease: Transition<LeaseUpdate> = {
       changes,
       context,
     )
+    const followUpReset = isFollowUpObsolete(parcel, update.leaseStatus, context) && {
+      followUpDate: null,
+    }
     return {
-      writes: [buildUpdate("parcels", parcelId, update)],
+      writes: [buildUpdate("parcels", parcelId, { ...followUpReset, ...update })],
       subjectIds: [parcelId],
       summary: describeLeaseChanges(
         parcel.parcelNumber,

@@ -1,0 +1,99 @@
+import { hasPermission } from "@acrewatt/domain/accounts/permissions"
+import type { User } from "@acrewatt/domain/accounts/user"
+import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
+import {
+  type MyWork,
+  PARCEL_SUMMARY_FIELDS,
+  type ProjectWork,
+  selectProjectWork,
+} from "@acrewatt/domain/my-work/project-work"
+import {
+  type CollectionName,
+  type DocumentTypes,
+  ORG_SCOPE,
+} from "@acrewatt/domain/sync/collections"
+import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
+import { chunk } from "es-toolkit"
+import type { Query } from "firebase-admin/firestore"
+import Joi from "joi"
+import { defineCallable } from "../core/callable"
+import { requireMember } from "../core/caller"
+import { getCollection, queryDocuments, type Scope } from "../core/documents"
+
+const PROJECTS_PER_BATCH = 20
+
+async function readLiveDocuments<Collection extends CollectionName>(
+  query: Query,
+): Promise<DocumentTypes[Collection][]> {
+  const { docs } = await query.where("deletedAt", "==", null).get()
+  return docs.map((snapshot) => decodeDocument<Collection>(snapshot.id, snapshot.data()))
+}
+
+/** Returns the member's records for which a correction was requested, and those corrections. */
+async function readCorrectionRecords(scope: Scope, member: User): Promise<FieldRecord[]> {
+  const requests = await readLiveDocuments<"records">(
+    getCollection(scope, "records")
+      .where("authorId", "==", member.id)
+      .where("review.outcome", "==", "correction_requested"),
+  )
+  const corrections = await Promise.all(
+    requests.map(({ id }) =>
+      queryDocuments(scope, "records", { field: "correctsRecordId", value: id }),
+    ),
+  )
+  return [
+    ...requests,
+    ...corrections.flat().filter(({ id }) => !requests.some((request) => request.id === id)),
+  ]
+}
+
+async function countSubmittedRecords(scope: Scope): Promise<number> {
+  const snapshot = await getCollection(scope, "records")
+    .where("status", "==", "submitted")
+    .count()
+    .get()
+  return snapshot.data().count
+}
+
+/** Every filter is an equality, so the queries need no composite index. */
+async function readProjectWork(member: User, projectId: string): Promise<ProjectWork> {
+  const scope = { orgId: member.orgId, projectId }
+  const issues = getCollection(scope, "issues")
+  const [parcels, assignedIssues, readyIssues, records, submittedRecordCount] = await Promise.all([
+    readLiveDocuments<"parcels">(
+      getCollection(scope, "parcels")
+        .where("assigneeId", "==", member.id)
+        .select("syncedAt", ...PARCEL_SUMMARY_FIELDS),
+    ),
+    readLiveDocuments<"issues">(
+      issues.where("status", "==", "open").where("assigneeId", "==", member.id),
+    ),
+    readLiveDocuments<"issues">(issues.where("status", "==", "ready_for_review")),
+    readCorrectionRecords(scope, member),
+    hasPermission(member.role, "reviewRecords") ? countSubmittedRecords(scope) : 0,
+  ])
+  return selectProjectWork(projectId, member, {
+    parcels,
+    issues: [...assignedIssues, ...readyIssues],
+    records,
+    submittedRecordCount,
+  })
+}
+
+/** Returns the caller's work in every project, so that a phone need not download them. */
+export const listMyWork = defineCallable(
+  Joi.object({}),
+  async (_data, request): Promise<MyWork> => {
+    const member = await requireMember(request)
+    const queriedAt = Date.now()
+    const { docs } = await getCollection({ orgId: member.orgId, projectId: ORG_SCOPE }, "projects")
+      .where("deletedAt", "==", null)
+      .select()
+      .get()
+    const projects: ProjectWork[] = []
+    for (const batch of chunk(docs, PROJECTS_PER_BATCH)) {
+      projects.push(...(await Promise.all(batch.map(({ id }) => readProjectWork(member, id)))))
+    }
+    return { queriedAt, projects }
+  },
+)

@@ -1,0 +1,36 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import type { ReactNode } from "react"
+import { Icon } from "@/components/ui/icon"
+import { ListRow } from "@/components/ui/list-row"
+import { Text } from "@/components/ui/text"
+
+interface PropertyRowProps {
+  label: string
+  value: string
+  isEnabled?: boolean
+  onPress: () => void
+}
+
+/** A row of a `Panel` with a value at the right. It is pressable only while `isEnabled`. */
+export function PropertyRow({
+  label,
+  value,
+  isEnabled = true,
+  onPress,
+}: PropertyRowProps): ReactNode {
+  return (
+    <ListRow
+      title={label}
+      onPress={isEnabled ? onPress : undefined}
+      trailing={
+        <>
+          <Text numberOfLines={2} className="max-w-[50%] text-right text-muted-foreground">
+            {value}
+          </Text>
+          {isEnabled && <Icon as={ChevronRight} className="text-muted-foreground" />}
+        </>
+      }
+      className="gap-1.5"
+    />
+  )
+}

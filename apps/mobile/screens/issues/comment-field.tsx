@@ -1,0 +1,50 @@
+import { type Issue, MAX_ISSUE_TEXT_LENGTH } from "@acrewatt/domain/issues/issue"
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import SendHorizontal from "lucide-react-native/icons/send-horizontal"
+import { type ReactNode, useState } from "react"
+import { IconButton } from "@/components/ui/icon-button"
+import { TextField } from "@/components/ui/text-field"
+import { useAction } from "@/hooks/use-action"
+import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
+import { useWorkspace } from "@/hooks/use-workspace"
+
+export function CommentField({
+  issue: { id: issueId, projectId, title },
+}: {
+  issue: Issue
+}): ReactNode {
+  const { writer, clock, userId, services } = useWorkspace()
+  const [input, setInput] = useState("")
+  const text = input.trim()
+  useDiscardPrompt(text !== "")
+
+  const postComment = useAction(async () => {
+    const comment = { projectId, issueId, text, createdBy: userId, createdAt: clock.getTimeMs() }
+    await writer.saveWrites({
+      projectId,
+      label: `Comment on “${title}”`,
+      writes: [buildCreate("comments", services.createId(), comment)],
+    })
+    setInput("")
+  })
+
+  return (
+    <TextField
+      label="Add a comment"
+      value={input}
+      onChangeText={setInput}
+      multiline
+      maxLength={MAX_ISSUE_TEXT_LENGTH}
+      trailing={
+        <IconButton
+          icon={SendHorizontal}
+          label="Post comment"
+          variant="filled"
+          isDisabled={text === ""}
+          onPress={postComment.run}
+          className="m-2 self-end"
+        />
+      }
+    />
+  )
+}

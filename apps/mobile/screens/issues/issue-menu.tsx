@@ -1,0 +1,66 @@
+import type { Issue } from "@acrewatt/domain/issues/issue"
+import { buildDelete } from "@acrewatt/domain/sync/document-write"
+import { useNavigation } from "@react-navigation/native"
+import FileText from "lucide-react-native/icons/file-text"
+import Pencil from "lucide-react-native/icons/pencil"
+import Trash from "lucide-react-native/icons/trash"
+import type { ReactNode } from "react"
+import { MenuButton } from "@/components/ui/action-sheet"
+import { useAction } from "@/hooks/use-action"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { requestConfirmation } from "@/lib/confirmation"
+import { showToast } from "@/lib/toast"
+
+export function IssueMenu({
+  issue: { id: issueId, projectId, title, createdBy },
+}: {
+  issue: Issue
+}): ReactNode {
+  const navigation = useNavigation()
+  const { writer } = useWorkspace()
+  const access = useCreatorAccess("editIssues", createdBy)
+
+  const deleteIssue = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: "Delete this issue?",
+      message:
+        "It is removed for everyone, and this cannot be undone. If the work is done, close it instead.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    await writer.saveWrites({
+      projectId,
+      label: `Deleted “${title}”`,
+      writes: [buildDelete("issues", issueId)],
+    })
+    navigation.goBack()
+    showToast("Issue deleted")
+  })
+
+  return (
+    <MenuButton
+      title={title}
+      note={access.isAllowed ? undefined : access.reason}
+      actions={[
+        access.isAllowed && {
+          label: "Edit issue",
+          icon: Pencil,
+          onPress: () => navigation.navigate("IssueEditor", { projectId, issueId }),
+        },
+        {
+          label: "Punch list PDF",
+          icon: FileText,
+          onPress: () => navigation.navigate("Report", { projectId, kind: "punchList" }),
+        },
+        access.isAllowed && {
+          label: "Delete issue",
+          icon: Trash,
+          isDestructive: true,
+          onPress: deleteIssue.run,
+        },
+      ]}
+    />
+  )
+}

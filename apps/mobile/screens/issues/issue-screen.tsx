@@ -1,0 +1,90 @@
+import type { Issue } from "@acrewatt/domain/issues/issue"
+import { canCloseIssue, CLOSE_ACCESS_MESSAGE } from "@acrewatt/domain/issues/set-issue-status"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { IssueChips } from "@/components/land/issue-row"
+import { MissingItemScreen } from "@/components/load-states"
+import { LocationCard } from "@/components/map/map-card"
+import { StatusBanners } from "@/components/status-banners"
+import { Banner } from "@/components/ui/banner"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Section } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useAccess, useActor } from "@/hooks/use-access"
+import { useDocument, useProject } from "@/hooks/use-documents"
+import { useToday } from "@/hooks/use-today"
+import { CommentField } from "./comment-field"
+import { IssueActivity } from "./issue-activity"
+import { IssueMenu } from "./issue-menu"
+import { IssuePanel } from "./issue-panel"
+import { IssuePhotos } from "./issue-photos"
+import { IssueStatusBar } from "./issue-status-bar"
+
+function IssueDetail({ project, issue }: { project: Project; issue: Issue }): ReactNode {
+  const navigation = useNavigation()
+  const today = useToday(project.timeZone)
+  const canEdit = useAccess("editIssues").isAllowed
+  const canClose = canCloseIssue(useActor(), issue)
+
+  function openMap(): void {
+    navigation.navigate("ProjectHome", {
+      projectId: project.id,
+      screen: "Map",
+      params: { kind: "issue", id: issue.id },
+    })
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Issue" subtitle={project.name} trailing={<IssueMenu issue={issue} />} />
+      <StatusBanners className="mx-4 mb-2" />
+      <ScreenScrollView>
+        <View className="gap-2">
+          <Text role="heading" variant="title">
+            {issue.title}
+          </Text>
+          <IssueChips issue={issue} today={today} />
+          {issue.description ? (
+            <Text selectable className="pt-2">
+              {issue.description}
+            </Text>
+          ) : null}
+        </View>
+        {issue.status === "ready_for_review" && canEdit && !canClose && (
+          <Banner tone="info" message={`Waiting for sign-off. ${CLOSE_ACCESS_MESSAGE}`} />
+        )}
+        <IssuePanel issue={issue} today={today} />
+        <IssuePhotos project={project} issue={issue} />
+        {issue.location && (
+          <Section title="Location">
+            <LocationCard
+              label="Show on the map"
+              point={issue.location}
+              onPress={openMap}
+              className="h-36"
+            />
+          </Section>
+        )}
+        <Section title="Activity">
+          <IssueActivity issue={issue} />
+          {canEdit && <CommentField issue={issue} />}
+        </Section>
+      </ScreenScrollView>
+      {canEdit && <IssueStatusBar issue={issue} />}
+    </Screen>
+  )
+}
+
+export function IssueScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; issueId: string }>): ReactNode {
+  const { projectId, issueId } = route.params
+  const project = useProject(projectId)
+  const issue = useDocument(projectId, "issues", issueId)
+
+  if (!project || !issue) return <MissingItemScreen scopeId={projectId} noun="issue" />
+  return <IssueDetail key={issueId} project={project} issue={issue} />
+}

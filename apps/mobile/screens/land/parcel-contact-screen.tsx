@@ -1,0 +1,118 @@
+import type { LandownerContact, LeaseFields, Parcel } from "@acrewatt/domain/land/parcel"
+import { contactSchema, MAX_ACCESS_NOTES_LENGTH } from "@acrewatt/domain/land/update-lease"
+import { joiResolver } from "@hookform/resolvers/joi"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { isEqual } from "es-toolkit"
+import Joi from "joi"
+import { type ReactNode, useState } from "react"
+import { useForm } from "react-hook-form"
+import { MissingItemScreen } from "@/components/load-states"
+import { NoAccessScreen } from "@/components/no-access-screen"
+import { Button } from "@/components/ui/button"
+import { ControlledTextField } from "@/components/ui/controlled-fields"
+import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
+import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { useAction } from "@/hooks/use-action"
+import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
+import { useDocument } from "@/hooks/use-documents"
+import { useLeaseAccess, useSaveLease } from "./use-parcel-actions"
+
+interface ContactValues {
+  contact: LandownerContact
+  accessNotes: string
+}
+
+const EMPTY_CONTACT: LandownerContact = { name: "", phone: "", email: "" }
+
+const formSchema = Joi.object<ContactValues>({
+  contact: contactSchema,
+  accessNotes: Joi.string().trim().allow(""),
+})
+
+function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
+  const navigation = useNavigation()
+  const access = useLeaseAccess(parcel)
+  const saveLease = useSaveLease(parcel)
+  const [defaultValues] = useState({
+    contact: parcel.contact ?? EMPTY_CONTACT,
+    accessNotes: parcel.accessNotes,
+  })
+  const { control, handleSubmit, formState } = useForm<ContactValues>({
+    resolver: joiResolver(formSchema),
+    defaultValues,
+  })
+  const markSaved = useDiscardPrompt(formState.isDirty)
+
+  const save = useAction(
+    handleSubmit(async ({ contact, accessNotes }) => {
+      // An unchanged field is not sent, since it would replace a colleague's edit.
+      const changes: Partial<LeaseFields> = {}
+      if (!isEqual(contact, defaultValues.contact))
+        changes.contact = isEqual(contact, EMPTY_CONTACT) ? null : contact
+      if (accessNotes !== defaultValues.accessNotes) changes.accessNotes = accessNotes
+      if (Object.keys(changes).length > 0) await saveLease(changes)
+      markSaved()
+      navigation.goBack()
+    }),
+  )
+
+  if (!access.isAllowed) return <NoAccessScreen title="Contact and access" reason={access.reason} />
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Contact and access"
+        subtitle={`Parcel ${parcel.parcelNumber}`}
+        leading={<CloseButton />}
+      />
+      <ScreenScrollView>
+        <ControlledTextField
+          control={control}
+          name="contact.name"
+          label="Contact person"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <ControlledTextField
+          control={control}
+          name="contact.phone"
+          label="Phone"
+          keyboardType="phone-pad"
+          autoComplete="off"
+        />
+        <ControlledTextField
+          control={control}
+          name="contact.email"
+          label="Email"
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <ControlledTextField
+          control={control}
+          name="accessNotes"
+          label="Access notes"
+          hint="Gates, animals, soft roads and when to call first."
+          multiline
+          maxLength={MAX_ACCESS_NOTES_LENGTH}
+        />
+      </ScreenScrollView>
+      <BottomBar>
+        <Button label="Save" isLoading={save.isPending} onPress={save.run} className="flex-1" />
+      </BottomBar>
+    </Screen>
+  )
+}
+
+export function ParcelContactScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; parcelId: string }>): ReactNode {
+  const { projectId, parcelId } = route.params
+  const parcel = useDocument(projectId, "parcels", parcelId)
+  return parcel ? (
+    <ContactForm parcel={parcel} />
+  ) : (
+    <MissingItemScreen scopeId={projectId} noun="parcel" />
+  )
+}

@@ -1,0 +1,56 @@
+import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import { compact } from "es-toolkit"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { ParcelChips, ParcelRow } from "@/components/land/parcel-row"
+import { useAssigneeName } from "@/components/land/use-assignee-name"
+import { Text } from "@/components/ui/text"
+import { CheckRow } from "@/components/ui/toggle-rows"
+import { useUnitSystem } from "@/hooks/use-workspace"
+import {
+  getCapacityQuantity,
+  getDistanceQuantity,
+  type Quantity,
+  type UnitSystem,
+} from "@/lib/units"
+import type { ParcelItem } from "./parcel-order"
+import type { ParcelSelection } from "./use-parcel-selection"
+
+function getFigure({ capacity, distanceM }: ParcelItem, unitSystem: UnitSystem): Quantity | null {
+  if (distanceM !== undefined) return getDistanceQuantity(distanceM, unitSystem)
+  return capacity?.addedMw
+    ? { value: `+${getCapacityQuantity(capacity.addedMw).value}`, unit: "MW" }
+    : null
+}
+
+interface ParcelListRowProps {
+  item: ParcelItem
+  today: CalendarDate
+  selection: ParcelSelection
+}
+
+export function ParcelListRow({ item, today, selection }: ParcelListRowProps): ReactNode {
+  const { parcel } = item
+  const figure = getFigure(item, useUnitSystem())
+  const subtitle = compact([parcel.ownerRef, useAssigneeName(parcel.assigneeId)]).join(" · ")
+  const trailing = figure && (
+    <View className="items-end">
+      <Text className="text-lg leading-6 font-bold tabular-nums">{figure.value}</Text>
+      <Text variant="caption">{figure.unit}</Text>
+    </View>
+  )
+
+  if (!selection.ids)
+    return <ParcelRow parcel={parcel} today={today} subtitle={subtitle} trailing={trailing} />
+  return (
+    <CheckRow
+      title={`Parcel ${parcel.parcelNumber}`}
+      subtitle={subtitle}
+      trailing={trailing}
+      isChecked={selection.ids.has(parcel.id)}
+      onChange={(isChecked) => selection.setSelected([parcel.id], isChecked)}
+    >
+      <ParcelChips parcel={parcel} today={today} />
+    </CheckRow>
+  )
+}
