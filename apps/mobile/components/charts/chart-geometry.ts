@@ -7,6 +7,8 @@ export interface ChartPoint {
   x: number
   /** Null is a gap in the line. */
   value: number | null
+  /** Follows the value in the read-out. */
+  note?: string
 }
 
 export interface PlotBox {

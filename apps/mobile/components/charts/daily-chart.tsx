@@ -8,12 +8,12 @@ interface DailyChartProps extends Omit<
   "points" | "formatX"
 > {
   /** Consecutive days. A null value is a gap. */
-  days: readonly { date: CalendarDate; value: number | null }[]
+  days: readonly { date: CalendarDate; value: number | null; note?: string }[]
 }
 
 /** A `TimeSeriesChart` with one value a day. */
 export function DailyChart({ days, ...props }: DailyChartProps): ReactNode {
-  const points = useMemo(() => days.map(({ value }, x) => ({ x, value })), [days])
+  const points = useMemo(() => days.map(({ value, note }, x) => ({ x, value, note })), [days])
 
   function formatDayIndex(dayIndex: number): string {
     const day = days[Math.round(dayIndex)]

@@ -17,7 +17,7 @@ const DENSE_POINT_COUNT = 100
 interface TimeSeriesChartProps {
   /** The quantity and its unit, such as "MWh a day". */
   title: string
-  /** In ascending order of `x`. Keep its identity stable between renders. */
+  /** In ascending order of `x`. */
   points: readonly ChartPoint[]
   formatX: (x: number) => string
   /** Returns a value with its unit, for the read-out. */
@@ -50,8 +50,8 @@ export function TimeSeriesChart({
   const startX = points[0]?.x ?? 0
   const endX = points.at(-1)?.x ?? 0
 
-  function describePoint({ x, value }: ChartPoint): string {
-    return `${formatX(x)}: ${value === null ? "no data" : formatValue(value)}`
+  function describePoint({ x, value, note = "" }: ChartPoint): string {
+    return `${formatX(x)}: ${value === null ? "no data" : formatValue(value)} ${note}`.trim()
   }
 
   function selectNearestPoint(touch: { x: number }): void {

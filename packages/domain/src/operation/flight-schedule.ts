@@ -7,8 +7,8 @@ type FlightImage = Pick<MediaItem, "id" | "ownerType" | "ownerId">
 
 /** Returns, by asset id, the date of the latest flight that has an image of the asset. */
 export function getLastFlightDates(
-  flights: Pick<DroneFlight, "flownAt" | "mediaIds">[],
-  images: FlightImage[],
+  flights: readonly Pick<DroneFlight, "flownAt" | "mediaIds">[],
+  images: readonly FlightImage[],
 ): Map<string, CalendarDate> {
   const assetIdsByMediaId = new Map(
     images.filter(({ ownerType }) => ownerType === "asset").map(({ id, ownerId }) => [id, ownerId]),

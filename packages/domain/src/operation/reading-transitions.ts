@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants"
 import { groupBy, sumBy } from "es-toolkit"
 import Joi from "joi"
-import { CALENDAR_DATE_PATTERN } from "../calendar-date"
+import { calendarDateSchema } from "../calendar-date-schema"
 import { buildUpdate } from "../sync/document-write"
 import { idSchema } from "../sync/id-schema"
 import type { Transition, TransitionContext } from "../sync/transition"
@@ -11,20 +11,13 @@ import { buildBlockWrites, listBlockQueries } from "./block-changes"
 import { type DateRange, listMonths } from "./date-range"
 import { isPossibleValue, type Metric, METRIC_DEFINITIONS, METRICS } from "./metric"
 import { mergeReadings, type ReadingRun, unpackReadings } from "./reading"
+import {
+  type ImportReadingsInput,
+  MAX_CALL_SPAN_MS,
+  MAX_READINGS_PER_CALL,
+  MIN_READING_TIME,
+} from "./reading-call"
 import { getZoneClock } from "./zone-clock"
-
-export const MAX_READINGS_PER_CALL = 60_000
-export const MAX_CALL_SPAN_MS = 367 * millisecondsInDay
-
-/** An earlier time comes from a logger whose clock was never set. */
-export const MIN_READING_TIME = Date.UTC(1990, 0)
-
-export interface ImportReadingsInput {
-  assetId: string
-  metric: Metric
-  /** In time order, with no overlap. */
-  runs: ReadingRun[]
-}
 
 interface DeleteReadingsInput extends DateRange {
   assetId: string
@@ -143,8 +136,8 @@ export const deleteReadings: Transition<DeleteReadingsInput> = {
   action: "addReadings",
   inputSchema: Joi.object({
     ...seriesKeys,
-    startDate: Joi.string().pattern(CALENDAR_DATE_PATTERN),
-    endDate: Joi.string().pattern(CALENDAR_DATE_PATTERN),
+    startDate: calendarDateSchema,
+    endDate: calendarDateSchema,
   }).custom(checkDateRange),
   listQueries: (input) => listBlockQueries({ ...input, months: listMonths(input) }),
   apply(input, context) {

@@ -10,7 +10,7 @@ import {
   MAX_CALL_SPAN_MS,
   MAX_READINGS_PER_CALL,
   MIN_READING_TIME,
-} from "@acrewatt/domain/operation/reading-transitions"
+} from "@acrewatt/domain/operation/reading-call"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { millisecondsInDay } from "date-fns/constants"
 import { groupBy, partition } from "es-toolkit"

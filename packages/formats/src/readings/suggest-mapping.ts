@@ -48,18 +48,46 @@ export function suggestAssetId(label: string, assets: readonly NamedAsset[]): st
   return match && otherMatches.length === 0 ? match.id : null
 }
 
+function getHeading({ table }: ReadingTable, columnIndex: number): string {
+  return `${table.columnNames[columnIndex]} ${table.columnUnits[columnIndex] ?? ""}`
+}
+
+function findNamedMetric(heading: string): Metric | undefined {
+  return METRIC_PATTERNS.find(([, pattern]) => pattern.test(toWords(heading)))?.[0]
+}
+
 /** Returns the unit that the column's heading or unit row states, or the only possible one. */
 export function suggestUnit(
-  { table }: ReadingTable,
+  readingTable: ReadingTable,
   columnIndex: number,
   metric: Metric,
 ): MetricUnit | null {
   const { units } = METRIC_DEFINITIONS[metric]
-  const heading = `${table.columnNames[columnIndex]} ${table.columnUnits[columnIndex] ?? ""}`
+  const heading = getHeading(readingTable, columnIndex)
   const statedUnits = units.filter(
     ({ symbol }) => units.length === 1 || includesWords(heading, symbol),
   )
   return maxBy(statedUnits, ({ symbol }) => symbol.length) ?? null
+}
+
+export function suggestColumn(
+  readingTable: ReadingTable,
+  columnIndex: number,
+  assets: readonly NamedAsset[],
+): ColumnMapping {
+  const { assetColumnIndex, statedAssetLabel } = readingTable.layout
+  const heading = getHeading(readingTable, columnIndex)
+  const hasRowAssets = assetColumnIndex !== null || statedAssetLabel !== null
+  const namedAssets = hasRowAssets
+    ? []
+    : assets.filter(({ label }) => includesWords(heading, label))
+  const metric = findNamedMetric(heading) ?? "power"
+  return {
+    columnIndex,
+    metric,
+    unit: suggestUnit(readingTable, columnIndex, metric),
+    assetId: maxBy(namedAssets, ({ label }) => label.length)?.id ?? null,
+  }
 }
 
 /** Suggests the first plausible column for each metric and, in a column-per-asset file, each asset. */
@@ -68,18 +96,14 @@ export function suggestColumns(
   assets: readonly NamedAsset[],
 ): ColumnMapping[] {
   const { table, layout } = readingTable
-  const hasRowAssets = layout.assetColumnIndex !== null || layout.statedAssetLabel !== null
-
-  const mappings = layout.valueColumnIndexes.flatMap((columnIndex): ColumnMapping[] => {
-    const name = table.columnNames[columnIndex] ?? ""
-    const words = toWords(`${name} ${table.columnUnits[columnIndex] ?? ""}`)
-    const namedAssets = hasRowAssets ? [] : assets.filter(({ label }) => includesWords(name, label))
-    const assetId = maxBy(namedAssets, ({ label }) => label.length)?.id ?? null
-    const [namedMetric] = METRIC_PATTERNS.find(([, pattern]) => pattern.test(words)) ?? []
-    const isOnlyAssetLabel = assetId !== null && suggestAssetId(name, assets) === assetId
-    const metric = isOnlyAssetLabel ? (namedMetric ?? "power") : namedMetric
-    if (!metric || SECONDARY_COLUMN_PATTERN.test(words)) return []
-    return [{ columnIndex, metric, unit: suggestUnit(readingTable, columnIndex, metric), assetId }]
-  })
+  const mappings = layout.valueColumnIndexes
+    .filter((columnIndex) => {
+      const heading = getHeading(readingTable, columnIndex)
+      if (SECONDARY_COLUMN_PATTERN.test(toWords(heading))) return false
+      return (
+        findNamedMetric(heading) ?? suggestAssetId(table.columnNames[columnIndex] ?? "", assets)
+      )
+    })
+    .map((columnIndex) => suggestColumn(readingTable, columnIndex, assets))
   return uniqBy(mappings, ({ metric, assetId }) => `${metric} ${assetId}`)
 }
