@@ -11,6 +11,8 @@ import type { MediaStore } from "./media-store"
 import type { Network } from "./network"
 import type { PreviewEncoder } from "./preview-encoder"
 import type { RemoteDatabase } from "./remote-database"
+import type { VideoFrameExtractor } from "./video-frames"
+import type { Viewers } from "./viewers"
 
 /** The services that the stores and the sync engine use. */
 export interface SyncServices {
@@ -29,6 +31,8 @@ export interface SyncServices {
 /** Everything that differs between phone, browser and development. An entry point builds it. */
 export interface Services extends SyncServices, AccountServices {
   map: MapServices
+  extractVideoFrame: VideoFrameExtractor
+  viewers: Viewers
   /** Null in a browser. */
   openSystemSettings: (() => Promise<void>) | null
   DateInput: DateInput

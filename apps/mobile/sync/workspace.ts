@@ -4,6 +4,7 @@ import type { SyncServices } from "@/services/services"
 import { readDeviceId } from "@/stores/device-id"
 import { openUserStores } from "@/stores/user-stores"
 import { type Connection, type ConnectionOptions, openConnection } from "./connection"
+import { type OfflineDocuments, openOfflineDocuments } from "./offline-documents"
 import { type Pull, startPull } from "./pull"
 import { startPush } from "./push"
 import { openServerClock } from "./server-clock"
@@ -20,6 +21,7 @@ export interface Workspace extends SyncContext {
   pull: Pull
   pushRunner: TaskRunner
   uploadRunner: TaskRunner
+  offlineDocuments: OfflineDocuments
   close: () => void
 }
 
@@ -85,6 +87,7 @@ export async function openWorkspace(
     pull,
     pushRunner: startPush(context, connection),
     uploadRunner: startUploads(context, connection, writer),
+    offlineDocuments: await openOfflineDocuments(context, connection),
     close() {
       pull.close()
       connection.close()

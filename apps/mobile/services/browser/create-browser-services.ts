@@ -9,8 +9,10 @@ import type { Services } from "@/services/services"
 import { BrowserDateInput } from "./browser-date-input"
 import { browserLocation } from "./browser-location"
 import { createDownloadFileSharing } from "./download-file-sharing"
+import { extractVideoFrame } from "./extract-video-frame"
 import { createMapServices } from "./map/create-map-services"
 import { opfsFileSystem } from "./opfs-file-system"
+import { createViewers } from "./viewers/create-viewers"
 
 export function createBrowserServices(config: AppConfig, firebase: FirebaseClients): Services {
   // Asks the browser not to evict unsent work when the disk runs low.
@@ -24,6 +26,8 @@ export function createBrowserServices(config: AppConfig, firebase: FirebaseClien
     createId: randomUUID,
     getDeviceTimeMs: Date.now,
     map: createMapServices(config.mapStyleUrls),
+    extractVideoFrame,
+    viewers: createViewers(config.functionsUrl),
     DateInput: BrowserDateInput,
     location: browserLocation,
     encodePreview,

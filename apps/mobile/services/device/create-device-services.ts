@@ -10,8 +10,10 @@ import { createExpoFileSharing } from "./expo-file-sharing"
 import { expoLocation } from "./expo-location"
 import { expoNetwork } from "./expo-network"
 import { encodePreview } from "./expo-preview-encoder"
+import { extractVideoFrame } from "./extract-video-frame"
 import { createMapServices } from "./map/create-map-services"
 import { NativeDateInput } from "./native-date-input"
+import { createViewers } from "./viewers/create-viewers"
 
 export function createDeviceServices(config: AppConfig, firebase: FirebaseClients): Services {
   return {
@@ -23,6 +25,8 @@ export function createDeviceServices(config: AppConfig, firebase: FirebaseClient
     createId: randomUUID,
     getDeviceTimeMs: Date.now,
     map: createMapServices(config.mapStyleUrls),
+    extractVideoFrame,
+    viewers: createViewers(config.functionsUrl),
     DateInput: NativeDateInput,
     location: expoLocation,
     encodePreview,
