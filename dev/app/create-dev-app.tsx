@@ -12,7 +12,7 @@ export function createDevApp(realServices: Services): ComponentType {
     return (
       <>
         <App />
-        <DevMenu auth={services.auth} />
+        <DevMenu services={services} />
       </>
     )
   }

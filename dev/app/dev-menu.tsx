@@ -1,6 +1,6 @@
 import { type Role, ROLE_LABELS } from "@acrewatt/domain/accounts/user"
 import { type ReactNode, useState } from "react"
-import { Modal, Pressable, View } from "react-native"
+import { Modal, Pressable, ScrollView, View } from "react-native"
 import { useStore } from "zustand"
 import { Button } from "@/components/ui/button"
 import { FormField } from "@/components/ui/form-field"
@@ -9,17 +9,18 @@ import { Panel } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { SwitchRow } from "@/components/ui/toggle-rows"
 import { useAction } from "@/hooks/use-action"
-import type { AuthService } from "@/services/auth"
 import { getTestEmail, TEST_PASSWORD } from "../test-logins"
+import type { DevServices } from "./add-fakes"
 import { devSwitches } from "./dev-switches"
+import { SubscriptionSwitches } from "./subscription-switches"
 
 /** A handle on the left edge, outside the app's component tree. */
-export function DevMenu({ auth }: { auth: AuthService }): ReactNode {
+export function DevMenu({ services }: { services: DevServices }): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   const switches = useStore(devSwitches)
   const switchUser = useAction(async (role: Role) => {
     setIsOpen(false)
-    await auth.signInWithPassword(getTestEmail(role), TEST_PASSWORD)
+    await services.auth.signInWithPassword(getTestEmail(role), TEST_PASSWORD)
   })
 
   if (!isOpen) {
@@ -37,7 +38,10 @@ export function DevMenu({ auth }: { auth: AuthService }): ReactNode {
 
   return (
     <Modal transparent onRequestClose={() => setIsOpen(false)}>
-      <View className="flex-1 justify-center bg-black/50 p-4">
+      <ScrollView
+        className="bg-black/50"
+        contentContainerClassName="grow justify-center px-4 py-12"
+      >
         <View className="w-full max-w-md gap-4 self-center rounded-3xl bg-card p-4">
           <Text variant="heading">Developer menu</Text>
           <FormField label="Sign in as">
@@ -48,6 +52,7 @@ export function DevMenu({ auth }: { auth: AuthService }): ReactNode {
               onChange={switchUser.run}
             />
           </FormField>
+          <SubscriptionSwitches services={services} onClose={() => setIsOpen(false)} />
           <Panel>
             <SwitchRow
               title="Offline"
@@ -62,7 +67,7 @@ export function DevMenu({ auth }: { auth: AuthService }): ReactNode {
           </Panel>
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </View>
-      </View>
+      </ScrollView>
     </Modal>
   )
 }

@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import { ONBOARDING_SCREENS, SETTINGS_SCREENS, SIGNED_OUT_SCREENS } from "@/screens/accounts/routes"
+import {
+  INVITATION_SCREENS,
+  ONBOARDING_SCREENS,
+  SETTINGS_SCREENS,
+  SIGNED_OUT_SCREENS,
+} from "@/screens/accounts/routes"
 import { DASHBOARD_SCREENS } from "@/screens/dashboard/routes"
 import { DOCUMENT_SCREENS } from "@/screens/documents/routes"
 import { FIELD_SCREENS } from "@/screens/field/routes"
@@ -61,6 +66,7 @@ export const RootStack = createNativeStackNavigator({
     },
     // Its first screen is the paywall, on which an organisation without a plan therefore starts.
     Settings: { if: useHasWorkspace, screens: SETTINGS_SCREENS },
+    Invitation: { screens: INVITATION_SCREENS },
   },
 })
 

@@ -8,15 +8,18 @@ export const INVITATION_LIFETIME_DAYS = 14
 export const INVITATION_CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 export const INVITATION_CODE_LENGTH = 12
 
-export interface Invitation extends SyncedDocument, CreatedByUser {
+export interface Invitee {
   email: string
   role: Role
+}
+
+export interface Invitation extends SyncedDocument, CreatedByUser, Invitee {
   expiresAt: number
   status: "pending" | "accepted" | "revoked"
 }
 
 /** What the holder of an invitation's code can read before joining. */
-export interface InvitationPreview extends Pick<Invitation, "email" | "role"> {
+export interface InvitationPreview extends Invitee {
   organizationName: string
 }
 

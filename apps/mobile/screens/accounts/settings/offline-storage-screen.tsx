@@ -84,7 +84,6 @@ export function OfflineStorageScreen(): ReactNode {
     })
     if (!isConfirmed) return
     await workspace.pull.clearProject(id)
-    await offlineMaps?.remove(id)
     storage.reload()
   })
 

@@ -1,0 +1,14 @@
+import { invitationCodeSchema, type InvitationPreview } from "@acrewatt/domain/accounts/invitation"
+import Joi from "joi"
+import { defineCallable } from "../../core/callable"
+import { requireOrganization } from "../organization-writes"
+import { requirePendingInvitation } from "./invitation-codes"
+
+/** Needs no sign-in, since the invitee may have no account yet. A code has 60 random bits. */
+export const previewInvitation = defineCallable(
+  Joi.object<{ code: string }>({ code: invitationCodeSchema }),
+  async ({ code }): Promise<InvitationPreview> => {
+    const { orgId, email, role } = await requirePendingInvitation(code)
+    return { email, role, organizationName: (await requireOrganization(orgId)).name }
+  },
+)

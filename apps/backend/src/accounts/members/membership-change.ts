@@ -1,0 +1,44 @@
+import type { Role, User } from "@acrewatt/domain/accounts/user"
+import { getAuth } from "firebase-admin/auth"
+import { getFirestore, type Transaction } from "firebase-admin/firestore"
+import { ignoreMissingUser } from "../auth-users"
+import { addOrganizationChange, type OrganizationChange } from "../organization-writes"
+import { getServerDocument } from "../server-collections"
+import { findMembership } from "./member-reads"
+
+interface MembershipChange extends OrganizationChange {
+  /** The role that `writes` gives each user. Null ends their membership. */
+  rolesByUserId: Record<string, Role | null>
+}
+
+async function setClaims(userId: string, member?: Pick<User, "orgId" | "role">): Promise<void> {
+  const claims = member ? { orgId: member.orgId, role: member.role } : null
+  await getAuth().setCustomUserClaims(userId, claims).catch(ignoreMissingUser)
+}
+
+/**
+ * Commits the change that `planChange` returns. Claims are set before the commit, because a phone
+ * refreshes its token as soon as its user document changes. If the commit fails, they are reset.
+ */
+export async function commitMembershipChange(
+  planChange: (transaction: Transaction) => Promise<MembershipChange>,
+): Promise<void> {
+  const changedUserIds = new Set<string>()
+  try {
+    await getFirestore().runTransaction(async (transaction) => {
+      const change = await planChange(transaction)
+      const { orgId } = change.actor
+      for (const [userId, role] of Object.entries(change.rolesByUserId)) {
+        changedUserIds.add(userId)
+        await setClaims(userId, role ? { orgId, role } : undefined)
+        const membership = getServerDocument("memberships", userId)
+        if (role) transaction.set(membership, { orgId })
+        else transaction.delete(membership)
+      }
+      addOrganizationChange(transaction, change)
+    })
+  } catch (error) {
+    for (const userId of changedUserIds) await setClaims(userId, await findMembership(userId))
+    throw error
+  }
+}
