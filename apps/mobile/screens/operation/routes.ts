@@ -1,1 +1,40 @@
-export const OPERATION_SCREENS = {}
+import { AssetEditorScreen } from "./asset-editor-screen"
+import { AssetListScreen } from "./asset-list-screen"
+import { AssetScreen } from "./asset-screen"
+import { FlightComparisonScreen } from "./flight-comparison-screen"
+import { FlightEditorScreen } from "./flight-editor-screen"
+import { FlightListScreen } from "./flight-list-screen"
+import { FlightScreen } from "./flight-screen"
+import { ReadingEditorScreen } from "./reading-editor-screen"
+import { ReadingImportScreen } from "./reading-import-screen"
+import { SiteTurbinesScreen } from "./site-turbines-screen"
+
+const options = { animation: "slide_from_bottom" as const }
+
+export const OPERATION_SCREENS = {
+  Assets: { screen: AssetListScreen, linking: "projects/:projectId/assets" },
+  Asset: { screen: AssetScreen, linking: "projects/:projectId/assets/:assetId" },
+  AssetEditor: { screen: AssetEditorScreen, linking: "projects/:projectId/edit-asset", options },
+  SiteTurbines: {
+    screen: SiteTurbinesScreen,
+    linking: "projects/:projectId/site-turbines",
+    options,
+  },
+  ReadingEditor: {
+    screen: ReadingEditorScreen,
+    linking: "projects/:projectId/assets/:assetId/new-reading",
+    options,
+  },
+  ReadingImport: {
+    screen: ReadingImportScreen,
+    linking: "projects/:projectId/import-readings",
+    options,
+  },
+  DroneFlights: { screen: FlightListScreen, linking: "projects/:projectId/flights" },
+  DroneFlight: { screen: FlightScreen, linking: "projects/:projectId/flights/:flightId" },
+  FlightEditor: { screen: FlightEditorScreen, linking: "projects/:projectId/edit-flight", options },
+  FlightComparison: {
+    screen: FlightComparisonScreen,
+    linking: "projects/:projectId/assets/:assetId/compare",
+  },
+}

@@ -1,0 +1,103 @@
+import { toCalendarDate } from "@acrewatt/domain/calendar-date"
+import type { Asset } from "@acrewatt/domain/operation/asset"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { isPointInArea } from "@acrewatt/geo/point-in-area"
+import { useNavigation } from "@react-navigation/native"
+import { orderBy } from "es-toolkit"
+import Columns2 from "lucide-react-native/icons/columns-2"
+import { type ReactNode, useMemo, useState } from "react"
+import { View } from "react-native"
+import { Button } from "@/components/ui/button"
+import { Section } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useDocuments } from "@/hooks/use-documents"
+import { useRecordEntries } from "@/hooks/use-records"
+import {
+  FlightHistoryRow,
+  IssueHistoryRow,
+  ParcelHistoryRow,
+  RecordHistoryRow,
+} from "./history-rows"
+import { useFlights } from "./use-flights"
+
+const PAGE_SIZE = 20
+
+/** Records, issues and flights, newest first, and then the lease of the parcel that the asset is on. */
+export function AssetHistory({
+  project,
+  asset: { id: assetId, location },
+}: {
+  project: Project
+  asset: Asset
+}): ReactNode {
+  const projectId = project.id
+  const navigation = useNavigation()
+  const issues = useDocuments(projectId, "issues").filter((issue) => issue.assetId === assetId)
+  // An issue stands for the report that raised it.
+  const records = useRecordEntries(projectId).filter(
+    (record) =>
+      record.assetId === assetId && !issues.some(({ recordId }) => recordId === record.id),
+  )
+  const flights = useFlights(projectId, assetId)
+  const allParcels = useDocuments(projectId, "parcels")
+  const parcels = useMemo(
+    () => allParcels.filter(({ geometry }) => isPointInArea(location, geometry)),
+    [allParcels, location],
+  )
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
+
+  const events = orderBy(
+    [
+      ...records.map((entry) => ({
+        date: entry.recordDate,
+        createdAt: entry.createdAt,
+        row: <RecordHistoryRow key={`record-${entry.id}`} entry={entry} />,
+      })),
+      ...issues.map((issue) => ({
+        date: toCalendarDate(issue.createdAt, project.timeZone),
+        createdAt: issue.createdAt,
+        row: <IssueHistoryRow key={`issue-${issue.id}`} project={project} issue={issue} />,
+      })),
+      ...flights.map((flight) => ({
+        date: flight.flownAt,
+        createdAt: flight.createdAt,
+        row: <FlightHistoryRow key={`flight-${flight.id}`} flight={flight} assetId={assetId} />,
+      })),
+    ],
+    ["date", "createdAt"],
+    ["desc"],
+  )
+
+  const compareButton = flights.length > 1 && (
+    <Button
+      label="Compare flights"
+      icon={Columns2}
+      variant="ghost"
+      size="small"
+      onPress={() => navigation.navigate("FlightComparison", { projectId, assetId })}
+      className="-my-2.5 -mr-3 px-3"
+    />
+  )
+
+  return (
+    <Section title="History" trailing={compareButton} className="gap-1">
+      {events.length === 0 && (
+        <Text variant="secondary">Inspections, issues and drone images will appear here.</Text>
+      )}
+      <View className="-mx-4">
+        {events.slice(0, visibleCount).map(({ row }) => row)}
+        {events.length > visibleCount && (
+          <Button
+            label="Show earlier"
+            variant="ghost"
+            size="small"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+        {parcels.map((parcel) => (
+          <ParcelHistoryRow key={parcel.id} parcel={parcel} />
+        ))}
+      </View>
+    </Section>
+  )
+}

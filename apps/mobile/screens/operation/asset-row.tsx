@@ -1,0 +1,57 @@
+import { ASSET_HEALTH_LABELS, ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
+import { useNavigation } from "@react-navigation/native"
+import { compact } from "es-toolkit"
+import Drone from "lucide-react-native/icons/drone"
+import TrendingDown from "lucide-react-native/icons/trending-down"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { SyncBadge } from "@/components/sync-badge"
+import { Chip } from "@/components/ui/chip"
+import { IconTile } from "@/components/ui/icon"
+import { ListRow } from "@/components/ui/list-row"
+import { useIsPending } from "@/hooks/use-documents"
+import { ASSET_HEALTH_TONES } from "@/lib/tones"
+import { ASSET_TYPE_ICONS, formatEnergy, formatPercent, formatPower } from "./asset-display"
+import type { AssetListItem } from "./asset-list-items"
+
+export function AssetRow({
+  asset,
+  production,
+  shortfallRatio,
+  isFlightDue,
+}: AssetListItem): ReactNode {
+  const navigation = useNavigation()
+  const { id: assetId, projectId, ratedPowerKw } = asset
+  const isPending = useIsPending(projectId, "assets", assetId)
+  const facts = compact([
+    ratedPowerKw === null ? ASSET_TYPE_LABELS[asset.type] : formatPower(ratedPowerKw),
+    production && formatEnergy(production.energyKwh),
+    asset.healthSource === null && "Not inspected",
+  ])
+
+  return (
+    <ListRow
+      title={asset.label}
+      subtitle={facts.join(" · ")}
+      leading={<IconTile icon={ASSET_TYPE_ICONS[asset.type]} />}
+      trailing={
+        <Chip label={ASSET_HEALTH_LABELS[asset.health]} tone={ASSET_HEALTH_TONES[asset.health]} />
+      }
+      onPress={() => navigation.navigate("Asset", { projectId, assetId })}
+    >
+      {(shortfallRatio !== null || isFlightDue || isPending) && (
+        <View className="mt-1 flex-row flex-wrap gap-1.5">
+          {shortfallRatio !== null && (
+            <Chip
+              label={`Output ${formatPercent(shortfallRatio)} low`}
+              tone="warning"
+              icon={TrendingDown}
+            />
+          )}
+          {isFlightDue && <Chip label="Flight due" icon={Drone} />}
+          <SyncBadge projectId={projectId} collection="assets" id={assetId} />
+        </View>
+      )}
+    </ListRow>
+  )
+}

@@ -1,0 +1,116 @@
+import type { Asset } from "@acrewatt/domain/operation/asset"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { compact } from "es-toolkit"
+import Plus from "lucide-react-native/icons/plus"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { MissingItemScreen } from "@/components/load-states"
+import { Button } from "@/components/ui/button"
+import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Card } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useAccess } from "@/hooks/use-access"
+import { useAssets } from "@/hooks/use-assets"
+import { AssetBanners } from "./asset-banners"
+import { formatPower, getAssetTitle } from "./asset-display"
+import { AssetHistory } from "./asset-history"
+import { AssetMenu } from "./asset-menu"
+import { AssetPerformance } from "./asset-performance"
+import { OperationGate } from "./operation-gate"
+import { useChartSelection } from "./use-chart-selection"
+
+export function AssetScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; assetId: string }>): ReactNode {
+  const { projectId, assetId } = route.params
+  const asset = useAssets(projectId).find(({ id }) => id === assetId)
+  return (
+    <OperationGate projectId={projectId} title="Asset">
+      {(project) =>
+        asset ? (
+          <AssetDetail key={assetId} project={project} asset={asset} />
+        ) : (
+          <MissingItemScreen scopeId={projectId} noun="asset" />
+        )
+      }
+    </OperationGate>
+  )
+}
+
+function AssetDetail({ project, asset }: { project: Project; asset: Asset }): ReactNode {
+  const navigation = useNavigation()
+  const access = useAccess("logInspections")
+  const selection = useChartSelection(asset)
+
+  function logInspection(): void {
+    navigation.navigate("TemplatePicker", {
+      projectId: project.id,
+      assetId: asset.id,
+      purpose: "inspection",
+    })
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={getAssetTitle(asset)}
+        subtitle={compact([
+          project.name,
+          asset.ratedPowerKw && formatPower(asset.ratedPowerKw),
+        ]).join(" · ")}
+        trailing={<AssetMenu asset={asset} selection={selection} />}
+      />
+      <ScreenScrollView className="gap-3">
+        <AssetBanners project={project} asset={asset} />
+        {selection ? (
+          <AssetPerformance asset={asset} timeZone={project.timeZone} selection={selection} />
+        ) : (
+          <NoReadingsCard projectId={project.id} assetId={asset.id} />
+        )}
+        <AssetHistory project={project} asset={asset} />
+      </ScreenScrollView>
+      <BottomBar>
+        {access.isAllowed ? (
+          <Button label="Log inspection" icon={Plus} onPress={logInspection} className="flex-1" />
+        ) : (
+          <Text
+            variant="secondary"
+            className="flex-1 text-center"
+          >{`You can’t log inspections. ${access.reason}`}</Text>
+        )}
+      </BottomBar>
+    </Screen>
+  )
+}
+
+function NoReadingsCard(params: { projectId: string; assetId: string }): ReactNode {
+  const navigation = useNavigation()
+  const access = useAccess("addReadings")
+  const buttonProps = { variant: "secondary", size: "small", className: "flex-1" } as const
+  return (
+    <Card className="mb-2">
+      <View>
+        <Text className="font-semibold">No readings yet</Text>
+        <Text variant="secondary">
+          Charts, energy and capacity factor appear once readings have synced.
+        </Text>
+      </View>
+      {access.isAllowed && (
+        <View className="flex-row gap-3">
+          <Button
+            label="Enter a reading"
+            onPress={() => navigation.navigate("ReadingEditor", params)}
+            {...buttonProps}
+          />
+          <Button
+            label="Import readings"
+            onPress={() => navigation.navigate("ReadingImport", params)}
+            {...buttonProps}
+          />
+        </View>
+      )}
+    </Card>
+  )
+}

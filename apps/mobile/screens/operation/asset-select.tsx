@@ -1,0 +1,43 @@
+import type { GeoPoint } from "@acrewatt/domain/geometry"
+import { type Asset, getLabelSortKey } from "@acrewatt/domain/operation/asset"
+import { getDistanceM } from "@acrewatt/geo/measurement"
+import { sortBy } from "es-toolkit"
+import type { ReactNode } from "react"
+import { useUnitSystem } from "@/hooks/use-workspace"
+import { formatDistance } from "@/lib/units"
+import { SelectField, type SelectOption } from "./select-field"
+
+interface AssetSelectProps {
+  label: string
+  assets: readonly Asset[]
+  value: string | null
+  onChange: (assetId: string | null) => void
+  /** Names the choice of no asset. */
+  noneLabel: string
+  /** Lists the assets by their distance from this position, and otherwise by label. */
+  origin?: GeoPoint | null
+  className?: string
+}
+
+export function AssetSelect({
+  assets,
+  noneLabel,
+  origin,
+  ...fieldProps
+}: AssetSelectProps): ReactNode {
+  const unitSystem = useUnitSystem()
+
+  function listOptions(): SelectOption<string | null>[] {
+    const getDistance = ({ location }: Asset): number =>
+      origin ? getDistanceM(origin, location) : 0
+    const assetOptions = sortBy(assets, [getDistance, getLabelSortKey]).map((asset) => ({
+      value: asset.id,
+      label: asset.label,
+      description: origin ? `${formatDistance(getDistance(asset), unitSystem)} away` : undefined,
+    }))
+    return [{ value: null, label: noneLabel }, ...assetOptions]
+  }
+
+  const valueLabel = assets.find(({ id }) => id === fieldProps.value)?.label ?? noneLabel
+  return <SelectField valueLabel={valueLabel} listOptions={listOptions} {...fieldProps} />
+}

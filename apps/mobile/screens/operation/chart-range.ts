@@ -1,0 +1,37 @@
+import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import type { Asset } from "@acrewatt/domain/operation/asset"
+import { type DateRange, listDates, shiftDate } from "@acrewatt/domain/operation/date-range"
+import type { Metric } from "@acrewatt/domain/operation/metric"
+import { listLastReadingDates, OUTPUT_METRICS } from "@acrewatt/domain/operation/reading-summary"
+
+/** Returns the last date that `metric` can be charted for in each year, in ascending order. */
+export function listLastChartDates(asset: Asset, metric: Metric): CalendarDate[] {
+  return listLastReadingDates([asset], metric === "energy" ? OUTPUT_METRICS : [metric])
+}
+
+function isInSameYear(first: CalendarDate, second: CalendarDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4)
+}
+
+/** Returns the end of the range before `dateRange`, skipping years with no readings. */
+export function getPreviousEndDate(
+  { startDate }: DateRange,
+  lastDates: CalendarDate[],
+): CalendarDate | undefined {
+  const endDate = shiftDate(startDate, -1)
+  const mayHaveReadings = lastDates.some((date) => date >= endDate && isInSameYear(date, endDate))
+  return mayHaveReadings ? endDate : lastDates.filter((date) => date < endDate).at(-1)
+}
+
+/** Returns the end of the range after `dateRange`, skipping years with no readings. */
+export function getNextEndDate(
+  dateRange: DateRange,
+  lastDates: CalendarDate[],
+): CalendarDate | undefined {
+  const endDate = shiftDate(dateRange.endDate, listDates(dateRange).length)
+  const laterDates = lastDates.filter((date) => date > dateRange.endDate)
+  const mayHaveReadings = laterDates.some((date) => date >= endDate && isInSameYear(date, endDate))
+  return mayHaveReadings
+    ? endDate
+    : (laterDates.filter((date) => date < endDate).at(-1) ?? laterDates[0])
+}

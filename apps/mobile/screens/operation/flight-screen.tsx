@@ -1,0 +1,167 @@
+import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { sortBy } from "es-toolkit"
+import Columns2 from "lucide-react-native/icons/columns-2"
+import Images from "lucide-react-native/icons/images"
+import MapIcon from "lucide-react-native/icons/map"
+import { type ReactNode, useMemo, useState } from "react"
+import { View } from "react-native"
+import { MissingItemScreen } from "@/components/load-states"
+import { MediaThumbnail } from "@/components/media/media-thumbnail"
+import { UploadBadge, UploadPanel } from "@/components/media/upload-status"
+import { EmptyState } from "@/components/ui/empty-state"
+import { FloatingButton } from "@/components/ui/floating-button"
+import { IconButton } from "@/components/ui/icon-button"
+import { List } from "@/components/ui/list"
+import { FilterPills } from "@/components/ui/pills"
+import { Screen } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Text } from "@/components/ui/text"
+import { useDocument, useDocuments, useMemberName } from "@/hooks/use-documents"
+import { formatDate } from "@/lib/format-date"
+import { formatCount } from "@/lib/format-number"
+import { formatPlantTime } from "./asset-display"
+import { FlightMap } from "./flight-map"
+import { FlightMenu } from "./flight-menu"
+import { OperationGate } from "./operation-gate"
+import { type FlightWithImages, getImageAssetId, useFlights } from "./use-flights"
+
+export function FlightScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; flightId: string; assetId?: string }>): ReactNode {
+  const { projectId, flightId, assetId } = route.params
+  const flight = useFlights(projectId).find(({ id }) => id === flightId)
+  if (!flight) return <MissingItemScreen scopeId={projectId} noun="flight" />
+  return (
+    <OperationGate projectId={projectId} title="Flight">
+      {(project) => <FlightDetail project={project} flight={flight} initialAssetId={assetId} />}
+    </OperationGate>
+  )
+}
+
+interface FlightDetailProps {
+  project: Project
+  flight: FlightWithImages
+  initialAssetId: string | undefined
+}
+
+function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): ReactNode {
+  const projectId = project.id
+  const navigation = useNavigation()
+  const assets = useDocuments(projectId, "assets")
+  const creatorName = useMemberName(flight.createdBy)
+  const [assetId, setAssetId] = useState(initialAssetId)
+  const [showsMap, setShowsMap] = useState(false)
+  const images = useMemo(
+    () =>
+      flight.images.filter((image) => assetId === undefined || getImageAssetId(image) === assetId),
+    [flight.images, assetId],
+  )
+  const flownAssetIds = new Set(flight.images.map(getImageAssetId))
+  const assetOptions = sortBy(
+    assets.filter(({ id }) => flownAssetIds.has(id)),
+    [getLabelSortKey],
+  ).map(({ id, label }) => ({ value: id, label }))
+
+  function openImage({ id: mediaId }: MediaItem): void {
+    navigation.navigate("MediaViewer", { projectId, mediaId })
+  }
+
+  const summary = (
+    <View className="gap-2 px-1 pb-2">
+      {flight.notes ? <Text>{flight.notes}</Text> : null}
+      <Text variant="secondary">{`${formatCount(images.length, "image")} · added by ${creatorName}`}</Text>
+      {flight.images.some(({ uploadState }) => uploadState !== "done") && (
+        <UploadPanel mediaItems={flight.images} />
+      )}
+    </View>
+  )
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={`Flight, ${formatDate(flight.flownAt)}`}
+        subtitle={project.name}
+        trailing={
+          <>
+            <IconButton
+              icon={showsMap ? Images : MapIcon}
+              label={showsMap ? "Show images" : "Show on map"}
+              onPress={() => setShowsMap(!showsMap)}
+            />
+            <FlightMenu flight={flight} />
+          </>
+        }
+      />
+      {assetOptions.length > 0 && (
+        <View className="pb-2">
+          <FilterPills
+            label="Asset"
+            options={[{ value: undefined, label: "All" }, ...assetOptions]}
+            value={assetId}
+            onChange={setAssetId}
+          />
+        </View>
+      )}
+      {showsMap ? (
+        <FlightMap project={project} images={images} onImagePress={openImage} />
+      ) : (
+        <View className="flex-1 px-3">
+          <List
+            data={images}
+            numColumns={3}
+            keyExtractor={({ id }) => id}
+            ItemSeparatorComponent={null}
+            ListHeaderComponent={summary}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Images}
+                title="No images yet"
+                message={`${creatorName} can add them with “Edit flight”.`}
+              />
+            }
+            renderItem={({ item }) => (
+              <ImageTile image={item} timeZone={project.timeZone} onPress={() => openImage(item)} />
+            )}
+          />
+        </View>
+      )}
+      {assetId !== undefined && !showsMap && (
+        <FloatingButton
+          label="Compare dates"
+          icon={Columns2}
+          onPress={() => navigation.navigate("FlightComparison", { projectId, assetId })}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function ImageTile({
+  image,
+  timeZone,
+  onPress,
+}: {
+  image: MediaItem
+  timeZone: string
+  onPress: () => void
+}): ReactNode {
+  const asset = useDocument(image.projectId, "assets", getImageAssetId(image))
+  return (
+    <View className="gap-1 px-1 pb-3">
+      <MediaThumbnail
+        projectId={image.projectId}
+        media={image}
+        onPress={onPress}
+        className="aspect-square h-auto w-full"
+      >
+        <UploadBadge media={image} />
+      </MediaThumbnail>
+      <Text variant="caption" numberOfLines={1}>
+        {`${asset?.label ?? "No asset"} · ${formatPlantTime(image.capturedAt, timeZone)}`}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,91 @@
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import { screen, waitFor } from "@testing-library/react-native"
+import { nativeMap } from "@/test-support/native-modules/maplibre"
+import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { buildInspection } from "../../../../dev/seed/operation/asset-writes"
+import { PRAIRIE_GATE_TURBINES } from "../../../../dev/seed/operation/demo-assets"
+import { seedPlant } from "../../../../dev/seed/operation/seed-plant"
+import { seedDocuments } from "../../../../dev/seed/seed-documents"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { queryDocuments } from "../../../backend/src/core/documents"
+
+let organization
+
+beforeAll(async () => {
+  organization = await seedOrganization()
+})
+
+async function openPlant(role, { projectId }, path) {
+  await renderApp(organization.members[role])
+  await openPath(`/projects/${projectId}/${path}`)
+}
+
+test("refuses assets before construction", async () => {
+  await openPlant("owner", await seedPlant(organization, "permitting"), "assets")
+
+  expect(
+    await screen.findByText("Assets open when the project reaches construction."),
+  ).toBeOnTheScreen()
+})
+
+test("lists the asset in the worst health first", async () => {
+  const scope = await seedPlant(organization)
+  const authorship = {
+    projectId: scope.projectId,
+    createdBy: organization.members.operator.id,
+    createdAt: Date.now(),
+  }
+  await seedDocuments(scope, [
+    buildCreate(
+      "records",
+      "fault",
+      buildInspection(PRAIRIE_GATE_TURBINES[2], { condition: "Fault" }, authorship),
+    ),
+  ])
+
+  await openPlant("viewer", scope, "assets")
+
+  await waitFor(() =>
+    expect(screen.getAllByText(/^T0\d$/).map(({ props }) => props.children)).toEqual([
+      "T03",
+      "T01",
+      "T02",
+    ]),
+  )
+})
+
+test("tells a landman who can log inspections", async () => {
+  await openPlant("landman", await seedPlant(organization), "assets/t01")
+
+  expect(await screen.findByText(/^You can’t log inspections/)).toBeOnTheScreen()
+})
+
+test("saves an asset that is placed with a pin", async () => {
+  const scope = await seedPlant(organization)
+  await openPlant("operator", scope, "assets")
+
+  await pressButton("Add assets")
+  await pressButton(/^Drop a pin/)
+  await nativeMap.waitUntilMounted()
+  await pressButton("Use this location")
+  await typeText("Label", " T04 ")
+  await typeText("Rated power", "4200,5")
+  await pressButton("Save asset")
+
+  await waitFor(async () =>
+    expect(await queryDocuments(scope, "assets", { field: "label", value: "T04" })).toMatchObject([
+      { ratedPowerKw: 4200.5 },
+    ]),
+  )
+})
+
+test("shows the capacity factor of a day's energy that is entered by hand", async () => {
+  await openPlant("operator", await seedPlant(organization), "assets/t01")
+
+  await pressButton("Enter a reading")
+  await pressControl("radio", "MWh")
+  await typeText("Total for the day", "24")
+  await pressButton("Save reading")
+
+  expect(await screen.findByText("25 %")).toBeOnTheScreen()
+})

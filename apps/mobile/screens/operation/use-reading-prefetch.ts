@@ -1,0 +1,32 @@
+import { sumBy } from "es-toolkit"
+import { useEffect } from "react"
+import { useStore } from "zustand"
+import { useDocuments } from "@/hooks/use-documents"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { downloadRecentReadings } from "@/sync/reading-downloads"
+
+/** Lets the screen settle, and lets the calls of one import arrive together. */
+const PREFETCH_DELAY_MS = 1500
+
+/** Downloads in the background what every asset's chart needs offline. */
+export function useReadingPrefetch(projectId: string): void {
+  const workspace = useWorkspace()
+  const isOnline = useStore(workspace.connection, (state) => state.status === "online")
+  const assets = useDocuments(projectId, "assets")
+  const revisionTotal = sumBy(assets, ({ readingSummary }) => readingSummary?.revision ?? 0)
+
+  useEffect(() => {
+    if (!isOnline || revisionTotal === 0) return undefined
+    const controller = new AbortController()
+    const timer = setTimeout(() => {
+      downloadRecentReadings(workspace, projectId, controller.signal).catch((error: unknown) => {
+        if (!controller.signal.aborted)
+          console.warn(`Cannot download the readings of ${projectId}`, error)
+      })
+    }, PREFETCH_DELAY_MS)
+    return () => {
+      clearTimeout(timer)
+      controller.abort()
+    }
+  }, [workspace, projectId, isOnline, revisionTotal])
+}
