@@ -20,13 +20,11 @@ import {
   Rect64Utils,
 } from "clipper2-ts"
 import { range } from "es-toolkit"
-import { expandBoundingBox } from "./bounding-box"
 import type { Computation } from "./computation"
-import { searchFeatures } from "./feature-search"
 import { getPathsAreaHa, unprojectArea } from "./paths"
 import { CENTIMETRES_PER_METRE } from "./projection"
 import { subtractSetback } from "./setback-subtraction"
-import { type ProjectedSite, projectShapes, projectSite, type Shape } from "./shapes"
+import { findShapes, type ProjectedSite, projectSite, type Shape } from "./shapes"
 import { findSteepLand } from "./slope"
 
 /** A large site is processed in tiles, which bounds the cost of each Clipper operation. */
@@ -109,14 +107,7 @@ function listRules(
       cause: kind,
       setbackM,
       dependencies: [setbackM, ...layers.map(({ features }) => features)],
-      *findShapes() {
-        const shapes: Shape[][] = []
-        for (const { geometry } of searchFeatures(layers, expandBoundingBox(site.box, setbackM))) {
-          shapes.push(projectShapes(geometry, site.projection))
-          yield
-        }
-        return shapes.flat()
-      },
+      findShapes: () => findShapes(site, layers, setbackM),
     }
   })
   if (maxSlopePct === null) return setbackRules

@@ -1,7 +1,10 @@
 import type { AreaGeometry, BoundingBox } from "@acrewatt/domain/geometry"
+import type { VectorLayer } from "@acrewatt/domain/screening/constraints"
 import { getBoundsPaths, type Paths64, type Rect64 } from "clipper2-ts"
 import type { Geometry } from "geojson"
-import { getBoundingBox, getBoundingBoxCenter } from "./bounding-box"
+import { expandBoundingBox, getBoundingBox, getBoundingBoxCenter } from "./bounding-box"
+import type { Computation } from "./computation"
+import { searchFeatures } from "./feature-search"
 import { projectArea, projectPolygon } from "./paths"
 import { getGeometryParts } from "./positions"
 import { createLocalProjection, type Projection } from "./projection"
@@ -34,6 +37,20 @@ export function projectShapes(geometry: Geometry, projection: Projection): Shape
     ...lines.map((line) => createShape(false, [line.map(projection.project)])),
     ...polygons.map((rings) => createShape(true, projectPolygon(rings, projection))),
   ]
+}
+
+/** Returns the shapes of the features that may be within `distanceM` of the site. */
+export function* findShapes(
+  site: ProjectedSite,
+  layers: VectorLayer[],
+  distanceM: number,
+): Computation<Shape[]> {
+  const shapes: Shape[][] = []
+  for (const { geometry } of searchFeatures(layers, expandBoundingBox(site.box, distanceM))) {
+    shapes.push(projectShapes(geometry, site.projection))
+    yield
+  }
+  return shapes.flat()
 }
 
 export function createShape(isPolygon: boolean, paths: Paths64): Shape {

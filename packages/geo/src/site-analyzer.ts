@@ -17,7 +17,7 @@ import { estimateCapacity } from "./capacity"
 import type { Computation } from "./computation"
 import { isSiteCovered } from "./coverage"
 import { projectSite } from "./shapes"
-import { computeSiteMetrics } from "./site-metrics"
+import { computeSiteMetrics, DWELLING_RADIUS_M } from "./site-metrics"
 
 /** Exclusion areas are the team's own, so their absence is no gap in the data. */
 const MAPPED_KINDS = ["protectedAreas", "dwellings", "roads", "powerLines"] as const
@@ -61,7 +61,12 @@ function* measureSite(
   const site = projectSite(geometry)
   const { metrics, metricSources } = yield* computeSiteMetrics(geometry, constraints)
   const uncoveredCauses: ExclusionCause[] = MAPPED_KINDS.filter(
-    (kind) => !isSiteCovered(site, getVectorLayers(constraints, kind)),
+    (kind) =>
+      !isSiteCovered(
+        site,
+        getVectorLayers(constraints, kind),
+        kind === "dwellings" ? DWELLING_RADIUS_M : 0,
+      ),
   )
   if (metrics.slopePct === undefined) uncoveredCauses.push("slope")
   return { metrics, metricSources, uncoveredCauses }

@@ -16,7 +16,6 @@ import { areaPaths, FillRule, union } from "clipper2-ts"
 import { clamp, round, uniq } from "es-toolkit"
 import type { Computation } from "./computation"
 import { isSiteCovered } from "./coverage"
-import { searchFeatures } from "./feature-search"
 import { countFeaturesWithin, findNearestFeature } from "./proximity"
 import {
   listSiteRasters,
@@ -26,7 +25,7 @@ import {
   type SiteRaster,
 } from "./raster-sampling"
 import { subtractSetback } from "./setback-subtraction"
-import { type ProjectedSite, projectShapes, projectSite } from "./shapes"
+import { findShapes, type ProjectedSite, projectSite } from "./shapes"
 import { readSlopePct } from "./slope"
 
 export const DWELLING_RADIUS_M = 500
@@ -77,9 +76,7 @@ function* measureOverlap(
   layers: VectorLayer[],
 ): Computation<Measurement | null> {
   if (!isSiteCovered(site, layers)) return null
-  const shapes = searchFeatures(layers, site.box).flatMap(({ geometry }) =>
-    projectShapes(geometry, site.projection),
-  )
+  const shapes = yield* findShapes(site, layers, 0)
   const land = union(site.paths, FillRule.NonZero)
   const remainingFraction = areaPaths(yield* subtractSetback(land, shapes, 0)) / areaPaths(land)
   return { value: clamp(100 * (1 - remainingFraction), 0, 100), sources: listSources(layers) }

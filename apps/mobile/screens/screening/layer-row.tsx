@@ -15,6 +15,7 @@ import { Chip } from "@/components/ui/chip"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { useAction } from "@/hooks/use-action"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useMemberName } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
@@ -22,7 +23,6 @@ import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { CONSTRAINT_ICONS } from "./constraint-display"
 import { TextPromptSheet } from "./text-prompt-sheet"
-import { useCreatorAccess } from "./use-creator-access"
 
 /** One of the project's own layers. A large import consists of several documents, its `parts`. */
 export function LayerRow({

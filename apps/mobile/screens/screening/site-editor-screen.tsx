@@ -10,14 +10,14 @@ import { type ReactNode, useCallback, useMemo } from "react"
 import { MissingItemScreen } from "@/components/load-states"
 import { OutlineEditor } from "@/components/map/outline-editor"
 import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"
+import { NoAccessScreen } from "@/components/no-access-screen"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDocument, useDocuments, useProject } from "@/hooks/use-documents"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { type DrawingParams, generateName, getStartBounds, getStartPoint } from "./drawing-start"
-import { NoAccessScreen } from "./no-access-screen"
 import { useContextOverlays } from "./site-overlays"
-import { useCreatorAccess } from "./use-creator-access"
 
 /** Draws a new site, or with `siteId` edits an outline. */
 export function SiteEditorScreen({ route }: StaticScreenProps<DrawingParams>): ReactNode {

@@ -8,10 +8,10 @@ import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useState } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { useAction } from "@/hooks/use-action"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import { TextPromptSheet } from "./text-prompt-sheet"
-import { useCreatorAccess } from "./use-creator-access"
 
 export function SiteMenu({ site }: { site: CandidateSite }): ReactNode {
   const { projectId, id: siteId } = site
