@@ -7,6 +7,7 @@ import { compact, xor } from "es-toolkit"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import { type ReactNode, useMemo, useState } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
@@ -15,6 +16,7 @@ import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
 import { CheckRow } from "@/components/ui/toggle-rows"
 import { useAction } from "@/hooks/use-action"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocument } from "@/hooks/use-documents"
 import { useRecordEntries } from "@/hooks/use-records"
@@ -130,6 +132,8 @@ export function LinkRecordsScreen({
 }: StaticScreenProps<{ projectId: string; documentId: string }>): ReactNode {
   const { projectId, documentId } = route.params
   const document = useDocument(projectId, "documents", documentId)
+  const access = useCreatorAccess("editDocuments", document?.createdBy)
   if (!document) return <MissingItemScreen scopeId={projectId} noun="document" />
+  if (!access.isAllowed) return <NoAccessScreen title="Link records" reason={access.reason} />
   return <RecordSelection document={document} />
 }

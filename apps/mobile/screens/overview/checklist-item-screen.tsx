@@ -7,11 +7,10 @@ import { type Phase, PHASE_LABELS } from "@acrewatt/domain/projects/project"
 import { joiResolver } from "@hookform/resolvers/joi"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Joi from "joi"
-import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
 import { useController, useForm } from "react-hook-form"
 import { MissingItemScreen } from "@/components/load-states"
-import { Banner } from "@/components/ui/banner"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
@@ -36,7 +35,6 @@ interface ItemFormProps {
 function ItemForm({ projectId, phase, item }: ItemFormProps): ReactNode {
   const navigation = useNavigation()
   const { writer, services } = useWorkspace()
-  const access = useAccess("manageChecklists")
   const { control, handleSubmit, formState } = useForm<ItemValues>({
     resolver: joiResolver(itemSchema),
     defaultValues: { label: item?.label ?? "", documentId: item?.documentId ?? null },
@@ -64,7 +62,6 @@ function ItemForm({ projectId, phase, item }: ItemFormProps): ReactNode {
         leading={<CloseButton />}
       />
       <ScreenScrollView>
-        {!access.isAllowed && <Banner icon={Lock} message={access.reason} />}
         <ControlledTextField
           control={control}
           name="label"
@@ -74,11 +71,9 @@ function ItemForm({ projectId, phase, item }: ItemFormProps): ReactNode {
         />
         <DocumentChoice projectId={projectId} value={documentId} onChange={setDocumentId} />
       </ScreenScrollView>
-      {access.isAllowed && (
-        <BottomBar>
-          <Button label="Save" onPress={save.run} isLoading={save.isPending} className="flex-1" />
-        </BottomBar>
-      )}
+      <BottomBar>
+        <Button label="Save" onPress={save.run} isLoading={save.isPending} className="flex-1" />
+      </BottomBar>
     </Screen>
   )
 }
@@ -88,6 +83,8 @@ export function ChecklistItemScreen({
 }: StaticScreenProps<{ projectId: string; phase: Phase; itemId?: string }>): ReactNode {
   const { projectId, phase, itemId } = route.params
   const item = useDocument(projectId, "checklistItems", itemId)
+  const access = useAccess("manageChecklists")
+  if (!access.isAllowed) return <NoAccessScreen title="Checklist item" reason={access.reason} />
   if (itemId && !item) return <MissingItemScreen scopeId={projectId} noun="checklist item" />
   return <ItemForm projectId={projectId} phase={phase} item={item} />
 }

@@ -14,6 +14,10 @@ import {
 } from "./document"
 import { listAllowedStatuses } from "./document-versions"
 
+export function describeUpload(version: number, title: string): string {
+  return `Uploaded version ${version} of ${title}`
+}
+
 /** Makes a MediaItem the next version of its document. The version has the id of the MediaItem. */
 export const addDocumentVersion: Transition<{ documentId: string; mediaId: string }> = {
   name: "addDocumentVersion",
@@ -54,7 +58,7 @@ export const addDocumentVersion: Transition<{ documentId: string; mediaId: strin
         buildUpdate("documents", documentId, { currentVersion: version, status: "draft" }),
       ],
       subjectIds: [documentId],
-      summary: `Uploaded version ${version} of ${document.title}`,
+      summary: describeUpload(version, document.title),
     }
   },
 }

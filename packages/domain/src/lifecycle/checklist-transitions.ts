@@ -67,6 +67,10 @@ export const saveChecklistItem: Transition<SaveItemInput> = {
   apply: (input, context) => (input.isNew ? createItem(input, context) : editItem(input, context)),
 }
 
+export function describeCompletion(label: string, done: boolean): string {
+  return `${done ? "Completed" : "Reopened"} “${label}”`
+}
+
 export const setChecklistItemDone: Transition<{ itemId: string; done: boolean }> = {
   name: "setChecklistItemDone",
   action: "manageChecklists",
@@ -74,8 +78,7 @@ export const setChecklistItemDone: Transition<{ itemId: string; done: boolean }>
   listQueries: ({ itemId }) => [{ collection: "checklistItems", id: itemId }],
   apply({ itemId, done }, context) {
     const item = context.getDocument("checklistItems", itemId)
-    const summary = `${done ? "Completed" : "Reopened"} “${item.label}”`
-    const result = { subjectIds: [itemId], summary }
+    const result = { subjectIds: [itemId], summary: describeCompletion(item.label, done) }
     if (isEditSuperseded(item.fieldEdits.done, context)) {
       return { ...result, writes: [], isSuperseded: item.done !== done }
     }

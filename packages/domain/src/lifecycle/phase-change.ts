@@ -35,6 +35,10 @@ export function describeOpenItems(openItems: readonly { label: string }[]): stri
   return `Still open: ${openItems.map((item) => item.label).join(", ")}.`
 }
 
+export function describeAdvance(toPhase: Phase): string {
+  return `Advanced the project to ${PHASE_LABELS[toPhase]}`
+}
+
 /** `storedItems` includes tombstones. A default item that has not been seeded yet counts as open. */
 export function buildPhaseAdvance(
   project: Project,
@@ -55,7 +59,7 @@ export function buildPhaseAdvance(
   return {
     writes: [buildUpdate("projects", project.id, { phase: toPhase, phaseStartTimes })],
     subjectIds: [project.id],
-    summary: `Advanced the project to ${PHASE_LABELS[toPhase]}`,
+    summary: describeAdvance(toPhase),
     details: { fromPhase: project.phase, toPhase },
   }
 }

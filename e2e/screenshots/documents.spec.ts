@@ -1,0 +1,93 @@
+import { SAMPLE_MEDIA_DIRECTORY } from "../../dev/seed/lifecycle/demo-project-media"
+import { seedProject } from "../../dev/seed/seed-project"
+import { MediaPage } from "../support/media-page"
+import { expect, test } from "../support/screenshot-fixtures"
+
+test("documents", async ({ app, demo, captureScreen }) => {
+  await app.signIn(demo.members.owner)
+  await app.pressButton(/Cedar Ridge/)
+  await app.openTab("Documents")
+  await expect(app.getButton(/^Turbine and access layout/)).toBeVisible()
+  await captureScreen("documents")
+  await app.getField("Search documents").fill("noise")
+  await captureScreen("documents-no-match")
+  await app.pressButton("Show all documents")
+  await app.pressButton(/^Civil/)
+  await captureScreen("documents-folder")
+
+  await app.pressButton(/^Turbine and access layout/)
+  await expect(app.page.getByRole("img", { name: "Page 1" })).toBeVisible({ timeout: 150_000 })
+  await captureScreen("document")
+  await app.chooseOption(/^Version 3/)
+  await app.pressButton("Change status")
+  await captureScreen("document-status")
+  await app.pressButton("Close")
+  await app.getButton("Link records").evaluate((button) => button.scrollIntoView())
+  await app.page.getByRole("switch", { name: "Keep offline" }).click()
+  await captureScreen("document-records")
+  await app.pressButton("Link records")
+  await captureScreen("document-link-records")
+  await app.pressButton("Close")
+  await app.pressButton("Open full screen")
+  await expect(app.page.getByRole("img", { name: "Page 2" })).toBeVisible()
+  await captureScreen("viewer-pdf")
+})
+
+test("first document", async ({ app, organization, captureScreen }) => {
+  await seedProject(organization)
+  await app.signIn(organization.members.contractor)
+  await app.pressButton(/Cedar Ridge/)
+  await app.pressButton("Gallery")
+  await expect(app.getText("No photos or video yet")).toBeVisible()
+  await captureScreen("gallery-empty")
+  await app.pressButton("Back")
+  await app.openTab("Documents")
+  await captureScreen("documents-empty")
+
+  await app.goOffline()
+  await app.pressButton("Upload")
+  await new MediaPage(app).chooseFile(
+    /^Choose a file/,
+    `${SAMPLE_MEDIA_DIRECTORY}/solar-layout.jpg`,
+  )
+  await app.pressButton("Add document")
+  await captureScreen("document-upload")
+  await app.chooseOption("Civil")
+  await app.pressButton("Add document")
+  await app.pressButton(/^solar-layout/)
+  await captureScreen("document-offline")
+})
+
+test("gallery and viewers", async ({ app, demo, captureScreen }) => {
+  await app.signIn(demo.members.owner)
+  await app.pressButton(/Cedar Ridge/)
+  await app.pressButton("Gallery")
+  await expect(app.getButton("Video: Site flyover").locator("img")).toBeVisible()
+  await captureScreen("gallery")
+  await app
+    .getButton(/^Photo:/)
+    .first()
+    .click()
+  await app.pressButton("Next image")
+  await captureScreen("viewer-photo")
+  await app.pressButton("Back")
+  await app.pressButton("Video: Site flyover")
+  await captureScreen("viewer-video")
+  await app.pressButton("Back")
+  await app.pressButton("3D model: Layout concept")
+  await new MediaPage(app).waitUntilModelLoaded()
+  await captureScreen("viewer-model")
+  await app.pressButton("Back")
+
+  await app.pressButton("Add")
+  await captureScreen("gallery-add")
+  await app.pressButton(/^Viewer link/)
+  await app.getField("Link").fill("http://viewer.acrewatt.test/models/7")
+  await app.pressButton("Add link")
+  await captureScreen("gallery-add-link")
+  await app.pressButton("Close")
+  await app.goOffline()
+  await app.pressButton("Video: Site flyover")
+  await expect(app.getText("This cannot be shown")).toBeVisible()
+  await captureScreen("viewer-offline")
+})
