@@ -16,9 +16,16 @@ interface AttachResult {
 export function useAttachFiles(
   project: Project,
 ): (pickedFiles: PickedFile[], kind: MediaKind) => Promise<AttachResult> {
-  const { createId, encodePreview } = useServices()
+  const { createId, encodePreview, extractVideoFrame } = useServices()
   const { files, clock } = useWorkspace()
-  const context = { files, project, createId, encodePreview, getTimeMs: clock.getTimeMs }
+  const context = {
+    files,
+    project,
+    createId,
+    encodePreview,
+    extractVideoFrame,
+    getTimeMs: clock.getTimeMs,
+  }
 
   return async function attachFiles(pickedFiles, kind) {
     const result: AttachResult = { attachments: [], errorMessages: [] }

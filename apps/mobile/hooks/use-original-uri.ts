@@ -10,12 +10,11 @@ interface OriginalUri {
   reload: () => void
 }
 
-export function useOriginalUri({
-  projectId,
-  storageKey,
-  sizeBytes,
-  uploadState,
-}: OriginalFile): OriginalUri {
+/** Pass `downloadOriginal` as `resolveUri` for a viewer that needs a local file. */
+export function useOriginalUri(
+  { projectId, storageKey, sizeBytes, uploadState }: OriginalFile,
+  resolveUri = getOriginalUri,
+): OriginalUri {
   const workspace = useWorkspace()
   const [reloadCount, setReloadCount] = useState(0)
   const [result, setResult] = useState<Omit<OriginalUri, "reload"> & { requestKey: string }>()
@@ -23,7 +22,7 @@ export function useOriginalUri({
 
   useEffect(() => {
     let isCancelled = false
-    void getOriginalUri(workspace, { projectId, storageKey, sizeBytes, uploadState })
+    void resolveUri(workspace, { projectId, storageKey, sizeBytes, uploadState })
       .then(
         (uri) => ({ uri }),
         (error) => ({ errorMessage: getErrorMessage(error) }),
@@ -32,7 +31,7 @@ export function useOriginalUri({
     return () => {
       isCancelled = true
     }
-  }, [workspace, projectId, storageKey, sizeBytes, uploadState, requestKey])
+  }, [workspace, resolveUri, projectId, storageKey, sizeBytes, uploadState, requestKey])
 
   const current = result?.requestKey === requestKey ? result : undefined
   return {

@@ -35,6 +35,10 @@ export function useDraft(draftId: string | undefined): Draft | undefined {
   )
 }
 
+export function useIsDraftStored(draftId: string): boolean {
+  return useStore(useWorkspace().drafts, (state) => state.items.has(draftId))
+}
+
 /** Returns the MediaItems of a submitted record, in form order. */
 export function useRecordMedia(record: RecordEntry | undefined): MediaItem[] {
   const { view } = useWorkspace()

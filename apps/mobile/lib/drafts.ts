@@ -21,6 +21,7 @@ export function createDraft(
     assetId: null,
     correctsRecordId: null,
     location: null,
+    isParcelChosen: Boolean(fields.parcelId),
     answers: {},
     attachments: [],
     pickerFieldKey: null,
@@ -51,7 +52,7 @@ export function toDraftAnswers(values: FieldValues): PartialAnswers {
 export function toRecordEntry(draft: Draft, fields: readonly TemplateField[]): RecordEntry {
   const answers = Object.entries(parseAnswers(fields, draft.answers))
   return {
-    ...omit(draft, ["answers", "attachments", "pickerFieldKey", "submissionId"]),
+    ...omit(draft, ["isParcelChosen", "answers", "attachments", "pickerFieldKey", "submissionId"]),
     values: Object.fromEntries(answers.filter(([, value]) => !Number.isNaN(value))),
     status: "draft",
     review: null,

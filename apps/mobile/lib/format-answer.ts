@@ -9,13 +9,9 @@ import { formatCoordinates } from "./units"
 const MAX_FRACTION_DIGITS = 10
 const SUMMARY_ANSWER_COUNT = 3
 
-export function formatBoolean(value: boolean): string {
-  return value ? "Yes" : "No"
-}
-
 /** Returns an answer as text for a screen or a report, with its unit. */
 export function formatAnswer(field: TemplateField, value: FieldValue): string {
-  if (typeof value === "boolean") return formatBoolean(value)
+  if (typeof value === "boolean") return value ? "Yes" : "No"
   if (typeof value === "number")
     return `${formatNumber(value, MAX_FRACTION_DIGITS)} ${field.unit ?? ""}`.trim()
   if (Array.isArray(value))

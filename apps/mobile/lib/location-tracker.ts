@@ -16,6 +16,10 @@ export interface LocationState {
 
 export const IDLE_LOCATION_STATE: LocationState = { status: "idle", fix: null }
 
+export function isAccurate({ accuracyM }: Pick<LocationFix, "accuracyM">): boolean {
+  return accuracyM !== null && accuracyM <= MAX_ACCURACY_M
+}
+
 /**
  * Classifies the fixes of a watch until the returned function is called. A fix is stamped by the
  * device clock or by satellite time, so it is fresh if any of `clocks` agrees with it.
@@ -44,8 +48,7 @@ export function trackLocation(
       (getTimeMs) => Math.abs(getTimeMs() - fix.measuredAt) <= MAX_FIX_AGE_MS,
     )
     if (!isFresh) return
-    if (fix.accuracyM !== null && fix.accuracyM <= MAX_ACCURACY_M)
-      setState({ status: "accurate", fix })
+    if (isAccurate(fix)) setState({ status: "accurate", fix })
     else setState({ status: state.status === "timedOut" ? "timedOut" : "searching", fix })
   }
 

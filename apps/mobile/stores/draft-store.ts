@@ -20,6 +20,8 @@ export interface Draft extends Pick<
   | "createdAt"
   | "recordDate"
 > {
+  /** While false, `parcelId` follows the location. */
+  isParcelChosen: boolean
   /** By field key. The answer to a number field is its text as typed. */
   answers: PartialAnswers
   attachments: Attachment[]
@@ -43,6 +45,7 @@ const draftSchema = Joi.object<Draft>({
   authorId: Joi.string(),
   createdAt: Joi.number(),
   recordDate: Joi.string(),
+  isParcelChosen: Joi.boolean(),
   answers: Joi.object(),
   attachments: Joi.array(),
   pickerFieldKey: optionalText,

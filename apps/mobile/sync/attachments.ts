@@ -13,6 +13,7 @@ import { formatBytes } from "@/lib/format-number"
 import type { PickedFile } from "@/services/file-picker"
 import type { FileSystem } from "@/services/file-system"
 import type { PreviewEncoder } from "@/services/preview-encoder"
+import type { VideoFrameExtractor } from "@/services/video-frames"
 import { getMediaPath, getPreviewPath } from "@/stores/local-paths"
 
 /** JPEG and HEIC files keep their EXIF data within this many bytes of the start. */
@@ -26,6 +27,7 @@ export interface AttachmentContext {
   createId: () => string
   getTimeMs: () => number
   encodePreview: PreviewEncoder
+  extractVideoFrame: VideoFrameExtractor
 }
 
 function assertValidSize(fileName: string, sizeBytes: number, kind: MediaKind): void {
@@ -64,12 +66,14 @@ async function copyPickedFile(
 
 /** Returns false if there is no preview, as for a HEIC photo in a browser. The original is kept. */
 async function savePreview(
-  { files, encodePreview }: AttachmentContext,
-  imagePath: string,
-  previewPath: string,
+  { files, project, encodePreview, extractVideoFrame }: AttachmentContext,
+  { id, kind, storageKey }: Attachment,
 ): Promise<boolean> {
+  const previewPath = getPreviewPath(project.id, id)
   try {
-    await files.writeFile(previewPath, await encodePreview(await files.getUri(imagePath)))
+    const fileUri = await files.getUri(getMediaPath(project.id, storageKey))
+    const imageUri = kind === "video" ? await extractVideoFrame(fileUri) : fileUri
+    await files.writeFile(previewPath, await encodePreview(imageUri))
     return true
   } catch {
     await files.removePath(previewPath)
@@ -103,6 +107,7 @@ export async function createAttachment(
     caption: "",
     hasPreview: false,
   }
+  if (kind === "video") return { ...attachment, hasPreview: await savePreview(context, attachment) }
   if (!file.mimeType.startsWith("image/")) return attachment
 
   const header = await files.readByteRange(path, 0, Math.min(attachment.sizeBytes, METADATA_BYTES))
@@ -111,7 +116,7 @@ export async function createAttachment(
     ...attachment,
     capturedAt: capturedAt ?? attachment.capturedAt,
     location,
-    hasPreview: await savePreview(context, path, getPreviewPath(project.id, id)),
+    hasPreview: await savePreview(context, attachment),
   }
 }
 

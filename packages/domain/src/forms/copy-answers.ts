@@ -1,10 +1,26 @@
-import { pick } from "es-toolkit"
+import { maxBy, pick } from "es-toolkit"
 import { findAnswerError } from "./answer-validation"
-import type { FieldValues } from "./field-record"
+import type { FieldValues, RecordEntry } from "./field-record"
 import { isPurposeField } from "./purpose-fields"
-import { type FieldType, type TemplateContent, type TemplateField } from "./template"
+import type { FieldType, TemplateContent, TemplateDefinition, TemplateField } from "./template"
 
 const REPEATABLE_TYPES: readonly FieldType[] = ["text", "number", "choice", "multi_choice"]
+
+/** Returns the author's latest record of `template`. A lease form or inspection must share its subject. */
+export function findPreviousRecord(
+  records: readonly RecordEntry[],
+  { templateId, purpose }: TemplateDefinition,
+  { authorId, parcelId, assetId }: Pick<RecordEntry, "authorId" | "parcelId" | "assetId">,
+): RecordEntry | undefined {
+  const candidates = records.filter(
+    (record) =>
+      record.templateId === templateId &&
+      record.authorId === authorId &&
+      (purpose !== "lease" || (parcelId !== null && record.parcelId === parcelId)) &&
+      (purpose !== "inspection" || record.assetId === assetId),
+  )
+  return maxBy(candidates, (record) => record.createdAt)
+}
 
 /** An answer from another version of the template may no longer fit its field. */
 function pickValidAnswers(fields: TemplateField[], values: FieldValues): FieldValues {

@@ -19,6 +19,10 @@ export interface RecordLocation extends GeoPoint {
   accuracyM: number | null
 }
 
+export function toManualLocation({ latitude, longitude }: GeoPoint): RecordLocation {
+  return { latitude, longitude, source: "manual", accuracyM: null }
+}
+
 /** Strokes as SVG path data in a box of `width` by `height`. */
 export interface Signature {
   path: string

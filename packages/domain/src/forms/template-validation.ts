@@ -7,12 +7,13 @@ import {
   DISCIPLINES,
   FIELD_TYPES,
   hasOptions,
+  listOptionValues,
   TEMPLATE_PURPOSES,
   type TemplateContent,
   type TemplateField,
 } from "./template"
 
-export const MAX_TEMPLATE_NAME_LENGTH = 80
+const MAX_TEMPLATE_NAME_LENGTH = 80
 const MAX_FIELD_COUNT = 100
 const MAX_OPTION_COUNT = 50
 
@@ -95,11 +96,6 @@ function findSchemaProblem<Definition>(
   return detail ? { property: detail.path[0] as keyof Definition, message: detail.message } : null
 }
 
-/** Returns the answers of `field` that a later field's `visibleWhen` can name. */
-export function listConditionValues({ type, options = [] }: TemplateField): (string | boolean)[] {
-  return type === "boolean" ? [true, false] : options
-}
-
 export function findFieldProblem(
   field: TemplateField,
   earlierFields: TemplateField[],
@@ -121,7 +117,7 @@ export function findFieldProblem(
       property: "visibleWhen",
       message: "It depends on a field that does not come before it",
     }
-  if (listConditionValues(source).includes(visibleWhen.value)) return null
+  if (listOptionValues(source).includes(visibleWhen.value)) return null
   return {
     property: "visibleWhen",
     message: `It depends on an answer that “${source.label}” does not offer`,

@@ -81,6 +81,11 @@ export interface TemplateField {
   visibleWhen?: { key: string; value: string | boolean }
 }
 
+/** Returns the fixed answers that `field` offers. A later field's `visibleWhen` can name one. */
+export function listOptionValues({ type, options = [] }: TemplateField): (string | boolean)[] {
+  return type === "boolean" ? [true, false] : options
+}
+
 export const TEMPLATE_PURPOSES = ["general", "lease", "issue", "inspection"] as const
 
 /** What submitting the form does besides filing a record. */

@@ -1,0 +1,14 @@
+import { useNavigation } from "@react-navigation/native"
+import { useEffect } from "react"
+import { useWorkspace } from "./use-workspace"
+
+/** Reopens, at start, the form whose picker was open when the system terminated the app. */
+export function useInterruptedDraft(): void {
+  const navigation = useNavigation()
+  const { drafts } = useWorkspace()
+
+  useEffect(() => {
+    const draft = drafts.listItems().find(({ pickerFieldKey }) => pickerFieldKey !== null)
+    if (draft) navigation.navigate("FormFill", { projectId: draft.projectId, draftId: draft.id })
+  }, [drafts, navigation])
+}

@@ -1,0 +1,64 @@
+import { listVisibleFields } from "@acrewatt/domain/forms/answers"
+import type { ReactNode, RefCallback } from "react"
+import { View } from "react-native"
+import { AnswerInput } from "@/components/form/answer-input"
+import type { FormHost } from "@/components/form/inputs/input-props"
+import type { DraftPath } from "./draft-errors"
+import { CorrectionBanner, PreviousReportBanner } from "./form-banners"
+import type { LocationPath } from "./form-pin-picker"
+import { RecordLocationField } from "./record-location-field"
+import { AssetField, ParcelField } from "./subject-fields"
+import type { DraftFiles } from "./use-draft-files"
+import type { DraftForm } from "./use-draft-form"
+
+interface FormFieldsProps {
+  form: DraftForm
+  files: DraftFiles
+  registerField: (path: DraftPath) => RefCallback<View>
+  onOpenPinPicker: (path: LocationPath) => void
+}
+
+export function FormFields({
+  form,
+  files,
+  registerField,
+  onOpenPinPicker,
+}: FormFieldsProps): ReactNode {
+  const { answers, correctsRecordId } = form.draft
+  const { purpose, fields } = form.template
+  const host: FormHost = { ...files, openPinPicker: ({ key }) => onOpenPinPicker(`answers.${key}`) }
+
+  return (
+    <>
+      {correctsRecordId ? (
+        <CorrectionBanner form={form} />
+      ) : (
+        purpose !== "issue" && <PreviousReportBanner form={form} />
+      )}
+      {purpose === "lease" && (
+        <View ref={registerField("parcelId")} collapsable={false}>
+          <ParcelField form={form} />
+        </View>
+      )}
+      {purpose === "inspection" && (
+        <View ref={registerField("assetId")} collapsable={false}>
+          <AssetField form={form} />
+        </View>
+      )}
+      <View ref={registerField("location")} collapsable={false}>
+        <RecordLocationField form={form} onOpenPinPicker={() => onOpenPinPicker("location")} />
+      </View>
+      {listVisibleFields(fields, answers).map((field) => (
+        <View key={field.key} ref={registerField(`answers.${field.key}`)} collapsable={false}>
+          <AnswerInput
+            field={field}
+            value={answers[field.key]}
+            error={files.refusals[field.key] || form.getError(`answers.${field.key}`)}
+            onChange={(value) => form.setValue(`answers.${field.key}`, value)}
+            host={host}
+          />
+        </View>
+      ))}
+    </>
+  )
+}

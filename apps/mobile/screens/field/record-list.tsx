@@ -1,0 +1,58 @@
+import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
+import { type ReactNode, useMemo } from "react"
+import { View } from "react-native"
+import { RecordRow } from "@/components/form/record-row"
+import { List } from "@/components/ui/list"
+import { Separator } from "@/components/ui/list-row"
+import { Text } from "@/components/ui/text"
+import { useToday } from "@/hooks/use-today"
+import { formatCount } from "@/lib/format-number"
+import { type DayHeader, formatDayTitle, formatSiteTime, insertDayHeaders } from "./day-groups"
+
+type Row = DayHeader | RecordEntry
+
+function isDayHeader(row: Row): row is DayHeader {
+  return "recordCount" in row
+}
+
+function RowSeparator({
+  leadingItem,
+  trailingItem,
+}: {
+  leadingItem: Row
+  trailingItem: Row
+}): ReactNode {
+  return isDayHeader(leadingItem) || isDayHeader(trailingItem) ? null : <Separator />
+}
+
+export function RecordList({
+  entries,
+  timeZone,
+}: {
+  entries: readonly RecordEntry[]
+  timeZone: string
+}): ReactNode {
+  const today = useToday(timeZone)
+  const rows = useMemo(() => insertDayHeaders(entries), [entries])
+
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => row.id}
+      getItemType={(row) => (isDayHeader(row) ? "day" : "record")}
+      ItemSeparatorComponent={RowSeparator}
+      renderItem={({ item }) =>
+        isDayHeader(item) ? (
+          <View className="flex-row items-baseline justify-between gap-3 px-4 pt-3">
+            <Text role="heading" variant="label" className="shrink">
+              {formatDayTitle(item.date, today)}
+            </Text>
+            <Text variant="caption">{formatCount(item.recordCount, "record")}</Text>
+          </View>
+        ) : (
+          <RecordRow entry={item} timeLabel={formatSiteTime(item.createdAt, timeZone)} />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,54 @@
+import { isPointInArea } from "@acrewatt/geo/point-in-area"
+import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react"
+import { LocationField } from "@/components/form/location-field"
+import { useDocument, useDocuments } from "@/hooks/use-documents"
+import { useIsDraftStored } from "@/hooks/use-records"
+import type { DraftForm } from "./use-draft-form"
+
+/** Links the draft to the parcel that contains its location, unless another parcel was chosen. */
+function useParcelLink({ draft, setValue }: DraftForm): void {
+  const parcels = useDocuments(draft.projectId, "parcels")
+  const { latitude, longitude } = draft.location ?? {}
+  const containingId = useMemo(() => {
+    if (latitude === undefined || longitude === undefined) return null
+    return (
+      parcels.find(({ geometry }) => isPointInArea({ latitude, longitude }, geometry))?.id ?? null
+    )
+  }, [parcels, latitude, longitude])
+
+  const updateLink = useEffectEvent(() => {
+    if (!draft.isParcelChosen) setValue("parcelId", containingId)
+  })
+  useEffect(() => updateLink(), [containingId])
+}
+
+export function RecordLocationField({
+  form,
+  onOpenPinPicker,
+}: {
+  form: DraftForm
+  onOpenPinPicker: () => void
+}): ReactNode {
+  const { id, projectId, parcelId, assetId, location } = form.draft
+  const parcel = useDocument(projectId, "parcels", parcelId)
+  const asset = useDocument(projectId, "assets", assetId)
+  const isStored = useIsDraftStored(id)
+  useParcelLink(form)
+
+  const hasSubjectField =
+    form.template.purpose === "lease" || form.template.purpose === "inspection"
+  const subject = asset?.label ?? (parcel && `Parcel ${parcel.parcelNumber}`)
+  return (
+    <LocationField
+      label="Location"
+      isRequired
+      title={hasSubjectField ? undefined : subject}
+      error={form.getError("location")}
+      // A stored draft may be reopened far from the site.
+      startsSearching={location === null && !isStored}
+      value={location}
+      onChange={(nextLocation) => form.setValue("location", nextLocation)}
+      onOpenPinPicker={onOpenPinPicker}
+    />
+  )
+}

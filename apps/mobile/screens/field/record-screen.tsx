@@ -1,0 +1,156 @@
+import type { RecordEntry, RecordReview } from "@acrewatt/domain/forms/field-record"
+import { getSubmitAction, type TemplateDefinition } from "@acrewatt/domain/forms/template"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import CircleCheck from "lucide-react-native/icons/circle-check"
+import FilePen from "lucide-react-native/icons/file-pen"
+import FileText from "lucide-react-native/icons/file-text"
+import MessageSquareWarning from "lucide-react-native/icons/message-square-warning"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { AccuracyChip } from "@/components/form/accuracy-chip"
+import { RecordStatusChip } from "@/components/form/record-status-chip"
+import { MissingItemScreen } from "@/components/load-states"
+import { LocationCard } from "@/components/map/map-card"
+import { UploadPanel } from "@/components/media/upload-status"
+import { MenuButton } from "@/components/ui/action-sheet"
+import { Avatar } from "@/components/ui/avatar"
+import { Banner } from "@/components/ui/banner"
+import { Button } from "@/components/ui/button"
+import { ListRow } from "@/components/ui/list-row"
+import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { Section } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { useAccess, useActor } from "@/hooks/use-access"
+import { useMemberName, useProject } from "@/hooks/use-documents"
+import { useRecordEntries, useRecordMedia } from "@/hooks/use-records"
+import { useTemplate } from "@/hooks/use-templates"
+import { formatDate } from "@/lib/format-date"
+import { formatCoordinates } from "@/lib/units"
+import { formatSiteTime } from "./day-groups"
+import { RecordAnswers } from "./record-answers"
+import { RecordLinks } from "./record-links"
+import { ReviewBar } from "./review-bar"
+
+function ReviewBanner({ review }: { review: RecordReview }): ReactNode {
+  const reviewerName = useMemberName(review.reviewerId)
+  const date = formatDate(review.reviewedAt)
+  return review.outcome === "accepted" ? (
+    <Banner tone="success" icon={CircleCheck} message={`Reviewed by ${reviewerName} on ${date}`} />
+  ) : (
+    <Banner
+      tone="warning"
+      icon={MessageSquareWarning}
+      message={`${reviewerName}, ${date}: ${review.comment}`}
+    />
+  )
+}
+
+interface RecordDetailProps {
+  project: Project
+  record: RecordEntry
+  template: TemplateDefinition
+  correction: RecordEntry | undefined
+}
+
+function RecordDetail({ project, record, template, correction }: RecordDetailProps): ReactNode {
+  const { id: recordId, projectId, location, review } = record
+  const navigation = useNavigation()
+  const authorName = useMemberName(record.authorId)
+  const mediaItems = useRecordMedia(record)
+  const isAuthor = useActor().id === record.authorId
+  const canSubmit = useAccess(getSubmitAction(template.purpose)).isAllowed
+  const canReview = useAccess("reviewRecords").isAllowed
+  const canCorrect = isAuthor && canSubmit && !correction
+
+  const correctAction = {
+    label: "File a correction",
+    icon: FilePen,
+    onPress: () => navigation.navigate("FormFill", { projectId, correctsRecordId: recordId }),
+  }
+  const reportAction = {
+    label: "PDF report",
+    icon: FileText,
+    onPress: () => navigation.navigate("Report", { projectId, kind: "record", recordId }),
+  }
+
+  function showOnMap(): void {
+    navigation.navigate("ProjectHome", {
+      projectId,
+      screen: "Map",
+      params: { kind: "record", id: recordId },
+    })
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={template.name}
+        subtitle={project.name}
+        trailing={
+          <MenuButton title={template.name} actions={[reportAction, canCorrect && correctAction]} />
+        }
+      />
+      <ScreenScrollView>
+        <View className="gap-3">
+          <View className="flex-row flex-wrap items-center gap-2">
+            <ListRow
+              title={authorName}
+              subtitle={`${formatDate(record.recordDate)}, ${formatSiteTime(record.createdAt, project.timeZone)}`}
+              leading={<Avatar name={authorName} />}
+              className="min-w-44 flex-1 p-0"
+            />
+            <RecordStatusChip entry={record} />
+          </View>
+          {review && <ReviewBanner review={review} />}
+          <RecordLinks record={record} correction={correction} />
+          <UploadPanel mediaItems={mediaItems} />
+        </View>
+        <Section title="Answers">
+          <RecordAnswers fields={template.fields} values={record.values} mediaItems={mediaItems} />
+        </Section>
+        {location && (
+          <Section title="Location" trailing={<AccuracyChip location={location} />}>
+            <LocationCard label="Show on the map" point={location} onPress={showOnMap} />
+            <Text selectable variant="secondary" className="tabular-nums">
+              {formatCoordinates(location)}
+            </Text>
+          </Section>
+        )}
+        <Text variant="caption">
+          {`Version ${template.version} of this form. A submitted record is locked: an admin reviews it, and its author can file a correction.`}
+        </Text>
+      </ScreenScrollView>
+      {canReview && record.status === "submitted" && <ReviewBar record={record} />}
+      {canCorrect && review?.outcome === "correction_requested" && (
+        <BottomBar>
+          <Button {...correctAction} className="flex-1" />
+        </BottomBar>
+      )}
+    </Screen>
+  )
+}
+
+export function RecordScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; recordId: string }>): ReactNode {
+  const { projectId, recordId } = route.params
+  const project = useProject(projectId)
+  const records = useRecordEntries(projectId).filter((entry) => entry.status !== "draft")
+  const record = records.find(({ id }) => id === recordId)
+  const correction = records.find(({ correctsRecordId }) => correctsRecordId === recordId)
+  const template = useTemplate(record)
+
+  if (!project || !record || !template)
+    return <MissingItemScreen scopeId={projectId} noun="record" />
+  return (
+    <RecordDetail
+      key={recordId}
+      project={project}
+      record={record}
+      template={template}
+      correction={correction}
+    />
+  )
+}

@@ -1,0 +1,76 @@
+import type { RecordEntry, RecordReview } from "@acrewatt/domain/forms/field-record"
+import { reviewCommentSchema, reviewRecord } from "@acrewatt/domain/forms/review-record"
+import { joiResolver } from "@hookform/resolvers/joi"
+import Joi from "joi"
+import { type ReactNode, useState } from "react"
+import { useForm } from "react-hook-form"
+import { Button } from "@/components/ui/button"
+import { ControlledTextField } from "@/components/ui/controlled-fields"
+import { BottomBar } from "@/components/ui/screen"
+import { Sheet } from "@/components/ui/sheet"
+import { useAction } from "@/hooks/use-action"
+import { useMemberName } from "@/hooks/use-documents"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { playSuccessHaptic } from "@/lib/haptics"
+
+const correctionSchema = Joi.object({ comment: reviewCommentSchema })
+
+/** A reviewer's two actions on a submitted record. */
+export function ReviewBar({ record }: { record: RecordEntry }): ReactNode {
+  const { writer } = useWorkspace()
+  const authorName = useMemberName(record.authorId)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { control, handleSubmit } = useForm({
+    defaultValues: { comment: "" },
+    resolver: joiResolver(correctionSchema),
+  })
+
+  async function saveReview(outcome: RecordReview["outcome"], comment: string): Promise<void> {
+    const input = { recordId: record.id, templateId: record.templateId, outcome, comment }
+    await writer.saveTransition(reviewRecord, record.projectId, input)
+    playSuccessHaptic()
+  }
+
+  const accept = useAction(() => saveReview("accepted", ""))
+  const requestCorrection = useAction(() =>
+    handleSubmit(({ comment }) => saveReview("correction_requested", comment))(),
+  )
+
+  return (
+    <BottomBar>
+      <Button
+        label="Ask for correction"
+        variant="secondary"
+        onPress={() => setIsSheetOpen(true)}
+        className="flex-1 px-2"
+      />
+      <Button
+        label="Mark reviewed"
+        isLoading={accept.isPending}
+        onPress={accept.run}
+        className="flex-1 px-2"
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title="Ask for a correction"
+        footer={
+          <Button
+            label="Send request"
+            isLoading={requestCorrection.isPending}
+            onPress={requestCorrection.run}
+            className="flex-1"
+          />
+        }
+      >
+        <ControlledTextField
+          control={control}
+          name="comment"
+          label="What needs correcting?"
+          hint={`${authorName} files the correction as a new record. This one stays as it is.`}
+          multiline
+        />
+      </Sheet>
+    </BottomBar>
+  )
+}

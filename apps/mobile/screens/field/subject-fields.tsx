@@ -1,0 +1,83 @@
+import { LEASE_STATUS_LABELS } from "@acrewatt/domain/land/parcel"
+import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
+import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
+import { sortBy } from "es-toolkit"
+import LandPlot from "lucide-react-native/icons/land-plot"
+import Wrench from "lucide-react-native/icons/wrench"
+import { type ReactNode, useMemo } from "react"
+import { Banner } from "@/components/ui/banner"
+import { useAccess, useActor } from "@/hooks/use-access"
+import { useDocument, useDocuments } from "@/hooks/use-documents"
+import { listRequiredLinks } from "./draft-errors"
+import { LinkField } from "./link-field"
+import type { DraftForm } from "./use-draft-form"
+
+export function ParcelField({ form }: { form: DraftForm }): ReactNode {
+  const { projectId, parcelId } = form.draft
+  const parcels = useDocuments(projectId, "parcels")
+  const parcel = useDocument(projectId, "parcels", parcelId)
+  const actor = useActor()
+  const access = useAccess("updateLeases")
+  const options = useMemo(
+    () =>
+      sortBy(parcels, ["parcelNumber"]).map(({ id, parcelNumber, ownerRef, leaseStatus }) => ({
+        id,
+        title: `Parcel ${parcelNumber}`,
+        subtitle: [ownerRef, LEASE_STATUS_LABELS[leaseStatus]].filter(Boolean).join(" · "),
+      })),
+    [parcels],
+  )
+
+  function chooseParcel(id: string): void {
+    form.setValue("isParcelChosen", true)
+    form.setValue("parcelId", id)
+  }
+
+  return (
+    <>
+      <LinkField
+        label="Parcel"
+        noun="parcel"
+        icon={LandPlot}
+        isRequired={listRequiredLinks(form.draft, form.template).includes("parcelId")}
+        error={form.getError("parcelId")}
+        options={options}
+        value={parcelId}
+        onChange={chooseParcel}
+      />
+      {parcel && !canUpdateLease(actor, parcel) && (
+        <Banner
+          tone="warning"
+          message={`This record will not change the parcel. ${access.isAllowed ? LEASE_ACCESS_MESSAGE : access.reason}`}
+          className="mt-2"
+        />
+      )}
+    </>
+  )
+}
+
+export function AssetField({ form }: { form: DraftForm }): ReactNode {
+  const assets = useDocuments(form.draft.projectId, "assets")
+  const options = useMemo(
+    () =>
+      sortBy(assets, ["label"]).map(({ id, label, type }) => ({
+        id,
+        title: label,
+        subtitle: ASSET_TYPE_LABELS[type],
+      })),
+    [assets],
+  )
+
+  return (
+    <LinkField
+      label="Asset"
+      noun="asset"
+      icon={Wrench}
+      isRequired
+      error={form.getError("assetId")}
+      options={options}
+      value={form.draft.assetId}
+      onChange={(id) => form.setValue("assetId", id)}
+    />
+  )
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native"
+import { AccessibilityInfo, Keyboard } from "react-native"
+import { useAction } from "@/hooks/use-action"
+import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
+import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
+import { requestConfirmation } from "@/lib/confirmation"
+import { formatCount } from "@/lib/format-number"
+import { playSuccessHaptic } from "@/lib/haptics"
+import { showToast } from "@/lib/toast"
+import { deleteDraft, submitDraft } from "@/sync/submit-draft"
+import { type DraftPath, listDraftErrors } from "./draft-errors"
+import type { DraftForm } from "./use-draft-form"
+
+type DraftActions = Record<"submit" | "save" | "remove", ReturnType<typeof useAction<[]>>>
+
+/** The three actions that close a form. */
+export function useDraftActions(
+  form: DraftForm,
+  scrollToField: (path: DraftPath) => void,
+): DraftActions {
+  const { template, autosave } = form
+  const navigation = useNavigation()
+  const workspace = useWorkspace()
+  const isOffline = useIsOffline()
+  const markSaved = useDiscardPrompt(form.saveError !== null || form.draft.pickerFieldKey !== null)
+
+  function closeForm(message: string): void {
+    markSaved()
+    showToast(message)
+    // A second tap can land while the screen is sliding away.
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  async function submitValidDraft(): Promise<void> {
+    await autosave.finishWith((draft) => submitDraft(workspace, draft, template))
+    playSuccessHaptic()
+    closeForm(isOffline ? "Saved. It will sync when you have signal." : "Record saved")
+  }
+
+  function showFirstError(): void {
+    const errors = listDraftErrors(form.getValues(), template)
+    Keyboard.dismiss()
+    AccessibilityInfo.announceForAccessibility(
+      `${formatCount(errors.length, "answer needs", "answers need")} attention`,
+    )
+    if (errors[0]) scrollToField(errors[0].path)
+  }
+
+  async function saveAndClose(): Promise<void> {
+    await autosave.saveNow()
+    closeForm("Draft saved")
+  }
+
+  async function deleteAndClose(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Delete this draft?",
+      message: "Its answers and files will be removed from this phone.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    await autosave.finishWith((draft) => deleteDraft(workspace, draft))
+    closeForm("Draft deleted")
+  }
+
+  return {
+    submit: useAction(() => form.handleSubmit(submitValidDraft, showFirstError)()),
+    save: useAction(saveAndClose),
+    remove: useAction(deleteAndClose),
+  }
+}

@@ -1,0 +1,61 @@
+import type { TemplateDefinition } from "@acrewatt/domain/forms/template"
+import { BUILT_IN_TEMPLATES, listLatestVersions } from "@acrewatt/domain/forms/template-catalog"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { useNavigation } from "@react-navigation/native"
+import { partition, sortBy } from "es-toolkit"
+import Lock from "lucide-react-native/icons/lock"
+import type { ReactNode } from "react"
+import { TemplateSection } from "@/components/form/template-section"
+import { Banner } from "@/components/ui/banner"
+import { FloatingButton } from "@/components/ui/floating-button"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { useAccess } from "@/hooks/use-access"
+import { useLoadStatus } from "@/hooks/use-documents"
+import { useOrgTemplates } from "@/hooks/use-templates"
+
+export function TemplateListScreen(): ReactNode {
+  const navigation = useNavigation()
+  const access = useAccess("manageTemplates")
+  const isLoaded = useLoadStatus(ORG_SCOPE) === "ready"
+  const ownTemplates = sortBy(listLatestVersions(useOrgTemplates()), ["name"])
+  const [archivedTemplates, activeTemplates] = partition(
+    ownTemplates,
+    (template) => template.isArchived,
+  )
+
+  function openTemplate({ templateId }: TemplateDefinition): void {
+    navigation.navigate("Template", { templateId })
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Templates" />
+      <ScreenScrollView className="pb-24">
+        {!access.isAllowed && (
+          <Banner icon={Lock} message={`Templates are read-only. ${access.reason}`} />
+        )}
+        {access.isAllowed && isLoaded && ownTemplates.length === 0 && (
+          <Banner message="Make a form of your own: clone a built-in template, or build one field by field." />
+        )}
+        <TemplateSection
+          title="Your organisation"
+          templates={activeTemplates}
+          onSelect={openTemplate}
+        />
+        <TemplateSection
+          title="Built in"
+          templates={listLatestVersions(BUILT_IN_TEMPLATES)}
+          onSelect={openTemplate}
+        />
+        <TemplateSection title="Archived" templates={archivedTemplates} onSelect={openTemplate} />
+      </ScreenScrollView>
+      {access.isAllowed && (
+        <FloatingButton
+          label="New template"
+          onPress={() => navigation.navigate("TemplateEditor")}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,47 @@
+import { findAnswerError } from "@acrewatt/domain/forms/answer-validation"
+import { listVisibleFields, type PartialAnswers } from "@acrewatt/domain/forms/answers"
+import type { TemplateField } from "@acrewatt/domain/forms/template"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { noop } from "es-toolkit"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
+import { AnswerInput } from "@/components/form/answer-input"
+import type { FormHost } from "@/components/form/inputs/input-props"
+import { Text } from "@/components/ui/text"
+import { parseAnswers } from "@/lib/drafts"
+import { showToast } from "@/lib/toast"
+
+/** A preview belongs to no project, so it has nowhere to keep a file and no map to show. */
+const PREVIEW_HOST: FormHost = {
+  projectId: ORG_SCOPE,
+  attachingKey: null,
+  findFile: () => undefined,
+  addFiles: () => showToast("In a real record, this adds the file."),
+  removeFile: noop,
+  setCaption: noop,
+  openPinPicker: () => showToast("In a real record, this opens the map."),
+}
+
+/** The real inputs of a form, with its conditions and limits at work. */
+export function TemplatePreview({ fields }: { fields: TemplateField[] }): ReactNode {
+  const [answers, setAnswers] = useState<PartialAnswers>({})
+  const values = parseAnswers(fields, answers)
+
+  return (
+    <View className="gap-5">
+      <Text variant="secondary">
+        Try the form here. Nothing is saved. Each record also gets its author, time and location.
+      </Text>
+      {listVisibleFields(fields, answers).map((field) => (
+        <AnswerInput
+          key={field.key}
+          field={field}
+          value={answers[field.key]}
+          error={findAnswerError({ ...field, required: false }, values[field.key])}
+          onChange={(value) => setAnswers((current) => ({ ...current, [field.key]: value }))}
+          host={PREVIEW_HOST}
+        />
+      ))}
+    </View>
+  )
+}
