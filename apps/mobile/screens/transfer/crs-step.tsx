@@ -1,12 +1,12 @@
 import { findTransform, isInDegreeRange, WGS84_CRS } from "@acrewatt/formats/crs/transform"
 import type { ReadAnswers, UnknownCrsError } from "@acrewatt/formats/features/feature-layer"
 import { type ReactNode, useState } from "react"
+import { FormStep } from "@/components/import/form-step"
 import { FieldError, FormField } from "@/components/ui/form-field"
 import { ChoicePills } from "@/components/ui/pills"
 import { Panel } from "@/components/ui/section"
 import { TextField } from "@/components/ui/text-field"
 import { CheckRow } from "@/components/ui/toggle-rows"
-import { FormStep } from "./form-step"
 
 const UTM_ZONE_COUNT = 60
 

@@ -8,6 +8,7 @@ import Satellite from "lucide-react-native/icons/satellite"
 import Table from "lucide-react-native/icons/table"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
+import { StepHeading } from "@/components/import/step-heading"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { IconTile } from "@/components/ui/icon"
@@ -19,7 +20,6 @@ import { useAction } from "@/hooks/use-action"
 import { useImportFile } from "@/hooks/use-import-file"
 import { formatBytes, formatCount } from "@/lib/format-number"
 import { IMPORT_TARGETS, type ImportTarget } from "./import-targets"
-import { StepHeading } from "./step-heading"
 
 const SOURCES = [
   { icon: Earth, title: "Google Earth", subtitle: "KML or KMZ" },

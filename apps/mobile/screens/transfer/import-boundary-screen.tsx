@@ -3,6 +3,8 @@ import type { FeatureLayer } from "@acrewatt/formats/features/feature-layer"
 import { buildBoundary, splitIntoAreas } from "@acrewatt/formats/import/build-boundary"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
+import { useStepStack } from "@/components/import/step-stack"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { useAccess } from "@/hooks/use-access"
 import { publishImportedBoundary } from "@/hooks/use-boundary-import"
 import { getErrorMessage } from "@/lib/error-message"
@@ -10,9 +12,7 @@ import { showErrorToast } from "@/lib/toast"
 import { BoundaryStep } from "./boundary-step"
 import { ImportFlow } from "./import-flow"
 import { IMPORT_TARGETS } from "./import-targets"
-import { ImportUnavailableScreen } from "./import-unavailable-screen"
 import { LayersStep } from "./layers-step"
-import { useStepStack } from "./step-stack"
 
 export function ImportBoundaryScreen(): ReactNode {
   const navigation = useNavigation()
@@ -43,6 +43,6 @@ export function ImportBoundaryScreen(): ReactNode {
     publishImportedBoundary(boundary)
   }
 
-  if (!access.isAllowed) return <ImportUnavailableScreen title={title} reason={access.reason} />
+  if (!access.isAllowed) return <NoAccessScreen title={title} reason={access.reason} />
   return <ImportFlow target="boundary" stack={stack} onLayersChosen={chooseAreas} />
 }

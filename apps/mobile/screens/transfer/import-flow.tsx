@@ -1,11 +1,11 @@
 import type { FeatureLayer, ReadAnswers } from "@acrewatt/formats/features/feature-layer"
 import { readFeatures, type SourceFile } from "@acrewatt/formats/features/read-features"
 import { type ReactNode, useState } from "react"
+import { type StepStack, StepStackScreen } from "@/components/import/step-stack"
 import { FileStep } from "./file-step"
 import { IMPORT_TARGETS, type ImportTarget } from "./import-targets"
 import { LayersStep } from "./layers-step"
 import { isImportQuestion, QuestionStep } from "./question-step"
-import { type StepStack, StepStackScreen } from "./step-stack"
 
 interface ImportFlowProps {
   target: ImportTarget

@@ -5,7 +5,9 @@ import type { ImportPlan } from "@acrewatt/formats/import/import-plan"
 import { getBoundingBox, getBoundingBoxCenter } from "@acrewatt/geo/bounding-box"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
+import { useStepStack } from "@/components/import/step-stack"
 import { MissingItemScreen } from "@/components/load-states"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { useAccess } from "@/hooks/use-access"
 import { useLoadStatus, useProject } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
@@ -15,10 +17,8 @@ import { ColumnsStep } from "./columns-step"
 import { ImportFlow } from "./import-flow"
 import type { ImportSettings } from "./import-settings"
 import { IMPORT_TARGETS, type ProjectImportTarget } from "./import-targets"
-import { ImportUnavailableScreen } from "./import-unavailable-screen"
 import { PreviewStep } from "./preview-step"
 import { planImport, saveImport } from "./project-import"
-import { useStepStack } from "./step-stack"
 
 function ProjectImport({
   project,
@@ -98,9 +98,9 @@ export function ImportScreen({
   // Matching against an incomplete copy of the project would create duplicates.
   if (!project || loadStatus !== "ready")
     return <MissingItemScreen scopeId={projectId} noun="project" />
-  if (!access.isAllowed) return <ImportUnavailableScreen title={title} reason={access.reason} />
+  if (!access.isAllowed) return <NoAccessScreen title={title} reason={access.reason} />
   if (target === "assets" && !isAssetPhase(project.phase)) {
-    return <ImportUnavailableScreen title={title} reason={ASSETS_CLOSED_MESSAGE} />
+    return <NoAccessScreen title={title} reason={ASSETS_CLOSED_MESSAGE} />
   }
   return <ProjectImport key={`${projectId}/${target}`} project={project} target={target} />
 }

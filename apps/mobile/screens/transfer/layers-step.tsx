@@ -6,6 +6,7 @@ import { countBy, xor } from "es-toolkit"
 import type { Geometry } from "geojson"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
+import { StepHeading } from "@/components/import/step-heading"
 import { Button } from "@/components/ui/button"
 import { List } from "@/components/ui/list"
 import { Separator } from "@/components/ui/list-row"
@@ -14,7 +15,6 @@ import { CheckRow } from "@/components/ui/toggle-rows"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import { formatArea } from "@/lib/units"
-import { StepHeading } from "./step-heading"
 
 const SHAPE_NOUNS: Record<Geometry["type"], string> = {
   Point: "point",

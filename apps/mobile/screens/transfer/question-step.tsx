@@ -5,29 +5,10 @@ import {
   UnknownCrsError,
 } from "@acrewatt/formats/features/feature-layer"
 import { type ReactNode, useState } from "react"
-import { Panel } from "@/components/ui/section"
-import { CheckRow } from "@/components/ui/toggle-rows"
+import { EncodingStep } from "@/components/import/encoding-step"
+import { FormStep } from "@/components/import/form-step"
 import { ColumnField } from "./column-field"
 import { CrsStep } from "./crs-step"
-import { FormStep } from "./form-step"
-
-const ENCODINGS = [
-  {
-    encoding: "windows-1252",
-    title: "Western European",
-    subtitle: "Excel on Windows in English, Spanish, German or French",
-  },
-  { encoding: "macintosh", title: "Western European (Mac)", subtitle: "Older Excel for Mac" },
-  {
-    encoding: "windows-1250",
-    title: "Central European",
-    subtitle: "Polish, Czech, Hungarian, Romanian",
-  },
-  { encoding: "windows-1257", title: "Baltic" },
-  { encoding: "windows-1251", title: "Cyrillic" },
-  { encoding: "windows-1253", title: "Greek" },
-  { encoding: "windows-1254", title: "Turkish" },
-]
 
 /** A refusal that an answer of the user can settle. */
 export type ImportQuestion = UnknownCrsError | UnknownCoordinateColumnsError | UnknownEncodingError
@@ -40,29 +21,6 @@ export function isImportQuestion(error: unknown): error is ImportQuestion {
 
 interface AnswerProps {
   onAnswer: (answers: ReadAnswers) => void
-}
-
-function EncodingStep({ onAnswer }: AnswerProps): ReactNode {
-  const [selectedEncoding, setSelectedEncoding] = useState("windows-1252")
-  return (
-    <FormStep
-      title="Which language is it in?"
-      message="This file does not say how its accented letters are stored. Check the names in the preview."
-      onSubmit={() => onAnswer({ encoding: selectedEncoding })}
-    >
-      <Panel>
-        {ENCODINGS.map(({ encoding, ...row }) => (
-          <CheckRow
-            key={encoding}
-            role="radio"
-            isChecked={encoding === selectedEncoding}
-            onChange={() => setSelectedEncoding(encoding)}
-            {...row}
-          />
-        ))}
-      </Panel>
-    </FormStep>
-  )
 }
 
 function CoordinateColumnsStep({

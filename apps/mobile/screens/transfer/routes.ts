@@ -1,3 +1,5 @@
+import { ExportScreen } from "./export-screen"
+import { ExportUnsentScreen } from "./export-unsent-screen"
 import { ImportBoundaryScreen } from "./import-boundary-screen"
 import { ImportScreen } from "./import-screen"
 import { PROJECT_IMPORT_TARGETS } from "./import-targets"
@@ -11,4 +13,6 @@ export const TRANSFER_SCREENS = {
     options,
   },
   ImportBoundary: { screen: ImportBoundaryScreen, linking: "import-boundary", options },
+  Export: { screen: ExportScreen, linking: "projects/:projectId/export", options },
+  ExportUnsent: { screen: ExportUnsentScreen, linking: "sync/export", options },
 }

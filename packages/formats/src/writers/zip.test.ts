@@ -1,20 +1,23 @@
 import "../test-support/phone-runtime"
 import { strFromU8, strToU8, unzipSync } from "fflate"
 import { expect, test } from "vitest"
-import { buildMemoryMember, writeZip } from "./zip"
+import { writeZip } from "./zip"
 
-test.each([true, false])(
-  "a member of several chunks unzips unchanged (compressed: %s)",
-  async (isCompressible) => {
-    const text = "14-220,Ruiz Farms\n".repeat(20_000)
-    const chunks = []
+const TEXT = "14-220,Ruiz Farms\n".repeat(20_000)
+const BYTES = strToU8(TEXT)
+const SOURCE = {
+  sizeBytes: BYTES.length,
+  readRange: async (offset, length) => BYTES.slice(offset, offset + length),
+}
 
-    await writeZip(
-      [{ ...buildMemoryMember("Mühle/a.csv", strToU8(text)), isCompressible }],
-      (chunk) => chunks.push(chunk),
-    )
+test.each([
+  ["compressed bytes", (zip) => zip.addBytes("Mühle/a.csv", BYTES)],
+  ["a copied file", (zip) => zip.addFile("Mühle/a.csv", SOURCE)],
+])("unzipping returns %s of several chunks unchanged", async (_, addMembers) => {
+  const chunks = []
 
-    const files = unzipSync(Uint8Array.from(chunks.flatMap((chunk) => [...chunk])))
-    expect(strFromU8(files["Mühle/a.csv"])).toBe(text)
-  },
-)
+  await writeZip((chunk) => chunks.push(chunk), addMembers)
+
+  const files = unzipSync(Uint8Array.from(chunks.flatMap((chunk) => [...chunk])))
+  expect(strFromU8(files["Mühle/a.csv"])).toBe(TEXT)
+})

@@ -1,49 +1,55 @@
-import { sumBy } from "es-toolkit"
 import { Zip, ZipDeflate, ZipPassThrough } from "fflate"
 import type { ReportProgress } from "../progress"
 
 /** Bytes read and written between two progress reports. */
 const CHUNK_BYTES = 131_072
 
-export interface ZipMember {
-  path: string
+interface ByteSource {
   sizeBytes: number
-  /** False for photos and video, which are compressed already. */
-  isCompressible: boolean
   readRange: (offset: number, length: number) => Promise<Uint8Array>
 }
 
-export function buildMemoryMember(path: string, bytes: Uint8Array): ZipMember {
-  return {
-    path,
-    sizeBytes: bytes.length,
-    isCompressible: true,
-    readRange: async (offset, length) => bytes.subarray(offset, offset + length),
-  }
+/** Await each call before the next one. */
+export interface ZipWriter {
+  addBytes: (path: string, bytes: Uint8Array, onProgress?: ReportProgress) => Promise<void>
+  /** Copies a photo, a video or the like in chunks, without compressing it again. */
+  addFile: (path: string, source: ByteSource, onProgress?: ReportProgress) => Promise<void>
 }
 
 /** Streams an archive to `writeChunk`, so that its size is not limited by memory. */
 export async function writeZip(
-  members: ZipMember[],
   writeChunk: (chunk: Uint8Array) => void,
-  onProgress?: ReportProgress,
+  addMembers: (zip: ZipWriter) => Promise<void>,
 ): Promise<void> {
   const zip = new Zip((error, chunk) => {
     if (error) throw error
     writeChunk(chunk)
   })
-  const totalBytes = sumBy(members, (member) => member.sizeBytes)
-  let writtenBytes = 0
 
-  for (const { path, sizeBytes, isCompressible, readRange } of members) {
-    const entry = isCompressible ? new ZipDeflate(path, { level: 1 }) : new ZipPassThrough(path)
+  async function addEntry(
+    entry: ZipDeflate | ZipPassThrough,
+    { sizeBytes, readRange }: ByteSource,
+    onProgress?: ReportProgress,
+  ): Promise<void> {
     zip.add(entry)
     for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-      await onProgress?.((writtenBytes + offset) / totalBytes)
+      await onProgress?.(offset / sizeBytes)
       entry.push(await readRange(offset, Math.min(CHUNK_BYTES, sizeBytes - offset)))
     }
     entry.push(new Uint8Array(0), true)
-    writtenBytes += sizeBytes
   }
+
+  await addMembers({
+    addBytes: (path, bytes, onProgress) =>
+      addEntry(new ZipDeflate(path, { level: 1 }), toByteSource(bytes), onProgress),
+    addFile: (path, source, onProgress) => addEntry(new ZipPassThrough(path), source, onProgress),
+  })
   zip.end()
+}
+
+function toByteSource(bytes: Uint8Array): ByteSource {
+  return {
+    sizeBytes: bytes.length,
+    readRange: async (offset, length) => bytes.subarray(offset, offset + length),
+  }
 }

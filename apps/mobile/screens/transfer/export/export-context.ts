@@ -1,0 +1,25 @@
+import type { GeoPoint } from "@acrewatt/domain/geometry"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { toPosition } from "@acrewatt/geo/positions"
+import type { Point } from "geojson"
+import type { Tone } from "@/lib/tones"
+import type { Workspace } from "@/sync/workspace"
+
+export interface ExportContext {
+  workspace: Workspace
+  projectId: string
+  getColor: (tone: Tone) => string
+}
+
+export function getMemberName({ workspace }: ExportContext, userId: string | null): string | null {
+  if (userId === null) return null
+  return workspace.view.getDocument(ORG_SCOPE, "users", userId)?.displayName ?? "A former member"
+}
+
+export function getLocationGeometry(location: GeoPoint | null): Point | null {
+  return location && { type: "Point", coordinates: toPosition(location) }
+}
+
+export function formatInstant(epochMs: number | null): string | null {
+  return epochMs === null ? null : new Date(epochMs).toISOString().replace(/\.\d+/, "")
+}

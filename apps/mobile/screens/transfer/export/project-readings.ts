@@ -1,0 +1,41 @@
+import type { Asset } from "@acrewatt/domain/operation/asset"
+import { METRIC_DEFINITIONS } from "@acrewatt/domain/operation/metric"
+import { decodeMonthValues, type ReadingBlock } from "@acrewatt/domain/operation/reading-block"
+import { getCollectionPath } from "@acrewatt/domain/sync/collections"
+import type { FeatureProperties } from "@acrewatt/formats/features/feature-layer"
+import { mapInSteps, scaleProgress } from "@acrewatt/formats/progress"
+import { toSafeFileName } from "@/services/file-sharing"
+import { runWithTimeout } from "@/sync/timeout"
+import { type ArchiveStep, createTableStep } from "./archive-steps"
+import { type ExportContext, formatInstant } from "./export-context"
+
+/** Adds one row for each timestamp. Readings are not kept on the phone, so this needs a connection. */
+export function createReadingsStep(
+  { workspace, projectId }: ExportContext,
+  asset: Asset,
+): ArchiveStep {
+  return async (zip, onProgress) => {
+    const path = getCollectionPath(workspace.orgId, projectId, "readingBlocks")
+    const blocks = await runWithTimeout(() =>
+      workspace.services.database.queryDocuments(path, [["assetId", "==", asset.id]]),
+    )
+    const monthBlocks = (blocks as ReadingBlock[]).filter(
+      ({ period, deletedAt }) => period.includes("-") && deletedAt === null,
+    )
+
+    const rowsByTime = new Map<number, FeatureProperties>()
+    await mapInSteps(monthBlocks, scaleProgress(onProgress, 0, 0.3), (block) => {
+      const { label, units } = METRIC_DEFINITIONS[block.metric]
+      for (const { at, value } of decodeMonthValues(block.values)) {
+        const row = rowsByTime.get(at) ?? { Asset: asset.label, Time: formatInstant(at) }
+        row[`${label} (${units[0].symbol})`] = value
+        rowsByTime.set(at, row)
+      }
+    })
+    const rows = [...rowsByTime]
+      .sort(([firstAt], [secondAt]) => firstAt - secondAt)
+      .map(([, row]) => row)
+    const name = `${toSafeFileName(asset.label)} ${asset.id}`
+    await createTableStep("Readings/", name, rows)(zip, scaleProgress(onProgress, 0.3, 1))
+  }
+}
