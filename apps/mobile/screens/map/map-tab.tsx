@@ -154,7 +154,7 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
       >
         {item && <ItemPreview item={item} onClose={closePanel} />}
         {mode.name === "pinList" && (
-          <PinListPanel projectId={project.id} pins={mode.pins} onClose={closePanel} />
+          <PinListPanel project={project} pins={mode.pins} onClose={closePanel} />
         )}
         {mode.name === "layers" && (
           <LayersPanel

@@ -1,32 +1,22 @@
 import { NEW_PROJECT_STATE, type Project } from "@acrewatt/domain/projects/project"
 import type { ProjectDetails } from "@acrewatt/domain/projects/project-schema"
+import { pickChangedFields } from "@acrewatt/domain/sync/changed-fields"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import type { StaticScreenProps } from "@react-navigation/native"
-import { isEqual, pickBy } from "es-toolkit"
-import Lock from "lucide-react-native/icons/lock"
 import { type ReactNode, useState } from "react"
 import { MissingItemScreen } from "@/components/load-states"
-import { EmptyState } from "@/components/ui/empty-state"
-import { Screen } from "@/components/ui/screen"
-import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
-import { useAccess, useActor } from "@/hooks/use-access"
-import { useDocuments, useLoadStatus, useMemberName, useProject } from "@/hooks/use-documents"
+import { NoAccessScreen } from "@/components/no-access-screen"
+import { useAccess } from "@/hooks/use-access"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
+import { useDocuments, useLoadStatus, useProject } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { ProjectForm } from "./project-form"
 
-function LockedScreen({ reason }: { reason: string }): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Project" leading={<CloseButton />} />
-      <EmptyState icon={Lock} title="Editing is not available" message={reason} />
-    </Screen>
-  )
-}
-
 function NewProject(): ReactNode {
   const { writer, services, clock, orgId, userId } = useWorkspace()
+  const access = useAccess("editProjects")
   const [projectId] = useState(services.createId)
 
   async function createProject(details: ProjectDetails): Promise<string> {
@@ -46,20 +36,20 @@ function NewProject(): ReactNode {
     return projectId
   }
 
+  if (!access.isAllowed) return <NoAccessScreen title="New project" reason={access.reason} />
   return <ProjectForm initialDetails={null} sites={[]} onSave={createProject} />
 }
 
 function EditProject({ project }: { project: Project }): ReactNode {
   const { writer } = useWorkspace()
-  const actor = useActor()
-  const creatorName = useMemberName(project.createdBy)
+  const access = useCreatorAccess("editProjects", project.createdBy)
   const sites = useDocuments(project.id, "sites")
   const loadStatus = useLoadStatus(project.id)
   // Compared with the values on opening, so that a change made meanwhile elsewhere is kept.
   const [initialDetails] = useState<ProjectDetails>(project)
 
   async function updateProject(details: ProjectDetails): Promise<string> {
-    const changes = pickBy(details, (value, key) => !isEqual(value, initialDetails[key]))
+    const changes = pickChangedFields(initialDetails, details)
     if (changes.boundary && loadStatus !== "ready") {
       throw new UserFacingError(
         "The boundary can change once the project's sites have downloaded to this phone.",
@@ -75,9 +65,7 @@ function EditProject({ project }: { project: Project }): ReactNode {
     return project.id
   }
 
-  if (actor.id !== project.createdBy) {
-    return <LockedScreen reason={`Only ${creatorName}, who created this project, can edit it.`} />
-  }
+  if (!access.isAllowed) return <NoAccessScreen title="Edit project" reason={access.reason} />
   return <ProjectForm initialDetails={initialDetails} sites={sites} onSave={updateProject} />
 }
 
@@ -94,7 +82,5 @@ export function ProjectEditorScreen({
   route,
 }: StaticScreenProps<{ projectId?: string } | undefined>): ReactNode {
   const projectId = route.params?.projectId
-  const access = useAccess("editProjects")
-  if (!access.isAllowed) return <LockedScreen reason={access.reason} />
   return projectId ? <ExistingProject key={projectId} projectId={projectId} /> : <NewProject />
 }

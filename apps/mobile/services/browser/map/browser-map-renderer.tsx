@@ -10,6 +10,7 @@ import {
   type MapLayerMouseEvent,
   type MapProps,
   type MapRef,
+  type MapStyleDataEvent,
   Marker,
   Source,
   type ViewState,
@@ -65,9 +66,11 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
     props.onPress({ point: toWrappedPoint(lngLat), features })
   }
 
-  function handleStyleData(): void {
+  function handleStyleData({ target: map }: MapStyleDataEvent): void {
     if (isStyleLoadedRef.current) return
     isStyleLoadedRef.current = true
+    map.touchZoomRotate.disableRotation()
+    map.keyboard.disableRotation()
     props.onStyleLoad()
   }
 
@@ -90,10 +93,6 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
         dragRotate={false}
         maxPitch={0}
         attributionControl={false}
-        onLoad={({ target: map }) => {
-          map.touchZoomRotate.disableRotation()
-          map.keyboard.disableRotation()
-        }}
         onClick={handleClick}
         onMouseDown={(event) => longPress.start(toWrappedPoint(event.lngLat))}
         onTouchStart={(event) =>
