@@ -3,26 +3,20 @@ import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
 import { PRAIRIE_GATE_TURBINES } from "../../dev/seed/operation/demo-assets"
 import { seedPlant } from "../../dev/seed/operation/seed-plant"
 import { expect, test } from "../support/fixtures"
-import { addDroneImages, buildScadaExport } from "../support/operation-page"
+import { addDroneImages, buildScadaExport, logInspection } from "../support/operation-page"
 import { chooseFile } from "../support/transfer-page"
 
 test(
   "an operator's inspection appears in the asset's history and updates its health",
   { tag: "@acceptance-08" },
-  async ({ app, context, organization }) => {
+  async ({ app, organization }) => {
     const scope = await seedPlant(organization)
-    await context.grantPermissions(["geolocation"])
     await app.signIn(organization.members.operator)
     await app.pressButton(/Prairie Gate/)
     await app.pressButton(/^Assets/)
     await app.pressButton(/^T02/)
 
-    await app.pressButton("Log inspection")
-    await context.setGeolocation({ ...PRAIRIE_GATE_TURBINES[1].location, accuracy: 4 })
-    await app.pressButton(/^Turbine inspection/)
-    await app.chooseOption("Fault")
-    await app.getField("Findings").fill("Yaw motor seized")
-    await app.pressButton("Submit")
+    await logInspection(app, "Fault", "Yaw motor seized")
 
     await expect(app.getButton(/^Fault since the inspection on/)).toBeVisible()
     await expect(app.getButton(/^Turbine inspection.*Yaw motor seized.*Fault/)).toBeVisible()
@@ -31,6 +25,23 @@ test(
       .toBe("fault")
   },
 )
+
+test("an inspection changes the asset's health at once with no signal", async ({
+  app,
+  organization,
+}) => {
+  const { projectId } = await seedPlant(organization)
+  await app.signIn(organization.members.operator)
+  await app.openPath(`/projects/${projectId}/assets`)
+  await app.pressButton(/^T03/)
+  await app.goOffline()
+
+  await logInspection(app, "Watch", "Oil on the tower")
+
+  await expect(app.getButton(/^Turbine inspection.*Waiting to sync/)).toBeVisible()
+  await app.pressButton("Back")
+  await expect(app.getButton(/^T03.*Watch/)).toBeVisible()
+})
 
 test("imported readings give an asset's energy, also after a restart with no signal", async ({
   app,

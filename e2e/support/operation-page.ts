@@ -2,6 +2,16 @@ import { range } from "es-toolkit"
 import sharp from "sharp"
 import { renderDemoPhoto } from "../../dev/seed/photos/demo-photos"
 import type { AppPage } from "./app-page"
+import { FormPage } from "./form-page"
+
+/** From an asset's screen. */
+export async function logInspection(app: AppPage, condition: string, findings: string) {
+  const form = new FormPage(app)
+  await app.pressButton("Log inspection")
+  await form.chooseAnswer("Condition", condition)
+  await app.getField("Findings").fill(findings)
+  await form.submit()
+}
 
 /** 2 and 3 January 2025 at 2,000 kW, month first, with no unit and one duplicate timestamp. */
 export function buildScadaExport(turbineNames: string[]) {
@@ -15,8 +25,8 @@ export function buildScadaExport(turbineNames: string[]) {
     "Prairie Gate SCADA export",
     "",
     "Turbine;Time;P_avg;Wind speed (m/s)",
-    ...lines,
     lines[0],
+    ...lines,
   ].join("\n")
 }
 

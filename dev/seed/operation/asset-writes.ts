@@ -1,6 +1,6 @@
 import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import type { FieldValues } from "@acrewatt/domain/forms/field-record"
-import { type AssetType, NEW_ASSET_STATE } from "@acrewatt/domain/operation/asset"
+import { INSPECTION_TEMPLATE_IDS, NEW_ASSET_STATE } from "@acrewatt/domain/operation/asset"
 import type { ImportReadingsInput } from "@acrewatt/domain/operation/reading-call"
 import { importReadings } from "@acrewatt/domain/operation/reading-transitions"
 import type { Project } from "@acrewatt/domain/projects/project"
@@ -16,13 +16,6 @@ import { applyTransition } from "@acrewatt/domain/sync/transition"
 import { createServerStamp } from "../../../apps/backend/src/core/audit"
 import { COUNTY_TIME_ZONE } from "../demo-projects"
 import type { DemoAsset } from "./demo-assets"
-
-const INSPECTION_TEMPLATE_IDS: Record<AssetType, string> = {
-  turbine: "turbine-inspection",
-  inverter_block: "solar-inspection",
-  substation: "equipment-inspection",
-  met_mast: "equipment-inspection",
-}
 
 interface Authorship {
   projectId: string

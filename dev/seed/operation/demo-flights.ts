@@ -10,7 +10,7 @@ import { type DemoAsset, PRAIRIE_GATE_ASSETS } from "./demo-assets"
 /** About 70 m. */
 const STAND_OFF_DEGREES = 0.0007
 
-const CLOSE_UP_ASSET_IDS = ["t03", "t09", "t17"]
+const CLOSE_UP_ASSET_IDS = ["t04", "t12", "t17"]
 const POSTPONED_ASSET_IDS = ["t22", "t23", "t24"]
 
 export const DEMO_FLIGHTS = [

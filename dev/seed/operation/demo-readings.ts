@@ -9,7 +9,7 @@ import { COUNTY_TIME_ZONE } from "../demo-projects"
 import type { SeededRandom } from "../demo-values"
 import type { DemoAsset } from "./demo-assets"
 
-const MEAN_WIND_SPEED_MS = 7.4
+const MEAN_WIND_SPEED_MS = 7.9
 const CUT_IN_SPEED_MS = 3
 const RATED_SPEED_MS = 11.5
 

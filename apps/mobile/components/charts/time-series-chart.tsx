@@ -51,7 +51,7 @@ export function TimeSeriesChart({
   const endX = points.at(-1)?.x ?? 0
 
   function describePoint({ x, value, note = "" }: ChartPoint): string {
-    return `${formatX(x)}: ${value === null ? "no data" : formatValue(value)} ${note}`.trim()
+    return `${formatX(x)} · ${value === null ? "no data" : formatValue(value)} ${note}`.trim()
   }
 
   function selectNearestPoint(touch: { x: number }): void {

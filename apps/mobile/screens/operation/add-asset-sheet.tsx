@@ -33,7 +33,7 @@ export function AddAssetSheet({ project, ...sheetProps }: AddAssetSheetProps): R
         },
         project.technology !== "solar" && {
           label: "Use a site’s layout",
-          description: "The indicative turbine positions from screening",
+          description: "Its indicative turbine positions",
           icon: Wind,
           onPress: () => navigation.navigate("SiteTurbines", { projectId }),
         },

@@ -36,10 +36,10 @@ import { formatCoordinates } from "@/lib/units"
 import { type AssetFields, type AssetFormValues, buildAssetSchema } from "./asset-form"
 import { OperationGate } from "./operation-gate"
 
-type AssetEditorParams = { projectId: string; assetId?: string; location?: GeoPoint }
-
-export function AssetEditorScreen({ route }: StaticScreenProps<AssetEditorParams>): ReactNode {
-  const { projectId, assetId, location } = route.params
+export function AssetEditorScreen({
+  route,
+}: StaticScreenProps<{ projectId: string; assetId?: string }>): ReactNode {
+  const { projectId, assetId } = route.params
   const asset = useDocument(projectId, "assets", assetId)
   if (assetId && !asset) return <MissingItemScreen scopeId={projectId} noun="asset" />
   return (
@@ -49,13 +49,7 @@ export function AssetEditorScreen({ route }: StaticScreenProps<AssetEditorParams
       action="editAssets"
       createdBy={asset?.createdBy}
     >
-      {(project) => (
-        <AssetEditor
-          project={project}
-          asset={asset}
-          initialLocation={asset?.location ?? location ?? null}
-        />
-      )}
+      {(project) => <AssetEditor project={project} asset={asset} />}
     </OperationGate>
   )
 }
@@ -63,17 +57,16 @@ export function AssetEditorScreen({ route }: StaticScreenProps<AssetEditorParams
 interface AssetEditorProps {
   project: Project
   asset: Asset | undefined
-  initialLocation: GeoPoint | null
 }
 
-function AssetEditor({ project, asset, initialLocation }: AssetEditorProps): ReactNode {
+function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
   const projectId = project.id
   const navigation = useNavigation()
   const { writer, services, clock, userId } = useWorkspace()
   const colors = useThemeColors()
   const assets = useAssets(projectId)
   const assetOverlay = useMemo(() => createAssetOverlay(assets, colors), [assets, colors])
-  const [isPlacingPin, setIsPlacingPin] = useState(initialLocation === null)
+  const [isPlacingPin, setIsPlacingPin] = useState(!asset)
   const { control, handleSubmit, formState } = useForm<AssetFormValues, unknown, AssetFields>({
     resolver: joiResolver(
       buildAssetSchema(assets.filter(({ id }) => id !== asset?.id)),
@@ -82,7 +75,7 @@ function AssetEditor({ project, asset, initialLocation }: AssetEditorProps): Rea
       type: asset?.type ?? (project.technology === "solar" ? "inverter_block" : "turbine"),
       label: asset?.label ?? "",
       ratedPowerKw: toNumberText(asset?.ratedPowerKw),
-      location: initialLocation,
+      location: asset?.location ?? null,
     },
   })
   const { value: type, onChange: setType } = useController({ control, name: "type" }).field
@@ -165,7 +158,7 @@ function AssetEditor({ project, asset, initialLocation }: AssetEditorProps): Rea
           label="Location"
           isRequired
           error={formState.errors.location?.message}
-          hint={location ? formatCoordinates(location) : undefined}
+          hint={location ? `${formatCoordinates(location)} · Tap the map to move it` : undefined}
         >
           {location ? (
             <LocationCard

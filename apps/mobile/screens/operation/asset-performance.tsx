@@ -60,11 +60,9 @@ function ProductionStats({
 export function AssetPerformance({ asset, timeZone, selection }: AssetPerformanceProps): ReactNode {
   const { metrics, metric, dateRange, dayCount } = selection
   const readings = useAssetReadings(asset, metric, dateRange)
-  // With one of two year blocks, the totals would be too low.
-  const hasAllBlocks = readings.status === "ready" || readings.status === "stale"
-  const production = hasAllBlocks
-    ? getProduction(readings.dailyEnergy, dateRange, { ratedPowerKw: asset.ratedPowerKw, timeZone })
-    : null
+  const production =
+    readings.dailyEnergy &&
+    getProduction(readings.dailyEnergy, dateRange, { ratedPowerKw: asset.ratedPowerKw, timeZone })
 
   return (
     <View className="gap-2">

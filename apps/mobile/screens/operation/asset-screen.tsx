@@ -1,4 +1,4 @@
-import type { Asset } from "@acrewatt/domain/operation/asset"
+import { type Asset, INSPECTION_TEMPLATE_IDS } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
@@ -13,6 +13,7 @@ import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAssets } from "@/hooks/use-assets"
+import { useOrgTemplates } from "@/hooks/use-templates"
 import { AssetBanners } from "./asset-banners"
 import { formatPower, getAssetTitle } from "./asset-display"
 import { AssetHistory } from "./asset-history"
@@ -43,13 +44,17 @@ function AssetDetail({ project, asset }: { project: Project; asset: Asset }): Re
   const navigation = useNavigation()
   const access = useAccess("logInspections")
   const selection = useChartSelection(asset)
+  const hasOwnTemplates = useOrgTemplates().some(({ purpose }) => purpose === "inspection")
 
   function logInspection(): void {
-    navigation.navigate("TemplatePicker", {
-      projectId: project.id,
-      assetId: asset.id,
-      purpose: "inspection",
-    })
+    // The asset's position is the default location, since there is no GPS fix inside a tower.
+    const params = { projectId: project.id, assetId: asset.id, ...asset.location }
+    if (hasOwnTemplates) navigation.navigate("TemplatePicker", { ...params, purpose: "inspection" })
+    else
+      navigation.navigate("FormFill", {
+        ...params,
+        templateId: INSPECTION_TEMPLATE_IDS[asset.type],
+      })
   }
 
   return (

@@ -7,11 +7,13 @@ import { toPosition } from "@acrewatt/geo/positions"
 import { minBy } from "es-toolkit"
 import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import { type ReactNode, useMemo } from "react"
+import { View } from "react-native"
 import { createAssetOverlay } from "@/components/map/overlays/asset-overlay"
 import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"
 import { createOverlayData, toPointGeometry } from "@/components/map/overlays/overlay-data"
 import { ThemedMap } from "@/components/map/themed-map"
 import { EmptyState } from "@/components/ui/empty-state"
+import { Text } from "@/components/ui/text"
 import { useBottomInset } from "@/components/ui/use-bottom-inset"
 import { useAssets } from "@/hooks/use-assets"
 import { type ThemeColors, useThemeColors } from "@/hooks/use-theme-colors"
@@ -102,13 +104,19 @@ export function FlightMap({ project, images, onImagePress }: FlightMapProps): Re
   }
   const bounds = getPositionsBoundingBox(locatedImages.map(({ location }) => toPosition(location)))
   return (
-    <ThemedMap
-      key={bounds.join()}
-      initialBounds={expandBoundingBox(bounds, MARGIN_M)}
-      overlays={overlays}
-      labels={labels}
-      bottomInset={bottomInset}
-      onPress={openNearestImage}
-    />
+    <View className="flex-1">
+      <ThemedMap
+        key={bounds.join()}
+        initialBounds={expandBoundingBox(bounds, MARGIN_M)}
+        overlays={overlays}
+        labels={labels}
+        bottomInset={bottomInset}
+        onPress={openNearestImage}
+      />
+      <View className="pointer-events-none absolute top-3 flex-row items-center gap-2 self-center rounded-full bg-card px-3.5 py-2 shadow-md">
+        <View className="size-2.5 rounded-full bg-info" />
+        <Text className="text-sm">Tap a position to see its image</Text>
+      </View>
+    </View>
   )
 }

@@ -82,8 +82,8 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
   return (
     <Screen>
       <ScreenHeader
-        title={`Flight, ${formatDate(flight.flownAt)}`}
-        subtitle={project.name}
+        title={formatDate(flight.flownAt)}
+        subtitle="Drone flight"
         trailing={
           <>
             <IconButton

@@ -19,9 +19,13 @@ import {
 } from "@acrewatt/formats/readings/reading-times"
 import { readTables } from "@acrewatt/formats/tables/read-tables"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import Wind from "lucide-react-native/icons/wind"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { EncodingStep } from "@/components/import/encoding-step"
 import { StepStackScreen, useStepStack } from "@/components/import/step-stack"
+import { WhenLoaded } from "@/components/load-states"
+import { EmptyState } from "@/components/ui/empty-state"
+import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { formatCount } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
@@ -57,6 +61,7 @@ function ReadingImport({
   const { id: projectId, timeZone } = project
   const navigation = useNavigation()
   const { writer, services, clock } = useWorkspace()
+  const hasAssets = useDocuments(projectId, "assets").length > 0
   const stack = useStepStack()
   const [fileName, setFileName] = useState<string>()
 
@@ -167,7 +172,17 @@ function ReadingImport({
 
   return (
     <StepStackScreen title={TITLE} subtitle={fileName} stack={stack}>
-      <ReadingFileStep onPick={openFile} />
+      {hasAssets ? (
+        <ReadingFileStep onPick={openFile} />
+      ) : (
+        <WhenLoaded scopeId={projectId}>
+          <EmptyState
+            icon={Wind}
+            title="No assets yet"
+            message="Add the assets first, then import their readings."
+          />
+        </WhenLoaded>
+      )}
     </StepStackScreen>
   )
 }

@@ -120,7 +120,9 @@ export function ReadingMappingStep({
           label="Column with asset names"
           value={layout.assetColumnIndex}
           valueLabel={
-            table.columnNames[layout.assetColumnIndex ?? -1] ?? "No column has asset names"
+            layout.assetColumnIndex === null
+              ? "No column has asset names"
+              : `In the column “${table.columnNames[layout.assetColumnIndex]}”`
           }
           listOptions={() => [{ value: null, label: "None" }, ...columnOptions]}
           onChange={onAssetColumnChange}

@@ -3,7 +3,7 @@ import type { AmbiguousTimeError, TimeOptions } from "@acrewatt/formats/readings
 import { createTimestampParser, type DateOrder } from "@acrewatt/formats/readings/timestamp-text"
 import { tz, tzOffset } from "@date-fns/tz"
 import { format } from "date-fns"
-import { compact, uniqBy } from "es-toolkit"
+import { compact, uniq, uniqBy } from "es-toolkit"
 import { formatCount } from "@/lib/format-number"
 import type { SelectOption } from "./select-field"
 
@@ -55,15 +55,16 @@ export function buildTimeQuestion(
   }
 }
 
-/** Returns the first and last date of the file under `dateOrder`. */
+/** Returns the dates of the first and last row under `dateOrder`. */
 function describeSpan({ table, layout }: ReadingTable, dateOrder: DateOrder): string {
   const parseTimestamp = createTimestampParser()
   const timestamps = compact([table.rows[0], table.rows.at(-1)]).map((row) =>
     parseTimestamp(getTimestampText(row, layout)),
   )
-  return compact(timestamps)
-    .map(({ dateMs }) => format(dateMs[dateOrder], "d MMM yyyy", { in: tz("UTC") }))
-    .join(" to ")
+  const dates = compact(timestamps).map(({ dateMs }) =>
+    format(dateMs[dateOrder], "d MMM yyyy", { in: tz("UTC") }),
+  )
+  return uniq(dates).join(" to ")
 }
 
 function listTimeZoneOptions(plantZone: string, nowMs: number): SelectOption<TimeOptions>[] {

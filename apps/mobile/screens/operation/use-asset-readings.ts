@@ -26,7 +26,8 @@ interface PeriodDownload {
 export interface AssetReadings {
   status: "ready" | "stale" | "loading" | "unavailable"
   dailyValues: DailyAggregates
-  dailyEnergy: DailyAggregates
+  /** Null until the phone has every year of the range, since a partial total would mislead. */
+  dailyEnergy: DailyAggregates | null
   /** Every reading of the month. Read only for a range of one day. */
   monthBlocks: PeriodBlocks | undefined
   reload: () => void
@@ -81,7 +82,8 @@ export function useAssetReadings(
 
   const downloads = [first, second, month]
   return {
-    ...aggregates,
+    dailyValues: aggregates.dailyValues,
+    dailyEnergy: first.isMissing || second.isMissing ? null : aggregates.dailyEnergy,
     status: getStatus(downloads),
     monthBlocks: month.blocks,
     reload: () => downloads.forEach(({ reload }) => reload()),

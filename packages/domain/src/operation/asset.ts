@@ -14,6 +14,14 @@ export const ASSET_TYPE_LABELS: Record<AssetType, string> = {
   met_mast: "Met mast",
 }
 
+/** The built-in inspection template for each type. */
+export const INSPECTION_TEMPLATE_IDS: Record<AssetType, string> = {
+  turbine: "turbine-inspection",
+  inverter_block: "solar-inspection",
+  substation: "equipment-inspection",
+  met_mast: "equipment-inspection",
+}
+
 /** firestore.rules repeats this limit. */
 export const MAX_ASSET_LABEL_LENGTH = 80
 

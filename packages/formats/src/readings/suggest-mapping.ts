@@ -1,6 +1,6 @@
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import { type Metric, METRIC_DEFINITIONS, type MetricUnit } from "@acrewatt/domain/operation/metric"
-import { deburr, maxBy, uniqBy } from "es-toolkit"
+import { deburr, maxBy, memoize, uniqBy } from "es-toolkit"
 import type { ReadingTable } from "./reading-layout"
 
 type NamedAsset = Pick<Asset, "id" | "label">
@@ -29,14 +29,14 @@ const SECONDARY_COLUMN_PATTERN =
   /\b(min(imum)?|max(imum)?|std(ev|dev)?|sd|standard|gust|dc|reactive|apparent|factor|theoretical|potential|expected|lost|setpoint|limit|rated|curve)\b/
 
 /** Lower-case words and numbers, so that `WTG-07` and `wtg 7` compare equal. */
-function toWords(text: string): string {
+const toWords = memoize((text: string): string => {
   const words = deburr(text)
     .replace(/([a-z]{2})([A-Z])/g, "$1 $2")
     .toLowerCase()
     .replace("²", "2")
     .match(/\d+|[^\d\s!-/:-@[-`{-~°]+/g)
   return (words ?? []).map((word) => word.replace(/^0+(?=\d)/, "")).join(" ")
-}
+})
 
 function includesWords(text: string, part: string): boolean {
   return ` ${toWords(text)} `.includes(` ${toWords(part)} `)
