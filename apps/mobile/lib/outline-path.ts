@@ -6,9 +6,12 @@ import type { Position } from "geojson"
 /** The share of the square that the longer side of the outline fills. */
 const FILL_RATIO = 0.66
 
-/** Returns SVG path data that centres `geometry`, north up, in a square with sides of `size`. */
-export function buildOutlinePath(geometry: AreaGeometry, size: number): string {
-  const bounds = getBoundingBox(geometry)
+/** Returns SVG path data of `geometry`, north up, with `bounds` centred in a square of `size`. */
+export function buildOutlinePath(
+  geometry: AreaGeometry,
+  size: number,
+  bounds = getBoundingBox(geometry),
+): string {
   const [west, south, east, north] = bounds
   const center = getBoundingBoxCenter(bounds)
   const longitudeScale = Math.cos((center.latitude * Math.PI) / 180)

@@ -2,9 +2,13 @@ import { useNavigation } from "@react-navigation/native"
 import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { IconButton } from "./icon-button"
 import { Text } from "./text"
+
+/** Room for two buttons on each side, so that the title stays centred. */
+const BUTTONS_WIDTH = 192
+const MAX_TITLE_WIDTH = 480
 
 interface ScreenHeaderProps {
   title: string
@@ -38,10 +42,11 @@ export function ScreenHeader({
   leading = <BackButton />,
   trailing,
 }: ScreenHeaderProps): ReactNode {
+  const maxTitleWidth = Math.min(useWindowDimensions().width - BUTTONS_WIDTH, MAX_TITLE_WIDTH)
   return (
     <View className="min-h-14 flex-row items-center px-1">
       <View className="min-w-12 grow basis-0 flex-row">{leading}</View>
-      <View className="max-w-[54%] items-center py-1">
+      <View className="shrink items-center py-1" style={{ maxWidth: maxTitleWidth }}>
         <Text role="heading" numberOfLines={1} className="text-lg leading-6 font-bold">
           {title}
         </Text>

@@ -6,6 +6,9 @@ import { playSelectionHaptic } from "@/lib/haptics"
 import { Icon } from "./icon"
 import { ListRow, type ListRowProps } from "./list-row"
 
+/** react-native-web ignores `thumbColor` while a switch is on. */
+const BROWSER_SWITCH_PROPS = { activeThumbColor: "white" }
+
 interface ToggleRowProps extends Omit<ListRowProps, "onPress"> {
   isChecked: boolean
   onChange: (isChecked: boolean) => void
@@ -27,6 +30,7 @@ export function SwitchRow({
       thumbColorClassName="accent-white"
       trackColorOnClassName="accent-success"
       trackColorOffClassName="accent-input"
+      {...BROWSER_SWITCH_PROPS}
     />
   )
   return <ListRow {...rowProps} trailing={control} />
