@@ -21,7 +21,7 @@ test("site screening", async ({ app, demo, captureScreen }) => {
 
   await app.pressButton("Add a home")
   await captureScreen("site-add-home")
-  await app.pressButton("Close")
+  await app.pressButton("Cancel")
 
   await app.pressButton(/^Weights/)
   await app.getField("Wind speed weight").fill("4")

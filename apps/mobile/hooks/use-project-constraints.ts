@@ -1,8 +1,10 @@
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { noop } from "es-toolkit"
-import { useEffect, useMemo } from "react"
+import { useCallback, useEffect, useMemo } from "react"
 import { useStore } from "zustand"
+import { getRetryDelayMs } from "@/sync/backoff"
 import { getRegionDataStore } from "@/sync/region-data"
 import { combineConstraints } from "@/sync/site-assessments"
 import { useDocuments, useProject } from "./use-documents"
@@ -24,12 +26,20 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
   const layers = useDocuments(projectId, "constraintLayers")
   const { status, connectionCount } = useStore(workspace.connection)
   const store = useMemo(() => getRegionDataStore(workspace, projectId), [workspace, projectId])
-  const { isRead, data, error } = useStore(store)
+  const { isRead, data, error, failureCount } = useStore(store)
 
-  useEffect(() => {
+  const refreshData = useCallback(() => {
     // The store keeps the error.
     if (boundary && status === "online") store.refreshData(getBoundingBox(boundary)).catch(noop)
-  }, [store, boundary, status, connectionCount])
+  }, [store, boundary, status])
+
+  useEffect(() => refreshData(), [refreshData, connectionCount])
+
+  useEffect(() => {
+    if (failureCount === 0 || error instanceof UserFacingError) return
+    const timer = setTimeout(refreshData, getRetryDelayMs(failureCount))
+    return () => clearTimeout(timer)
+  }, [refreshData, failureCount, error])
 
   const regionConstraints = data?.constraints
   const constraints = useMemo(

@@ -30,6 +30,8 @@ interface RegionDataState {
   data: RegionData | null
   /** The failure of the last download. */
   error: unknown
+  /** The number of downloads that have failed in a row. */
+  failureCount: number
 }
 
 /** The phone's copy of the region data around one project. */
@@ -44,7 +46,12 @@ function createRegionDataStore(
   { services, downloads, clock }: SyncContext,
   projectId: string,
 ): RegionDataStore {
-  const store = createStore<RegionDataState>(() => ({ isRead: false, data: null, error: null }))
+  const store = createStore<RegionDataState>(() => ({
+    isRead: false,
+    data: null,
+    error: null,
+    failureCount: 0,
+  }))
   const runSerially = pLimit(1)
   const initialRead = downloads
     .readValue<RegionData>(projectId, DOWNLOAD_KEY)
@@ -84,15 +91,25 @@ function createRegionDataStore(
     if (isCurrent) return
     try {
       const data = await downloadData(boundingBox, stored)
-      store.setState({ data, error: null })
+      store.setState({ data, error: null, failureCount: 0 })
       await downloads.writeValue(projectId, DOWNLOAD_KEY, data)
     } catch (error) {
-      store.setState({ error })
+      store.setState(({ failureCount }) => ({ error, failureCount: failureCount + 1 }))
       throw error
     }
   }
 
-  return { ...store, readData, refreshData: (...args) => runSerially(refreshData, ...args) }
+  /** Several screens ask at once. Those queued behind a failure share it instead of retrying. */
+  function queueRefresh(boundingBox: BoundingBox, maxAgeMs?: number): Promise<void> {
+    const { failureCount } = store.getState()
+    return runSerially(() => {
+      const state = store.getState()
+      if (state.failureCount > failureCount) throw state.error
+      return refreshData(boundingBox, maxAgeMs)
+    })
+  }
+
+  return { ...store, readData, refreshData: queueRefresh }
 }
 
 /** Only the most recent project's data is retained, since it can take tens of megabytes. */

@@ -10,7 +10,7 @@ import {
   type SiteAssessment,
 } from "@acrewatt/domain/screening/site-assessment"
 import { useNavigation } from "@react-navigation/native"
-import { maxBy } from "es-toolkit"
+import { compact, maxBy } from "es-toolkit"
 import Check from "lucide-react-native/icons/check"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
@@ -19,9 +19,10 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { cn } from "@/lib/cn"
+import { formatNumber } from "@/lib/format-number"
 import { formatArea, formatCapacity } from "@/lib/units"
 import { listDataGaps } from "./constraint-display"
-import { formatMetric } from "./metric-display"
+import { getMetricUnit } from "./metric-display"
 import { ScoreBadge } from "./score-badge"
 
 interface ComparisonCell {
@@ -46,7 +47,7 @@ function ComparisonRow({ label, cells }: { label: string; cells: ComparisonCell[
             <View key={index} className="flex-1 flex-row items-center gap-1">
               <Text
                 className={cn(
-                  "shrink text-sm font-medium tabular-nums",
+                  "shrink font-medium tabular-nums",
                   isBest && "font-bold text-success-text",
                 )}
               >
@@ -116,8 +117,9 @@ export function ComparisonTable({
   function buildMetricCell({ breakdown }: SiteAssessment, key: MetricKey): ComparisonCell {
     const value = breakdown.find((metric) => metric.key === key)?.value ?? null
     const { best, worst } = METRIC_SCALES[key]
+    const { factor, fractionDigitCount } = getMetricUnit(key, unitSystem)
     return {
-      text: formatMetric(key, value, unitSystem),
+      text: value === null ? "No data" : formatNumber(value * factor, fractionDigitCount),
       rankValue: value && value * Math.sign(best - worst),
     }
   }
@@ -150,7 +152,7 @@ export function ComparisonTable({
       {listMetricKeys(technology).map((key) => (
         <ComparisonRow
           key={key}
-          label={METRIC_LABELS[key]}
+          label={compact([METRIC_LABELS[key], getMetricUnit(key, unitSystem).symbol]).join(", ")}
           cells={assessments.map((assessment) => buildMetricCell(assessment, key))}
         />
       ))}

@@ -14,7 +14,6 @@ import {
   RASTER_KINDS,
   type RasterKind,
 } from "@acrewatt/domain/screening/constraints"
-import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { uniq } from "es-toolkit"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
@@ -28,6 +27,7 @@ import { ListSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useProjectConstraints } from "@/hooks/use-project-constraints"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { getErrorMessage } from "@/lib/error-message"
 import { formatDate } from "@/lib/format-date"
 import { showToast } from "@/lib/toast"
 import { downloadRegionData } from "@/sync/region-data"
@@ -75,8 +75,8 @@ export function RegionSources({ project }: { project: Project }): ReactNode {
           tone="warning"
           icon={CloudOff}
           message={
-            downloadError instanceof UserFacingError
-              ? downloadError.message
+            downloadError
+              ? getErrorMessage(downloadError)
               : "Not on this phone yet. It downloads when you have a connection."
           }
         />

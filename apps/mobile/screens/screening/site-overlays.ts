@@ -64,14 +64,20 @@ function createTurbineOverlay(positions: GeoPoint[], colors: ThemeColors): MapOv
     data: createOverlayData(positions.map((point) => ({ geometry: toPointGeometry(point) }))),
     layers: [
       {
-        id: "site-turbines-point",
+        id: "site-turbines-rotor",
         type: "circle",
         paint: {
-          "circle-radius": 4,
-          "circle-color": colors.background,
+          "circle-radius": 8,
+          "circle-color": colors.foreground,
+          "circle-opacity": 0.15,
           "circle-stroke-color": colors.foreground,
-          "circle-stroke-width": 2,
+          "circle-stroke-width": 1,
         },
+      },
+      {
+        id: "site-turbines-tower",
+        type: "circle",
+        paint: { "circle-radius": 2.5, "circle-color": colors.foreground },
       },
     ],
   }

@@ -18,6 +18,7 @@ import { resolveMetrics } from "@acrewatt/domain/screening/site-assessment"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { maxBy } from "es-toolkit"
+import CircleDot from "lucide-react-native/icons/circle-dot"
 import Scale from "lucide-react-native/icons/scale"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
@@ -70,6 +71,7 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
   // The stored metrics stand in until the phone has computed its own.
   const { metrics, metricSources } = assessment ?? resolveMetrics(site)
   const siteScore = scoreSite(metrics, site.weights ?? settings.weights, project.technology)
+  const turbineCount = assessment?.turbinePositions.length
   const openMetric = siteScore.breakdown.find(({ key }) => key === openMetricKey)
 
   function openBuildableArea(): void {
@@ -101,6 +103,13 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
                 <SyncBadge projectId={project.id} collection="sites" id={site.id} />
               </View>
             </View>
+            {turbineCount ? (
+              <Chip
+                label={formatCount(turbineCount, "turbine")}
+                icon={CircleDot}
+                className="pointer-events-none absolute bottom-2 left-2 bg-card"
+              />
+            ) : null}
           </View>
           {assessment || siteScore.score !== null ? (
             <>
@@ -141,7 +150,7 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
             <ListRow
               key={type}
               title={type === "wind" ? "Setbacks and turbines" : "Setbacks and array"}
-              subtitle={describeAssumptions(type, settings, assessment?.turbinePositions.length)}
+              subtitle={describeAssumptions(type, settings, turbineCount)}
               leading={<IconTile icon={TECHNOLOGY_ICONS[type]} />}
               onPress={() => navigation.navigate("BuildableArea", { ...routeParams, type })}
             />
