@@ -38,25 +38,38 @@ function DocumentList({ mediaItems }: { mediaItems: MediaItem[] }): ReactNode {
   )
 }
 
-interface AnswerValueProps {
+interface AnswerRowProps {
   field: TemplateField
   value: FieldValue
   mediaItems: MediaItem[]
 }
 
-function AnswerValue({ field, value, mediaItems }: AnswerValueProps): ReactNode {
+function AnswerRow({ field, value, mediaItems }: AnswerRowProps): ReactNode {
+  const label = (
+    <Text variant="secondary" className="max-w-full">
+      {field.label}
+    </Text>
+  )
   const files = mediaItems.filter(({ id }) => toAnswerList(value).includes(id))
-  if (files.length > 0) {
-    return field.type === "document" ? (
-      <DocumentList mediaItems={files} />
-    ) : (
-      <MediaGrid mediaItems={files} />
+  const FileList = field.type === "document" ? DocumentList : MediaGrid
+
+  if (files.length > 0 || isSignatureAnswer(value)) {
+    return (
+      <View className="gap-2 border-t border-border py-3">
+        {label}
+        {isSignatureAnswer(value) ? (
+          <SignatureImage signature={value} />
+        ) : (
+          <FileList mediaItems={files} />
+        )}
+      </View>
     )
   }
-  if (isSignatureAnswer(value)) return <SignatureImage signature={value} />
+  // A short answer sits beside its label, and a long one wraps beneath it.
   return (
-    <View className="flex-row flex-wrap items-center gap-2">
-      <Text selectable className="shrink">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-6 gap-y-1 border-t border-border py-3">
+      {label}
+      <Text selectable className="max-w-full font-medium">
         {formatAnswer(field, value)}
       </Text>
       {isLocationAnswer(value) && <AccuracyChip location={value} />}
@@ -77,16 +90,11 @@ export function RecordAnswers({ fields, values, mediaItems }: RecordAnswersProps
     .map(({ label }) => label)
 
   return (
-    <View className="gap-4">
+    <View>
       {visibleFields.map((field) => {
         const value = values[field.key]
         if (value === undefined) return null
-        return (
-          <View key={field.key} className="gap-1">
-            <Text variant="secondary">{field.label}</Text>
-            <AnswerValue field={field} value={value} mediaItems={mediaItems} />
-          </View>
-        )
+        return <AnswerRow key={field.key} field={field} value={value} mediaItems={mediaItems} />
       })}
       {blankLabels.length > 0 && (
         <Text variant="caption">{`Not answered: ${blankLabels.join(" · ")}`}</Text>

@@ -11,7 +11,7 @@ const SCOPE_OPTIONS = toPillOptions({ all: "All", mine: "Mine" })
 export function RecordFilterBar({ filter }: { filter: RecordFilter }): ReactNode {
   const { scope, status, statusCounts, setParams } = filter
   const statusOptions = RECORD_STATUSES.filter(
-    (value) => statusCounts[value] > 0 || value === status,
+    (value) => statusCounts[value] > 0 || [status, "submitted", "reviewed"].includes(value),
   ).map((value) => ({
     value,
     label: `${RECORD_STATUS_LABELS[value]} · ${formatNumber(statusCounts[value])}`,

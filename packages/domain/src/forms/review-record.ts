@@ -7,11 +7,9 @@ import { findTemplate } from "./template-catalog"
 
 const MAX_COMMENT_LENGTH = 2000
 
-/** A correction request needs a comment. */
 export const reviewCommentSchema = Joi.string()
   .trim()
   .max(MAX_COMMENT_LENGTH)
-  .when("outcome", { not: "accepted", otherwise: Joi.allow("") })
   .messages({
     "string.empty": "Say what needs correcting",
     "string.max": `Use at most ${MAX_COMMENT_LENGTH} characters`,
@@ -30,7 +28,10 @@ export const reviewRecord: Transition<ReviewInput> = {
     recordId: idSchema,
     templateId: idSchema,
     outcome: Joi.valid("accepted", "correction_requested"),
-    comment: reviewCommentSchema,
+    comment: reviewCommentSchema.when("outcome", {
+      is: "correction_requested",
+      otherwise: Joi.allow(""),
+    }),
   }),
   listQueries: ({ recordId, templateId }) => [
     { collection: "records", id: recordId },

@@ -1,0 +1,30 @@
+import { expect, test } from "vitest"
+import { formatDayTitle, formatSiteTime, insertDayHeaders } from "./day-groups"
+
+test("puts a header with the record count before each day", () => {
+  const entries = [
+    { id: "c", recordDate: "2027-01-08" },
+    { id: "b", recordDate: "2027-01-08" },
+    { id: "a", recordDate: "2027-01-06" },
+  ]
+
+  expect(insertDayHeaders(entries)).toMatchObject([
+    { date: "2027-01-08", recordCount: 2 },
+    { id: "c" },
+    { id: "b" },
+    { date: "2027-01-06", recordCount: 1 },
+    { id: "a" },
+  ])
+})
+
+test.each([
+  ["2025-03-10", "Today"],
+  ["2025-03-09", "Yesterday"],
+  ["2025-03-03", "Monday 3 Mar 2025"],
+])("titles %s as %s", (date, expectedTitle) => {
+  expect(formatDayTitle(date, "2025-03-10")).toBe(expectedTitle)
+})
+
+test("shows the time in the project's time zone", () => {
+  expect(formatSiteTime(Date.parse("2027-01-08T00:30+13:00"), "Pacific/Auckland")).toBe("00:30")
+})

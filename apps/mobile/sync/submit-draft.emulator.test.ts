@@ -1,0 +1,221 @@
+import { randomUUID } from "node:crypto"
+import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
+import { range } from "es-toolkit"
+import { expect, test } from "vitest"
+import { createDraft } from "@/lib/drafts"
+import { getMediaDirectory } from "@/stores/local-paths"
+import { startProjectClient } from "@/test-support/project-client"
+import { startTestClient, waitUntil } from "@/test-support/test-client"
+import { seedParcel } from "../../../dev/seed/land/seed-parcel"
+import { createAttachment } from "./attachments"
+import { deleteDraft, submitDraft } from "./submit-draft"
+import { getUploadSummary } from "./upload-status"
+
+async function saveDraft(
+  client,
+  projectId,
+  templateId,
+  { photoCount = 0, answers, ...fields } = {},
+) {
+  const { files, view, userId, drafts } = client.workspace
+  const project = view.getDocument(projectId, "projects", projectId)
+  const template = findTemplate([], { templateId, templateVersion: 1 })
+  const context = {
+    files,
+    project,
+    createId: randomUUID,
+    getTimeMs: Date.now,
+    encodePreview: async () => new Uint8Array(8),
+  }
+  const file = {
+    uri: "memory://picked",
+    fileName: "photo.jpg",
+    mimeType: "image/jpeg",
+    sizeBytes: null,
+  }
+  await client.fileSystem.writeFile("picked", "pixels")
+  const attachments = await Promise.all(
+    range(photoCount).map(() => createAttachment(context, file, "photo")),
+  )
+  const draft = createDraft(project, template, {
+    id: randomUUID(),
+    authorId: userId,
+    createdAt: Date.now(),
+    attachments,
+    answers: { photos: attachments.map(({ id }) => id), ...answers },
+    ...fields,
+  })
+  await drafts.saveItem(draft)
+  return { draft, submit: () => submitDraft(client.workspace, draft, template) }
+}
+
+async function fileRecord(client, projectId, templateId, fields) {
+  const { draft, submit } = await saveDraft(client, projectId, templateId, fields)
+  await submit()
+  await client.waitUntilSynced()
+  return draft.id
+}
+
+async function addParcel(client, scope, createdBy) {
+  const parcelId = await seedParcel(scope, { createdBy })
+  await waitUntil(() => client.workspace.view.getDocument(scope.projectId, "parcels", parcelId))
+  return parcelId
+}
+
+test("raises one issue from an issue report and its correction", async () => {
+  const { client, projectId, listServerDocuments } = await startProjectClient("contractor")
+  const answers = { title: "Loose bolt", priority: "High" }
+
+  const recordId = await fileRecord(client, projectId, "issue-report", { answers })
+  await fileRecord(client, projectId, "issue-report", { answers, correctsRecordId: recordId })
+
+  expect(await listServerDocuments("issues")).toMatchObject([
+    { title: "Loose bolt", priority: "high", recordId },
+  ])
+})
+
+test("files a lease form on a colleague's parcel without changing the parcel", async () => {
+  const { client, members, scope, projectId, listServerDocuments } =
+    await startProjectClient("landman")
+  const parcelId = await addParcel(client, scope, members.admin.id)
+
+  await fileRecord(client, projectId, "lease", { parcelId, answers: { leaseStatus: "Signed" } })
+
+  expect(await listServerDocuments("records")).toHaveLength(1)
+  expect(await listServerDocuments("parcels")).toMatchObject([{ leaseStatus: "unknown" }])
+})
+
+test("does not revert a signed lease when an earlier form is corrected", async () => {
+  const { client, members, scope, projectId, listServerDocuments } =
+    await startProjectClient("landman")
+  const parcelId = await addParcel(client, scope, members.landman.id)
+  const earlierForm = { parcelId, answers: { leaseStatus: "Negotiating" } }
+  const correctsRecordId = await fileRecord(client, projectId, "lease", earlierForm)
+  await fileRecord(client, projectId, "lease", { parcelId, answers: { leaseStatus: "Signed" } })
+
+  await fileRecord(client, projectId, "lease", { ...earlierForm, correctsRecordId })
+
+  expect(await listServerDocuments("parcels")).toMatchObject([{ leaseStatus: "signed" }])
+})
+
+// The file operations are: mark the draft, remove its older file, queue the lease, queue the record.
+test.each([1, 2, 3, 4])(
+  "completes a submission that is terminated after %d file operations",
+  async (operationCount) => {
+    let remainingCount = Infinity
+    let reportTermination
+    const termination = new Promise((resolve) => (reportTermination = resolve))
+    const limitOperation =
+      (operation) =>
+      (...args) => {
+        if (remainingCount-- > 0) return operation(...args)
+        reportTermination()
+        return new Promise(() => {})
+      }
+    const { client, members, scope, projectId, listServerDocuments } = await startProjectClient(
+      "landman",
+      {
+        overrideServices: ({ fileSystem }) => ({
+          fileSystem: {
+            ...fileSystem,
+            writeFile: limitOperation(fileSystem.writeFile),
+            removePath: limitOperation(fileSystem.removePath),
+          },
+        }),
+      },
+    )
+    const parcelId = await addParcel(client, scope, members.landman.id)
+    const { submit } = await saveDraft(client, projectId, "lease", {
+      parcelId,
+      photoCount: 2,
+      answers: { leaseStatus: "Signed" },
+    })
+    client.goOffline()
+    await client.restartApp()
+
+    remainingCount = operationCount
+    void submit()
+    await termination
+    remainingCount = Infinity
+    await client.restartApp()
+    client.goOnline()
+    await client.waitUntilSynced()
+
+    expect(client.workspace.drafts.listItems()).toEqual([])
+    expect(await listServerDocuments("records")).toHaveLength(1)
+    expect(await listServerDocuments("media")).toMatchObject([
+      { uploadState: "done" },
+      { uploadState: "done" },
+    ])
+    expect(await listServerDocuments("parcels")).toMatchObject([{ leaseStatus: "signed" }])
+  },
+)
+
+test("queues nothing again for a draft that outlived the upload of its record", async () => {
+  const { client, projectId } = await startProjectClient("surveyor")
+  const { draft, submit } = await saveDraft(client, projectId, "site-survey", { photoCount: 1 })
+  await submit()
+  await client.waitUntilSynced()
+  await client.workspace.drafts.saveItem({ ...draft, submissionId: "interrupted" })
+
+  client.goOffline()
+  await client.restartApp()
+
+  expect(client.workspace.drafts.listItems()).toEqual([])
+  expect(client.workspace.mutations.listItems()).toEqual([])
+})
+
+test("shows 4 of 20 to author and reviewer when the link drops, and then sends each photo once", async () => {
+  const sentKeys = []
+  let maxSentCount = 4
+  const { client, members, projectId } = await startProjectClient("surveyor", {
+    overrideServices: ({ mediaStore }) => ({
+      mediaStore: {
+        ...mediaStore,
+        async put(key) {
+          if (sentKeys.length >= maxSentCount) throw new Error("Connection lost")
+          sentKeys.push(key)
+        },
+      },
+    }),
+  })
+  const reviewer = await startTestClient(members.admin)
+  await reviewer.openScope(projectId)
+  const getSummary = ({ workspace }) =>
+    getUploadSummary(workspace, workspace.view.listDocuments(projectId, "media"))
+
+  await (await saveDraft(client, projectId, "site-survey", { photoCount: 20 })).submit()
+  await waitUntil(() => client.workspace.uploadRunner.getState().failures.size === 16)
+  await waitUntil(() =>
+    [client, reviewer].every((viewer) => getSummary(viewer).uploadedCount === 4),
+  )
+
+  expect(getSummary(client)).toMatchObject({ status: "failed", fileCount: 20 })
+  expect(getSummary(reviewer)).toMatchObject({ status: "onOtherDevice", fileCount: 20 })
+
+  maxSentCount = Infinity
+  await client.workspace.connection.reconnect()
+  await waitUntil(() => getSummary(reviewer).uploadedCount === 20)
+
+  expect(sentKeys).toHaveLength(20)
+})
+
+test("marks an original as on this phone only in a build without a MediaStore", async () => {
+  const { client, projectId } = await startProjectClient("surveyor", {
+    overrideServices: () => ({ mediaStore: null }),
+  })
+
+  await fileRecord(client, projectId, "site-survey", { photoCount: 1 })
+
+  const mediaItems = client.workspace.view.listDocuments(projectId, "media")
+  expect(getUploadSummary(client.workspace, mediaItems).status).toBe("localOnly")
+})
+
+test("removes the files of a deleted draft", async () => {
+  const { client, projectId } = await startProjectClient("surveyor")
+  const { draft } = await saveDraft(client, projectId, "site-survey", { photoCount: 2 })
+
+  await deleteDraft(client.workspace, draft)
+
+  expect(await client.workspace.files.listNames(getMediaDirectory(projectId))).toEqual([])
+})

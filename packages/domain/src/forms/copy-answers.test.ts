@@ -1,0 +1,59 @@
+import { expect, test } from "vitest"
+import { findPreviousRecord, getCorrectionAnswers, getRepeatableAnswers } from "./copy-answers"
+import { findTemplate } from "./template-catalog"
+
+const DAILY_REPORT = findTemplate([], {
+  templateId: "daily-construction-report",
+  templateVersion: 1,
+})
+const VISIT = findTemplate([], { templateId: "landowner-visit", templateVersion: 1 })
+const SIGNATURE = { path: "M0 0L9 9", width: 600, height: 340 }
+
+test("finds the author's latest record of the template", () => {
+  const records = [
+    { templateId: DAILY_REPORT.templateId, authorId: "luis", createdAt: 1 },
+    { templateId: DAILY_REPORT.templateId, authorId: "luis", createdAt: 2 },
+    { templateId: DAILY_REPORT.templateId, authorId: "priya", createdAt: 3 },
+  ]
+
+  expect(findPreviousRecord(records, DAILY_REPORT, { authorId: "luis" })).toBe(records[1])
+})
+
+test("does not offer a visit to another parcel as the previous report", () => {
+  const records = [
+    { templateId: VISIT.templateId, authorId: "ray", parcelId: "north", createdAt: 1 },
+  ]
+
+  expect(findPreviousRecord(records, VISIT, { authorId: "ray", parcelId: "south" })).toBeUndefined()
+})
+
+test("repeats the crew and the activities", () => {
+  const previous = { crewCount: 42, activities: ["Piles"] }
+
+  expect(getRepeatableAnswers(DAILY_REPORT, previous)).toEqual(previous)
+})
+
+test("does not repeat an incident, photos or a signature", () => {
+  const previous = {
+    hadIncident: true,
+    incidentDetails: "Cut hand",
+    photos: ["photo"],
+    signature: SIGNATURE,
+  }
+
+  expect(getRepeatableAnswers(DAILY_REPORT, previous)).toEqual({})
+})
+
+test("does not repeat a lease status", () => {
+  expect(getRepeatableAnswers(VISIT, { leaseStatus: "Contacted" })).toEqual({})
+})
+
+test("does not repeat an option that the template no longer offers", () => {
+  expect(getRepeatableAnswers(DAILY_REPORT, { weather: "Fog" })).toEqual({})
+})
+
+test("starts a correction with every answer but the signature", () => {
+  const answers = { crewCount: 42, hadIncident: false, photos: ["photo"] }
+
+  expect(getCorrectionAnswers(DAILY_REPORT, { ...answers, signature: SIGNATURE })).toEqual(answers)
+})
