@@ -42,7 +42,7 @@ export const ISSUE_DEFINITIONS: IssueDefinition[] = [
     comments: [["surveyor", "Reset from the witness ties, and the corner record is filed."]],
   },
   {
-    id: "issue-silt-fence", projectId: willowFlats.id, position: [7.1, -9.5], priority: "high", status: "ready_for_review",
+    id: "issue-silt-fence", projectId: willowFlats.id, position: [7.55, -9.5], priority: "high", status: "ready_for_review",
     title: "Silt fence down at the south outfall",
     description: "About 30 m was flattened by runoff and sediment has reached the road ditch. The stormwater permit allows seven days for the repair.",
     reporter: "owner", assignee: "contractor", ageDays: 5, dueInDays: 2, photos: ["construction", "wetland"],

@@ -1,6 +1,8 @@
 import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import type { DocumentFields } from "@acrewatt/domain/sync/document-write"
 import { toGeoPoint } from "@acrewatt/geo/positions"
+import { tz } from "@date-fns/tz"
+import { addMinutes, startOfDay } from "date-fns"
 import { pick } from "es-toolkit"
 import { COUNTY_TIME_ZONE, toCountyPosition } from "../demo-projects"
 import { getTimeDaysAgo } from "../demo-values"
@@ -9,12 +11,17 @@ import type { SeededOrganization } from "../seed-organization"
 import { ISSUE_DEFINITIONS, type IssueDefinition } from "./demo-issue-definitions"
 
 const MAX_WORK_DURATION_DAYS = 14
+const WORKDAY_START_MINUTE = 8 * 60
+const WORK_SPAN_MINUTES = 7 * 60
 
 type DemoIssue = DocumentFields<"issues"> & { id: string }
 
 /** Returns the instant at `fraction` (0 to 1) of the work on an issue. */
 export function getWorkTime({ ageDays }: IssueDefinition, fraction: number): number {
-  return getTimeDaysAgo(ageDays - fraction * Math.min(ageDays, MAX_WORK_DURATION_DAYS))
+  const elapsedDays = Math.floor(fraction * Math.min(ageDays, MAX_WORK_DURATION_DAYS))
+  const dayStart = startOfDay(getTimeDaysAgo(ageDays - elapsedDays), { in: tz(COUNTY_TIME_ZONE) })
+  const minuteOfDay = WORKDAY_START_MINUTE + ((ageDays * 37) % 120) + fraction * WORK_SPAN_MINUTES
+  return addMinutes(dayStart, Math.round(minuteOfDay)).getTime()
 }
 
 function resolvePosition(

@@ -8,15 +8,24 @@ import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useWorkspace } from "@/hooks/use-workspace"
 
+interface CommentFieldProps {
+  issue: Issue
+  onDraftChange: (hasDraft: boolean) => void
+}
+
 export function CommentField({
   issue: { id: issueId, projectId, title },
-}: {
-  issue: Issue
-}): ReactNode {
+  onDraftChange,
+}: CommentFieldProps): ReactNode {
   const { writer, clock, userId, services } = useWorkspace()
   const [input, setInput] = useState("")
   const text = input.trim()
   useDiscardPrompt(text !== "")
+
+  function changeInput(value: string): void {
+    setInput(value)
+    onDraftChange(value.trim() !== "")
+  }
 
   const postComment = useAction(async () => {
     const comment = { projectId, issueId, text, createdBy: userId, createdAt: clock.getTimeMs() }
@@ -25,14 +34,14 @@ export function CommentField({
       label: `Comment on “${title}”`,
       writes: [buildCreate("comments", services.createId(), comment)],
     })
-    setInput("")
+    changeInput("")
   })
 
   return (
     <TextField
       label="Add a comment"
       value={input}
-      onChangeText={setInput}
+      onChangeText={changeInput}
       multiline
       maxLength={MAX_ISSUE_TEXT_LENGTH}
       trailing={

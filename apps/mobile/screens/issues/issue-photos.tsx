@@ -64,7 +64,9 @@ export function IssuePhotos({ project, issue }: { project: Project; issue: Issue
         )}
       </MediaGrid>
       {errorMessages.length > 0 && <FieldError message={errorMessages.join("\n")} />}
-      <UploadPanel mediaItems={mediaItems} />
+      {mediaItems.some((media) => media.uploadState !== "done") && (
+        <UploadPanel mediaItems={mediaItems} />
+      )}
       <AddMediaSheet
         type="photo"
         isOpen={isSheetOpen}

@@ -2,7 +2,7 @@ import type { Issue } from "@acrewatt/domain/issues/issue"
 import { canCloseIssue, CLOSE_ACCESS_MESSAGE } from "@acrewatt/domain/issues/set-issue-status"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { IssueChips } from "@/components/land/issue-row"
 import { MissingItemScreen } from "@/components/load-states"
@@ -28,6 +28,8 @@ function IssueDetail({ project, issue }: { project: Project; issue: Issue }): Re
   const today = useToday(project.timeZone)
   const canEdit = useAccess("editIssues").isAllowed
   const canClose = canCloseIssue(useActor(), issue)
+  // The status buttons would ride on the keyboard, where they look like the way to post.
+  const [hasCommentDraft, setHasCommentDraft] = useState(false)
 
   function openMap(): void {
     navigation.navigate("ProjectHome", {
@@ -70,10 +72,10 @@ function IssueDetail({ project, issue }: { project: Project; issue: Issue }): Re
         )}
         <Section title="Activity">
           <IssueActivity issue={issue} />
-          {canEdit && <CommentField issue={issue} />}
+          {canEdit && <CommentField issue={issue} onDraftChange={setHasCommentDraft} />}
         </Section>
       </ScreenScrollView>
-      {canEdit && <IssueStatusBar issue={issue} />}
+      {canEdit && !hasCommentDraft && <IssueStatusBar issue={issue} />}
     </Screen>
   )
 }

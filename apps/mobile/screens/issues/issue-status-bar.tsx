@@ -1,5 +1,6 @@
 import type { Issue, IssueStatus } from "@acrewatt/domain/issues/issue"
 import { canCloseIssue, setIssueStatus } from "@acrewatt/domain/issues/set-issue-status"
+import { delay } from "es-toolkit"
 import type { ReactNode } from "react"
 import { Button, type ButtonProps } from "@/components/ui/button"
 import { BottomBar } from "@/components/ui/screen"
@@ -12,6 +13,9 @@ import { showToast } from "@/lib/toast"
 interface StatusAction extends Pick<ButtonProps, "label" | "variant"> {
   status: IssueStatus
 }
+
+/** The opposite action replaces a pressed button, so the second tap of a double tap would undo it. */
+const DOUBLE_TAP_INTERVAL_MS = 500
 
 const CONFIRMATIONS: Record<IssueStatus, string> = {
   open: "Issue reopened",
@@ -53,6 +57,7 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
     await writer.saveTransition(setIssueStatus, issue.projectId, { issueId: issue.id, status })
     playSuccessHaptic()
     showToast(CONFIRMATIONS[status])
+    await delay(DOUBLE_TAP_INTERVAL_MS)
   })
 
   return (
@@ -61,6 +66,7 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
         <Button
           key={status}
           {...buttonProps}
+          isDisabled={saveStatus.isPending}
           onPress={() => saveStatus.run(status)}
           className="flex-1"
         />

@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit"
 import Joi from "joi"
 import { hasPermission } from "../accounts/permissions"
 import type { Actor } from "../accounts/user"
@@ -42,12 +43,18 @@ export const setIssueStatus: Transition<{ issueId: string; status: IssueStatus }
       summary: describeStatusChange(issue.title, status),
       details: { status },
     }
-    // A request for review from a phone that had not seen the sign-off must not undo it.
+    // A sign-off takes precedence over a request for review, whichever was made or arrives first.
     if (issue.status === "closed" && status === "ready_for_review") {
       return { ...entry, writes: [], isSuperseded: true }
     }
+    const isSignOff = issue.status === "ready_for_review" && status === "closed"
+    const fieldEdits = isSignOff ? omit(issue.fieldEdits, ["status"]) : issue.fieldEdits
 
-    const { update, isSuperseded } = mergeEdits<Pick<Issue, "status">>(issue, { status }, context)
+    const { update, isSuperseded } = mergeEdits<Pick<Issue, "status">>(
+      { ...issue, fieldEdits },
+      { status },
+      context,
+    )
     const isClosed = (update.status ?? issue.status) === "closed"
     const closedAt = isClosed ? (issue.closedAt ?? context.editedAt) : null
     return {

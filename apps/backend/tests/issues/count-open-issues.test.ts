@@ -1,0 +1,65 @@
+import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { beforeAll, expect, test } from "vitest"
+import { seedIssue } from "../../../../dev/seed/issues/seed-issue"
+import { seedDocuments } from "../../../../dev/seed/seed-documents"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
+import { getCollection, readDocument } from "../../src/core/documents"
+import { countOpenIssues } from "../../src/issues/count-open-issues"
+
+let organization
+
+beforeAll(async () => {
+  organization = await seedOrganization()
+})
+
+/** Returns the event of a new issue. */
+async function raiseIssue(scope, status = "open") {
+  const id = await seedIssue(scope, { createdBy: organization.members.admin.id, status })
+  return { params: scope, data: { after: await getCollection(scope, "issues").doc(id).get() } }
+}
+
+/** Returns the event of a further write to the issue of `event`. */
+async function changeIssue({ params, data }, buildWrite) {
+  await seedDocuments(params, [buildWrite(data.after.id)])
+  return { params, data: { before: data.after, after: await data.after.ref.get() } }
+}
+
+async function deliverEvents(scope, events) {
+  for (const event of events) await countOpenIssues.run(event)
+  return (await readDocument(scope, "projects", scope.projectId)).openIssueCount
+}
+
+test("counts every issue that is not closed", async () => {
+  const scope = await seedProject(organization)
+  const events = await Promise.all(
+    ["open", "ready_for_review", "closed"].map((status) => raiseIssue(scope, status)),
+  )
+
+  expect(await deliverEvents(scope, events)).toBe(2)
+})
+
+test("counts an issue once when its event is delivered twice", async () => {
+  const scope = await seedProject(organization)
+  const event = await raiseIssue(scope)
+
+  expect(await deliverEvents(scope, [event, event])).toBe(1)
+})
+
+test.each([
+  ["closing", (id) => buildUpdate("issues", id, { status: "closed" })],
+  ["deletion", (id) => buildDelete("issues", id)],
+])("counts no issue when its %s is delivered before its creation", async (_, buildWrite) => {
+  const scope = await seedProject(organization)
+  const creation = await raiseIssue(scope)
+  const change = await changeIssue(creation, buildWrite)
+
+  expect(await deliverEvents(scope, [change, creation])).toBe(0)
+})
+
+test("leaves a deleted project alone", async () => {
+  const scope = await seedProject(organization)
+  await seedDocuments(scope, [buildDelete("projects", scope.projectId)])
+
+  expect(await deliverEvents(scope, [await raiseIssue(scope)])).toBe(0)
+})

@@ -1,0 +1,114 @@
+import { toGeoPoint } from "@acrewatt/geo/positions"
+import { screen } from "@testing-library/react-native"
+import { Linking } from "react-native"
+import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
+import { nativeMap } from "@/test-support/native-modules/maplibre"
+import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { toCountyPosition } from "../../../../dev/seed/demo-projects"
+import { seedIssue } from "../../../../dev/seed/issues/seed-issue"
+import { seedParcel } from "../../../../dev/seed/land/seed-parcel"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
+
+async function seedEmptyProject() {
+  const organization = await seedOrganization()
+  const scope = await seedProject(organization)
+  return { ...organization.members, scope, projectPath: `/projects/${scope.projectId}` }
+}
+
+async function drawParcel(parcelNumber) {
+  await pressButton("Draw parcel")
+  await nativeMap.waitUntilMounted()
+  // oxfmt-ignore
+  const corners = [[0, 0], [2, 0], [2, 2], [0, 2]]
+  for (const corner of corners) await nativeMap.press(toGeoPoint(toCountyPosition(corner)))
+  await pressButton("Finish")
+  await typeText("Parcel number", parcelNumber)
+  await pressButton("Save parcel")
+}
+
+test("opens a drawn parcel with its area", async () => {
+  const { landman, projectPath } = await seedEmptyProject()
+  await renderApp(landman)
+  await openPath(`${projectPath}/parcels`)
+
+  await drawParcel("7-100")
+
+  expect(await screen.findByText("Parcel 7-100")).toBeOnTheScreen()
+  expect(screen.getByText("400 ha")).toBeOnTheScreen()
+})
+
+test("refuses a parcel number that the project already has", async () => {
+  const { landman, scope, projectPath } = await seedEmptyProject()
+  await seedParcel(scope, { createdBy: landman.id, parcelNumber: "14-A" })
+  await renderApp(landman)
+  await openPath(`${projectPath}/parcels`)
+  await screen.findByText("Parcel 14-A")
+
+  await drawParcel(" 14-a")
+
+  expect(
+    await screen.findByText("This project already has a parcel with this number"),
+  ).toBeOnTheScreen()
+})
+
+test("assigns only the parcels that pass the filter", async () => {
+  const { admin, scope, projectPath } = await seedEmptyProject()
+  await seedParcel(scope, { createdBy: admin.id, ownerRef: "Novak", leaseStatus: "contacted" })
+  await seedParcel(scope, { createdBy: admin.id, ownerRef: "Voss" })
+  await renderApp(admin)
+  await openPath(`${projectPath}/parcels?leaseStatus=contacted`)
+
+  for (const name of ["More actions", "Assign parcels", "Select all", "Assign"])
+    await pressButton(name)
+  await pressControl("radio", /Ray Kowalski/)
+  await pressControl("radio", "All")
+
+  expect(await screen.findByText("Novak · Ray Kowalski")).toBeOnTheScreen()
+  expect(screen.getByText("Voss · Unassigned")).toBeOnTheScreen()
+})
+
+test("dials the number of a saved contact", async () => {
+  const { landman, scope, projectPath } = await seedEmptyProject()
+  const parcelId = await seedParcel(scope, { createdBy: landman.id })
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true)
+  await renderApp(landman)
+  await openPath(`${projectPath}/parcels/${parcelId}`)
+  await pressButton("Add contact")
+  await typeText("Phone", "(308) 555-0142")
+  await pressButton("Save")
+
+  await pressButton(/555-0142/)
+
+  expect(openUrl).toHaveBeenCalledWith("tel:3085550142")
+})
+
+test("lets the reporter change an issue's priority", async () => {
+  const { contractor, scope, projectPath } = await seedEmptyProject()
+  const issueId = await seedIssue(scope, { createdBy: contractor.id })
+  await renderApp(contractor)
+  await openPath(`${projectPath}/issues/${issueId}`)
+
+  await pressButton("More actions")
+  await pressButton("Edit issue")
+  await pressControl("radio", "Critical")
+  await pressButton("Save")
+
+  await screen.findByRole("button", { name: "Close issue" })
+  expect(screen.getByText("Critical")).toBeOnTheScreen()
+})
+
+test("keeps my work from a project that was never downloaded after a restart in airplane mode", async () => {
+  const { admin, contractor, scope } = await seedEmptyProject()
+  await seedIssue(scope, { createdBy: admin.id, assigneeId: contractor.id })
+  const app = await renderApp(contractor)
+  await pressButton("My work")
+  await screen.findByText("Silt fence down")
+
+  setAirplaneMode(true)
+  await app.restartApp()
+  await screen.findByText("Not synced yet")
+  await pressButton("My work")
+
+  expect(await screen.findByText("Silt fence down")).toBeOnTheScreen()
+})

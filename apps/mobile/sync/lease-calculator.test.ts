@@ -1,0 +1,34 @@
+import { EMPTY_CONSTRAINTS } from "@acrewatt/domain/screening/constraints"
+import { DEFAULT_SCREENING_SETTINGS } from "@acrewatt/domain/screening/default-settings"
+import { runToCompletion } from "@acrewatt/geo/computation"
+import { buildRectangle } from "@acrewatt/geo/test-support/local-shapes"
+import { toMerged } from "es-toolkit"
+import { expect, test } from "vitest"
+import { computeLeaseEstimate } from "./lease-calculator"
+
+const BOUNDARY = buildRectangle(-100, -100, 2100, 1100)
+/** Each is 100 ha, or 59 MW of tracking solar. */
+const WEST_SITE = { id: "a", status: "shortlisted", geometry: buildRectangle(0, 0, 1000, 1000) }
+const EAST_SITE = { id: "b", status: "candidate", geometry: buildRectangle(1000, 0, 2000, 1000) }
+
+function getSecuredMw(sites, screening = null) {
+  const project = { technology: "solar", boundary: BOUNDARY, screening }
+  const parcels = [{ id: "parcel", geometry: BOUNDARY, leaseStatus: "signed" }]
+  return runToCompletion(
+    computeLeaseEstimate({ project, sites, parcels, constraints: EMPTY_CONSTRAINTS }),
+  ).securedMw
+}
+
+test("drops the capacity of a site when it is rejected", () => {
+  expect(getSecuredMw([WEST_SITE, EAST_SITE])).toBeCloseTo(118, 1)
+  expect(getSecuredMw([WEST_SITE, { ...EAST_SITE, status: "rejected" }])).toBeCloseTo(59, 1)
+})
+
+test("follows a change of the property-line setback", () => {
+  const screening = toMerged(DEFAULT_SCREENING_SETTINGS, {
+    solar: { setbacksM: { propertyLines: 200 } },
+  })
+
+  expect(getSecuredMw([WEST_SITE])).toBeCloseTo(59, 1)
+  expect(getSecuredMw([WEST_SITE], screening)).toBeCloseTo(0.9 * 0.8 * 59, 1)
+})

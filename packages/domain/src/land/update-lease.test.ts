@@ -1,0 +1,87 @@
+import { expect, test } from "vitest"
+import { NEW_PARCEL_STATE } from "./parcel"
+import { createSharedDocument, MEMBERS } from "./test-support/shared-document"
+import { LEASE_ACCESS_MESSAGE, updateLease } from "./update-lease"
+
+const { admin, landman, surveyor } = MEMBERS
+
+function createParcel(fields = {}) {
+  const { document, applyCall } = createSharedDocument("parcels", {
+    ...NEW_PARCEL_STATE,
+    parcelNumber: "14-220",
+    createdBy: admin.id,
+    assigneeId: landman.id,
+    ...fields,
+  })
+  const applyChanges = (actor, changes, editedAt) =>
+    applyCall(updateLease, actor, { parcelId: document.id, recordId: null, changes }, editedAt)
+  return { parcel: document, applyChanges }
+}
+
+test("refuses a surveyor on a colleague's parcel", () => {
+  const { applyChanges } = createParcel()
+
+  expect(() => applyChanges(surveyor, { leaseStatus: "signed" })).toThrow(LEASE_ACCESS_MESSAGE)
+})
+
+test("lets a surveyor update a parcel that they added", () => {
+  const { parcel, applyChanges } = createParcel({ createdBy: surveyor.id })
+
+  applyChanges(surveyor, { leaseStatus: "signed" })
+
+  expect(parcel.leaseStatus).toBe("signed")
+})
+
+test("applies the other fields of a change whose status lost to a later one", () => {
+  const { parcel, applyChanges } = createParcel()
+  applyChanges(admin, { leaseStatus: "signed" }, 200)
+
+  const result = applyChanges(landman, { leaseStatus: "contacted", accessNotes: "South gate" }, 100)
+
+  expect(parcel).toMatchObject({ leaseStatus: "signed", accessNotes: "South gate" })
+  expect(result.isSuperseded).toBe(true)
+})
+
+test("names the field that lost, where the status was applied", () => {
+  const { applyChanges } = createParcel()
+  applyChanges(admin, { accessNotes: "North gate" }, 200)
+
+  const result = applyChanges(landman, { leaseStatus: "contacted", accessNotes: "South gate" }, 100)
+
+  expect(result).toMatchObject({
+    summary: "Updated the access notes of parcel 14-220",
+    details: { isStatusSuperseded: false },
+  })
+})
+
+test("reports no conflict when a colleague set the same status later", () => {
+  const { applyChanges } = createParcel()
+  applyChanges(admin, { leaseStatus: "signed" }, 200)
+
+  expect(applyChanges(landman, { leaseStatus: "signed" }, 100).isSuperseded).toBe(false)
+})
+
+test("clears the follow-up date on signing", () => {
+  const { parcel, applyChanges } = createParcel({ followUpDate: "2027-01-12" })
+
+  applyChanges(landman, { leaseStatus: "signed" })
+
+  expect(parcel.followUpDate).toBeNull()
+})
+
+test("keeps a follow-up date that is set together with the signing", () => {
+  const { parcel, applyChanges } = createParcel()
+
+  applyChanges(landman, { leaseStatus: "signed", followUpDate: "2027-03-01" })
+
+  expect(parcel.followUpDate).toBe("2027-03-01")
+})
+
+test("keeps a follow-up date that a colleague set after the signing", () => {
+  const { parcel, applyChanges } = createParcel()
+  applyChanges(admin, { followUpDate: "2027-03-01" }, 200)
+
+  applyChanges(landman, { leaseStatus: "signed" }, 100)
+
+  expect(parcel.followUpDate).toBe("2027-03-01")
+})
