@@ -38,9 +38,3 @@ export async function startMailInbox({ isQuiet = false } = {}): Promise<void> {
   await once(smtpServer.listen(BACKEND_PORTS.smtp, DEV_HOST), "listening")
   await once(listingServer.listen(BACKEND_PORTS.inbox, DEV_HOST), "listening")
 }
-
-/** Returns the messages that the running inbox has received for `recipient`, oldest first. */
-export async function listMessages(recipient: string): Promise<MailMessage[]> {
-  const response = await fetch(`${getDevUrl("inbox")}/?to=${encodeURIComponent(recipient)}`)
-  return response.json()
-}

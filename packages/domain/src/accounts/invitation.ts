@@ -24,7 +24,7 @@ export interface InvitationPreview extends Invitee {
 }
 
 /** Returns the bare code of a pasted link, or of a code typed in any case and grouping. */
-export function normalizeInvitationCode(text: string): string {
+function normalizeInvitationCode(text: string): string {
   const code = /join\/([\w-]+)/.exec(text)?.[1] ?? text
   return code
     .toUpperCase()

@@ -3,15 +3,14 @@ import type { Invitee } from "@acrewatt/domain/accounts/invitation"
 import { joiResolver } from "@hookform/resolvers/joi"
 import { useNavigation } from "@react-navigation/native"
 import Joi from "joi"
-import Lock from "lucide-react-native/icons/lock"
 import Send from "lucide-react-native/icons/send"
 import { type ReactNode, useState } from "react"
 import { useController, useForm } from "react-hook-form"
 import { ConnectionNeededBanner } from "@/components/accounts/banners"
 import { EMAIL_FIELD_PROPS } from "@/components/accounts/field-props"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
-import { EmptyState } from "@/components/ui/empty-state"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { useAccess } from "@/hooks/use-access"
@@ -45,19 +44,11 @@ export function InviteMemberScreen(): ReactNode {
     (message) => setError("email", { message }, { shouldFocus: true }),
   )
 
-  const header = <ScreenHeader title="Invite a member" leading={<CloseButton />} />
-  if (!access.isAllowed) {
-    return (
-      <Screen>
-        {header}
-        <EmptyState icon={Lock} title="You cannot invite members" message={access.reason} />
-      </Screen>
-    )
-  }
+  if (!access.isAllowed) return <NoAccessScreen title="Invite a member" reason={access.reason} />
 
   return (
     <Screen>
-      {header}
+      <ScreenHeader title="Invite a member" leading={<CloseButton />} />
       <ScreenScrollView>
         <ConnectionNeededBanner />
         <ControlledTextField

@@ -1,0 +1,127 @@
+import { buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { describe, expect, test } from "vitest"
+import { seedAccount } from "../../../../dev/seed/seed-account"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { findMembership } from "../../src/accounts/members/member-reads"
+import { commitMembershipChange } from "../../src/accounts/members/membership-change"
+import { getOrganizationScope, requireOrganization } from "../../src/accounts/organization-writes"
+import { queryDocuments } from "../../src/core/documents"
+import { callAccountFunction, readClaims, readMember } from "./support"
+
+describe("createOrganization", () => {
+  function createOrganization(user: { id: string }) {
+    const request = { name: " Sandhill  Energy", displayName: "Ana Reyes" }
+    return callAccountFunction("createOrganization", user, request)
+  }
+
+  test("makes the caller the owner of an organisation without a plan", async () => {
+    const user = await seedAccount()
+
+    await createOrganization(user)
+
+    const { orgId, role } = await readClaims(user)
+    expect(role).toBe("owner")
+    expect(await requireOrganization(orgId)).toMatchObject({
+      name: "Sandhill Energy",
+      planExpiresAt: null,
+    })
+  })
+
+  test("creates one organisation for two simultaneous calls", async () => {
+    const user = await seedAccount()
+
+    const results = await Promise.allSettled([createOrganization(user), createOrganization(user)])
+
+    expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(1)
+    expect((await readClaims(user)).orgId).toBe((await findMembership(user.id))!.orgId)
+  })
+
+  test("refuses an unverified address", async () => {
+    const user = await seedAccount({ emailVerified: false })
+
+    await expect(createOrganization(user)).rejects.toThrow("Verify your email")
+  })
+})
+
+test("renameOrganization changes the name", async () => {
+  const { orgId, members } = await seedOrganization()
+
+  await callAccountFunction("renameOrganization", members.admin, { name: "Sandhill Energy" })
+
+  expect((await requireOrganization(orgId)).name).toBe("Sandhill Energy")
+})
+
+describe("setMemberRole", () => {
+  test("changes the user document and the claims, and logs it", async () => {
+    const { orgId, members } = await seedOrganization()
+    const { admin, landman } = members
+
+    await callAccountFunction("setMemberRole", admin, { userId: landman.id, role: "viewer" })
+
+    expect(await readMember(landman)).toMatchObject({ role: "viewer" })
+    expect(await readClaims(landman)).toEqual({ orgId, role: "viewer" })
+    const byAdmin = { field: "actorId", value: admin.id }
+    expect(
+      await queryDocuments(getOrganizationScope(orgId), "auditEntries", byAdmin),
+    ).toMatchObject([{ summary: "Changed the role of Ray Kowalski to Viewer" }])
+  })
+
+  test("refuses to demote the owner", async () => {
+    const { admin, owner } = (await seedOrganization()).members
+
+    const call = callAccountFunction("setMemberRole", admin, { userId: owner.id, role: "viewer" })
+
+    await expect(call).rejects.toThrow("transferring ownership")
+  })
+
+  test("refuses to make a second owner", async () => {
+    const { admin, owner } = (await seedOrganization()).members
+
+    const call = callAccountFunction("setMemberRole", owner, { userId: admin.id, role: "owner" })
+
+    await expect(call).rejects.toMatchObject({ code: "invalid-argument" })
+  })
+})
+
+describe("transferOrganization", () => {
+  test("makes the member the owner and the caller an admin", async () => {
+    const { owner, landman } = (await seedOrganization()).members
+
+    await callAccountFunction("transferOrganization", owner, { userId: landman.id })
+
+    const expectedRoles = [{ role: "owner" }, { role: "admin" }]
+    expect(await Promise.all([landman, owner].map(readMember))).toMatchObject(expectedRoles)
+    expect(await Promise.all([landman, owner].map(readClaims))).toMatchObject(expectedRoles)
+  })
+
+  test("leaves one owner after two simultaneous transfers", async () => {
+    const { owner, admin, landman } = (await seedOrganization()).members
+    const recipients = [admin, landman]
+
+    await Promise.allSettled(
+      recipients.map(({ id }) =>
+        callAccountFunction("transferOrganization", owner, { userId: id }),
+      ),
+    )
+
+    const storedRoles = (await Promise.all(recipients.map(readMember))).map((user) => user!.role)
+    const claimedRoles = (await Promise.all(recipients.map(readClaims))).map(({ role }) => role)
+    expect(storedRoles.filter((role) => role === "owner")).toHaveLength(1)
+    expect(claimedRoles).toEqual(storedRoles)
+  })
+})
+
+test("a membership change whose commit fails resets the claims", async () => {
+  const { orgId, members } = await seedOrganization()
+
+  const change = commitMembershipChange(async () => ({
+    functionName: "setMemberRole",
+    actor: members.owner,
+    summary: "Changed a role",
+    writes: [buildUpdate("users", "missing-user", { role: "admin" })],
+    rolesByUserId: { [members.viewer.id]: "admin" },
+  }))
+
+  await expect(change).rejects.toThrow("NOT_FOUND")
+  expect(await readClaims(members.viewer)).toEqual({ orgId, role: "viewer" })
+})
