@@ -101,7 +101,10 @@ export function CrosshairScreen({
           ) : null}
         </MapHeader>
       </View>
-      <View className="rounded-t-3xl bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View
+        className="rounded-t-3xl border border-b-0 border-border bg-card"
+        style={{ paddingBottom: insets.bottom }}
+      >
         <View className="w-full max-w-xl gap-3 self-center p-4">{children}</View>
       </View>
       <CoordinateSheet

@@ -22,7 +22,7 @@ export function MapHeader({ title, leading, trailing, children }: MapHeaderProps
     <PassThroughView className="absolute gap-2 px-4 pt-2" style={{ top, left, right }}>
       <PassThroughView className="flex-row items-center justify-between gap-3">
         {leading}
-        <View className="min-h-12 shrink justify-center rounded-full bg-card px-5 shadow-md">
+        <View className="min-h-12 shrink justify-center rounded-full bg-card px-5 shadow-md dark:border dark:border-input">
           <Text role="heading" numberOfLines={1} className="font-semibold">
             {title}
           </Text>

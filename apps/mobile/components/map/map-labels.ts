@@ -1,12 +1,14 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import { type MapViewport, toViewPixel } from "@acrewatt/domain/maps/viewport"
 import type { LucideIcon } from "lucide-react-native"
+import type { Tone } from "@/lib/tones"
 
 export interface MapLabel {
   id: string
   point: GeoPoint
   text: string
   icon?: LucideIcon
+  iconTone?: Tone
   /** The distance below `point`, in points, for a label that names a dot. */
   offsetY?: number
   onPress?: () => void

@@ -69,7 +69,7 @@ export function OutlineEditor({
     const lines = draft.map((ring) => ring.points)
     const highlight = selectedVertex?.point ?? problem?.position
     return createSketchOverlay(
-      { lines, fill: isClosed ? geometry : null, isInvalid, highlight },
+      { lines, area: isClosed ? geometry : null, isInvalid, highlight },
       colors,
     )
   }, [draft, geometry, isClosed, isInvalid, selectedVertex, problem, colors])

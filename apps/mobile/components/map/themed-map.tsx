@@ -24,6 +24,7 @@ import { Chip } from "@/components/ui/chip"
 import { useServices } from "@/hooks/use-services"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay, MapPress, MapRendererHandle } from "@/services/map-services"
+import { createGridOverlay } from "./overlays/grid-overlay"
 import { ScaleBar } from "./scale-bar"
 import { useMapStyle } from "./use-map-style"
 import { type MarkerContent, useMarkers } from "./use-markers"
@@ -85,6 +86,10 @@ function MeasuredMap({
   const [cameraStore] = useState(() => createStore(() => idleCamera))
   const viewport = useMemo(() => ({ ...idleCamera, ...size }), [idleCamera, size])
   const markers = useMarkers(markerContent, viewport)
+  const gridOverlay = useMemo(
+    () => style.isFallback && createGridOverlay(viewport, colors),
+    [style.isFallback, viewport, colors],
+  )
 
   function handleCameraMove(camera: MapCamera): void {
     // Until the style has loaded, Android reports its default camera.
@@ -138,7 +143,7 @@ function MeasuredMap({
         ref={rendererRef}
         mapStyle={style.mapStyle}
         initialCamera={idleCamera}
-        overlays={overlays}
+        overlays={gridOverlay ? [gridOverlay, ...overlays] : overlays}
         markers={markers}
         isInteractive={isInteractive}
         attributionColor={colors.foreground}

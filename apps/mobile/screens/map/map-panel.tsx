@@ -39,7 +39,7 @@ export function MapPanel({
 
   return (
     <View
-      className="w-full max-w-xl self-center rounded-t-3xl bg-card shadow-2xl"
+      className="w-full max-w-xl self-center rounded-t-3xl border border-b-0 border-border bg-card"
       style={{ maxHeight }}
     >
       <GestureDetector gesture={dragGesture}>

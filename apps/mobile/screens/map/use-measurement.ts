@@ -28,7 +28,7 @@ export function useMeasurement(isActive: boolean): MeasurementState {
       createSketchOverlay(
         {
           lines: [points],
-          fill: polygon,
+          area: polygon,
           isInvalid: problem !== null,
           highlight: problem?.position,
         },

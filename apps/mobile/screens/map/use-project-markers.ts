@@ -8,6 +8,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useMemo } from "react"
 import type { MapLabel } from "@/components/map/map-labels"
 import { createPins, type MapPin } from "@/components/map/pin-clusters"
+import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import { getLayerOpacity, type MapSettings } from "./map-layers"
 import type { MapItemKey } from "./map-selection"
 import type { MapData } from "./use-map-data"
@@ -46,6 +47,7 @@ export function useProjectLabels(
         point: location,
         text: label,
         icon: ASSET_ICONS[health],
+        iconTone: ASSET_HEALTH_TONES[health],
         offsetY: ASSET_LABEL_OFFSET,
         onPress: () => onSelect({ kind: "asset", id }),
       }),

@@ -11,7 +11,7 @@ import { useDocuments } from "@/hooks/use-documents"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { describeExcludedSites } from "./boundary-problem"
 
-const WORLD_BOUNDS: BoundingBox = [-130, -40, 50, 65]
+const WORLD_BOUNDS: BoundingBox = [-125, 10, 35, 60]
 const NEIGHBORHOOD_RADIUS_M = 4000
 
 interface BoundaryEditorProps {

@@ -5,7 +5,8 @@ import { createOverlayData, toLineGeometry, toPointGeometry } from "./overlay-da
 
 interface Sketch {
   lines: GeoPoint[][]
-  fill: AreaGeometry | null
+  /** Closes and fills the lines. */
+  area: AreaGeometry | null
   isInvalid: boolean
   /** The selected vertex, or the point at which the outline crosses itself. */
   highlight: GeoPoint | undefined
@@ -13,14 +14,15 @@ interface Sketch {
 
 /** Draws an outline or a measurement in progress, with a handle on each point. */
 export function createSketchOverlay(
-  { lines, fill, isInvalid, highlight }: Sketch,
+  { lines, area, isInvalid, highlight }: Sketch,
   colors: ThemeColors,
 ): MapOverlay {
   const color = isInvalid ? colors.danger : colors.info
   return {
     id: "sketch",
     data: createOverlayData([
-      ...(fill ? [{ geometry: fill, properties: { role: "fill" } }] : []),
+      // MapLibre fills a polygon that crosses itself incorrectly.
+      ...(area ? [{ geometry: area, properties: { role: isInvalid ? "outline" : "fill" } }] : []),
       // MapLibre Native refuses the whole source if a line has fewer than two positions.
       ...lines
         .filter((line) => line.length > 1)

@@ -29,10 +29,10 @@ function toWrappedPoint(lngLat: LngLat): GeoPoint {
   return toGeoPoint(lngLat.wrap().toArray())
 }
 
-/** maplibre-gl makes each marker a button named "Map marker", which hides its content's name. */
+/** Unless these are set, maplibre-gl makes the marker a button named "Map marker". */
 function removeMarkerRole(marker: MarkerInstance | null): void {
-  marker?.getElement().removeAttribute("role")
-  marker?.getElement().removeAttribute("aria-label")
+  marker?.getElement().setAttribute("role", "none")
+  marker?.getElement().setAttribute("aria-label", "")
 }
 
 // The two map libraries declare the style specification in different package versions, hence the
