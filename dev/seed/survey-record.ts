@@ -14,10 +14,10 @@ export function buildSurveyRecord(projectId: string, authorId: string): Document
     correctsRecordId: null,
     location,
     values: {
-      location,
-      surveyDate: "2027-01-08",
+      entrance: location,
+      revisitDate: "2027-01-08",
       groundCondition: "Firm",
-      accessRoadWidth: 6.5,
+      roadWidthM: 6.5,
       notes: "Gate on the north side is locked. The culvert at the field entrance needs widening.",
     },
     status: "submitted",

@@ -42,5 +42,6 @@ export function parseNumber(
 
 /** Returns the text with which a number field starts. `parseNumber` reads it back as `value`. */
 export function toNumberText(value: number | null | undefined): string {
-  return String(value ?? "").replace(".", getDeviceDecimalSeparator())
+  const text = value?.toLocaleString("en-US", { useGrouping: false, maximumSignificantDigits: 15 })
+  return (text ?? "").replace(".", getDeviceDecimalSeparator())
 }

@@ -10,7 +10,7 @@ const iconButtonVariants = cva("size-12 items-center justify-center rounded-full
     variant: {
       plain: "active:bg-muted",
       filled: "bg-muted active:opacity-70",
-      floating: "bg-card shadow-md active:bg-muted",
+      floating: "bg-card shadow-md active:bg-muted dark:border dark:border-input",
     },
   },
   defaultVariants: { variant: "plain" },

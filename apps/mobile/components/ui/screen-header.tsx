@@ -1,14 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import X from "lucide-react-native/icons/x"
-import type { ReactNode } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { type ReactNode, useState } from "react"
+import { View } from "react-native"
 import { IconButton } from "./icon-button"
 import { Text } from "./text"
 
-/** Room for two buttons on each side, so that the title stays centred. */
-const BUTTONS_WIDTH = 192
-const MAX_TITLE_WIDTH = 480
+const BUTTON_WIDTH = 48
 
 interface ScreenHeaderProps {
   title: string
@@ -42,11 +40,13 @@ export function ScreenHeader({
   leading = <BackButton />,
   trailing,
 }: ScreenHeaderProps): ReactNode {
-  const maxTitleWidth = Math.min(useWindowDimensions().width - BUTTONS_WIDTH, MAX_TITLE_WIDTH)
+  // Both sides grow equally, which centres the title, but never get less than their buttons need.
+  const [trailingWidth, setTrailingWidth] = useState(0)
+
   return (
     <View className="min-h-14 flex-row items-center px-1">
       <View className="min-w-12 grow basis-0 flex-row">{leading}</View>
-      <View className="shrink items-center py-1" style={{ maxWidth: maxTitleWidth }}>
+      <View className="shrink items-center py-1">
         <Text role="heading" numberOfLines={1} className="text-lg leading-6 font-bold">
           {title}
         </Text>
@@ -56,7 +56,17 @@ export function ScreenHeader({
           </Text>
         ) : null}
       </View>
-      <View className="min-w-12 grow basis-0 flex-row justify-end">{trailing}</View>
+      <View
+        className="grow basis-0 flex-row justify-end"
+        style={{ minWidth: Math.max(trailingWidth, BUTTON_WIDTH) }}
+      >
+        <View
+          className="flex-row"
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
+      </View>
     </View>
   )
 }
