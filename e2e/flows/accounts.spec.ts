@@ -1,18 +1,28 @@
 import { subDays } from "date-fns"
-import { getAuth } from "firebase-admin/auth"
 import { readFromLatestMessage } from "../../dev/fakes/sent-mail"
 import { createUnusedEmail, createUnusedPhoneNumber } from "../../dev/seed/seed-account"
-import { connectAdminToEmulators } from "../../dev/seed/seed-documents"
 import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import { AccountPage } from "../support/account-page"
+import type { AppPage } from "../support/app-page"
 import { expect, test } from "../support/fixtures"
+import { MapPage } from "../support/map-page"
 
-async function seedProjectOfOwner(email: string) {
-  connectAdminToEmulators()
-  const { uid, customClaims } = await getAuth().getUserByEmail(email)
-  const organization = { orgId: customClaims!.orgId, members: { owner: { id: uid } } }
-  await seedProject(organization as never, { name: "Cedar Ridge" })
+async function createProject(app: AppPage, name: string) {
+  const map = new MapPage(app)
+  await app.pressButton("New project")
+  await app.getField("Name").fill(name)
+  await app.chooseOption("Wind")
+  await app.getField("Capacity target").fill("180")
+  await app.pressButton("Draw boundary")
+  await map.goToCoordinates({ latitude: 41.14, longitude: -98.42 })
+  await map.tap(80, 220)
+  await map.tap(300, 220)
+  await map.tap(300, 450)
+  await app.pressButton("Finish")
+  await app.pressButton("Create project")
+  await expect(app.page.getByRole("tab", { name: "Overview" })).toBeVisible()
+  await app.pressButton("Back")
 }
 
 test("a new company subscribes, and its invited landman sees the project", async ({
@@ -22,7 +32,7 @@ test("a new company subscribes, and its invited landman sees the project", async
   const ownerEmail = createUnusedEmail()
   const landmanEmail = createUnusedEmail()
 
-  await test.step("the owner signs up and subscribes", async () => {
+  await test.step("the owner signs up, subscribes and creates a project", async () => {
     await app.page.goto("/")
     await app.pressButton("Create an account")
     await new AccountPage(app).signUp(ownerEmail)
@@ -32,7 +42,7 @@ test("a new company subscribes, and its invited landman sees the project", async
     await app.pressButton("Create organisation")
     await app.pressButton(/^Subscribe for/)
     await expect(app.getText("Create your first project")).toBeVisible()
-    await seedProjectOfOwner(ownerEmail)
+    await createProject(app, "Cedar Ridge")
   })
 
   await test.step("the owner invites a landman", async () => {

@@ -32,7 +32,7 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   surveyor: "Surveys sites, parcels and constraints",
   contractor: "Files daily reports, issues and assets",
   operator: "Logs inspections, readings and flights",
-  viewer: "Reads and exports, without making changes",
+  viewer: "Reads and exports, but cannot edit",
 }
 
 /** A member of an organisation. Its id is the Auth user id; a removed member is a tombstone. */
