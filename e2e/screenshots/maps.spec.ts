@@ -1,4 +1,3 @@
-import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
 import { MapPage } from "../support/map-page"
 import { expect, test } from "../support/screenshot-fixtures"
 
@@ -61,12 +60,17 @@ test("map previews", async ({ app, demo, captureScreen }) => {
   await map.tap(250, 290)
   await expect(app.getText("Buildable")).toBeVisible()
   await captureScreen("map-parcel")
+
+  await app.openPath("/projects/cedar-ridge/map?kind=record&id=cedar-ridge-survey-0")
+  await expect(app.getText("Site survey")).toBeVisible()
+  await captureScreen("map-record")
 })
 
 test("map tools", async ({ app, demo, captureScreen }) => {
   const map = new MapPage(app)
   await app.signIn(demo.members.owner)
   await app.openPath("/projects/north-fork/map")
+  await map.waitUntilIdle()
   await expect(app.getText("Loading the project…")).toBeHidden()
   await app.pressButton("Add")
   await captureScreen("map-add")
@@ -92,7 +96,7 @@ test("map tools", async ({ app, demo, captureScreen }) => {
   await captureScreen("map-without-tiles")
 
   await app.goOnline()
-  await app.page.context().setGeolocation({ ...COUNTY_CENTER, accuracy: 160 })
+  await app.page.context().setGeolocation({ latitude: 41.285, longitude: -98.42, accuracy: 160 })
   await app.pressButton("Go to my position")
   await captureScreen("map-own-position")
 })
@@ -102,4 +106,22 @@ test("map of a plant", async ({ app, demo, captureScreen }) => {
   await app.openPath("/projects/prairie-gate/map?kind=asset&id=t17")
   await expect(app.getButton("Details")).toBeVisible()
   await captureScreen("map-asset")
+})
+
+test("map on a small phone", async ({ app, demo, captureScreen }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 })
+  await app.signIn(demo.members.landman)
+  await app.openPath("/projects/cedar-ridge/map")
+  await app.pressButton("East Bench")
+  await expect(app.getText("Estimate")).toBeVisible()
+  await captureScreen("map-site-small")
+
+  await app.pressButton("Close panel")
+  await app.pressButton("Measure")
+  await captureScreen("map-measure-small")
+
+  await app.page.context().grantPermissions([])
+  await app.pressButton("Go to my position")
+  await expect(app.getText("Location access is off")).toBeVisible()
+  await captureScreen("map-location-denied")
 })

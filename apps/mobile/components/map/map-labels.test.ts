@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { selectVisibleLabels } from "./map-labels"
+import { layOutLabels } from "./map-labels"
 
 const viewport = { center: { latitude: 50, longitude: 6 }, zoom: 12, width: 390, height: 700 }
 
@@ -10,9 +10,15 @@ function createLabel(id: string, longitude: number) {
 test("keeps the first of two overlapping labels", () => {
   const labels = [createLabel("T1", 6), createLabel("T2", 6.001), createLabel("T3", 6.02)]
 
-  expect(selectVisibleLabels(labels, viewport).map((label) => label.id)).toEqual(["T1", "T3"])
+  expect(layOutLabels(labels, [], viewport).map((label) => label.id)).toEqual(["T1", "T3"])
+})
+
+test("moves the label of an area off a pin", () => {
+  const label = createLabel("East Bench", 6)
+
+  expect(layOutLabels([label], [label.point], viewport)).toMatchObject([{ offsetY: -32 }])
 })
 
 test("omits a label outside the view", () => {
-  expect(selectVisibleLabels([createLabel("T1", 6.1)], viewport)).toEqual([])
+  expect(layOutLabels([createLabel("T1", 6.1)], [], viewport)).toEqual([])
 })

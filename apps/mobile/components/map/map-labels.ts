@@ -20,13 +20,39 @@ const LABEL_HEIGHT = 26
 const LABEL_PADDING = 20
 const MAX_LABEL_WIDTH = 160
 const MEAN_CHARACTER_WIDTH = 7
+const PIN_SIZE = 32
+/** The offsets at which the label of an area may stand, to stay clear of pins. */
+const AREA_LABEL_OFFSETS = [0, -16, 16, -32, 32]
 
-/** Returns the labels in view that do not overlap an earlier one. */
-export function selectVisibleLabels(
+/** A rectangle on screen, by its centre. */
+interface Box {
+  x: number
+  y: number
+  width: number
+  height: number
+}
+
+function hasOverlap(box: Box, others: Box[]): boolean {
+  return others.some(
+    (other) =>
+      Math.abs(other.x - box.x) < (other.width + box.width) / 2 &&
+      Math.abs(other.y - box.y) < (other.height + box.height) / 2,
+  )
+}
+
+/** Returns the labels in view that do not overlap an earlier one, each with its final offset. */
+export function layOutLabels(
   labels: readonly MapLabel[],
+  pinPoints: GeoPoint[],
   viewport: MapViewport,
-): MapLabel[] {
-  const boxes: { label: MapLabel; x: number; y: number; width: number }[] = []
+): (MapLabel & { offsetY: number })[] {
+  const pinBoxes = pinPoints.map((point) => ({
+    ...toViewPixel(point, viewport),
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+  }))
+  const labelBoxes: Box[] = []
+  const visibleLabels = []
   for (const label of labels) {
     const { x, y } = toViewPixel(label.point, viewport)
     if (x < 0 || x > viewport.width || y < 0 || y > viewport.height) continue
@@ -34,11 +60,15 @@ export function selectVisibleLabels(
       label.text.length * MEAN_CHARACTER_WIDTH + LABEL_PADDING,
       MAX_LABEL_WIDTH,
     )
-    const hasOverlap = boxes.some(
-      (box) => Math.abs(box.x - x) < (box.width + width) / 2 && Math.abs(box.y - y) < LABEL_HEIGHT,
-    )
-    if (!hasOverlap) boxes.push({ label, x, y, width })
-    if (boxes.length === MAX_LABEL_COUNT) break
+    const getBox = (offset: number): Box => ({ x, y: y + offset, width, height: LABEL_HEIGHT })
+    const offsetY =
+      label.offsetY ??
+      AREA_LABEL_OFFSETS.find((offset) => !hasOverlap(getBox(offset), pinBoxes)) ??
+      0
+    if (hasOverlap(getBox(offsetY), labelBoxes)) continue
+    labelBoxes.push(getBox(offsetY))
+    visibleLabels.push({ ...label, offsetY })
+    if (visibleLabels.length === MAX_LABEL_COUNT) break
   }
-  return boxes.map((box) => box.label)
+  return visibleLabels
 }

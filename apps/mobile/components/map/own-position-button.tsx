@@ -4,12 +4,13 @@ import Locate from "lucide-react-native/icons/locate"
 import LocateFixed from "lucide-react-native/icons/locate-fixed"
 import LocateOff from "lucide-react-native/icons/locate-off"
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react"
+import { View } from "react-native"
 import { PermissionNotice } from "@/components/media/permission-notice"
+import { Chip } from "@/components/ui/chip"
 import { IconButton } from "@/components/ui/icon-button"
 import { Sheet } from "@/components/ui/sheet"
 import { useLocation } from "@/hooks/use-location"
 import type { LocationState } from "@/lib/location-tracker"
-import { showToast } from "@/lib/toast"
 import type { LocationFix } from "@/services/location"
 
 const FAILURE_NOTICES: Partial<
@@ -58,11 +59,13 @@ export function OwnPositionButton({
     if (fix) return onLocate(fix)
     isLocatePending.current = true
     setIsEnabled(true)
-    showToast("Finding your position…")
   }
 
   return (
-    <>
+    <View className="flex-row items-center gap-2">
+      {status === "searching" && !fix && (
+        <Chip label="Finding your position…" className="bg-card shadow-md" />
+      )}
       <IconButton
         variant="floating"
         icon={fix ? LocateFixed : Locate}
@@ -78,6 +81,6 @@ export function OwnPositionButton({
           />
         </Sheet>
       )}
-    </>
+    </View>
   )
 }

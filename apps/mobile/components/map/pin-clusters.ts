@@ -18,7 +18,7 @@ export interface PinCluster {
 }
 
 /** In points. It keeps the 48-point touch targets of neighbouring clusters apart. */
-const CLUSTER_RADIUS = 56
+const CLUSTER_RADIUS = 64
 
 /** Returns a pin for each of `items` that has a location. */
 export function createPins(

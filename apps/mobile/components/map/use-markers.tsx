@@ -2,7 +2,7 @@ import { getVisibleBounds, type MapViewport } from "@acrewatt/domain/maps/viewpo
 import { useMemo } from "react"
 import type { MapMarker } from "@/services/map-services"
 import { LabelMarker } from "./label-marker"
-import { type MapLabel, selectVisibleLabels } from "./map-labels"
+import { layOutLabels, type MapLabel } from "./map-labels"
 import { indexPins, type MapPin } from "./pin-clusters"
 import { PinMarker } from "./pin-marker"
 
@@ -28,8 +28,13 @@ export function useMarkers(
     [queryClusters, viewport],
   )
   const visibleLabels = useMemo(
-    () => selectVisibleLabels(labels ?? [], viewport),
-    [labels, viewport],
+    () =>
+      layOutLabels(
+        labels ?? [],
+        clusters.map((cluster) => cluster.point),
+        viewport,
+      ),
+    [labels, clusters, viewport],
   )
 
   return [
@@ -43,7 +48,7 @@ export function useMarkers(
     ...visibleLabels.map((label) => ({
       id: `label-${label.id}`,
       point: label.point,
-      offsetY: label.offsetY ?? 0,
+      offsetY: label.offsetY,
       content: <LabelMarker label={label} />,
       onPress: label.onPress,
     })),

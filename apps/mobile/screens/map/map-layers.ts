@@ -1,6 +1,7 @@
 import { LEASE_STATUS_LABELS, LEASE_STATUSES } from "@acrewatt/domain/land/parcel"
 import type { MapView } from "@acrewatt/domain/maps/map-view"
 import { ASSET_HEALTH_LABELS, ASSET_HEALTH_STATES } from "@acrewatt/domain/operation/asset"
+import type { Phase } from "@acrewatt/domain/projects/project"
 import {
   CONSTRAINT_KIND_LABELS,
   CONSTRAINT_KINDS,
@@ -13,7 +14,10 @@ import { ASSET_HEALTH_TONES, LEASE_STATUS_TONES, type Tone } from "@/lib/tones"
 
 export type MapSettings = Pick<MapView, "baseStyle" | "layerOpacities">
 
-export const DEFAULT_MAP_SETTINGS: MapSettings = { baseStyle: "street", layerOpacities: {} }
+/** During screening the parcels are faded, so that the sites stand out. */
+export function getDefaultMapSettings(phase: Phase): MapSettings {
+  return { baseStyle: "street", layerOpacities: phase === "screening" ? { parcels: 0.3 } : {} }
+}
 
 /** Saved views store these names. */
 export type LayerName = "sites" | "parcels" | "assets" | "records" | "issues" | ConstraintKind

@@ -23,7 +23,7 @@ import { AddSheet } from "./add-sheet"
 import { ItemPreview } from "./item-preview"
 import { LayersPanel } from "./layers-panel"
 import { MapControls } from "./map-controls"
-import { DEFAULT_MAP_SETTINGS } from "./map-layers"
+import { getDefaultMapSettings } from "./map-layers"
 import { findItem, findPressedKey, type MapItemKey } from "./map-selection"
 import { MapStatus } from "./map-status"
 import { MeasurePanel } from "./measure-panel"
@@ -48,12 +48,14 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
   const insets = useSafeAreaInsets()
   const data = useMapData(project.id)
   const [mode, setMode] = useMapMode()
-  const [settings, setSettings] = useState(DEFAULT_MAP_SETTINGS)
+  const [settings, setSettings] = useState(getDefaultMapSettings(project.phase))
   const [addTarget, setAddTarget] = useState<{ point: GeoPoint | null }>()
   const [ownPosition, setOwnPosition] = useState<LocationFix | null>(null)
   const [panelHeight, setPanelHeight] = useState(0)
 
   const isMeasuring = mode.name === "measure"
+  // These panels are tall, so the map slides up to keep its middle in view.
+  const mapShift = mode.name === "layers" || mode.name === "views" ? panelHeight / 2 : 0
   const item = mode.name === "preview" ? findItem(data, mode.key) : null
   const projectBounds = getBoundingBox(project.boundary)
   const padding = {
@@ -109,22 +111,24 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
 
   return (
     <View className="flex-1 overflow-hidden">
-      <ThemedMap
-        ref={mapRef}
-        initialBounds={projectBounds}
-        padding={padding}
-        baseStyle={settings.baseStyle}
-        overlays={[...projectOverlays, selectionOverlay, measurement.overlay, ownPositionOverlay]}
-        bottomInset={panelHeight}
-        onPress={handlePress}
-        // Markers would take the taps that add points to a measurement.
-        {...(!isMeasuring && {
-          pins,
-          labels,
-          onPinsPress: handlePinsPress,
-          onLongPress: handleLongPress,
-        })}
-      />
+      <View className="flex-1" style={{ top: -mapShift }}>
+        <ThemedMap
+          ref={mapRef}
+          initialBounds={projectBounds}
+          padding={padding}
+          baseStyle={settings.baseStyle}
+          overlays={[...projectOverlays, selectionOverlay, measurement.overlay, ownPositionOverlay]}
+          bottomInset={panelHeight - mapShift}
+          onPress={handlePress}
+          // Markers would take the taps that add points to a measurement.
+          {...(!isMeasuring && {
+            pins,
+            labels,
+            onPinsPress: handlePinsPress,
+            onLongPress: handleLongPress,
+          })}
+        />
+      </View>
       {isMeasuring && <Crosshair />}
       <MapControls
         project={project}

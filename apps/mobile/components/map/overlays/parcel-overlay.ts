@@ -29,7 +29,7 @@ export function createParcelOverlay(
       {
         id: "project-parcels-line",
         type: "line",
-        paint: { "line-color": ["get", "color"], "line-width": 1, "line-offset": 0.75 },
+        paint: { "line-color": ["get", "color"], "line-width": 1 },
       },
     ],
   }

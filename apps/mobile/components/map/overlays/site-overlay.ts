@@ -29,7 +29,18 @@ export function createSiteOverlay(sites: readonly MapSite[], colors: ThemeColors
       {
         id: "project-sites-fill",
         type: "fill",
-        paint: { "fill-color": ["get", "color"], "fill-opacity": 0.2 },
+        paint: { "fill-color": ["get", "color"], "fill-opacity": 0.1 },
+      },
+      {
+        // Separates the outline from parcels of the same colour.
+        id: "project-sites-casing",
+        type: "line",
+        layout: { "line-join": "round" },
+        paint: {
+          "line-color": colors.background,
+          "line-width": ["+", ["get", "lineWidth"], 3],
+          "line-opacity": 0.9,
+        },
       },
       {
         id: "project-sites-line",
