@@ -20,7 +20,7 @@ async function startOperatorClient() {
         metric: "energy",
         runs: [[Date.parse("2025-12-31T00:00-06:00"), MS_PER_DAY, [energyKwh]]],
       }),
-    async downloadEnergy() {
+    downloadEnergy: async () => {
       await client.waitUntilSynced()
       await downloadRecentReadings(client.workspace, projectId)
       const blocks = await client.workspace.downloads.readValue(projectId, "readings-t01-2025")

@@ -114,6 +114,16 @@ test.each([
   expect(plan.skipped).toEqual({ [cause]: expect.objectContaining({ count: 1 }) })
 })
 
+test("counts a duplicate row once for all of its columns", async () => {
+  const plan = await planImport(
+    "Time,Power (kW),Wind (m/s)",
+    "2024-03-24 14:00,1,7",
+    "2024-03-24 14:00,2,8",
+  )
+
+  expect(plan.skipped).toEqual({ duplicate: { count: 1, firstRowNumber: 3 } })
+})
+
 test("does not stretch a reading over the gap that follows it", async () => {
   const lines = ["14:00", "14:10", "14:20", "18:00"].map((time) => `2024-03-24 ${time},1`)
 

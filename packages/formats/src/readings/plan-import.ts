@@ -62,6 +62,7 @@ export async function planReadingImport(
   { projectTimeZone, nowMs, onProgress }: PlanOptions,
 ): Promise<ReadingImportPlan> {
   const plan: ReadingImportPlan = { series: [], skipped: {} }
+  const duplicateRows = new Set<TableRow>()
 
   function recordSkipped(cause: SkipCause, count: number, firstRow?: TableRow): void {
     if (count === 0) return
@@ -103,12 +104,14 @@ export async function planReadingImport(
       const storedReadings = readings
         .map(({ at, durationMs, value }) => ({ at, durationMs, value: toStoredValue(value, unit) }))
         .filter(({ value }) => isPossibleValue(metric, value))
-      recordSkipped("duplicate", duplicates.length, duplicates[0]?.timedRow.row)
+      for (const { timedRow } of duplicates) duplicateRows.add(timedRow.row)
       recordSkipped("impossible_value", readings.length - storedReadings.length)
       if (storedReadings.length > 0)
         plan.series.push({ assetId, metric, readings: storedReadings, isMeterTotal })
     }
   }
+  const [firstDuplicateRow] = duplicateRows
+  recordSkipped("duplicate", duplicateRows.size, firstDuplicateRow)
   return plan
 }
 
