@@ -32,7 +32,11 @@ function buildProject(platform) {
       "\\.[jt]sx?$": babelTransform,
     },
     transformIgnorePatterns: [`/node_modules/(${PACKAGES_WITHOUT_TRANSFORM.join("|")})/`],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/apps/mobile/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/apps/mobile/$1",
+      // The build that Metro picks. The Node build needs more than Expo's UTF-8-only TextDecoder.
+      "^@exodus/bytes/utf16.js$": "<rootDir>/node_modules/@exodus/bytes/utf16.native.js",
+    },
     setupFilesAfterEnv: ["<rootDir>/apps/mobile/test-support/jest-setup.ts"],
   }
 }

@@ -4,6 +4,12 @@ import { configure } from "@testing-library/react-native"
 
 configure({ asyncUtilTimeout: 40_000 })
 
+// Where `Buffer` exists, this library takes Expo's TextDecoder for Node's. A phone has no `Buffer`.
+const nodeBuffer = globalThis.Buffer
+Object.assign(globalThis, { Buffer: undefined })
+require("@exodus/bytes/utf16.js")
+Object.assign(globalThis, { Buffer: nodeBuffer })
+
 for (const fileName of readdirSync(`${__dirname}/native-modules/setup`)) {
   require(`./native-modules/setup/${fileName}`)
 }
