@@ -10,6 +10,5 @@ declare module "shapefile/dist/shapefile.js" {
     read(): Promise<{ done: true } | { done: false; value: Geometry | null }>
   }
 
-  const shapefile: { openShp(bytes: Uint8Array): Promise<GeometrySource> }
-  export default shapefile
+  export function openShp(bytes: Uint8Array): Promise<GeometrySource>
 }

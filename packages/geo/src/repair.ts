@@ -1,13 +1,33 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
-import { FillRule, union } from "clipper2-ts"
-import { projectPolygon, unprojectArea } from "./paths"
-import { getPolygons, toAreaGeometry } from "./positions"
+import { EndType, FillRule, inflatePaths, JoinType, type Paths64, union } from "clipper2-ts"
+import { projectArea, projectPolygon, unprojectArea } from "./paths"
+import { getPolygons, getRingVertices, toAreaGeometry } from "./positions"
 import { DEGREE_GRID } from "./projection"
+import { findSelfIntersection } from "./self-intersection"
+
+/** About 2 cm. */
+const INSET_GRID_UNITS = 2
+const MAX_INSET_COUNT = 3
 
 /** Resolves self-crossings and misplaced holes, and dissolves parts that overlap or adjoin. */
 export function repairArea(geometry: AreaGeometry): AreaGeometry {
-  const paths = getPolygons(geometry).flatMap((rings) =>
-    union(projectPolygon(rings, DEGREE_GRID), FillRule.EvenOdd),
+  let repaired = toGeometry(
+    getPolygons(geometry).flatMap((rings) =>
+      union(projectPolygon(rings, DEGREE_GRID), FillRule.EvenOdd),
+    ),
   )
+  // A union can leave a ring that touches itself in one point. An inset separates the two sides.
+  for (let count = 0; count < MAX_INSET_COUNT && hasSelfIntersection(repaired); count++) {
+    const paths = projectArea(repaired, DEGREE_GRID)
+    repaired = toGeometry(inflatePaths(paths, -INSET_GRID_UNITS, JoinType.Miter, EndType.Polygon))
+  }
+  return repaired
+}
+
+function toGeometry(paths: Paths64): AreaGeometry {
   return toAreaGeometry(unprojectArea(paths, DEGREE_GRID).coordinates)
+}
+
+function hasSelfIntersection(geometry: AreaGeometry): boolean {
+  return findSelfIntersection(getPolygons(geometry).flat().map(getRingVertices)) !== null
 }

@@ -50,11 +50,16 @@ export function FileStep({ target, onPick }: FileStepProps): ReactNode {
         <View className="gap-2">
           <Panel>
             {SOURCES.map(({ icon, ...row }) => (
-              <ListRow key={row.title} leading={<IconTile icon={icon} />} {...row} />
+              <ListRow
+                key={row.title}
+                leading={<IconTile icon={icon} />}
+                onPress={chooseFile.run}
+                {...row}
+              />
             ))}
           </Panel>
           <Text variant="secondary">
-            {`Up to ${formatBytes(MAX_FILE_BYTES)} and ${formatCount(MAX_FEATURE_COUNT, "feature")}. No signal needed.`}
+            {`Up to ${formatBytes(MAX_FILE_BYTES)} and ${formatCount(MAX_FEATURE_COUNT, "feature")}. Works offline.`}
           </Text>
         </View>
         <Banner message={IMPORT_TARGETS[target].repeatHint} />

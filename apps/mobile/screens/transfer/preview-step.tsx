@@ -57,7 +57,7 @@ function FeatureRow({ feature }: { feature: PlannedFeature | SkippedFeature }): 
   const chip = (
     <Chip label={ACTION_LABELS[feature.action]} tone={IMPORT_ACTION_TONES[feature.action]} />
   )
-  return <ListRow title={feature.label} trailing={chip} />
+  return <ListRow title={feature.label} subtitle={feature.description} trailing={chip} />
 }
 
 interface PreviewStepProps {
@@ -116,6 +116,7 @@ export function PreviewStep({ plan, boundary, noun, onImport }: PreviewStepProps
     <>
       <PreviewMap features={mapFeatures} boundary={boundary} className="h-[36%] pt-2" />
       <List
+        tabIndex={0}
         data={rows}
         ListHeaderComponent={header}
         renderItem={({ item }) => <FeatureRow feature={item} />}

@@ -37,6 +37,7 @@ async function importFeatures(
 
 test("a 15 MB import that is interrupted and repeated stores each parcel once and whole", async () => {
   const phone = await startProjectClient("landman")
+  phone.client.goOffline()
   const features = range(300).map((index) =>
     buildAreaFeature({ APN: `14-${100 + index}`, LEGAL: "x".repeat(50_000) }, index / 100, 0.01),
   )
@@ -46,6 +47,7 @@ test("a 15 MB import that is interrupted and repeated stores each parcel once an
     importFeatures(phone, "parcels", features, { onSaveProgress: interruptMidway }),
   ).rejects.toThrow("interrupted")
   await phone.client.restartApp()
+  phone.client.goOnline()
   await phone.client.openScope(phone.projectId)
 
   await importFeatures(phone, "parcels", features)

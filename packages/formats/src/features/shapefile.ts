@@ -4,7 +4,7 @@ import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
 import { minBy } from "es-toolkit"
 import type { Geometry, MultiPolygon, Polygon, Position } from "geojson"
 // The package's main entry imports Node modules, so it does not bundle for the phone.
-import shapefile from "shapefile/dist/shapefile.js"
+import { openShp } from "shapefile/dist/shapefile.js"
 import { findTransform, type Transform } from "../crs/transform"
 import { decodeText } from "../decode-text"
 import { checkFeatureCount } from "../limits"
@@ -31,7 +31,7 @@ export async function readShapefile(
     throw buildDamagedFileError(`${name}.shp`)
   }
   if (!isShpComplete(parts.shp)) throwDamagedError()
-  const source = await shapefile.openShp(parts.shp).catch(() => {
+  const source = await openShp(parts.shp).catch(() => {
     throw new UserFacingError(`${name}.shp does not hold points, lines or areas.`)
   })
   const records = await readRecords(parts, name, options)

@@ -11,6 +11,8 @@ export type ImportAction = "create" | "update" | "unchanged"
 
 export interface PlannedFeature {
   label: string
+  /** What else was read, for the user to check. */
+  description?: string
   geometry: Geometry
   action: ImportAction
 }

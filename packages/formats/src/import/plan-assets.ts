@@ -1,6 +1,7 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import {
   type Asset,
+  ASSET_TYPE_LABELS,
   type AssetType,
   MAX_ASSET_LABEL_LENGTH,
   NEW_ASSET_STATE,
@@ -8,6 +9,7 @@ import {
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
 import { getGeometryParts, toAreaGeometry, toGeoPoint, toPosition } from "@acrewatt/geo/positions"
+import { compact } from "es-toolkit"
 import type { Geometry } from "geojson"
 import type { LayerFeature } from "../features/feature-layer"
 import { getColumnText, getCreationFields, type ImportPlan, type PlanContext } from "./import-plan"
@@ -60,6 +62,10 @@ export function planAssets(
         )
         return {
           geometry: { type: "Point", coordinates: toPosition(location) },
+          description: compact([
+            type && ASSET_TYPE_LABELS[type],
+            ratedPowerKw && `${ratedPowerKw} kW`,
+          ]).join(" · "),
           geometryFields: { location },
           attributeFields: {
             ...(type && { type }),

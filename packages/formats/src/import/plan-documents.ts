@@ -12,24 +12,16 @@ import type { Geometry } from "geojson"
 import type { LayerFeature } from "../features/feature-layer"
 import { mapInSteps, scaleProgress } from "../progress"
 import { orientRings } from "../writers/orient-rings"
-import {
-  describeOtherOwner,
-  getMatchKey,
-  type ImportPlan,
-  MAX_FIELDS_LENGTH,
-  type PlanContext,
-} from "./import-plan"
+import { createBatchWriter } from "./batch-writer"
+import { describeOtherOwner, getMatchKey, type ImportPlan, type PlanContext } from "./import-plan"
 import { type LabelledFeatures, labelFeatures, type RepeatedLabelPolicy } from "./label-features"
-
-/** Small enough that saving or sending one batch does not stall the screen. */
-const MAX_BATCH_WRITE_COUNT = 100
-const MAX_BATCH_LENGTH = 250_000
 
 type MatchedCollection = "sites" | "parcels" | "assets"
 
 /** The content that a file gives one document. */
-export interface ImportedContent<Collection extends MatchedCollection> {
+interface ImportedContent<Collection extends MatchedCollection> {
   geometry: Geometry
+  description?: string
   /** Written to an existing document only if its geometry differs. */
   geometryFields: Partial<DocumentFields<Collection>>
   /** Only what the file has a value for, so that an empty cell erases nothing. */
@@ -37,7 +29,7 @@ export interface ImportedContent<Collection extends MatchedCollection> {
   buildNewFields: (label: string) => DocumentFields<Collection>
 }
 
-export interface DocumentImport<Collection extends MatchedCollection> {
+interface DocumentImport<Collection extends MatchedCollection> {
   collection: Collection
   documents: readonly DocumentTypes[Collection][]
   labelColumn: string | null
@@ -78,13 +70,13 @@ export async function planDocuments<Collection extends MatchedCollection>(
         `Its name or number is longer than ${target.maxLabelLength} characters.`,
       )
     }
-    const { geometry, geometryFields, attributeFields, buildNewFields } =
+    const { geometry, description, geometryFields, attributeFields, buildNewFields } =
       target.readContent(features)
     const document = findDocument(label, geometry)
     if (!document) {
       const newLabel = label || createDefaultLabel()
       addWrite(buildCreate(collection, context.createId(), buildNewFields(newLabel)))
-      plan.features.push({ label: newLabel, geometry, action: "create" })
+      plan.features.push({ label: newLabel, description, geometry, action: "create" })
       return
     }
     if (document.createdBy !== context.userId) {
@@ -98,6 +90,7 @@ export async function planDocuments<Collection extends MatchedCollection>(
     if (isChanged) addWrite(buildUpdate(collection, document.id, changes))
     plan.features.push({
       label: getLabel(document),
+      description,
       geometry,
       action: isChanged ? "update" : "unchanged",
     })
@@ -149,24 +142,5 @@ function createLabelGenerator(prefix: string, listUsedLabels: () => string[]): (
     do number++
     while (getUsedKeys().has(getMatchKey(`${prefix} ${number}`)))
     return `${prefix} ${number}`
-  }
-}
-
-/** Returns a function that appends a write to `batches`, and refuses one that is too large. */
-function createBatchWriter(batches: DocumentWrite[][]): (write: DocumentWrite) => void {
-  let batchLength = 0
-  return (write) => {
-    const length = JSON.stringify(write.fields).length
-    if (length > MAX_FIELDS_LENGTH) {
-      throw new UserFacingError("Its outline has too many points. Simplify it and try again.")
-    }
-    const batch = batches.at(-1)
-    if (batch && batch.length < MAX_BATCH_WRITE_COUNT && batchLength + length <= MAX_BATCH_LENGTH) {
-      batch.push(write)
-      batchLength += length
-    } else {
-      batches.push([write])
-      batchLength = length
-    }
   }
 }

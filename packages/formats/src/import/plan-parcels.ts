@@ -7,6 +7,7 @@ import {
 } from "@acrewatt/domain/land/parcel"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { createOverlapTest } from "@acrewatt/geo/overlap"
+import { compact } from "es-toolkit"
 import type { LayerFeature } from "../features/feature-layer"
 import { getColumnText, getCreationFields, type ImportPlan, type PlanContext } from "./import-plan"
 import { buildOutline } from "./outline"
@@ -51,6 +52,10 @@ export function planParcels(
         }
         return {
           geometry,
+          description: compact([
+            ownerRef,
+            pieces.length > 1 && `${pieces.length} features joined`,
+          ]).join(" · "),
           geometryFields: { geometry },
           attributeFields: ownerRef === "" ? {} : { ownerRef },
           buildNewFields: (parcelNumber) => ({

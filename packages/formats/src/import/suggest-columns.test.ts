@@ -7,6 +7,7 @@ function buildColumns(valuesByName) {
 
 test.each([
   ["parcelNumber", { OBJECTID: ["1"], PARCEL: ["18"], APN: ["3-55-18"] }, "APN"],
+  ["parcelNumber", { Id: ["0", "0", "0"] }, null],
   ["owner", { OWNER_ADDR: ["Box 4"], OWNERNME1: ["Ruiz"] }, "OWNERNME1"],
   ["name", { p_name: ["Bingham", "Bingham"], case_id: ["1", "2"] }, "case_id"],
   ["power", { p_cap: ["184.8"], t_cap: ["3300"] }, "t_cap"],

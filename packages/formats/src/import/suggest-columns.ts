@@ -8,7 +8,7 @@ import type { PowerUnit } from "./rated-power"
 const SAMPLE_FEATURE_COUNT = 200
 
 /** A column identifies features where at least this share of its values is distinct. */
-const MIN_DISTINCT_FRACTION = 0.8
+const MIN_DISTINCT_FRACTION = 0.6
 
 /** Matched against a heading's lower-case letters and digits, best first. */
 const HEADING_PATTERNS = {
@@ -60,10 +60,12 @@ export function suggestColumn(
   const candidates = HEADING_PATTERNS[field].flatMap((pattern) =>
     columns.filter((column) => pattern.test(getHeadingWords(column.name).join("") || "?")),
   )
-  if (field !== "name") return candidates[0]?.name ?? null
+  if (field === "owner" || field === "power") return candidates[0]?.name ?? null
   // A table with no header starts with its labels.
   const firstColumns = columns.filter((column) => column.name === "Column 1")
-  return ([...candidates, ...firstColumns].find(isIdentifying) ?? candidates[0])?.name ?? null
+  const labelColumn = [...candidates, ...firstColumns].find(isIdentifying)
+  // Repeated names are numbered, but repeated parcel numbers would join unrelated parcels.
+  return (field === "name" ? (labelColumn ?? candidates[0]) : labelColumn)?.name ?? null
 }
 
 /** Goes by the values: a "Type" column often holds the turbine model instead. */
