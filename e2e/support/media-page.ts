@@ -2,27 +2,14 @@ import { expect } from "@playwright/test"
 import sharp from "sharp"
 import type { AppPage } from "./app-page"
 
-type ChosenFile = string | { name: string; mimeType: string; buffer: Buffer }
-
 /** The gallery, the upload sheets and the media viewer. */
 export class MediaPage {
   constructor(readonly app: AppPage) {}
 
-  async chooseFile(buttonName: string | RegExp, file: ChosenFile) {
+  async chooseFile(buttonName: string | RegExp, filePath: string) {
     const fileChooser = this.app.page.waitForEvent("filechooser")
     await this.app.page.getByRole("dialog").getByRole("button", { name: buttonName }).click()
-    await (await fileChooser).setFiles(file)
-  }
-
-  async addModel(file: ChosenFile) {
-    await this.app.pressButton("Add")
-    await this.chooseFile(/^3D model/, file)
-  }
-
-  async addVideo(file: ChosenFile) {
-    await this.app.pressButton("Add")
-    await this.app.pressButton(/^Video\s?Up to/)
-    await this.chooseFile("Choose from library", file)
+    await (await fileChooser).setFiles(filePath)
   }
 
   async waitUntilModelLoaded() {

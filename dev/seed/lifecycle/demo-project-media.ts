@@ -15,7 +15,6 @@ const SAMPLES = [
     extension: "mp4",
     mimeType: "video/mp4",
     caption: "Site flyover",
-    ageDays: 1,
   },
   {
     id: "layout",
@@ -23,7 +22,6 @@ const SAMPLES = [
     extension: "glb",
     mimeType: "model/gltf-binary",
     caption: "Layout concept",
-    ageDays: 1,
   },
 ] as const
 
@@ -33,10 +31,10 @@ export async function createProjectMedia(
 ): Promise<DocumentWrite[]> {
   const projectId = project.id
   const writes: DocumentWrite[] = []
-  for (const { id, extension, caption, ageDays, ...fileType } of SAMPLES) {
+  for (const { id, extension, caption, ...fileType } of SAMPLES) {
     const baseName = `${project.technology === "solar" ? "solar" : "wind"}-${id}`
     const fileName = `${baseName}.${extension}`
-    const origin = { createdBy: members.surveyor.id, createdAt: getTimeDaysAgo(ageDays) }
+    const origin = { createdBy: members.surveyor.id, createdAt: getTimeDaysAgo(4) }
     const media = await storeDemoFile(
       { orgId, projectId },
       { ...fileType, ...origin, id, fileName, ownerType: "project", ownerId: projectId },

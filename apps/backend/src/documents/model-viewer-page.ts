@@ -10,7 +10,7 @@ export const VIEWER_HTML = `<!doctype html>
     <script type="module" src="viewer.js"></script>
   </head>
   <body>
-    <model-viewer alt="3D model" camera-controls autoplay loading="eager" touch-action="none"
+    <model-viewer alt="3D model" camera-controls loading="eager" touch-action="none"
       camera-orbit="25deg 68deg 100%" min-camera-orbit="auto auto 5%" interaction-prompt="none">
       <div slot="progress-bar"></div>
     </model-viewer>
@@ -28,6 +28,8 @@ self.ModelViewerElement = {
 }
 
 const viewer = document.querySelector("model-viewer")
+viewer.toggleAttribute("autoplay", !matchMedia("(prefers-reduced-motion: reduce)").matches)
+
 const parts = []
 let offset = 0
 

@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises"
+import type { IncomingMessage, ServerResponse } from "node:http"
 import { createRequire } from "node:module"
 import path from "node:path"
 import { onRequest } from "firebase-functions/v2/https"
@@ -13,6 +14,12 @@ const CONTENT_SECURITY_POLICY = [
   "script-src 'self' blob: 'unsafe-eval'",
   "style-src 'unsafe-inline'",
 ].join("; ")
+
+const CONTENT_TYPES: Record<string, string> = {
+  ".html": "text/html",
+  ".js": "text/javascript",
+  ".wasm": "application/wasm",
+}
 
 const PAGE_FILES = new Map([
   ["index.html", VIEWER_HTML],
@@ -34,17 +41,23 @@ async function readViewerFile(fileName: string): Promise<string | Buffer | undef
   return readFile(createRequire(path.resolve("package.json")).resolve(specifier))
 }
 
-/** Serves the 3D viewer. It holds no project data: the app passes the model to it by message. */
-export const modelViewer = onRequest(async (request, response) => {
-  const fileName = request.path.slice(1)
+export async function serveViewerFile(
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<void> {
+  const fileName = path.posix.basename(request.url ?? "")
   const content = await readViewerFile(fileName)
   if (content === undefined) {
-    response.sendStatus(404)
+    response.writeHead(404).end()
     return
   }
-  response
-    .set("Cache-Control", `public, max-age=${CACHE_MAX_AGE_SECONDS}`)
-    .set("Content-Security-Policy", CONTENT_SECURITY_POLICY)
-    .type(path.extname(fileName))
-    .send(content)
-})
+  response.writeHead(200, {
+    "Cache-Control": `public, max-age=${CACHE_MAX_AGE_SECONDS}`,
+    "Content-Security-Policy": CONTENT_SECURITY_POLICY,
+    "Content-Type": CONTENT_TYPES[path.extname(fileName)],
+  })
+  response.end(content)
+}
+
+/** Serves the 3D viewer. It holds no project data: the app passes the model to it by message. */
+export const modelViewer = onRequest(serveViewerFile)

@@ -24,7 +24,7 @@ export function ApprovalBanner({
   if (!approvedVersion)
     return <Banner message={`This is version ${version}. No version is approved.`} />
   if (approvedVersion.id === id) {
-    const message = `Version ${version}, approved by ${approverName} on ${formatDate(statusChangedAt)}`
+    const message = `Version ${version} is approved\n${approverName} · ${formatDate(statusChangedAt)}`
     return <Banner tone="success" icon={BadgeCheck} message={message} />
   }
   return (

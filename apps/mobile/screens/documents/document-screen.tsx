@@ -16,6 +16,7 @@ import { Panel, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useDocument, useDocuments, useProject } from "@/hooks/use-documents"
+import { useWorkspace } from "@/hooks/use-workspace"
 import { ApprovalBanner } from "./approval-banner"
 import { DocumentMenu } from "./document-menu"
 import { DocumentPreview } from "./document-preview"
@@ -39,6 +40,7 @@ function DocumentDetail({
   const mediaItems = useDocuments(project.id, "media").filter(
     (media) => media.ownerType === "document" && media.ownerId === document.id,
   )
+  const [openedAt] = useState(useWorkspace().clock.getTimeMs)
   const [selectedId, setSelectedId] = useState<string>()
 
   const defaultVersion = getDefaultVersion(versions)
@@ -47,7 +49,8 @@ function DocumentDetail({
   const shownMedia = mediaItems.find((media) => media.id === shownVersion?.mediaId)
   const ownMediaItems = mediaItems.filter((media) => media.createdBy === actor.id)
   const unversionedMedia = ownMediaItems.find(
-    (media) => !versions.some((version) => version.mediaId === media.id),
+    (media) =>
+      media.createdAt < openedAt && !versions.some((version) => version.mediaId === media.id),
   )
   const unsentMedia = [shownMedia, ...ownMediaItems].find(
     (media) => media?.uploadState === "pending",

@@ -41,7 +41,7 @@ export function FolderGrid({ entries, openDiscipline, onChange }: FolderGridProp
             aria-expanded={isOpen}
             onPress={() => toggleDiscipline(discipline)}
             className={cn(
-              "min-w-[48%] grow flex-row items-center gap-2.5 rounded-xl border p-3 active:opacity-70",
+              "grow basis-[45%] flex-row items-center gap-2.5 rounded-xl border p-3 active:opacity-70",
               isOpen ? "border-foreground bg-foreground" : "border-border bg-card",
             )}
           >

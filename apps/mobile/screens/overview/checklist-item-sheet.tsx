@@ -1,8 +1,6 @@
-import type { ProjectDocument } from "@acrewatt/domain/documents/document"
 import type { PhaseChecklistItem } from "@acrewatt/domain/lifecycle/checklist-item"
 import { removeChecklistItem } from "@acrewatt/domain/lifecycle/checklist-transitions"
 import { useNavigation } from "@react-navigation/native"
-import FileText from "lucide-react-native/icons/file-text"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
@@ -14,16 +12,11 @@ import { requestConfirmation } from "@/lib/confirmation"
 
 interface ChecklistItemSheetProps {
   item: PhaseChecklistItem
-  linkedDocument: ProjectDocument | undefined
   isOpen: boolean
   onClose: () => void
 }
 
-export function ChecklistItemSheet({
-  item,
-  linkedDocument,
-  ...sheetProps
-}: ChecklistItemSheetProps): ReactNode {
+export function ChecklistItemSheet({ item, ...sheetProps }: ChecklistItemSheetProps): ReactNode {
   const { id: itemId, projectId, phase, label } = item
   const navigation = useNavigation()
   const { writer } = useWorkspace()
@@ -45,13 +38,6 @@ export function ChecklistItemSheet({
       {...sheetProps}
       title={label}
       actions={[
-        linkedDocument && {
-          label: "Open document",
-          description: linkedDocument.title,
-          icon: FileText,
-          onPress: () =>
-            navigation.navigate("Document", { projectId, documentId: linkedDocument.id }),
-        },
         canEdit && {
           label: "Edit item",
           description: "Rename it or link a document",

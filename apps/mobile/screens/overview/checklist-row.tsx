@@ -1,7 +1,9 @@
 import { toCalendarDate } from "@acrewatt/domain/calendar-date"
+import type { ProjectDocument } from "@acrewatt/domain/documents/document"
 import type { PhaseChecklistItem } from "@acrewatt/domain/lifecycle/checklist-item"
 import { setChecklistItemDone } from "@acrewatt/domain/lifecycle/checklist-transitions"
 import type { Project } from "@acrewatt/domain/projects/project"
+import { useNavigation } from "@react-navigation/native"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Paperclip from "lucide-react-native/icons/paperclip"
 import { type ReactNode, useState } from "react"
@@ -20,6 +22,23 @@ import { formatDate } from "@/lib/format-date"
 import { playSelectionHaptic } from "@/lib/haptics"
 import { ChecklistItemSheet } from "./checklist-item-sheet"
 import { EvidenceChip } from "./evidence-chip"
+
+function DocumentLink({ document }: { document: ProjectDocument }): ReactNode {
+  const navigation = useNavigation()
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Open ${document.title}`}
+      hitSlop={12}
+      onPress={() =>
+        navigation.navigate("Document", { projectId: document.projectId, documentId: document.id })
+      }
+      className="max-w-full active:opacity-70"
+    >
+      <Chip label={document.title} icon={Paperclip} tone="info" />
+    </Pressable>
+  )
+}
 
 export function ChecklistRow({
   project,
@@ -52,17 +71,17 @@ export function ChecklistRow({
   })
 
   return (
-    <View className="flex-row items-start">
-      <Pressable
-        role="checkbox"
-        aria-checked={item.done}
-        disabled={!canEdit}
-        onPress={() => toggle.run()}
-        className="flex-1 flex-row gap-3 pt-3 pb-2 pl-4 active:opacity-70"
-      >
-        <CheckMark isChecked={item.done} />
-        <View className="flex-1 gap-1">
-          <View>
+    <View>
+      <View className="flex-row items-start">
+        <Pressable
+          role="checkbox"
+          aria-checked={item.done}
+          disabled={!canEdit}
+          onPress={() => toggle.run()}
+          className="flex-1 flex-row gap-3 py-3 pr-1 pl-4 active:opacity-70"
+        >
+          <CheckMark isChecked={item.done} />
+          <View className="flex-1">
             <Text className="font-medium">{item.label}</Text>
             {item.completedAt !== null && (
               <Text variant="secondary">
@@ -70,28 +89,21 @@ export function ChecklistRow({
               </Text>
             )}
           </View>
-          <View className="flex-row flex-wrap gap-1.5">
-            <EvidenceChip project={project} itemId={item.id} />
-            {linkedDocument && <Chip label={linkedDocument.title} icon={Paperclip} />}
-            <SyncBadge projectId={project.id} collection="checklistItems" id={item.id} />
-          </View>
-        </View>
-      </Pressable>
-      {canEdit || linkedDocument ? (
-        <IconButton
-          icon={Ellipsis}
-          label={`Options for ${item.label}`}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      ) : (
-        <View className="w-4" />
-      )}
-      <ChecklistItemSheet
-        item={item}
-        linkedDocument={linkedDocument}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
+        </Pressable>
+        {canEdit && (
+          <IconButton
+            icon={Ellipsis}
+            label={`Options for ${item.label}`}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </View>
+      <View className="-mt-1.5 mb-1.5 flex-row flex-wrap gap-1.5 pr-4 pl-13">
+        <EvidenceChip project={project} itemId={item.id} />
+        {linkedDocument && <DocumentLink document={linkedDocument} />}
+        <SyncBadge projectId={project.id} collection="checklistItems" id={item.id} />
+      </View>
+      <ChecklistItemSheet item={item} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import { type Phase, PHASE_LABELS, PHASES, type Project } from "@acrewatt/domain/projects/project"
+import { type Phase, PHASE_LABELS, type Project } from "@acrewatt/domain/projects/project"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Lock from "lucide-react-native/icons/lock"
@@ -13,6 +13,9 @@ import { useAccess } from "@/hooks/use-access"
 import { useProject } from "@/hooks/use-documents"
 import { ChecklistPanel } from "./checklist-panel"
 import { useChecklist } from "./use-checklist"
+
+/** The last phase has no checklist, because nothing follows it. */
+const PHASE_OPTIONS = toPillOptions(PHASE_LABELS).slice(0, -1)
 
 function PhaseChecklists({
   project,
@@ -30,12 +33,7 @@ function PhaseChecklists({
     <Screen>
       <ScreenHeader title="Checklists" subtitle={project.name} />
       <ScreenScrollView className="gap-4 pb-24">
-        <ChoicePills
-          label="Phase"
-          options={toPillOptions(PHASE_LABELS)}
-          value={phase}
-          onChange={setPhase}
-        />
+        <ChoicePills label="Phase" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
         <ChecklistPanel project={project} checklist={checklist} />
         {!access.isAllowed && (
           <Banner icon={Lock} message={`You cannot change the checklists. ${access.reason}`} />
@@ -56,6 +54,7 @@ export function ChecklistScreen({
 }: StaticScreenProps<{ projectId: string; phase?: Phase }>): ReactNode {
   const project = useProject(route.params.projectId)
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
-  const initialPhase = PHASES.find((phase) => phase === route.params.phase) ?? project.phase
+  const { phase = project.phase } = route.params
+  const initialPhase = PHASE_OPTIONS.some(({ value }) => value === phase) ? phase : "operation"
   return <PhaseChecklists project={project} initialPhase={initialPhase} />
 }

@@ -21,8 +21,10 @@ function renderEvidence(evidence: Evidence | null): ReactNode {
 
 // The next three are components so that their geometry is computed only while their item is shown.
 
-function ResourceChip({ projectId }: { projectId: string }): ReactNode {
-  return renderEvidence(getResourceEvidence(useSiteAssessments(projectId) ?? []))
+function ResourceChip({ project }: { project: Project }): ReactNode {
+  return renderEvidence(
+    getResourceEvidence(useSiteAssessments(project.id) ?? [], project.technology),
+  )
 }
 
 function GridChip({ projectId }: { projectId: string }): ReactNode {
@@ -43,7 +45,7 @@ export function EvidenceChip({ project, itemId }: { project: Project; itemId: st
 
   switch (itemId) {
     case "resource":
-      return sites.length > 0 && <ResourceChip projectId={project.id} />
+      return sites.length > 0 && <ResourceChip project={project} />
     case "grid-options":
       return sites.length > 0 && <GridChip projectId={project.id} />
     case "fatal-flaw-review":

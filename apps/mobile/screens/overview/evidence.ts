@@ -1,6 +1,7 @@
 import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import type { Issue } from "@acrewatt/domain/issues/issue"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
+import type { Technology } from "@acrewatt/domain/projects/project"
 import type {
   CandidateSite,
   MetricKey,
@@ -28,9 +29,12 @@ function listMetricValues(assessments: readonly AssessedSite[], key: MetricKey):
     .flatMap(({ metrics }) => metrics[key] ?? [])
 }
 
-export function getResourceEvidence(assessments: readonly AssessedSite[]): Evidence | null {
-  const windSpeeds = listMetricValues(assessments, "windSpeedMs")
-  const irradiances = listMetricValues(assessments, "irradianceKwhM2")
+export function getResourceEvidence(
+  assessments: readonly AssessedSite[],
+  technology: Technology,
+): Evidence | null {
+  const windSpeeds = technology === "solar" ? [] : listMetricValues(assessments, "windSpeedMs")
+  const irradiances = technology === "wind" ? [] : listMetricValues(assessments, "irradianceKwhM2")
   const maxima = compact([
     windSpeeds.length > 0 && `${formatNumber(Math.max(...windSpeeds), 1)} m/s`,
     irradiances.length > 0 && `${formatNumber(Math.max(...irradiances))} kWh/m²`,

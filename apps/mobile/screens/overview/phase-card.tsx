@@ -1,10 +1,9 @@
 import { getPhaseStartTime } from "@acrewatt/domain/lifecycle/phase-change"
 import { PHASE_LABELS, PHASES, type Project } from "@acrewatt/domain/projects/project"
 import { getAreaHa } from "@acrewatt/geo/measurement"
-import { differenceInDays } from "date-fns"
+import { differenceInCalendarDays } from "date-fns"
 import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
-import { OutlineThumbnail } from "@/components/outline-thumbnail"
 import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useNow } from "@/hooks/use-now"
@@ -12,13 +11,17 @@ import { useUnitSystem } from "@/hooks/use-workspace"
 import { formatCount } from "@/lib/format-number"
 import { formatArea } from "@/lib/units"
 import { PhaseTimeline } from "./phase-timeline"
+import { PlanThumbnail } from "./plan-thumbnail"
 
 export function PhaseCard({ project }: { project: Project }): ReactNode {
   const nowMs = useNow()
   const unitSystem = useUnitSystem()
   const areaHa = useMemo(() => getAreaHa(project.boundary), [project.boundary])
-  const dayCount = differenceInDays(nowMs, getPhaseStartTime(project, project.phase) ?? nowMs)
-  const duration = dayCount > 0 ? `${formatCount(dayCount, "day")} so far` : "started today"
+  const dayCount = differenceInCalendarDays(
+    nowMs,
+    getPhaseStartTime(project, project.phase) ?? nowMs,
+  )
+  const duration = dayCount > 0 ? `for ${formatCount(dayCount, "day")}` : "since today"
 
   return (
     <Card className="gap-4 px-0">
@@ -32,7 +35,7 @@ export function PhaseCard({ project }: { project: Project }): ReactNode {
           </Text>
           <Text variant="secondary">{`${formatArea(areaHa, unitSystem)} project area`}</Text>
         </View>
-        <OutlineThumbnail geometry={project.boundary} size={72} />
+        <PlanThumbnail project={project} />
       </View>
       <PhaseTimeline project={project} />
     </Card>

@@ -1,0 +1,93 @@
+import { beforeAll, expect, test, vi } from "vitest"
+import { seedVersionedDocument } from "../../../../dev/seed/documents/seed-document"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
+import { getCollection, readDocument } from "../../src/core/documents"
+import { createLifecycleFunctions } from "../../src/lifecycle/functions"
+import { getPendingPurge } from "../../src/lifecycle/purge-project"
+import { callFunction } from "../support/call-function"
+
+let organization
+
+beforeAll(async () => {
+  organization = await seedOrganization()
+})
+
+async function createProject() {
+  const scope = await seedProject(organization)
+  const { projectId } = scope
+  await seedVersionedDocument(organization, projectId)
+  const removeProjectMedia = vi.fn(async () => {})
+  const functions = createLifecycleFunctions({ removeProjectMedia })
+  return {
+    scope,
+    removeProjectMedia,
+    deleteProject: (typedName = "Cedar Ridge") =>
+      callFunction(functions.deleteProject, organization.members.owner, { projectId, typedName }),
+    runSchedule: () => functions.finishProjectDeletions.run({}),
+    readDeletedAt: async () => (await readDocument(scope, "projects", projectId)).deletedAt,
+    listCollections: () => getCollection(scope, "projects").doc(projectId).listCollections(),
+    isPurgePending: async () => (await getPendingPurge(scope).get()).exists,
+  }
+}
+
+async function createInterruptedDeletion() {
+  const project = await createProject()
+  project.removeProjectMedia.mockRejectedValueOnce(new Error("Simulated interruption"))
+  await expect(project.deleteProject()).rejects.toThrow("Simulated interruption")
+  project.removeProjectMedia.mockClear()
+  return project
+}
+
+test("leaves a tombstone with no child documents", async () => {
+  const { deleteProject, readDeletedAt, listCollections } = await createProject()
+
+  await deleteProject()
+
+  expect(await readDeletedAt()).toEqual(expect.any(Number))
+  expect(await listCollections()).toEqual([])
+})
+
+test("removes the project's media", async () => {
+  const { deleteProject, removeProjectMedia, scope } = await createProject()
+
+  await deleteProject()
+
+  expect(removeProjectMedia).toHaveBeenCalledExactlyOnceWith(scope.orgId, scope.projectId)
+})
+
+test("leaves another project with the same name alone", async () => {
+  const project = await createProject()
+  const otherProject = await createProject()
+
+  await project.deleteProject()
+
+  expect(await readDocument(otherProject.scope, "documents", "site-layout")).toBeDefined()
+})
+
+test("deletes nothing when the typed name differs", async () => {
+  const { deleteProject, readDeletedAt } = await createProject()
+
+  await expect(deleteProject("Cedar")).rejects.toThrow("The name does not match")
+
+  expect(await readDeletedAt()).toBeNull()
+})
+
+test("a repeated call finishes an interrupted deletion", async () => {
+  const { deleteProject, removeProjectMedia, isPurgePending } = await createInterruptedDeletion()
+
+  await deleteProject()
+
+  expect(removeProjectMedia).toHaveBeenCalledOnce()
+  expect(await isPurgePending()).toBe(false)
+})
+
+test("the schedule finishes an interrupted deletion", async () => {
+  const { runSchedule, removeProjectMedia, isPurgePending, scope } =
+    await createInterruptedDeletion()
+
+  await runSchedule()
+
+  expect(removeProjectMedia).toHaveBeenCalledWith(scope.orgId, scope.projectId)
+  expect(await isPurgePending()).toBe(false)
+})

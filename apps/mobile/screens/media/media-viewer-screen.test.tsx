@@ -1,0 +1,68 @@
+import { readFileSync } from "node:fs"
+import { act, screen, waitFor } from "@testing-library/react-native"
+import { nativePickers } from "@/test-support/native-modules/pickers"
+import { postMessage } from "@/test-support/native-modules/webview"
+import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { SAMPLE_MEDIA_DIRECTORY } from "../../../../dev/seed/lifecycle/demo-project-media"
+import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
+
+async function openProjectPath(path) {
+  const organization = await seedOrganization()
+  const { projectId } = await seedProject(organization)
+  await renderApp(organization.members.surveyor)
+  await screen.findByText("Cedar Ridge")
+  await openPath(`/projects/${projectId}/${path}`)
+}
+
+test("the web view of a viewer link stays on the link's origin", async () => {
+  await openProjectPath("gallery")
+  await pressButton("Add")
+  await pressButton(/^Viewer link/)
+  await typeText("Name", "Point cloud")
+  await typeText("Link", "viewer.test/models/7")
+  await pressButton("Add link")
+
+  await pressButton("3D model: Point cloud")
+
+  const { onShouldStartLoadWithRequest } = (await screen.findByLabelText("Point cloud")).props
+  expect(onShouldStartLoadWithRequest({ url: "https://viewer.test/help" })).toBe(true)
+  expect(onShouldStartLoadWithRequest({ url: "https://other.test/" })).toBe(false)
+})
+
+test("passes a local model to the viewer page by message", async () => {
+  const content = readFileSync(`${SAMPLE_MEDIA_DIRECTORY}/solar-layout.glb`)
+  await openProjectPath("gallery")
+  nativePickers.nextFiles = [{ name: "layout.glb", mimeType: "", content: new Uint8Array(content) }]
+  await pressButton("Add")
+  await pressButton(/A GLB file/)
+  await pressButton("3D model: layout.glb")
+  const { source, onMessage } = (await screen.findByLabelText("3D model")).props
+
+  await act(async () =>
+    onMessage({ nativeEvent: { url: source.uri, data: '{"type":"read","offset":0}' } }),
+  )
+
+  await waitFor(() =>
+    expect(postMessage).toHaveBeenCalledWith(
+      JSON.stringify({ base64: content.toString("base64"), isLast: true }),
+    ),
+  )
+})
+
+test("draws a PDF document with the native renderer from a local file", async () => {
+  await openProjectPath("documents")
+  nativePickers.nextFiles = [
+    { name: "Grading_plan.pdf", mimeType: "application/pdf", content: "%PDF-1.7" },
+  ]
+  await pressButton("Upload")
+  await pressButton(/^Choose a file/)
+  await pressControl("radio", "Civil")
+  await pressButton("Add document")
+
+  await pressButton(/^Grading plan/)
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType("PdfRendererView").props.source).toMatch(/^file:.*\.pdf$/),
+  )
+})
