@@ -113,6 +113,7 @@ test("map on a small phone", async ({ app, demo, captureScreen }) => {
   await app.signIn(demo.members.landman)
   await app.openPath("/projects/cedar-ridge/map")
   await app.pressButton("East Bench")
+  await expect(app.getText("Loading the project…")).toBeHidden()
   await expect(app.getText("Estimate")).toBeVisible()
   await captureScreen("map-site-small")
 

@@ -63,9 +63,9 @@ export function OutlinePanel({
             icon={Trash2}
             label="Remove"
             onPress={outline.removeSelectedVertex}
-            className="flex-1 px-1"
+            className="flex-auto px-2"
           />
-          <Button label="Move here" onPress={onApplyCrosshair} className="flex-1 px-1" />
+          <Button label="Move here" onPress={onApplyCrosshair} className="flex-auto px-2" />
         </View>
       ) : (
         <SketchToolbar

@@ -33,9 +33,9 @@ export function SketchToolbar({
         icon={Plus}
         label="Add point"
         onPress={onAddPoint}
-        className="flex-1 px-1"
+        className="flex-auto px-3"
       />
-      <Button className="flex-1 px-1" {...finishButton} />
+      <Button className="flex-auto px-3" {...finishButton} />
     </View>
   )
 }

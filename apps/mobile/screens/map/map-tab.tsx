@@ -55,7 +55,7 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
 
   const isMeasuring = mode.name === "measure"
   // These panels are tall, so the map slides up to keep its middle in view.
-  const mapShift = mode.name === "layers" || mode.name === "views" ? panelHeight / 2 : 0
+  const mapShift = ["layers", "views", "measure"].includes(mode.name) ? panelHeight / 2 : 0
   const item = mode.name === "preview" ? findItem(data, mode.key) : null
   const projectBounds = getBoundingBox(project.boundary)
   const padding = {
@@ -128,8 +128,8 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
             onLongPress: handleLongPress,
           })}
         />
+        {isMeasuring && <Crosshair />}
       </View>
-      {isMeasuring && <Crosshair />}
       <MapControls
         project={project}
         mapRef={mapRef}
