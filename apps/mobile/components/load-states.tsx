@@ -4,6 +4,7 @@ import { upperFirst } from "es-toolkit"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactNode } from "react"
+import { useStore } from "zustand"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -52,16 +53,23 @@ export function MissingItemScreen({
   noun: string
 }): ReactNode {
   const navigation = useNavigation()
+  // A link can name a document that the running pull has not brought yet.
+  const pullStatus = useStore(useWorkspace().pull, (state) => state.statuses[scopeId] ?? "pulling")
+
   return (
     <Screen>
       <ScreenHeader title={upperFirst(noun)} />
       <WhenLoaded scopeId={scopeId}>
-        <EmptyState
-          icon={SearchX}
-          title={`This ${noun} is no longer here`}
-          message="It has been deleted. Any unsent work of yours is still on this phone."
-          action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
-        />
+        {pullStatus === "pulling" ? (
+          <ListSkeleton />
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title={`This ${noun} is no longer here`}
+            message="It has been deleted. Any unsent work of yours is still on this phone."
+            action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
+          />
+        )}
       </WhenLoaded>
     </Screen>
   )
