@@ -4,6 +4,7 @@ import { Uniwind } from "uniwind"
 import { useSessionState } from "@/hooks/use-services"
 import { useIsDarkTheme, useThemeColors } from "@/hooks/use-theme-colors"
 import { RootStack } from "./root-stack"
+import { useCanOpenProjects } from "./use-route-guards"
 
 const Navigation = createStaticNavigation(RootStack)
 
@@ -26,6 +27,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactNode {
   const { workspace } = useSessionState()
   const theme = useNavigationTheme()
+  const canOpenProjects = useCanOpenProjects()
 
   useEffect(() => {
     Uniwind.setTheme(workspace?.preferences.getState().theme ?? "system")
@@ -40,7 +42,8 @@ export function RootNavigator(): ReactNode {
       linking={{
         enabled: "auto",
         prefixes: ["acrewatt://"],
-        config: { initialRouteName: "Projects" },
+        // A link is ignored if the route to put beneath it is not mounted.
+        config: { initialRouteName: canOpenProjects ? "Projects" : undefined },
       }}
       documentTitle={{ enabled: false }}
     />

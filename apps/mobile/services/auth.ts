@@ -25,7 +25,7 @@ export interface AuthService {
   /** Fetches a new ID token. Rejects with `RemoteError`. */
   refreshUser: () => Promise<RefreshedUser>
   signInWithPassword: (email: string, password: string) => Promise<void>
-  /** Signs in with the ID token of an identity provider. */
+  /** Takes an identity provider's token. An address that it has not verified is sent a link. */
   signInWithIdToken: (providerId: string, idToken: string) => Promise<void>
   /** Signs in with the token that a function issued for a code or a passkey. */
   signInWithCustomToken: (customToken: string) => Promise<void>

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest"
-import type { Billing, Entitlement, PurchaseResult } from "@/services/billing"
+import type { Billing, Entitlement } from "@/services/billing"
 import type { ReceiptVerifier } from "../../backend/src/accounts/subscription/receipt-verifier"
 
 interface BillingFixture {
@@ -7,7 +7,7 @@ interface BillingFixture {
   billing: Billing
   verifier: ReceiptVerifier
   /** Decides how the vendor answers from now on. It starts as "purchased". */
-  setVendorResponse: (response: PurchaseResult["outcome"] | "unreachable") => void
+  setVendorResponse: (response: "purchased" | "cancelled" | "refused" | "unreachable") => void
 }
 
 async function purchaseFirstPlan(billing: Billing) {

@@ -14,20 +14,29 @@ export function ignoreMissingUser(error: { code?: string }): undefined {
   if (error.code !== "auth/user-not-found") throw error
 }
 
-/** Reads the account from Auth, because an ID token stays valid for an hour after its deletion. */
-export async function requireVerifiedUser(
-  request: CallableRequest<unknown>,
-): Promise<VerifiedUser> {
-  const { uid } = requireAuth(request)
-  const user = await findEnabledUser(uid)
-  if (!user) throw new HttpsError("unauthenticated", `User ${uid} is deleted or disabled`)
-  if (!user.email || !user.emailVerified) {
-    throw new UserFacingError("Verify your email address first.")
-  }
-  return { id: uid, email: user.email.toLowerCase() }
-}
-
 export async function findEnabledUser(userId: string): Promise<UserRecord | undefined> {
   const user = await getAuth().getUser(userId).catch(ignoreMissingUser)
   return user?.disabled ? undefined : user
+}
+
+/**
+ * Returns the caller's account. An ID token stays valid for an hour after a deletion or a password
+ * reset, in which time its holder could otherwise add a passkey or delete the account.
+ */
+export async function requireAccount(request: CallableRequest<unknown>): Promise<UserRecord> {
+  const { uid, token } = requireAuth(request)
+  const user = await findEnabledUser(uid)
+  const revokedAtMs = new Date(user?.tokensValidAfterTime ?? 0).getTime()
+  if (!user || token.auth_time * 1000 < revokedAtMs) {
+    throw new HttpsError("unauthenticated", `The session of user ${uid} has been revoked`)
+  }
+  return user
+}
+
+export async function requireVerifiedUser(
+  request: CallableRequest<unknown>,
+): Promise<VerifiedUser> {
+  const { uid, email, emailVerified } = await requireAccount(request)
+  if (!email || !emailVerified) throw new UserFacingError("Verify your email address first.")
+  return { id: uid, email: email.toLowerCase() }
 }

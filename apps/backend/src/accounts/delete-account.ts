@@ -5,10 +5,9 @@ import { getAuth } from "firebase-admin/auth"
 import { getFirestore } from "firebase-admin/firestore"
 import Joi from "joi"
 import { type Callable, defineCallable } from "../core/callable"
-import { requireAuth } from "../core/caller"
 import { getCollection, queryDocuments } from "../core/documents"
 import type { BackendDependencies } from "../dependencies"
-import { ignoreMissingUser } from "./auth-users"
+import { requireAccount } from "./auth-users"
 import { endOwnMembership } from "./members/end-membership"
 import { findMembership } from "./members/member-reads"
 import { REASSIGNMENT_OPTIONS } from "./members/reassign-work"
@@ -54,8 +53,8 @@ export function defineDeleteAccount(dependencies: Dependencies): Callable {
   return defineCallable(
     Joi.object<{ email: string }>({ email: Joi.string() }),
     async ({ email }, request) => {
-      const { uid, token } = requireAuth(request)
-      if (email !== token.email) {
+      const { uid, email: expectedEmail } = await requireAccount(request)
+      if (email !== expectedEmail) {
         throw new UserFacingError("That is not the email address of this account.")
       }
       const member = await findMembership(uid)
@@ -64,7 +63,7 @@ export function defineDeleteAccount(dependencies: Dependencies): Callable {
 
       await deleteMatches(queryPasskeys(uid))
       await deleteMatches(queryPhoneNumbers(uid))
-      await getAuth().deleteUser(uid).catch(ignoreMissingUser)
+      await getAuth().deleteUser(uid)
     },
     REASSIGNMENT_OPTIONS,
   )

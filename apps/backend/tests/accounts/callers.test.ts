@@ -1,9 +1,11 @@
 // Who may call each function. Every request is valid apart from what its test changes.
 import { subDays } from "date-fns"
+import { difference } from "es-toolkit"
 import { beforeAll, expect, test } from "vitest"
 import { buildFakeReceipt } from "../../../../dev/fakes/fake-receipt"
 import { createUnusedEmail } from "../../../../dev/seed/seed-account"
 import { type SeededOrganization, seedOrganization } from "../../../../dev/seed/seed-organization"
+import type { Callable } from "../../src/core/callable"
 import { callAccountFunction, createTestFunctions } from "./support"
 
 const PUBLIC_FUNCTIONS = [
@@ -16,6 +18,7 @@ const PUBLIC_FUNCTIONS = [
 const OWNER_FUNCTIONS = ["transferOrganization", "applyPurchase"]
 const PAID_FUNCTIONS = ["renameOrganization", "inviteMember", "setMemberRole", "reassignDocuments"]
 const MANAGER_FUNCTIONS = [...PAID_FUNCTIONS, "revokeInvitation", "removeMember"]
+const MEMBER_FUNCTIONS = [...OWNER_FUNCTIONS, ...MANAGER_FUNCTIONS, "leaveOrganization"]
 const FUNCTIONS_ON_A_MEMBER = [
   "transferOrganization",
   "setMemberRole",
@@ -24,6 +27,7 @@ const FUNCTIONS_ON_A_MEMBER = [
 ]
 
 const CALLABLES = Object.keys(createTestFunctions()).filter((name) => name !== "expirePlans")
+const SIGNED_IN_FUNCTIONS = difference(CALLABLES, PUBLIC_FUNCTIONS)
 
 function buildRequest(name: string, { members }: SeededOrganization) {
   const recipient = { channel: "email", address: members.owner.email }
@@ -65,10 +69,19 @@ beforeAll(async () => {
   expiredOrganization = await seedOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
 })
 
-test.each(CALLABLES.filter((name) => !PUBLIC_FUNCTIONS.includes(name)))(
-  "%s refuses a signed-out caller",
+test.each(SIGNED_IN_FUNCTIONS)("%s refuses a signed-out caller", async (name) => {
+  const call = callAccountFunction(name, null, buildRequest(name, organization))
+
+  await expect(call).rejects.toMatchObject({ code: "unauthenticated" })
+})
+
+test.each(difference(SIGNED_IN_FUNCTIONS, MEMBER_FUNCTIONS))(
+  "%s refuses a session from before the password was set",
   async (name) => {
-    const call = callAccountFunction(name, null, buildRequest(name, organization))
+    const auth = { uid: organization.members.owner.id, token: { auth_time: 1 } }
+    const callable = createTestFunctions()[name] as Callable
+
+    const call = callable.run({ auth, data: buildRequest(name, organization) } as never)
 
     await expect(call).rejects.toMatchObject({ code: "unauthenticated" })
   },
@@ -100,7 +113,7 @@ test.each(MANAGER_FUNCTIONS)("%s refuses a surveyor whose token still says admin
   await expect(call).rejects.toMatchObject({ code: "permission-denied" })
 })
 
-test.each([...OWNER_FUNCTIONS, ...MANAGER_FUNCTIONS, "leaveOrganization"])(
+test.each(MEMBER_FUNCTIONS)(
   "%s refuses a token that names an organisation to which its user does not belong",
   async (name) => {
     const caller = { ...otherOrganization.members.owner, orgId: organization.orgId }

@@ -142,6 +142,18 @@ test("a member who has left can return with a new invitation", async () => {
   expect(await readMember(operator)).toMatchObject({ role: "viewer", deletedAt: null })
 })
 
+test.each(["removeMember", "setMemberRole"])("%s revokes an admin's invitations", async (name) => {
+  const { owner, admin } = (await seedOrganization()).members
+  const user = await seedAccount()
+  const invitee = { email: user.email, role: "admin" }
+  const { code } = await callAccountFunction("inviteMember", admin, invitee)
+  const change = name === "removeMember" ? { successorId: owner.id } : { role: "viewer" }
+
+  await callAccountFunction(name, owner, { userId: admin.id, ...change })
+
+  await expect(acceptInvitation(user, code)).rejects.toThrow("withdrawn")
+})
+
 test("a present member cannot be invited", async () => {
   await expect(inviteUser(organization.members.viewer)).rejects.toThrow("already a member")
 })

@@ -12,9 +12,13 @@ const REFUSAL_MESSAGE = "not accepted"
 let user: { id: string }
 let authenticator: Authenticator
 
-async function registerPasskey(caller: { id: string }, { createAttestation }: Authenticator) {
+async function registerPasskey(caller: { id: string }, device: Authenticator) {
   const { challenge } = await callAccountFunction("beginPasskeyRegistration", caller)
-  await callAccountFunction("finishPasskeyRegistration", caller, createAttestation(challenge))
+  await callAccountFunction(
+    "finishPasskeyRegistration",
+    caller,
+    device.createAttestation(challenge),
+  )
 }
 
 async function createAssertion(signer = authenticator, options = {}) {

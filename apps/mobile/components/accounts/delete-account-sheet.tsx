@@ -14,7 +14,7 @@ import { describeLocalOnlyWork } from "./unsent-work"
 function describeConsequence({ membership }: AuthUser): string {
   if (!membership) return "Your account and its sign-in methods are deleted for good."
   return membership.role === "owner"
-    ? "Your account and your organisation, with all of its projects, are deleted for good. Cancel the subscription first, where you bought it."
+    ? "Your account and your organisation, with all of its projects, are deleted for good. This does not cancel a subscription."
     : "Your account is deleted for good. Your records stay with the organisation under your name, and your open work passes to its owner."
 }
 

@@ -84,10 +84,11 @@ export function createFirebaseAuth(auth: Auth): AuthService {
 
     async signInWithIdToken(providerId, idToken) {
       const credential = new OAuthProvider(providerId).credential({ idToken })
-      await signInWithCredential(auth, credential).catch((error) => {
+      const { user } = await signInWithCredential(auth, credential).catch((error) => {
         if (!hasErrorCode(error, "auth/invalid-credential")) throwSignInError(error)
         throw new UserFacingError("That sign-in was not accepted. Try again.", { cause: error })
       })
+      if (!user.emailVerified) await sendEmailVerification(user).catch(throwSignInError)
     },
 
     async signInWithCustomToken(customToken) {

@@ -1,7 +1,7 @@
 import { hasPermission } from "./permissions"
 import type { Actor } from "./user"
 
-export const OWNER_CANNOT_LEAVE_MESSAGE = "Transfer ownership to another member first."
+export const OWNER_CANNOT_LEAVE_MESSAGE = "Transfer ownership first."
 
 /** Returns why a manager cannot change the role of `member` or remove them, or null if they can. */
 export function findMemberChangeProblem(actor: Actor, member: Actor): string | null {

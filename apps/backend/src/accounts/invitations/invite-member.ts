@@ -6,7 +6,7 @@ import {
   type Invitee,
 } from "@acrewatt/domain/accounts/invitation"
 import { ROLE_LABELS, type User } from "@acrewatt/domain/accounts/user"
-import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { milliseconds } from "date-fns"
 import { getFirestore, Timestamp } from "firebase-admin/firestore"
@@ -23,6 +23,7 @@ import {
 import { enforceRateLimit, type RateLimit } from "../rate-limit"
 import { getServerDocument } from "../server-collections"
 import { createInvitationCode } from "./invitation-codes"
+import { planRevocations } from "./plan-revocations"
 
 const ORGANIZATION_LIMIT: RateLimit = {
   name: "invitationsPerDay",
@@ -73,21 +74,14 @@ async function saveInvitation({ actor, email, role, code }: NewInvitation): Prom
   const fields = { email, role, expiresAt, createdAt, createdBy: actor.id }
 
   await getFirestore().runTransaction(async (transaction) => {
-    const earlierInvitations = await queryDocuments(
-      getOrganizationScope(orgId),
-      "invitations",
-      { field: "email", value: email },
-      transaction,
-    )
+    const revocations = await planRevocations(orgId, { field: "email", value: email }, transaction)
     addOrganizationChange(transaction, {
       functionName: "inviteMember",
       actor,
       summary: `Invited ${email} as ${ROLE_LABELS[role]}`,
       writes: [
         buildCreate("invitations", invitationId, { ...fields, status: "pending" }),
-        ...earlierInvitations
-          .filter(({ status }) => status === "pending")
-          .map(({ id }) => buildUpdate("invitations", id, { status: "revoked" })),
+        ...revocations,
       ],
     })
     const deleteAt = Timestamp.fromMillis(expiresAt)

@@ -1,7 +1,10 @@
+import { hasPermission } from "@acrewatt/domain/accounts/permissions"
 import type { Role, User } from "@acrewatt/domain/accounts/user"
+import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import { getAuth } from "firebase-admin/auth"
 import { getFirestore, type Transaction } from "firebase-admin/firestore"
 import { ignoreMissingUser } from "../auth-users"
+import { planRevocations } from "../invitations/plan-revocations"
 import { addOrganizationChange, type OrganizationChange } from "../organization-writes"
 import { getServerDocument } from "../server-collections"
 import { findMembership } from "./member-reads"
@@ -16,6 +19,17 @@ async function setClaims(userId: string, member?: Pick<User, "orgId" | "role">):
   await getAuth().setCustomUserClaims(userId, claims).catch(ignoreMissingUser)
 }
 
+/** Otherwise a removed or demoted admin could return through an invitation to a second address. */
+async function planInviterRevocations(
+  { actor, rolesByUserId }: MembershipChange,
+  transaction: Transaction,
+): Promise<DocumentWrite[]> {
+  const revocations = Object.entries(rolesByUserId)
+    .filter(([, role]) => role === null || !hasPermission(role, "manageMembers"))
+    .map(([value]) => planRevocations(actor.orgId, { field: "createdBy", value }, transaction))
+  return (await Promise.all(revocations)).flat()
+}
+
 /**
  * Commits the change that `planChange` returns. Claims are set before the commit, because a phone
  * refreshes its token as soon as its user document changes. If the commit fails, they are reset.
@@ -27,6 +41,7 @@ export async function commitMembershipChange(
   try {
     await getFirestore().runTransaction(async (transaction) => {
       const change = await planChange(transaction)
+      const revocations = await planInviterRevocations(change, transaction)
       const { orgId } = change.actor
       for (const [userId, role] of Object.entries(change.rolesByUserId)) {
         changedUserIds.add(userId)
@@ -35,7 +50,7 @@ export async function commitMembershipChange(
         if (role) transaction.set(membership, { orgId })
         else transaction.delete(membership)
       }
-      addOrganizationChange(transaction, change)
+      addOrganizationChange(transaction, { ...change, writes: [...change.writes, ...revocations] })
     })
   } catch (error) {
     for (const userId of changedUserIds) await setClaims(userId, await findMembership(userId))

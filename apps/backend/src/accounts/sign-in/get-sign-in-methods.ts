@@ -2,14 +2,14 @@ import type { SignInMethods } from "@acrewatt/domain/accounts/sign-in-methods"
 import { pick, sortBy } from "es-toolkit"
 import Joi from "joi"
 import { defineCallable } from "../../core/callable"
-import { requireAuth } from "../../core/caller"
+import { requireAccount } from "../auth-users"
 import { queryPasskeys } from "./passkeys"
 import { queryPhoneNumbers } from "./phone-numbers"
 
 export const getSignInMethods = defineCallable(
   Joi.object({}),
   async (_, request): Promise<SignInMethods> => {
-    const { uid } = requireAuth(request)
+    const { uid } = await requireAccount(request)
     const [phoneNumbers, passkeys] = await Promise.all([
       queryPhoneNumbers(uid).get(),
       queryPasskeys(uid).get(),

@@ -1,9 +1,10 @@
 import Joi from "joi"
 import { defineCallable } from "../../core/callable"
-import { requireAuth } from "../../core/caller"
+import { requireAccount } from "../auth-users"
 import { deleteMatches } from "../server-collections"
 import { queryPhoneNumbers } from "./phone-numbers"
 
 export const removePhoneNumber = defineCallable(Joi.object({}), async (_, request) => {
-  await deleteMatches(queryPhoneNumbers(requireAuth(request).uid))
+  const { uid } = await requireAccount(request)
+  await deleteMatches(queryPhoneNumbers(uid))
 })

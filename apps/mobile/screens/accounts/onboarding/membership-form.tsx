@@ -83,7 +83,7 @@ export function MembershipForm({
           control={control}
           name="code"
           label="Invitation code"
-          hint="It is in your invitation email. You can also paste the link."
+          hint="Paste the code or the link from your email."
           autoCapitalize="characters"
           autoCorrect={false}
           onSubmitEditing={() => submission.run()}

@@ -29,6 +29,7 @@ export function VerifyEmailStep({ email }: { email: string }): ReactNode {
     await auth.sendVerificationEmail()
     showToast("A new link is on its way")
   })
+  const signOut = useAction(session.signOut)
 
   return (
     <StepScreen
@@ -47,6 +48,7 @@ export function VerifyEmailStep({ email }: { email: string }): ReactNode {
           onPress={resend.run}
           isLoading={resend.isPending}
         />
+        <Button label="Use another email" variant="ghost" size="small" onPress={signOut.run} />
       </View>
     </StepScreen>
   )

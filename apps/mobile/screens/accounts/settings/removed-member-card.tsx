@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
-import { describeUnsentWork } from "@/components/accounts/unsent-work"
+import { describeLocalOnlyWork } from "@/components/accounts/unsent-work"
 import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
@@ -29,7 +29,7 @@ export function RemovedMemberCard(): ReactNode {
       <Text className="text-muted-foreground">
         What is on this phone can still be read, but nothing more is sent or received.
       </Text>
-      {describeUnsentWork(workspace) !== null && (
+      {describeLocalOnlyWork(workspace) !== null && (
         <Button
           label="Export unsent work"
           icon={Share}

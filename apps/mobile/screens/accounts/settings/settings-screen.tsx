@@ -66,11 +66,13 @@ export function SettingsScreen(): ReactNode {
         <Panel>
           <ListRow
             title={displayName}
-            subtitle={user?.email}
             leading={<Avatar name={displayName} isLarge />}
             onPress={() => navigation.navigate("Profile")}
             className="gap-4 py-4"
           >
+            <Text variant="secondary" numberOfLines={1}>
+              {user?.email}
+            </Text>
             {!isRemoved && <Chip label={ROLE_LABELS[role]} className="mt-1 self-start" />}
           </ListRow>
         </Panel>
