@@ -53,6 +53,8 @@ export class AppPage {
     await this.page.route(`http://localhost:${APP_PORT}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     )
+    // A fulfilled page has no address, so Chromium asks before it reaches the emulators.
+    await this.page.context().grantPermissions(["local-network-access"])
     await this.page.context().setOffline(true)
   }
 
