@@ -1,17 +1,38 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list"
-import type { ReactNode } from "react"
+import { useIsFocused } from "@react-navigation/native"
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
+import { type ReactNode, useMemo, useRef, useState } from "react"
 import { View } from "react-native"
 import { Separator } from "./list-row"
 import { useBottomInset } from "./use-bottom-inset"
 
 /** Lets the last row scroll clear of a floating button. */
 const END_PADDING = 96
+/** More rows than fit a screen. */
+const ROW_COUNT_STEP = 30
 
 /** A list that fills the rest of the screen and mounts only the rows near it. */
-export function List<Item>(props: FlashListProps<Item>): ReactNode {
+export function List<Item>({ data, ...props }: FlashListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null)
+  const isFocused = useIsFocused()
+  const [reachedRowCount, setReachedRowCount] = useState(ROW_COUNT_STEP)
+  // The rows of a hidden screen measure 0 points in a browser, and FlashList then mounts them all.
+  const rows = useMemo(
+    () => (isFocused ? data : data?.slice(0, reachedRowCount)),
+    [data, isFocused, reachedRowCount],
+  )
+
+  function updateReachedRowCount(): void {
+    if (!isFocused || !listRef.current) return
+    const { endIndex } = listRef.current.computeVisibleIndices()
+    setReachedRowCount((Math.ceil(endIndex / ROW_COUNT_STEP) + 1) * ROW_COUNT_STEP)
+  }
+
   return (
     <View className="flex-1">
       <FlashList
+        ref={listRef}
+        data={rows}
+        onScroll={updateReachedRowCount}
         ItemSeparatorComponent={Separator}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
