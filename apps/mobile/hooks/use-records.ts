@@ -1,6 +1,7 @@
 import { listMediaIds } from "@acrewatt/domain/forms/answers"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import { useIsFocused } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import { useCallback, useMemo, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
@@ -14,15 +15,18 @@ import { useWorkspace } from "./use-workspace"
 /** Returns a project's records with the user's drafts and queued records, newest first. */
 export function useRecordEntries(projectId: string): readonly RecordEntry[] {
   const { view, drafts } = useWorkspace()
+  const isFocused = useIsFocused()
   // Keeps the project in memory and up to date.
   useLoadStatus(projectId)
 
   const subscribe = useCallback(
     (listener: () => void) => {
-      const unsubscribers = [view.subscribe(listener), drafts.subscribe(listener)]
+      // A draft changes on every keystroke, which must not recompute the screens under its form.
+      const stores = isFocused ? [view, drafts] : [view]
+      const unsubscribers = stores.map((store) => store.subscribe(listener))
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
     },
-    [view, drafts],
+    [view, drafts, isFocused],
   )
   const getSources = useShallow((id: string) => getRecordSources({ view, drafts }, id))
   const sources = useSyncExternalStore(subscribe, () => getSources(projectId))

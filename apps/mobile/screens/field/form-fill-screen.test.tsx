@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 import { AppState, Linking } from "react-native"
 import { answerSurvey, openForm, pickPhotos, waitForServerRecord } from "@/test-support/form-driver"
 import { nativeLocation } from "@/test-support/native-modules/expo-location"
@@ -23,7 +23,7 @@ test("queues a survey in airplane mode and uploads it on reconnection @acceptanc
   await pickPhotos([buildTestPhoto("north.jpg"), buildTestPhoto("south.jpg")])
 
   await pressButton("Submit")
-  await pressButton(/^Site survey.*Waiting to sync/)
+  await pressButton("Waiting to sync")
   await act(async () => setAirplaneMode(false))
 
   expect(await screen.findByText("Submitted")).toBeOnTheScreen()
@@ -139,6 +139,57 @@ test("offers the library when the camera is denied", async () => {
   await pressButton("Choose from library")
 
   expect(await screen.findByLabelText("Photo: library.jpg")).toBeOnTheScreen()
+})
+
+test("files one record when Submit is tapped twice", async () => {
+  nativeLocation.fix = COUNTY_CENTER
+  await openForm(organization, "Landowner visit")
+  await pressControl("radio", "Phone")
+  const submitButton = screen.getByLabelText("Submit")
+
+  await act(async () => {
+    fireEvent.press(submitButton)
+    fireEvent.press(submitButton)
+  })
+
+  expect(await screen.findByText("Submitted · 1")).toBeOnTheScreen()
+})
+
+test("uploads a video and a document with the record", async () => {
+  nativeLocation.fix = COUNTY_CENTER
+  await openForm(organization, "Site survey")
+  await answerSurvey()
+  await pickPhotos([buildTestPhoto()])
+
+  nativePickers.nextFiles = [{ name: "walk.mp4", mimeType: "video/mp4", content: "frames" }]
+  await pressButton("Add: Walk-through video")
+  await pressButton("Record a video")
+  await screen.findByLabelText("Video: walk.mp4")
+  nativePickers.nextFiles = [{ name: "plat.pdf", mimeType: "application/pdf", content: "%PDF" }]
+  await pressButton("Attach a file: Sketches and survey files")
+  await screen.findByText("plat.pdf")
+  await pressButton("Submit")
+  await pressButton("Submitted")
+
+  expect(await screen.findByText("3 of 3 files uploaded")).toBeOnTheScreen()
+})
+
+test("starts a daily report from the previous one", async () => {
+  nativeLocation.fix = COUNTY_CENTER
+  await openForm(organization, "Daily construction report", "contractor")
+  await pressControl("checkbox", "Piles")
+  await typeText("Crew on site", "42")
+  await typeText("Shift length", "10")
+  await pressControl("radio", "Clear")
+  await pressControl("radio", "No")
+  await pressButton("Submit")
+
+  await pressButton("New record")
+  await pressButton("Daily construction report")
+  await pressButton(/^Start from my previous report/)
+
+  expect(screen.getByLabelText("Crew on site")).toHaveDisplayValue("42")
+  expect(screen.getByText("5 of 6 required answers")).toBeOnTheScreen()
 })
 
 test("deletes a draft after confirmation", async () => {

@@ -7,6 +7,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { type ReactNode, useEffect, useState } from "react"
 import { View } from "react-native"
 import { MissingItemScreen } from "@/components/load-states"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
@@ -52,6 +53,9 @@ function DraftEditor({ project, template, initialDraft }: DraftEditorProps): Rea
     if (isStored) navigation.dispatch(CommonActions.setParams({ draftId: initialDraft.id }))
   }, [isStored, navigation, initialDraft.id])
 
+  if (!access.isAllowed && !isStored)
+    return <NoAccessScreen title={template.name} reason={access.reason} />
+
   return (
     <>
       <View
@@ -68,12 +72,13 @@ function DraftEditor({ project, template, initialDraft }: DraftEditorProps): Rea
               <MenuButton
                 title={template.name}
                 actions={[
-                  isStored && {
-                    label: "Delete draft",
-                    icon: Trash,
-                    isDestructive: true,
-                    onPress: remove.run,
-                  },
+                  isStored &&
+                    !isAttaching && {
+                      label: "Delete draft",
+                      icon: Trash,
+                      isDestructive: true,
+                      onPress: remove.run,
+                    },
                 ]}
               />
             }

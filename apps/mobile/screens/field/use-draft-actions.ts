@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { AccessibilityInfo, Keyboard } from "react-native"
+import { AccessibilityInfo } from "react-native"
+import { KeyboardController } from "react-native-keyboard-controller"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
@@ -37,9 +38,10 @@ export function useDraftActions(
     closeForm(isOffline ? "Saved. It will sync when you have signal." : "Record saved")
   }
 
-  function showFirstError(): void {
+  async function showFirstError(): Promise<void> {
     const errors = listDraftErrors(form.getValues(), template)
-    Keyboard.dismiss()
+    // The scroll view restores its offset while the keyboard closes, which would undo the scroll.
+    await KeyboardController.dismiss()
     AccessibilityInfo.announceForAccessibility(
       `${formatCount(errors.length, "answer needs", "answers need")} attention`,
     )

@@ -36,12 +36,20 @@ function rejectUnreadableFile(cause: unknown): never {
   })
 }
 
+/** Before Android 10, launching the camera also asks for the storage permission. */
+function rejectFailedCapture(cause: { code?: string }): never {
+  if (cause.code === "ERR_USER_REJECTED_PERMISSIONS") throw new CameraDeniedError()
+  throw new UserFacingError("The camera did not work. Try again, or choose from your library.", {
+    cause,
+  })
+}
+
 /** In a browser, the Expo pickers open a file input. */
 export const expoFilePicker: FilePicker = {
   async captureMedia(type) {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync()
     if (!granted) throw new CameraDeniedError()
-    return ImagePicker.launchCameraAsync(getOptions(type)).then(toPickedFiles, rejectUnreadableFile)
+    return ImagePicker.launchCameraAsync(getOptions(type)).then(toPickedFiles, rejectFailedCapture)
   },
 
   pickMedia: (type) =>

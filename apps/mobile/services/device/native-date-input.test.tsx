@@ -3,12 +3,6 @@ import { fireEvent, render, screen } from "@testing-library/react-native"
 import { Platform } from "react-native"
 import { NativeDateInput } from "./native-date-input"
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}))
-
 function openCalendar(onChange) {
   render(<NativeDateInput label="Revisit date" value="2027-03-14" onChange={onChange} />)
   fireEvent.press(screen.getByLabelText("Revisit date"))
