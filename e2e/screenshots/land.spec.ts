@@ -1,3 +1,4 @@
+import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
 import { listDemoParcels } from "../../dev/seed/land/demo-parcels"
 import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -111,4 +112,25 @@ test("issues and my work", async ({ app, demo, captureScreen }) => {
   await app.pressButton("More actions")
   await app.pressButton("Edit issue")
   await captureScreen("issue-editor")
+})
+
+test("land and issues for a viewer on a narrow phone", async ({ app, demo, captureScreen }) => {
+  await app.page.setViewportSize({ width: 320, height: 692 })
+  await app.signIn(demo.members.viewer)
+  await app.openPath(PARCELS_PATH)
+  await expect(app.getText(/^\d+ parcels$/)).toBeVisible()
+  await app.page.context().grantPermissions(["geolocation"])
+  await app.page.context().setGeolocation({ ...COUNTY_CENTER, accuracy: 4 })
+  await app.pressButton(/^Sort/)
+  await app.chooseOption("Nearest first")
+  await expect(app.getText("m").first()).toBeVisible()
+  await captureScreen("parcels-nearest")
+
+  await app.openPath(getNegotiatedParcelPath(demo))
+  await expect(app.getText("Buildable")).toBeVisible()
+  await captureScreen("parcel-read-only")
+
+  await app.openPath("/projects/willow-flats/issues/issue-drain-tile")
+  await expect(app.getText("Drain tile cut by the trencher")).toBeVisible()
+  await captureScreen("issue-read-only")
 })

@@ -54,13 +54,16 @@ async function readProjectWork(
 /**
  * Returns the user's work in each project for which the phone has the better copy. It makes no
  * request, and holds one project that is not open in memory at a time. Calls must not overlap.
+ * The result is incomplete once `signal` has aborted.
  */
 export async function readLocalWork(
   workspace: Workspace,
   serverWork: MyWork | undefined,
+  signal?: AbortSignal,
 ): Promise<ProjectWork[]> {
   const localWork: ProjectWork[] = []
   for (const { id } of workspace.view.listDocuments(ORG_SCOPE, "projects")) {
+    if (signal?.aborted) break
     if (isLocalCopyPreferred(workspace, id, serverWork))
       localWork.push(await readProjectWork(workspace, id))
   }

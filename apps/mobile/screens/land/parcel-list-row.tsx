@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import { compact } from "es-toolkit"
+import truncate from "es-toolkit/compat/truncate"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { ParcelChips, ParcelRow } from "@/components/land/parcel-row"
@@ -15,6 +16,8 @@ import {
 } from "@/lib/units"
 import type { ParcelItem } from "./parcel-order"
 import type { ParcelSelection } from "./use-parcel-selection"
+
+const MAX_OWNER_LABEL_LENGTH = 48
 
 function getFigure({ capacity, distanceM }: ParcelItem, unitSystem: UnitSystem): Quantity | null {
   if (distanceM !== undefined) return getDistanceQuantity(distanceM, unitSystem)
@@ -32,7 +35,11 @@ interface ParcelListRowProps {
 export function ParcelListRow({ item, today, selection }: ParcelListRowProps): ReactNode {
   const { parcel } = item
   const figure = getFigure(item, useUnitSystem())
-  const subtitle = compact([parcel.ownerRef, useAssigneeName(parcel.assigneeId)]).join(" · ")
+  const assigneeName = useAssigneeName(parcel.assigneeId)
+  const subtitle = compact([
+    truncate(parcel.ownerRef, { length: MAX_OWNER_LABEL_LENGTH }),
+    assigneeName,
+  ]).join(" · ")
   const trailing = figure && (
     <View className="items-end">
       <Text className="text-lg leading-6 font-bold tabular-nums">{figure.value}</Text>

@@ -1,6 +1,7 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
+import { createOutlineSnapper } from "@acrewatt/geo/outline-snapping"
 import { type ReactNode, useMemo } from "react"
 import { OutlineEditor } from "@/components/map/outline-editor"
 import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"
@@ -27,12 +28,17 @@ export function ParcelOutlineEditor({
     () => [createParcelOverlay(otherParcels, colors), createBoundaryOverlay(boundary, colors)],
     [otherParcels, boundary, colors],
   )
+  const snapPoint = useMemo(
+    () => createOutlineSnapper(otherParcels.map((parcel) => parcel.geometry)),
+    [otherParcels],
+  )
   return (
     <OutlineEditor
       title="Parcel outline"
       initialGeometry={geometry}
       initialBounds={getBoundingBox(geometry ?? boundary)}
       overlays={overlays}
+      snapPoint={snapPoint}
       {...handlers}
     />
   )

@@ -64,7 +64,7 @@ export function ParcelsScreen({
           title="No parcels yet"
           message={
             access.isAllowed
-              ? "Import the county's parcel file or draw them, then follow each lease to signature."
+              ? "Import parcels from the county or draw them, then follow each lease to signature."
               : `Parcels and their leases appear here once they are added. ${access.reason}`
           }
           action={access.isAllowed ? importAction : undefined}

@@ -45,6 +45,7 @@ export function useMyWork(): MyWorkState {
   const isOffline = useIsOffline()
   const projectCount = useDocuments(ORG_SCOPE, "projects").length
   const revision = useOpenProjectsRevision()
+  const isQueueEmpty = useStore(workspace.mutations, (state) => state.items.size === 0)
   const [isRefreshed, setIsRefreshed] = useState(false)
   const [result, setResult] = useState<{
     serverWork: MyWork | undefined
@@ -58,6 +59,7 @@ export function useMyWork(): MyWorkState {
   } = useDownloadedValue({
     scopeId: ORG_SCOPE,
     key: isFocused ? "my-work" : null,
+    revision: isQueueEmpty,
     async fetchValue() {
       setIsRefreshed(false)
       const work = await workspace.services.functions.call<MyWork>("listMyWork", {})
@@ -68,14 +70,12 @@ export function useMyWork(): MyWorkState {
 
   useEffect(() => {
     if (!isFocused) return undefined
-    let isCancelled = false
-    runSerially(async () => {
-      if (!isCancelled)
-        setResult({ serverWork, localWork: await readLocalWork(workspace, serverWork) })
-    }).catch((error) => showErrorToast(getErrorMessage(error)))
-    return () => {
-      isCancelled = true
-    }
+    const controller = new AbortController()
+    runSerially(readLocalWork, workspace, serverWork, controller.signal).then(
+      (localWork) => !controller.signal.aborted && setResult({ serverWork, localWork }),
+      (error) => showErrorToast(getErrorMessage(error)),
+    )
+    return () => controller.abort()
   }, [workspace, serverWork, isFocused, isOffline, projectCount, revision])
 
   return {

@@ -13,6 +13,7 @@ import {
   LEASE_STATUS_LABELS,
   LEASE_STATUSES,
   type LeaseFields,
+  type LeaseStatus,
   type Parcel,
 } from "./parcel"
 

@@ -1,5 +1,5 @@
 import type { SiteLayout } from "@acrewatt/domain/screening/site-analysis"
-import { FillRule, intersect, type Paths64, type Rect64, Rect64Utils, union } from "clipper2-ts"
+import { FillRule, getBoundsPaths, type Paths64, type Rect64, rectClip, union } from "clipper2-ts"
 import { sumBy } from "es-toolkit"
 import type { Computation } from "../computation"
 import { projectArea } from "../paths"
@@ -8,7 +8,7 @@ import { createShape, type Shape } from "../shapes"
 
 const MAX_TILE_SIZE_CM = 1500 * CENTIMETRES_PER_METRE
 const MIN_TILE_SIZE_CM = 200 * CENTIMETRES_PER_METRE
-const MAX_TILE_VERTEX_COUNT = 48
+const MAX_TILE_VERTEX_COUNT = 32
 
 /**
  * Returns the buildable land of `layouts` as tiles that do not overlap. Each is small and simple,
@@ -19,25 +19,24 @@ export function* computeLandTiles(
   projection: Projection,
 ): Computation<Shape[]> {
   const paths = layouts.flatMap((layout) => projectArea(layout.buildableArea.geometry, projection))
-  return yield* splitLand(union(paths, FillRule.NonZero))
+  return yield* splitLand(paths)
 }
 
-function clipPaths(paths: Paths64, bounds: Rect64): Paths64 {
-  return intersect(paths, [Rect64Utils.asPath(bounds)], FillRule.NonZero)
-}
-
+/** `paths` may overlap. They are merged tile by tile, since a union costs more than linear time. */
 function* splitLand(paths: Paths64): Computation<Shape[]> {
   if (paths.length === 0) return []
-  const tile = createShape(true, paths)
-  const { left, top, right, bottom } = tile.bounds
+  const bounds = getBoundsPaths(paths)
+  const sizeCm = Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top)
   const isSimple = sumBy(paths, (path) => path.length) <= MAX_TILE_VERTEX_COUNT
-  if (Math.max(right - left, bottom - top) <= (isSimple ? MAX_TILE_SIZE_CM : MIN_TILE_SIZE_CM))
-    return [tile]
+  if (sizeCm <= (isSimple ? MAX_TILE_SIZE_CM : MIN_TILE_SIZE_CM)) {
+    const land = union(paths, FillRule.NonZero)
+    return land.length > 0 ? [createShape(true, land)] : []
+  }
 
   const tiles: Shape[] = []
-  for (const half of halveBounds(tile.bounds)) {
+  for (const half of halveBounds(bounds)) {
     yield
-    tiles.push(...(yield* splitLand(clipPaths(paths, half))))
+    tiles.push(...(yield* splitLand(rectClip(half, paths))))
   }
   return tiles
 }
