@@ -2,7 +2,7 @@ import type { AreaGeometry, BoundingBox, GeoPoint } from "@acrewatt/domain/geome
 import { getMetresPerPoint, type MapCamera } from "@acrewatt/domain/maps/viewport"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import { findOutlineProblem } from "@acrewatt/geo/validation"
-import { compact } from "es-toolkit"
+import { compact, identity } from "es-toolkit"
 import { type ReactNode, useMemo, useRef, useState } from "react"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
@@ -18,6 +18,7 @@ import { useOutlineDraft } from "./use-outline-draft"
 
 /** A tap within this many points of a vertex selects it. */
 const VERTEX_TOUCH_RADIUS = 24
+const SNAP_RADIUS = 12
 
 interface OutlineEditorProps {
   title: string
@@ -28,6 +29,8 @@ interface OutlineEditorProps {
   maxVertexCount?: number
   /** Memoise this. Returns why a geometrically valid outline is refused, or null. */
   findProblem?: (geometry: AreaGeometry) => string | null
+  /** Returns the position to use for `point`, such as a neighbour's corner within `radiusM`. */
+  snapPoint?: (point: GeoPoint, radiusM: number) => GeoPoint
   finishLabel?: string
   /** A rejection is shown to the user, and the outline is kept. */
   onFinish: (geometry: AreaGeometry) => void | Promise<void>
@@ -42,6 +45,7 @@ export function OutlineEditor({
   overlays = [],
   maxVertexCount,
   findProblem,
+  snapPoint = identity,
   finishLabel = "Finish",
   onFinish,
   onCancel,
@@ -49,6 +53,7 @@ export function OutlineEditor({
   const mapRef = useRef<MapHandle>(null)
   const colors = useThemeColors()
   const [camera, setCamera] = useState<MapCamera>()
+  const metresPerPoint = camera ? getMetresPerPoint(camera) : 0
   const outline = useOutlineDraft(initialGeometry)
   const { draft, selectedVertex } = outline
   const allowClosing = useDiscardPrompt(outline.hasEdits)
@@ -94,11 +99,15 @@ export function OutlineEditor({
     onCancel()
   })
 
+  function applySnappedPoint(point: GeoPoint): void {
+    outline.applyPoint(snapPoint(point, SNAP_RADIUS * metresPerPoint))
+  }
+
   function handlePress({ point }: MapPress): void {
-    const touchRadiusM = camera ? VERTEX_TOUCH_RADIUS * getMetresPerPoint(camera) : 0
+    const touchRadiusM = VERTEX_TOUCH_RADIUS * metresPerPoint
     const vertex = selectedVertex ? undefined : findNearestVertex(draft, point, touchRadiusM)
     if (vertex) outline.selectVertex(vertex)
-    else outline.applyPoint(point)
+    else applySnappedPoint(point)
   }
 
   function listGuidePoints(): GeoPoint[] {
@@ -121,7 +130,7 @@ export function OutlineEditor({
       <OutlinePanel
         outline={outline}
         areaHa={areaHa}
-        onApplyCrosshair={() => camera && outline.applyPoint(camera.center)}
+        onApplyCrosshair={() => camera && applySnappedPoint(camera.center)}
         finishButton={{
           label: finishLabel,
           isDisabled: Boolean(refusal),

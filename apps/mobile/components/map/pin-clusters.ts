@@ -9,7 +9,7 @@ export interface MapPin {
 }
 
 /** One or more pins that would overlap on screen. */
-export interface PinCluster {
+interface PinCluster {
   id: string
   point: GeoPoint
   recordCount: number

@@ -4,7 +4,7 @@ import type { MapPin } from "@/components/map/pin-clusters"
 import { type MapItemKey, readItemKey } from "./map-selection"
 
 /** Each mode except `browse` shows one panel. */
-export type MapMode =
+type MapMode =
   | { name: "browse" | "layers" | "views" | "measure" }
   | { name: "preview"; key: MapItemKey }
   | { name: "pinList"; pins: MapPin[] }

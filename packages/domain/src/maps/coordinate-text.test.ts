@@ -1,6 +1,6 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { parseCoordinates } from "./coordinate-text"
+import { parseCoordinates, parseDegrees } from "./coordinate-text"
 
 test.each([
   "41.2075, -98.3125",
@@ -43,6 +43,13 @@ test.each([
   ["41 72 00 N, 98 18 45 W", "less than 60"],
 ])("refuses %j with the cause", (text, expectedMessage) => {
   expect(() => parseCoordinates(text)).toThrow(expectedMessage)
+})
+
+test.each([
+  [`98°18'45"W`, -98.3125],
+  ["north", null],
+])("reads the single angle %j as %j", (text, expectedDegrees) => {
+  expect(parseDegrees(text)).toBe(expectedDegrees)
 })
 
 test("reads back any position written in decimal degrees", () => {

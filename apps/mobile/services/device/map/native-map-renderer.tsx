@@ -42,6 +42,9 @@ export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactEle
     center: toPosition(props.initialCamera.center),
     zoom: props.initialCamera.zoom,
   })
+  // iOS selects a pressed marker, and reports the later removal of a selected marker as a press on
+  // the map. A deselection through the `selected` prop is not reported.
+  const [selectedMarkerId, setSelectedMarkerId] = useState<string | null>(null)
 
   useImperativeHandle(ref, () => ({
     moveCamera: ({ center, zoom }, duration) =>
@@ -76,6 +79,7 @@ export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactEle
       tintColor={props.attributionColor}
       onPress={(event) => void handlePress(event.nativeEvent)}
       onLongPress={(event) => props.onLongPress?.(toGeoPoint(event.nativeEvent.lngLat))}
+      onRegionWillChange={() => setSelectedMarkerId(null)}
       onRegionIsChanging={(event) => props.onCameraMove(toMapCamera(event.nativeEvent))}
       onRegionDidChange={(event) => props.onCameraIdle(toMapCamera(event.nativeEvent))}
       onDidFinishLoadingStyle={props.onStyleLoad}
@@ -91,8 +95,10 @@ export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactEle
           id={marker.id}
           lngLat={toPosition(marker.point)}
           offset={[0, marker.offsetY]}
+          selected={marker.id === selectedMarkerId}
           onPress={(event) => {
             event.stopPropagation()
+            setSelectedMarkerId(marker.id)
             marker.onPress?.()
           }}
         >
