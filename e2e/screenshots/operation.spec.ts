@@ -121,6 +121,7 @@ test("drone flights", async ({ app, demo, captureScreen }) => {
   await expect(app.getButton(/^3 assets are due/)).toBeVisible()
   await captureScreen("flights")
   await app.pressButton(/23 assets/)
+  await expect(app.getButton(/T06 from above/).locator("img")).toBeVisible()
   await captureScreen("flight")
   await app.pressButton("Show on map")
   await captureScreen("flight-map")

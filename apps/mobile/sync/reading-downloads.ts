@@ -1,12 +1,10 @@
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import { getRangeEndingOn, listYears } from "@acrewatt/domain/operation/date-range"
-import type { Metric } from "@acrewatt/domain/operation/metric"
-import type { ReadingBlock } from "@acrewatt/domain/operation/reading-block"
-import {
-  getLastReadingDate,
-  listLastReadingDates,
-} from "@acrewatt/domain/operation/reading-summary"
+import { type Metric, METRICS } from "@acrewatt/domain/operation/metric"
+import { getBlockId, type ReadingBlock } from "@acrewatt/domain/operation/reading-block"
+import { getLastReadingDate } from "@acrewatt/domain/operation/reading-summary"
 import { getCollectionPath } from "@acrewatt/domain/sync/collections"
+import { compact } from "es-toolkit"
 import pLimit from "p-limit"
 import type { SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
@@ -21,12 +19,14 @@ export interface PeriodBlocks {
   valuesByMetric: Partial<Record<Metric, string>>
 }
 
+/** Returns the metrics that have readings in the year of `period`. */
+function listMetricsOfYear({ readingSummary }: Asset, period: string): Metric[] {
+  return METRICS.filter((metric) => readingSummary?.lastDates[metric]?.[period.slice(0, 4)])
+}
+
 /** Returns the key in `workspace.downloads`, or null if the asset has no readings in that year. */
 export function getPeriodKey(asset: Asset, period: string): string | null {
-  const hasReadings = listLastReadingDates([asset]).some((date) =>
-    date.startsWith(period.slice(0, 4)),
-  )
-  return hasReadings ? `readings-${asset.id}-${period}` : null
+  return listMetricsOfYear(asset, period).length > 0 ? `readings-${asset.id}-${period}` : null
 }
 
 export function arePeriodBlocksCurrent(asset: Asset, { revision }: PeriodBlocks): boolean {
@@ -39,13 +39,15 @@ export async function fetchPeriodBlocks(
   asset: Asset,
   period: string,
 ): Promise<PeriodBlocks> {
-  const blocks = (await services.database.queryDocuments(
-    getCollectionPath(orgId, asset.projectId, "readingBlocks"),
-    [
-      ["assetId", "==", asset.id],
-      ["period", "==", period],
-    ],
-  )) as ReadingBlock[]
+  const collectionPath = getCollectionPath(orgId, asset.projectId, "readingBlocks")
+  const documents = await Promise.all(
+    listMetricsOfYear(asset, period).map((metric) =>
+      services.database.getDocument(
+        `${collectionPath}/${getBlockId({ assetId: asset.id, metric, period })}`,
+      ),
+    ),
+  )
+  const blocks = compact(documents) as ReadingBlock[]
   return {
     revision: asset.readingSummary?.revision ?? 0,
     valuesByMetric: Object.fromEntries(blocks.map(({ metric, values }) => [metric, values])),

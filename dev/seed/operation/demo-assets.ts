@@ -34,13 +34,7 @@ export const PRAIRIE_GATE_TURBINES = range(24).map((index) => {
   )
 })
 
-export const PRAIRIE_GATE_MET_MAST = buildAsset(
-  "met-mast",
-  "Met mast M1",
-  "met_mast",
-  [7.25, 8.1],
-  null,
-)
+const PRAIRIE_GATE_MET_MAST = buildAsset("met-mast", "Met mast M1", "met_mast", [7.25, 8.1], null)
 
 export const PRAIRIE_GATE_ASSETS = [
   ...PRAIRIE_GATE_TURBINES,

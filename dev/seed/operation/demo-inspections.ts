@@ -1,7 +1,7 @@
 import type { FieldValues } from "@acrewatt/domain/forms/field-record"
 import type { DemoAsset } from "./demo-assets"
 
-export interface DemoInspection {
+interface DemoInspection {
   ageDays: number
   values: FieldValues
 }

@@ -11,7 +11,7 @@ export interface ChartPoint {
   note?: string
 }
 
-export interface PlotBox {
+interface PlotBox {
   left: number
   right: number
   top: number

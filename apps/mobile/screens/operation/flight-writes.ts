@@ -16,7 +16,7 @@ export interface FlightImage {
   assetId: string | null
 }
 
-export interface FlightDraft {
+interface FlightDraft {
   id: string
   flownAt: CalendarDate
   notes: string

@@ -7,7 +7,7 @@ import { getEndTime, isSpotReading, type Reading } from "./reading"
 import { getZoneClock } from "./zone-clock"
 
 /** `value` is the day's total for energy, and its time-weighted mean for other metrics. */
-export type DailyAggregate = [value: number, coveredHours: number]
+type DailyAggregate = [value: number, coveredHours: number]
 
 /** A date with no readings is absent. */
 export type DailyAggregates = Record<CalendarDate, DailyAggregate>

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants"
-import { compact, sumBy } from "es-toolkit"
+import { sumBy } from "es-toolkit"
 import type { DailyAggregates } from "./daily-aggregate"
-import { type DateRange, listDates, shiftDate } from "./date-range"
+import { type DateRange, shiftDate } from "./date-range"
 import { getZoneClock } from "./zone-clock"
 
 export interface Production {
@@ -31,7 +31,9 @@ export function getProduction(
   dateRange: DateRange,
   { ratedPowerKw, timeZone }: { ratedPowerKw: number | null; timeZone: string },
 ): Production | null {
-  const days = compact(listDates(dateRange).map((date) => dailyEnergy[date]))
+  const days = Object.entries(dailyEnergy)
+    .filter(([date]) => date >= dateRange.startDate && date <= dateRange.endDate)
+    .map(([, day]) => day)
   if (days.length === 0) return null
 
   const clock = getZoneClock(timeZone)

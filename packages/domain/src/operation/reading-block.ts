@@ -16,7 +16,7 @@ export interface ReadingBlock extends ProjectChild {
   values: string
 }
 
-export type BlockKey = Pick<ReadingBlock, "assetId" | "metric" | "period">
+type BlockKey = Pick<ReadingBlock, "assetId" | "metric" | "period">
 
 /** Leaves room for the other fields within Firestore's limit of 1 MiB a document. */
 export const MAX_BLOCK_VALUES_LENGTH = 900_000

@@ -4,7 +4,7 @@ import { memoize } from "es-toolkit"
 import type { CalendarDate } from "../calendar-date"
 
 /** Conversions for one time zone that are fast enough to run for every reading. */
-export interface ZoneClock {
+interface ZoneClock {
   /**
    * Returns the instants at which clocks show `wallTimeMs` (a local time encoded as if it were UTC),
    * earliest first: none in the hour that daylight saving skips, and two in the hour it repeats.

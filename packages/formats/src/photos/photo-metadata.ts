@@ -4,7 +4,7 @@ import { parseISO } from "date-fns"
 import { attempt } from "es-toolkit"
 import ExifReader, { type ExpandedTags } from "exifreader"
 
-export interface PhotoMetadata {
+interface PhotoMetadata {
   location: GeoPoint | null
   /** Epoch milliseconds. */
   capturedAt: number | null

@@ -14,7 +14,7 @@ const LONGEST_DAY_MS = 25 * millisecondsInHour
 /** A step of more than this many usual intervals has missing readings in it. */
 const MAX_STEP_RATIO = 1.5
 
-export interface ReadingSeries {
+interface ReadingSeries {
   /** In time order, in the unit of the file. */
   readings: Reading[]
   /** Later rows for a time that an earlier row already has. They are left out. */
