@@ -2,8 +2,10 @@ import type { ScopeId } from "@acrewatt/domain/sync/collections"
 
 // All paths are relative to the directory of one user in one organisation.
 
+export const SCOPES_DIRECTORY = "scopes"
+
 export function getScopeDirectory(scopeId: ScopeId): string {
-  return `scopes/${scopeId}`
+  return `${SCOPES_DIRECTORY}/${scopeId}`
 }
 
 export function getCacheDirectory(scopeId: ScopeId): string {

@@ -6,7 +6,7 @@ import {
 } from "@acrewatt/domain/sync/collections"
 import { compact } from "es-toolkit"
 import type { ChangePage, RemoteDocument } from "@/services/remote-database"
-import type { SyncContext } from "./sync-context"
+import { isProjectDeleted, type SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
 /** `syncedAt` precedes the commit, so a pull also reads this much before its cursor. */
@@ -15,13 +15,15 @@ const CURSOR_OVERLAP_MS = 3 * 60_000
 const FIRST_PAGE_SIZE = 100
 const MAX_PAGE_SIZE = 1000
 
-function cacheDocuments(
-  { cache }: SyncContext,
+async function cacheDocuments(
+  context: SyncContext,
   scopeId: ScopeId,
   collection: CollectionName,
   documents: RemoteDocument[],
 ): Promise<void> {
-  return cache.mergeDocuments(
+  // The server removes the children of a project after its tombstone, so a pull can still find some.
+  if (isProjectDeleted(context, scopeId)) return
+  await context.cache.mergeDocuments(
     scopeId,
     documents.map((document) => ({ collection, document })),
   )

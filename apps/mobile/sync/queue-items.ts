@@ -8,6 +8,7 @@ import { isRemoteError } from "@/services/remote-error"
 import type { Mutation } from "@/stores/mutation-store"
 import type { Upload } from "@/stores/upload-store"
 import { listCreatedMediaIds, removeMediaFiles } from "./local-media"
+import { isProjectDeleted } from "./sync-context"
 import { isWaitingForWifi } from "./uploads"
 import type { Workspace } from "./workspace"
 
@@ -34,7 +35,7 @@ function getBlockingReason(
   projectId: string,
 ): string | null {
   if (connection.getState().isRemoved) return MEMBER_REMOVED_MESSAGE
-  if (view.getDocument(ORG_SCOPE, "projects", projectId)?.deletedAt) return PROJECT_DELETED_MESSAGE
+  if (isProjectDeleted({ view }, projectId)) return PROJECT_DELETED_MESSAGE
   const organization = view.getDocument(ORG_SCOPE, "orgs", orgId)
   if (organization && !isPlanWritable(getPlanStatus(organization, clock.getTimeMs()))) {
     return "The subscription has ended. This will be sent when it is renewed."
@@ -76,7 +77,10 @@ export function listQueueItems(workspace: Workspace): QueueItem[] {
   const allMutations = workspace.mutations.listItems()
   const allUploads = workspace.uploads
     .listItems()
-    .filter((upload) => hasMediaStore || upload.isPreviewPending)
+    .filter(
+      (upload) =>
+        hasMediaStore || upload.isPreviewPending || isProjectDeleted(workspace, upload.projectId),
+    )
   const mutationsByGroup = groupBy(allMutations, (mutation) => mutation.groupId)
   const uploadsByGroup = groupBy(allUploads, (upload) => upload.groupId)
   const firstEntries = uniqBy(

@@ -1,3 +1,4 @@
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import type { SyncServices } from "@/services/services"
 import type { UserStores } from "@/stores/user-stores"
 import type { ServerClock } from "./server-clock"
@@ -10,4 +11,8 @@ export interface SyncContext extends UserStores {
   deviceId: string
   clock: ServerClock
   requestTimeoutMs: number
+}
+
+export function isProjectDeleted({ view }: Pick<SyncContext, "view">, projectId: string): boolean {
+  return Boolean(view.getDocument(ORG_SCOPE, "projects", projectId)?.deletedAt)
 }

@@ -6,7 +6,7 @@ import { getMediaPath, getPreviewPath } from "@/stores/local-paths"
 import type { Upload } from "@/stores/upload-store"
 import type { Connection } from "./connection"
 import { sendDirectWrites } from "./send-mutation"
-import type { SyncContext } from "./sync-context"
+import { isProjectDeleted, type SyncContext } from "./sync-context"
 import { createTaskRunner, type TaskRunner } from "./task-runner"
 import { runWithTimeout } from "./timeout"
 import type { Writer } from "./writer"
@@ -93,8 +93,7 @@ export function startUploads(
   function isReady(upload: Upload): boolean {
     // While its mutation is queued, a repeated push would queue a finished upload again.
     if (mutations.getItem(upload.mutationId)) return false
-    if (context.view.getDocument(upload.projectId, "projects", upload.projectId)?.deletedAt)
-      return false
+    if (isProjectDeleted(context, upload.projectId)) return false
     if (upload.isPreviewPending) return true
     const { isVideoWifiOnly } = preferences.getState()
     return (

@@ -2,6 +2,7 @@ import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { createScopedFileSystem } from "@/services/file-system"
 import type { SyncServices } from "@/services/services"
 import { readDeviceId } from "@/stores/device-id"
+import { SCOPES_DIRECTORY } from "@/stores/local-paths"
 import { openUserStores } from "@/stores/user-stores"
 import { type Connection, type ConnectionOptions, openConnection } from "./connection"
 import { type OfflineDocuments, openOfflineDocuments } from "./offline-documents"
@@ -9,7 +10,7 @@ import { type Pull, startPull } from "./pull"
 import { startPush } from "./push"
 import { openServerClock } from "./server-clock"
 import { resumeSubmissions } from "./submit-draft"
-import type { SyncContext } from "./sync-context"
+import { isProjectDeleted, type SyncContext } from "./sync-context"
 import type { TaskRunner } from "./task-runner"
 import { startUploads } from "./uploads"
 import { createWriter, type Writer } from "./writer"
@@ -29,25 +30,27 @@ type WorkspaceOptions = ConnectionOptions &
   Pick<SyncContext, "userId" | "orgId" | "requestTimeoutMs">
 
 /** Retries refused work when the plan is renewed, and clears a project when it is deleted. */
-function watchOrganization(
-  { cache, orgId }: SyncContext,
-  connection: Connection,
-  pull: Pull,
-): void {
+function watchOrganization(context: SyncContext, connection: Connection, pull: Pull): void {
+  const { cache, files, orgId } = context
+
+  async function clearDeletedProjects(): Promise<void> {
+    try {
+      for (const scopeId of await files.listNames(SCOPES_DIRECTORY)) {
+        if (isProjectDeleted(context, scopeId)) await pull.clearProject(scopeId)
+      }
+    } catch (error) {
+      console.warn("Cannot clear the deleted projects", error)
+    }
+  }
+
   cache.subscribe((state, previousState) => {
     const current = state.scopes[ORG_SCOPE]
     const previous = previousState.scopes[ORG_SCOPE]
     if (!current || !previous) return
-
     if (previous.orgs?.has(orgId) && current.orgs !== previous.orgs) void connection.reconnect()
-
-    if (current.projects === previous.projects) return
-    for (const { id, deletedAt } of current.projects?.values() ?? []) {
-      if (deletedAt !== null && previous.projects?.get(id)?.deletedAt === null) {
-        pull.clearProject(id).catch((error) => console.warn(`Cannot clear project ${id}`, error))
-      }
-    }
+    if (current.projects !== previous.projects) void clearDeletedProjects()
   })
+  void clearDeletedProjects()
 }
 
 /** Resolves once the local data is readable. It never waits for the network. */

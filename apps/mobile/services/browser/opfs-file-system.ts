@@ -24,6 +24,12 @@ async function getFile(path: string): Promise<File> {
   return (await getFileHandle(path)).getFile()
 }
 
+async function writeFile(path: string, content: string | Uint8Array | Blob): Promise<void> {
+  const writable = await (await getFileHandle(path, true)).createWritable()
+  await writable.write(content as FileSystemWriteChunkType)
+  await writable.close()
+}
+
 async function readBytes(path: string): Promise<Uint8Array> {
   return new Uint8Array(await (await getFile(path)).arrayBuffer())
 }
@@ -57,18 +63,15 @@ export const opfsFileSystem: FileSystem = {
     return new Uint8Array(await range.arrayBuffer())
   },
 
-  async writeFile(path, content) {
-    const writable = await (await getFileHandle(path, true)).createWritable()
-    await writable.write(content as FileSystemWriteChunkType)
-    await writable.close()
-  },
+  writeFile,
 
   async copyFromUri(sourceUri, path) {
     const response = await fetch(sourceUri)
-    if (!response.ok || !response.body) {
+    if (!response.ok) {
       throw new Error(`Cannot copy to ${path}: sourceUri returned status ${response.status}`)
     }
-    await response.body.pipeTo(await (await getFileHandle(path, true)).createWritable())
+    // A Blob stays outside the JavaScript heap, unlike the chunks of a stream.
+    await writeFile(path, await response.blob())
   },
 
   async listNames(path) {
