@@ -6,7 +6,7 @@ interface LoadResult<Value> {
   errorMessage?: string
 }
 
-export interface AsyncValue<Value> extends LoadResult<Value> {
+interface AsyncValue<Value> extends LoadResult<Value> {
   /** Clears `errorMessage`, and keeps `value` until the new one arrives. */
   reload: () => void
 }

@@ -13,7 +13,7 @@ export interface AuthUser {
   membership: Membership | null
 }
 
-export interface RefreshedUser {
+interface RefreshedUser {
   user: AuthUser
   /** When Auth issued the new ID token. */
   serverTimeMs: number

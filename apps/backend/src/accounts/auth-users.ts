@@ -4,7 +4,7 @@ import { type CallableRequest, HttpsError } from "firebase-functions/v2/https"
 import { requireAuth } from "../core/caller"
 
 /** A signed-in user who has proved their address, and may belong to no organisation. */
-export interface VerifiedUser {
+interface VerifiedUser {
   id: string
   email: string
 }

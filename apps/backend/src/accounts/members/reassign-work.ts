@@ -18,16 +18,20 @@ const DOCUMENTS_PER_TRANSACTION = 400
 type UserField = "createdBy" | "assigneeId"
 
 /** Records, issues, comments and media keep their author, since they state who observed what. */
-const REASSIGNED_FIELDS: [CollectionName, UserField][] = [
-  ["projects", "createdBy"],
-  ["sites", "createdBy"],
-  ["constraintLayers", "createdBy"],
-  ["parcels", "createdBy"],
-  ["documents", "createdBy"],
-  ["assets", "createdBy"],
-  ["droneFlights", "createdBy"],
-  ["parcels", "assigneeId"],
-  ["issues", "assigneeId"],
+const REASSIGNED_FIELDS: { field: UserField; collections: CollectionName[] }[] = [
+  {
+    field: "createdBy",
+    collections: [
+      "projects",
+      "sites",
+      "constraintLayers",
+      "parcels",
+      "documents",
+      "assets",
+      "droneFlights",
+    ],
+  },
+  { field: "assigneeId", collections: ["parcels", "issues"] },
 ]
 
 interface Reassignment {
@@ -83,8 +87,12 @@ export async function reassignProjectWork(
   reassignment: Reassignment,
 ): Promise<number> {
   let changeCount = 0
-  for (const [collection, field] of REASSIGNED_FIELDS) {
-    changeCount += await replaceUserId(queryReassignable(scope, collection), field, reassignment)
+  // One field at a time, because both can lock the same parcels.
+  for (const { field, collections } of REASSIGNED_FIELDS) {
+    const replacements = collections.map((collection) =>
+      replaceUserId(queryReassignable(scope, collection), field, reassignment),
+    )
+    changeCount += sum(await Promise.all(replacements))
   }
   if (changeCount === 0) return 0
 
