@@ -1,4 +1,3 @@
-import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
 import { listDemoParcels } from "../../dev/seed/land/demo-parcels"
 import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -120,7 +119,7 @@ test("land and issues for a viewer on a narrow phone", async ({ app, demo, captu
   await app.openPath(PARCELS_PATH)
   await expect(app.getText(/^\d+ parcels$/)).toBeVisible()
   await app.page.context().grantPermissions(["geolocation"])
-  await app.page.context().setGeolocation({ ...COUNTY_CENTER, accuracy: 4 })
+  await app.page.context().setGeolocation({ latitude: 41.202, longitude: -98.307, accuracy: 4 })
   await app.pressButton(/^Sort/)
   await app.chooseOption("Nearest first")
   await expect(app.getText("m").first()).toBeVisible()

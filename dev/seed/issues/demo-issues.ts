@@ -8,7 +8,7 @@ import { COUNTY_TIME_ZONE, toCountyPosition } from "../demo-projects"
 import { getTimeDaysAgo } from "../demo-values"
 import { PRAIRIE_GATE_TURBINES } from "../operation/demo-assets"
 import type { SeededOrganization } from "../seed-organization"
-import { ISSUE_DEFINITIONS, type IssueDefinition } from "./demo-issue-definitions"
+import type { IssueDefinition } from "./demo-issue-definitions"
 
 const MAX_WORK_DURATION_DAYS = 14
 const WORKDAY_START_MINUTE = 8 * 60
@@ -50,8 +50,4 @@ export function buildDemoIssue(
     closedAt: status === "closed" ? getWorkTime(definition, 1) : null,
     fieldEdits: {},
   }
-}
-
-export function listDemoIssues(organization: SeededOrganization): DemoIssue[] {
-  return ISSUE_DEFINITIONS.map((definition) => buildDemoIssue(organization, definition))
 }

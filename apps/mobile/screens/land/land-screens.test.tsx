@@ -4,6 +4,7 @@ import { Linking } from "react-native"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { createRectangle } from "../../../../dev/county/county-geometry"
 import { toCountyPosition } from "../../../../dev/seed/demo-projects"
 import { seedIssue } from "../../../../dev/seed/issues/seed-issue"
 import { seedParcel } from "../../../../dev/seed/land/seed-parcel"
@@ -16,11 +17,11 @@ async function seedEmptyProject() {
   return { ...organization.members, scope, projectPath: `/projects/${scope.projectId}` }
 }
 
-async function drawParcel(parcelNumber) {
+async function drawParcel(parcelNumber, northKm = 2) {
   await pressButton("Draw parcel")
   await nativeMap.waitUntilMounted()
   // oxfmt-ignore
-  const corners = [[0, 0], [2, 0], [2, 2], [0, 2]]
+  const corners = [[0, 0], [2, 0], [2, northKm], [0, northKm]]
   for (const corner of corners) await nativeMap.press(toGeoPoint(toCountyPosition(corner)))
   await pressButton("Finish")
   await typeText("Parcel number", parcelNumber)
@@ -35,6 +36,19 @@ test("opens a drawn parcel with its area", async () => {
   await drawParcel("7-100")
 
   expect(await screen.findByText("Parcel 7-100")).toBeOnTheScreen()
+  expect(screen.getByText("400 ha")).toBeOnTheScreen()
+})
+
+test("closes the gap between a drawn parcel and its neighbour", async () => {
+  const { landman, scope, projectPath } = await seedEmptyProject()
+  await seedParcel(scope, { createdBy: landman.id, geometry: createRectangle([0, 2], 2, 1) })
+  await renderApp(landman)
+  await openPath(`${projectPath}/parcels`)
+  await screen.findByText("Parcel 14-220")
+
+  await drawParcel("7-100", 1.95)
+
+  await screen.findByText("Parcel 7-100")
   expect(screen.getByText("400 ha")).toBeOnTheScreen()
 })
 

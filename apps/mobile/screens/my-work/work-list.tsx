@@ -40,7 +40,7 @@ export function WorkList({
     { value: ALL_SECTIONS, label: ALL_SECTIONS },
     ...sections.map(({ title, count }) => ({
       value: title,
-      label: `${title} ${formatNumber(count)}`,
+      label: `${title} · ${formatNumber(count)}`,
     })),
   ]
 

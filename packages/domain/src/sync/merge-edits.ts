@@ -2,7 +2,7 @@ import { isEqual, partition, pick } from "es-toolkit"
 import { buildFieldEdit, type FieldEdits, isEditSuperseded } from "./field-edits"
 import type { TransitionContext } from "./transition"
 
-export interface MergedEdits<Fields> {
+interface MergedEdits<Fields> {
   /** The fields to store. */
   update: Partial<Fields> & { fieldEdits: FieldEdits }
   /** The changes that lost to a different value which a colleague set later. */
