@@ -1,3 +1,10 @@
+import {
+  buildDbf,
+  buildShp,
+  buildSquare,
+  buildZipFile,
+  WGS84_PRJ,
+} from "@acrewatt/formats/test-support/sample-files"
 import { subDays } from "date-fns"
 import { strFromU8, unzipSync } from "fflate"
 import { queryDocuments } from "../../apps/backend/src/core/documents"
@@ -5,12 +12,6 @@ import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/fixtures"
 import { buildLandKmz, chooseFile, chooseLayer, downloadExport } from "../support/transfer-page"
-
-async function previewParcels(app, parcelCount) {
-  await chooseFile(app, "land.kmz", buildLandKmz(parcelCount))
-  await chooseLayer(app, /Leases/)
-  await app.pressButton("Preview")
-}
 
 test("a KMZ imported offline lists its skipped placemark and syncs its parcels later", async ({
   app,
@@ -23,7 +24,9 @@ test("a KMZ imported offline lists its skipped placemark and syncs its parcels l
   await expect(app.getButton("Choose file")).toBeVisible()
   await app.goOffline()
 
-  await previewParcels(app, 3)
+  await chooseFile(app, "land.kmz", buildLandKmz(3))
+  await chooseLayer(app, /Leases/)
+  await app.pressButton("Preview")
   await expect(app.getText("It has no position or shape.")).toBeVisible()
   await app.pressButton("Import 3 parcels")
   await expect(app.getText("3 parcels imported")).toBeVisible()
@@ -34,13 +37,22 @@ test("a KMZ imported offline lists its skipped placemark and syncs its parcels l
     .toHaveLength(3)
 })
 
-test("importing an exported CSV file changes nothing", async ({ app, organization }) => {
+test("importing the CSV export of a shapefile's parcels changes nothing", async ({
+  app,
+  organization,
+}) => {
   const { projectId } = await seedProject(organization)
   await app.signIn(organization.members.landman)
   await app.openPath(`/projects/${projectId}/import/parcels`)
-  await previewParcels(app, 3)
-  await app.pressButton("Import 3 parcels")
-  await expect(app.getText("3 parcels imported")).toBeVisible()
+  const { bytes } = buildZipFile("parcels.zip", {
+    "parcels.shp": buildShp([[buildSquare(-98.31, 41.2, 0.01).reverse()]]),
+    "parcels.dbf": buildDbf(["14-203"]),
+    "parcels.prj": WGS84_PRJ,
+  })
+  await chooseFile(app, "parcels.zip", bytes)
+  await app.pressButton("Preview")
+  await app.pressButton("Import 1 parcel")
+  await expect(app.getText("1 parcel imported")).toBeVisible()
 
   await app.openPath(`/projects/${projectId}/export?subject=parcels`)
   const csv = await downloadExport(app, "Export parcels")

@@ -1,11 +1,12 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import { type ReactElement, type ReactNode, useState } from "react"
-import { Keyboard, View } from "react-native"
+import { Keyboard } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { useHardwareBack } from "@/hooks/use-hardware-back"
 import { type ProgressTask, useProgressTask } from "@/hooks/use-progress-task"
+import { RetainedView } from "./retained-view"
 import { TaskView } from "./task-view"
 
 /** The steps of an import are not routes, because a parsed file cannot be a route parameter. */
@@ -71,9 +72,9 @@ export function StepStackScreen({
       />
       <TaskView task={stack.task}>
         {[children, ...stack.steps].map((step, index) => (
-          <View key={index} className={index === stack.steps.length ? "flex-1" : "hidden"}>
+          <RetainedView key={index} isVisible={index === stack.steps.length}>
             {step}
-          </View>
+          </RetainedView>
         ))}
       </TaskView>
     </Screen>

@@ -7,6 +7,7 @@ import { ProgressBar } from "@/components/ui/progress-bar"
 import { BottomBar } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
 import type { ProgressTask, TaskProgress } from "@/hooks/use-progress-task"
+import { RetainedView } from "./retained-view"
 
 function ProgressView({
   progress,
@@ -53,7 +54,7 @@ export function TaskView({
           className="mx-4 my-2"
         />
       ) : null}
-      <View className={task.progress ? "hidden" : "flex-1"}>{children}</View>
+      <RetainedView isVisible={!task.progress}>{children}</RetainedView>
       {task.progress && <ProgressView progress={task.progress} onCancel={task.cancel} />}
     </>
   )

@@ -1,10 +1,5 @@
 import type { DocumentTypes } from "@acrewatt/domain/sync/collections"
-import {
-  buildCreate,
-  buildUpdate,
-  type DocumentFields,
-  type DocumentWrite,
-} from "@acrewatt/domain/sync/document-write"
+import { buildCreate, buildUpdate, type DocumentFields } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { groupBy, isEqual, once, pickBy } from "es-toolkit"
