@@ -24,13 +24,14 @@ test("site screening", async ({ app, demo, captureScreen }) => {
   await app.pressButton("Cancel")
 
   await app.pressButton(/^Weights/)
-  await app.getField("Wind speed weight").fill("4")
+  await app.getButton("Increase Wind speed weight").click({ clickCount: 3 })
   await captureScreen("site-weights")
   await app.pressButton("Use the project's defaults")
   await app.pressButton("Back")
 
   await app.pressButton(/^Setbacks and turbines/)
-  await app.getField("Homes setback").fill("1200")
+  await app.getField("Homes setback").fill("780")
+  await app.pressButton("Increase Homes setback")
   await captureScreen("buildable-area")
   await app.page.getByRole("switch", { name: "Leave out steep land" }).click()
   await app.getField("Slope limit").fill("2")

@@ -35,7 +35,7 @@ interface RegionDataState {
 }
 
 /** The phone's copy of the region data around one project. */
-export interface RegionDataStore extends StoreApi<RegionDataState> {
+interface RegionDataStore extends StoreApi<RegionDataState> {
   /** Resolves with the stored copy, without a request. */
   readData: () => Promise<RegionData | null>
   /** Asks the server, unless the copy is for `boundingBox` and younger than `maxAgeMs`. */

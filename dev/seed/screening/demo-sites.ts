@@ -1,5 +1,13 @@
 import type { SiteStatus } from "@acrewatt/domain/screening/candidate-site"
-import { type CountyOffset, DEMO_PROJECTS, type DemoProject } from "../demo-projects"
+import type { ConstraintKind } from "@acrewatt/domain/screening/constraint-layer"
+import type { Geometry } from "geojson"
+import {
+  type CountyOffset,
+  DEMO_PROJECTS,
+  type DemoProject,
+  toCountyPolygon,
+  toCountyPosition,
+} from "../demo-projects"
 
 export interface DemoSite {
   project: DemoProject
@@ -29,4 +37,10 @@ export const DEMO_SITES: DemoSite[] = [
   { project: sandCreek, name: "North Extension", status: "candidate", outline: [[-11.1, -6.3], [-9, -6.3], [-9, -5.7], [-11.1, -5.7]] },
   { project: willowFlats, name: "Willow Array", status: "shortlisted", outline: [[6.5, -9.5], [8.7, -9.5], [8.7, -8.9], [7.2, -8.9], [7.2, -8.7], [6.5, -8.7]] },
   { project: prairieGate, name: "Gate Ridge", status: "shortlisted", outline: [[8.4, 7.2], [10.8, 6.9], [11, 9.2], [8.6, 9.4]] },
+]
+
+// oxfmt-ignore
+export const DEMO_SKETCHES: { project: DemoProject; name: string; kind: ConstraintKind; geometry: Geometry }[] = [
+  { project: northFork, name: "Playa wetland", kind: "exclusions", geometry: toCountyPolygon([[-8.7, 8.5], [-8.45, 8.38], [-8.2, 8.5], [-8.18, 8.75], [-8.4, 8.88], [-8.66, 8.78]]) },
+  { project: cedarRidge, name: "New farmhouse", kind: "dwellings", geometry: { type: "Point", coordinates: toCountyPosition([1.12, 0.3]) } },
 ]

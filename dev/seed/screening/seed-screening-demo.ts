@@ -1,44 +1,47 @@
 import { NEW_SITE_STATE } from "@acrewatt/domain/screening/candidate-site"
+import type { ConstraintLayer } from "@acrewatt/domain/screening/constraint-layer"
 import { DEFAULT_SCREENING_SETTINGS } from "@acrewatt/domain/screening/default-settings"
 import { scoreSite } from "@acrewatt/domain/screening/score"
 import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import { kebabCase } from "es-toolkit"
+import { queryDocuments } from "../../../apps/backend/src/core/documents"
 import { measureSite } from "../../../apps/backend/src/screening/measure-site"
 import { listDatasets } from "../../../apps/backend/src/screening/regions/dataset"
 import { DEMO_REGIONS_DIRECTORY } from "../../regions/build-demo-region"
-import { DEMO_PROJECTS, toCountyPolygon } from "../demo-projects"
+import { toCountyPolygon } from "../demo-projects"
 import { getTimeDaysAgo } from "../demo-values"
 import { seedDocuments } from "../seed-documents"
 import type { SeededOrganization } from "../seed-organization"
-import { DEMO_SITES, type DemoSite } from "./demo-sites"
+import { DEMO_SITES, DEMO_SKETCHES, type DemoSite } from "./demo-sites"
 
 export async function seedScreeningDemo({ orgId, members }: SeededOrganization): Promise<void> {
-  for (const site of DEMO_SITES) {
-    await seedDocuments({ orgId, projectId: site.project.id }, [
-      await buildSiteWrite(site, members.owner.id),
+  for (const { project, name, kind, geometry } of DEMO_SKETCHES) {
+    await seedDocuments({ orgId, projectId: project.id }, [
+      buildCreate("constraintLayers", kebabCase(name), {
+        projectId: project.id,
+        name,
+        kind,
+        origin: "sketch",
+        features: [{ type: "Feature", geometry, properties: { name } }],
+        createdBy: members.surveyor.id,
+        createdAt: getTimeDaysAgo(12),
+      }),
     ])
   }
-
-  const projectId = DEMO_PROJECTS.northFork.id
-  const name = "Playa wetland"
-  // oxfmt-ignore
-  const geometry = toCountyPolygon([[-8.7, 8.5], [-8.45, 8.38], [-8.2, 8.5], [-8.18, 8.75], [-8.4, 8.88], [-8.66, 8.78]])
-  await seedDocuments({ orgId, projectId }, [
-    buildCreate("constraintLayers", kebabCase(name), {
-      projectId,
-      name,
-      kind: "exclusions",
-      origin: "sketch",
-      features: [{ type: "Feature", geometry, properties: { name } }],
-      createdBy: members.surveyor.id,
-      createdAt: getTimeDaysAgo(12),
-    }),
-  ])
+  for (const site of DEMO_SITES) {
+    const scope = { orgId, projectId: site.project.id }
+    const layers = await queryDocuments(scope, "constraintLayers", {
+      field: "deletedAt",
+      value: null,
+    })
+    await seedDocuments(scope, [await buildSiteWrite(site, layers, members.owner.id)])
+  }
 }
 
 async function buildSiteWrite(
   { project, name, status, rejectionReason, measuredWindSpeedMs, outline }: DemoSite,
+  projectLayers: ConstraintLayer[],
   createdBy: string,
 ): Promise<DocumentWrite> {
   const geometry = toCountyPolygon(outline)
@@ -46,7 +49,7 @@ async function buildSiteWrite(
   const measurement = await measureSite(geometry, {
     boundary: project.boundary,
     datasets,
-    projectLayers: [],
+    projectLayers,
   })
   const manualMetrics = measuredWindSpeedMs ? { windSpeedMs: measuredWindSpeedMs } : {}
   const manualSource = { name: "Entered by hand", at: getTimeDaysAgo(34), enteredBy: createdBy }

@@ -1,4 +1,4 @@
-import { difference, EndType, FillRule, inflatePaths, JoinType } from "clipper2-ts"
+import { difference, EndType, FillRule, getBoundsPaths, inflatePaths, JoinType } from "clipper2-ts"
 import fc from "fast-check"
 import { expect, test } from "vitest"
 import { createBuildableAreaCalculator } from "./buildable-area"
@@ -11,6 +11,7 @@ import {
   buildConstraints,
   buildLine,
   buildPoint,
+  buildPolygon,
   buildRasterLayer,
   buildRectangle,
   buildVectorLayer,
@@ -93,6 +94,21 @@ test("reports what each constraint removes, and counts their overlap once in the
   expect(getExclusion(result, "dwellings").areaHa).toBeCloseTo(Math.PI, 1)
   expect(getExclusion(result, "roads").areaHa).toBeCloseTo(20, 2)
   expect(result.areaHa).toBeCloseTo(80, 2)
+})
+
+test("returns an exclusion without slivers along a diagonal edge of the site", () => {
+  const site = buildPolygon(-900, -37, 900, 61, 0, 900)
+
+  const widthsM = [101, 113, 127, 139].map((setbackM) => {
+    const { geometry } = getExclusion(
+      computeArea([homes], { dwellings: setbackM }, site),
+      "dwellings",
+    )
+    const { left, right } = getBoundsPaths(projectSite(geometry).paths)
+    return (right - left) / 100
+  })
+
+  expect(Math.max(...widthsM)).toBeLessThan(280)
 })
 
 test("removes land above the slope limit", () => {

@@ -9,13 +9,15 @@ import type {
   BuildableArea,
   Exclusion,
   ExclusionCause,
-  MeasuredArea,
 } from "@acrewatt/domain/screening/site-analysis"
 import {
   difference,
+  EndType,
   FillRule,
   getBoundsPaths,
+  inflatePaths,
   intersect,
+  JoinType,
   type Paths64,
   Rect64Utils,
 } from "clipper2-ts"
@@ -29,13 +31,14 @@ import { findSteepLand } from "./slope"
 
 /** A large site is processed in tiles, which bounds the cost of each Clipper operation. */
 const TILE_SIZE_CM = 2500 * CENTIMETRES_PER_METRE
+const MAX_SLIVER_WIDTH_CM = 5
 
 export interface BuildLimits {
   setbacksM: Record<ConstraintKind, number>
   maxSlopePct: number | null
 }
 
-export type BuildableAreaCalculator = (
+type BuildableAreaCalculator = (
   constraints: Constraints,
   limits: BuildLimits,
 ) => Computation<BuildableArea>
@@ -86,7 +89,8 @@ export function createBuildableAreaCalculator(geometry: AreaGeometry): Buildable
       yield
     }
     return {
-      ...measurePaths(buildablePaths, site),
+      areaHa: getPathsAreaHa(buildablePaths),
+      geometry: unprojectArea(buildablePaths, site.projection),
       exclusions: results.map(({ exclusion }) => exclusion),
     }
   }
@@ -141,16 +145,23 @@ function* applyRule(
   for (const tile of tiles) {
     const remainingLand = yield* subtractSetback(tile, shapes, setbackCm)
     remainingLandByTile.push(remainingLand)
-    if (remainingLand !== tile)
-      removedPaths.push(...difference(tile, remainingLand, FillRule.NonZero))
+    if (remainingLand === tile) continue
+    removedPaths.push(...difference(tile, remainingLand, FillRule.NonZero))
     yield
   }
-  const exclusion = { cause: rule.cause, ...measurePaths(removedPaths, site) }
+  const exclusion = {
+    cause: rule.cause,
+    areaHa: getPathsAreaHa(removedPaths),
+    geometry: unprojectArea(trimEdgeSlivers(removedPaths, site), site.projection),
+  }
   return { dependencies: rule.dependencies, remainingLandByTile, exclusion }
 }
 
-function measurePaths(paths: Paths64, { projection }: ProjectedSite): MeasuredArea {
-  return { areaHa: getPathsAreaHa(paths), geometry: unprojectArea(paths, projection) }
+/** Rounding leaves slivers along the edges of the site, which map renderers triangulate wrongly. */
+function trimEdgeSlivers(paths: Paths64, site: ProjectedSite): Paths64 {
+  if (paths.length === 0) return paths
+  const interior = inflatePaths(site.paths, -MAX_SLIVER_WIDTH_CM, JoinType.Miter, EndType.Polygon)
+  return intersect(paths, interior, FillRule.NonZero)
 }
 
 function splitIntoTiles(paths: Paths64): Paths64[] {

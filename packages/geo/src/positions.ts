@@ -22,7 +22,7 @@ export function toAreaGeometry(polygons: Position[][][]): AreaGeometry {
     : { type: "MultiPolygon", coordinates: polygons }
 }
 
-export interface GeometryParts {
+interface GeometryParts {
   points: Position[]
   lines: Position[][]
   polygons: Position[][][]

@@ -20,7 +20,7 @@ export interface CellSize {
 }
 
 /** The end column and end row are exclusive. */
-export interface CellWindow {
+interface CellWindow {
   startColumn: number
   startRow: number
   endColumn: number

@@ -25,7 +25,7 @@ export interface SiteRaster extends GridTransform, CellSize {
 }
 
 /** Returns null where the raster has no data. */
-export type CellReader = (raster: SiteRaster, column: number, row: number) => number | null
+type CellReader = (raster: SiteRaster, column: number, row: number) => number | null
 
 export interface Measurement {
   value: number

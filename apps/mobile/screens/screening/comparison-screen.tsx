@@ -3,7 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import { compact, uniq, without } from "es-toolkit"
 import Columns3 from "lucide-react-native/icons/columns-3"
 import { type ReactNode, useState } from "react"
-import { ScrollView, View } from "react-native"
+import { FlatList, ScrollView, View } from "react-native"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Pill } from "@/components/ui/pills"
@@ -45,21 +45,21 @@ export function ComparisonScreen({
     <Screen>
       <ScreenHeader title="Compare sites" subtitle={project.name} />
       <View>
-        <ScrollView
+        <FlatList
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerClassName="gap-2 px-4"
-        >
-          {assessments?.map(({ site }) => (
+          data={assessments}
+          keyExtractor={({ site }) => site.id}
+          renderItem={({ item: { site } }) => (
             <Pill
-              key={site.id}
               role="checkbox"
               label={site.name}
               isSelected={selectedIds.includes(site.id)}
               onPress={() => toggleSite(site.id)}
             />
-          ))}
-        </ScrollView>
+          )}
+        />
       </View>
       {!assessments && <ListSkeleton />}
       {assessments && columns.length < 2 && (

@@ -84,7 +84,7 @@ function createTurbineOverlay(positions: GeoPoint[], colors: ThemeColors): MapOv
 }
 
 /** Returns one overlay for each kind of constraint, with the features around `geometry`. */
-export function useConstraintOverlays(projectId: string, geometry: AreaGeometry): MapOverlay[] {
+function useConstraintOverlays(projectId: string, geometry: AreaGeometry): MapOverlay[] {
   const { constraints } = useProjectConstraints(projectId)
   const colors = useThemeColors()
   return useMemo(() => {

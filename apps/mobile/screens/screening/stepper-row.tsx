@@ -89,12 +89,12 @@ export function StepperRow({
             maxLength={7}
             maxFontSizeMultiplier={1.1}
             className={cn(
-              "h-12 w-12 p-0 text-[16px] font-semibold text-foreground tabular-nums",
+              "h-12 w-12 rounded-md p-0 text-[16px] font-semibold text-foreground tabular-nums",
               unit ? "text-right" : "text-center",
             )}
           />
           {unit ? (
-            <Text variant="secondary" maxFontSizeMultiplier={1.1} className="min-w-7 pl-1">
+            <Text variant="secondary" maxFontSizeMultiplier={1.1} className="min-w-8 pl-1">
               {unit}
             </Text>
           ) : null}

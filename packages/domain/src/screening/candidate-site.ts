@@ -37,7 +37,7 @@ export interface MetricSource {
   enteredBy?: string
 }
 
-export type MetricSources = Partial<Record<MetricKey, MetricSource>>
+type MetricSources = Partial<Record<MetricKey, MetricSource>>
 
 export interface SourcedMetrics {
   metrics: SiteMetrics

@@ -51,7 +51,7 @@ export function addProjectLayers(
 ): Constraints {
   const projectLayers = layers.map((layer): VectorLayer => ({
     kind: layer.kind,
-    source: { name: layer.name, at: layer.updatedAt },
+    source: { name: layer.origin === "sketch" ? "Added on site" : layer.name, at: layer.updatedAt },
     coverage: layer.origin === "import" ? "everywhere" : "nowhere",
     features: layer.features,
   }))

@@ -8,7 +8,7 @@ import type {
 
 type TurbineSize = Pick<WindSettings, "hubHeightM" | "rotorDiameterM">
 
-export interface SetbackPreset {
+interface SetbackPreset {
   name: string
   description: string
   /** Only the distances that the preset's source sets. */

@@ -6,7 +6,7 @@ import type { GenerationType } from "./screening-settings"
 
 export type ExclusionCause = ConstraintKind | "slope"
 
-export interface MeasuredArea {
+interface MeasuredArea {
   areaHa: number
   geometry: MultiPolygon
 }

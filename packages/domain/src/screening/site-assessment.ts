@@ -30,7 +30,7 @@ export interface SiteAssessment extends SiteScore, SiteAnalysis {
   blockingFindings: string[]
 }
 
-export interface AssessmentOptions {
+interface AssessmentOptions {
   technology: Technology
   weights: MetricWeights
   /** False when `analysis` was computed from the project's own layers alone. */
@@ -79,7 +79,7 @@ export function assessSite(
 }
 
 /** Returns a finding, written for users, for each sub-score that is shown as 0. */
-export function listScoreFindings({ breakdown }: SiteScore): string[] {
+function listScoreFindings({ breakdown }: SiteScore): string[] {
   return breakdown
     .filter(({ subScore }) => subScore !== null && Math.round(subScore) === 0)
     .map(({ key }) => ZERO_SUB_SCORE_FINDINGS[key])
@@ -102,7 +102,7 @@ export function describeMetricCount({ knownMetricCount, breakdown }: SiteScore):
   return `${knownMetricCount} of ${breakdown.length} metrics`
 }
 
-export const RANK_GROUPS = ["complete", "incomplete", "blocked", "rejected"] as const
+const RANK_GROUPS = ["complete", "incomplete", "blocked", "rejected"] as const
 
 export type RankGroup = (typeof RANK_GROUPS)[number]
 

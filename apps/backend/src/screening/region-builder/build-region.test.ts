@@ -89,6 +89,21 @@ test("counts a home once where two regions list it", async () => {
   expect((await screenBox()).dwellingsWithin500m).toBe(1)
 })
 
+test("stores both lobes of a self-intersecting polygon", async () => {
+  // oxfmt-ignore
+  const ring = [[-70.51, -33.51], [-70.49, -33.49], [-70.49, -33.51], [-70.51, -33.49]]
+  await addRegion([
+    {
+      kind: "protectedAreas",
+      features: [{ type: "Feature", geometry: { type: "Polygon", coordinates: [ring] } }],
+    },
+  ])
+
+  const [{ geometry }] = (await readBox()).vectorLayers[0].features
+
+  expect(geometry.coordinates).toHaveLength(2)
+})
+
 test("reads a global raster whose longitudes run from 0 to 360", async () => {
   const tags = { ModelTiepoint: [0, 0, 0, 0, 90, 0] }
   await addRegion([{ kind: "windSpeed", values: buildValues(4, (column) => 5 + column), tags }], {

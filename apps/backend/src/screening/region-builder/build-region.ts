@@ -1,4 +1,5 @@
-import { mkdir, mkdtemp, rename, rm, writeFile } from "node:fs/promises"
+import { randomUUID } from "node:crypto"
+import { mkdir, rename, rm, writeFile } from "node:fs/promises"
 import path from "node:path"
 import { type ReportProgress, scaleProgress } from "@acrewatt/formats/progress"
 import { getAreaHa } from "@acrewatt/geo/measurement"
@@ -16,7 +17,7 @@ import { readCoverage, readVectorFile } from "./vector-file"
 import { writeRasterTiles } from "./write-raster-tiles"
 import { writeVectorPartitions } from "./write-vector-partitions"
 
-export interface BuildListener {
+interface BuildListener {
   onProgress?: (filePath: string, fraction: number) => void
   onWarning?: (message: string) => void
 }
@@ -36,8 +37,8 @@ export async function buildRegion(
   regionsDirectory: string,
   listener: BuildListener = {},
 ): Promise<RegionDataset> {
-  await mkdir(regionsDirectory, { recursive: true })
-  const stagingDirectory = await mkdtemp(path.join(regionsDirectory, ".staging-"))
+  const stagingDirectory = path.join(regionsDirectory, `.staging-${randomUUID()}`)
+  await mkdir(stagingDirectory, { recursive: true })
   try {
     const index = await writeLayers(manifest, stagingDirectory, listener)
     await writeFile(path.join(stagingDirectory, INDEX_FILE_NAME), JSON.stringify(index))

@@ -45,7 +45,7 @@ const manifestFileSchema = Joi.object<ManifestFile>({
     .required(),
 })
 
-export interface VectorSource {
+interface VectorSource {
   kind: ConstraintKind
   filePath: string
   coveragePath: string
