@@ -29,7 +29,6 @@ export async function runWithBackend(
   await buildDemoRegion()
   const bundler = await createFunctionsBundler("dev/backend/index.ts", FUNCTIONS_DIRECTORY)
   await bundler.rebuild()
-  await bundler.watch()
   await rm(DEMO_FILES_DIRECTORY, { recursive: true, force: true })
   await serveDirectory(DEMO_FILES_DIRECTORY, BACKEND_PORTS.demoFiles)
   await startMailInbox({ isQuiet })
@@ -42,6 +41,9 @@ export async function runWithBackend(
 
   console.log("Starting the Firebase emulators")
   const stopEmulators = await startEmulators({ isQuiet })
-  const exitCode = await runCommand(interruption.signal).finally(stopEmulators)
+  await bundler.watch()
+  const exitCode = await runCommand(interruption.signal).finally(() =>
+    Promise.allSettled([bundler.dispose(), stopEmulators()]),
+  )
   process.exit(exitCode)
 }
