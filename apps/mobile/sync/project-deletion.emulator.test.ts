@@ -1,8 +1,10 @@
+import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import { expect, test } from "vitest"
 import { getMediaDirectory } from "@/stores/local-paths"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { startTestClient, waitUntil } from "@/test-support/test-client"
+import { seedDocuments } from "../../../dev/seed/seed-documents"
 import { deleteProject } from "./project-deletion"
 import { listQueueItems } from "./queue-items"
 
@@ -17,6 +19,19 @@ test("another phone removes its synced copies of a deleted project", async () =>
   await waitUntil(async () => (await files.listNames(getMediaDirectory(projectId))).length === 0)
 
   expect(view.listDocuments(projectId, "projects")).toEqual([])
+  expect(view.listDocuments(projectId, "records")).toEqual([])
+})
+
+test("a phone does not pull the documents of a deleted project that await the purge", async () => {
+  const { client, scope, projectId } = await startProjectClient("surveyor")
+  const { view, files, pull } = client.workspace
+  await queueRecord(client.workspace, projectId, 1)
+  await client.waitUntilSynced()
+  await seedDocuments(scope, [buildDelete("projects", projectId)])
+  await waitUntil(async () => (await files.listNames(getMediaDirectory(projectId))).length === 0)
+
+  await pull.downloadScope(projectId)
+
   expect(view.listDocuments(projectId, "records")).toEqual([])
 })
 

@@ -1,4 +1,8 @@
-import { MEDIA_KIND_NOUNS, type MediaItem } from "@acrewatt/domain/media/media-item"
+import {
+  MAX_CAPTION_LENGTH,
+  MEDIA_KIND_NOUNS,
+  type MediaItem,
+} from "@acrewatt/domain/media/media-item"
 import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { useNavigation } from "@react-navigation/native"
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right"
@@ -13,9 +17,6 @@ import { useAccess, useActor } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
-
-/** firestore.rules repeats this limit. */
-const MAX_CAPTION_LENGTH = 500
 
 function CaptionForm({ media, onSaved }: { media: MediaItem; onSaved: () => void }): ReactNode {
   const { writer } = useWorkspace()

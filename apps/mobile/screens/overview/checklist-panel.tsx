@@ -49,7 +49,7 @@ export function ChecklistPanel({
         />
         <Text variant="secondary">{`${doneCount} of ${items.length} done`}</Text>
       </View>
-      <Panel className="py-1">
+      <Panel className="py-0.5">
         {items.map((item) => (
           <ChecklistRow key={item.id} project={project} item={item} />
         ))}

@@ -71,7 +71,7 @@ export function ChecklistRow({
   })
 
   return (
-    <View>
+    <View className="pb-1">
       <View className="flex-row items-start">
         <Pressable
           role="checkbox"

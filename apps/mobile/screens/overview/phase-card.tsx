@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useNow } from "@/hooks/use-now"
 import { useUnitSystem } from "@/hooks/use-workspace"
-import { formatCount } from "@/lib/format-number"
+import { formatNumber } from "@/lib/format-number"
 import { formatArea } from "@/lib/units"
 import { PhaseTimeline } from "./phase-timeline"
 import { PlanThumbnail } from "./plan-thumbnail"
@@ -21,14 +21,14 @@ export function PhaseCard({ project }: { project: Project }): ReactNode {
     nowMs,
     getPhaseStartTime(project, project.phase) ?? nowMs,
   )
-  const duration = dayCount > 0 ? `for ${formatCount(dayCount, "day")}` : "since today"
+  const dayNumber = formatNumber(Math.max(dayCount, 0) + 1)
 
   return (
     <Card className="gap-4 px-0">
       <View className="flex-row items-center gap-3 px-4">
         <View className="flex-1">
           <Text variant="secondary">
-            {`Phase ${PHASES.indexOf(project.phase) + 1} of ${PHASES.length} · ${duration}`}
+            {`Phase ${PHASES.indexOf(project.phase) + 1} of ${PHASES.length} · day ${dayNumber}`}
           </Text>
           <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {PHASE_LABELS[project.phase]}

@@ -44,7 +44,7 @@ function PhaseStep({ project, phase }: { project: Project; phase: Phase }): Reac
       role="button"
       aria-label={`${PHASE_LABELS[phase]}, ${state}${startDate && `, started ${startDate}`}`}
       onPress={() => navigation.navigate("Checklist", { projectId: project.id, phase })}
-      className="min-w-25 active:opacity-70"
+      className="min-w-25 md:min-w-29 active:opacity-70"
     >
       <View className="mb-2 flex-row items-center">
         <StepMarker state={state} />

@@ -44,7 +44,7 @@ export function PlanThumbnail({ project: { id, boundary } }: { project: Project 
       role="button"
       aria-label="Open the map"
       onPress={() => navigation.navigate("ProjectHome", { projectId: id, screen: "Map" })}
-      className="overflow-hidden rounded-xl bg-map-land active:opacity-70"
+      className="overflow-hidden rounded-xl border border-border bg-map-land active:opacity-70"
     >
       <Svg width={SIZE} height={SIZE} viewBox={`${CROP_MARGIN} ${CROP_MARGIN} ${SIZE} ${SIZE}`}>
         {shapes.map(({ path, tone }, index) => (

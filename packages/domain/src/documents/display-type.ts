@@ -1,6 +1,6 @@
 import type { MediaItem } from "../media/media-item"
 
-export type DisplayType = "image" | "video" | "pdf" | "model" | "link" | "other"
+type DisplayType = "image" | "video" | "pdf" | "model" | "link" | "other"
 
 /** CAD drawings and TIFF files also have `image/` types, but the image view cannot draw them. */
 const IMAGE_TYPE_PATTERN = /^image\/(jpeg|png|gif|webp|heic|heif|avif)$/
