@@ -90,7 +90,7 @@ function ProjectDownload({ project }: { project: Project }): ReactNode {
           </Panel>
         ) : null}
         <Text variant="secondary">
-          Photos, videos and document files are not included.
+          Full-size photos, videos and document files are not included.
           {!hasBaseMap &&
             " The base map cannot be stored here; boundaries, pins and drawing work without it."}
         </Text>
