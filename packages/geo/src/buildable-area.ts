@@ -21,7 +21,8 @@ import {
   type Paths64,
   Rect64Utils,
 } from "clipper2-ts"
-import { range } from "es-toolkit"
+import { once, range } from "es-toolkit"
+import type { MultiPolygon } from "geojson"
 import type { Computation } from "./computation"
 import { getPathsAreaHa, unprojectArea } from "./paths"
 import { CENTIMETRES_PER_METRE } from "./projection"
@@ -141,27 +142,26 @@ function* applyRule(
   const shapes = yield* rule.findShapes()
   const setbackCm = Math.round(rule.setbackM * CENTIMETRES_PER_METRE)
   const remainingLandByTile: Paths64[] = []
-  const removedPaths: Paths64 = []
   for (const tile of tiles) {
-    const remainingLand = yield* subtractSetback(tile, shapes, setbackCm)
-    remainingLandByTile.push(remainingLand)
-    if (remainingLand === tile) continue
-    removedPaths.push(...difference(tile, remainingLand, FillRule.NonZero))
+    remainingLandByTile.push(yield* subtractSetback(tile, shapes, setbackCm))
     yield
   }
+  const remainingLand = remainingLandByTile.flat()
   const exclusion = {
     cause: rule.cause,
-    areaHa: getPathsAreaHa(removedPaths),
-    geometry: unprojectArea(trimEdgeSlivers(removedPaths, site), site.projection),
+    areaHa: Math.max(getPathsAreaHa(tiles.flat()) - getPathsAreaHa(remainingLand), 0),
+    getGeometry: once(() => getRemovedGeometry(site, remainingLand)),
   }
   return { dependencies: rule.dependencies, remainingLandByTile, exclusion }
 }
 
-/** Rounding leaves slivers along the edges of the site, which map renderers triangulate wrongly. */
-function trimEdgeSlivers(paths: Paths64, site: ProjectedSite): Paths64 {
-  if (paths.length === 0) return paths
-  const interior = inflatePaths(site.paths, -MAX_SLIVER_WIDTH_CM, JoinType.Miter, EndType.Polygon)
-  return intersect(paths, interior, FillRule.NonZero)
+/** Without the inset, rounding leaves slivers along the edges, which maps triangulate wrongly. */
+function getRemovedGeometry(
+  { paths, projection }: ProjectedSite,
+  remainingLand: Paths64,
+): MultiPolygon {
+  const interior = inflatePaths(paths, -MAX_SLIVER_WIDTH_CM, JoinType.Miter, EndType.Polygon)
+  return unprojectArea(difference(interior, remainingLand, FillRule.NonZero), projection)
 }
 
 function splitIntoTiles(paths: Paths64): Paths64[] {

@@ -23,8 +23,8 @@ function createLayoutOverlay(
 ): MapOverlay {
   const areas = buildableArea
     ? [
-        ...buildableArea.exclusions.map(({ cause, geometry }) => ({
-          geometry,
+        ...buildableArea.exclusions.map(({ cause, getGeometry }) => ({
+          geometry: getGeometry(),
           properties: { color: colors[EXCLUSION_COLOR_NAMES[cause]], opacity: 0.32 },
         })),
         { geometry: buildableArea.geometry, properties: { color: colors.success, opacity: 0.42 } },

@@ -6,17 +6,17 @@ import type { GenerationType } from "./screening-settings"
 
 export type ExclusionCause = ConstraintKind | "slope"
 
-interface MeasuredArea {
+/** The land of a site that one cause removes. The exclusions of different causes may overlap. */
+export interface Exclusion {
+  cause: ExclusionCause
+  areaHa: number
+  /** Computed on the first call, since only the map of one site needs it. */
+  getGeometry: () => MultiPolygon
+}
+
+export interface BuildableArea {
   areaHa: number
   geometry: MultiPolygon
-}
-
-/** The land of a site that one cause removes. The exclusions of different causes may overlap. */
-export interface Exclusion extends MeasuredArea {
-  cause: ExclusionCause
-}
-
-export interface BuildableArea extends MeasuredArea {
   exclusions: Exclusion[]
 }
 
