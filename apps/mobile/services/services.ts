@@ -10,6 +10,7 @@ import type { MapServices } from "./map-services"
 import type { MediaStore } from "./media-store"
 import type { Network } from "./network"
 import type { PreviewEncoder } from "./preview-encoder"
+import type { Printing } from "./printing"
 import type { RemoteDatabase } from "./remote-database"
 import type { VideoFrameExtractor } from "./video-frames"
 import type { Viewers } from "./viewers"
@@ -31,6 +32,7 @@ export interface SyncServices {
 /** Everything that differs between phone, browser and development. An entry point builds it. */
 export interface Services extends SyncServices, AccountServices {
   map: MapServices
+  printing: Printing
   extractVideoFrame: VideoFrameExtractor
   viewers: Viewers
   /** Null in a browser. */

@@ -8,6 +8,7 @@ import { createFirebaseServices, type FirebaseClients } from "@/services/firebas
 import type { Services } from "@/services/services"
 import { BrowserDateInput } from "./browser-date-input"
 import { browserLocation } from "./browser-location"
+import { browserPrinting } from "./browser-printing"
 import { createDownloadFileSharing } from "./download-file-sharing"
 import { extractVideoFrame } from "./extract-video-frame"
 import { createMapServices } from "./map/create-map-services"
@@ -26,6 +27,7 @@ export function createBrowserServices(config: AppConfig, firebase: FirebaseClien
     createId: randomUUID,
     getDeviceTimeMs: Date.now,
     map: createMapServices(config.mapStyleUrls),
+    printing: browserPrinting,
     extractVideoFrame,
     viewers: createViewers(config.functionsUrl),
     DateInput: BrowserDateInput,

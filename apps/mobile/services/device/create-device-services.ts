@@ -10,6 +10,7 @@ import { createExpoFileSharing } from "./expo-file-sharing"
 import { expoLocation } from "./expo-location"
 import { expoNetwork } from "./expo-network"
 import { encodePreview } from "./expo-preview-encoder"
+import { expoPrinting } from "./expo-printing"
 import { extractVideoFrame } from "./extract-video-frame"
 import { createMapServices } from "./map/create-map-services"
 import { NativeDateInput } from "./native-date-input"
@@ -25,6 +26,7 @@ export function createDeviceServices(config: AppConfig, firebase: FirebaseClient
     createId: randomUUID,
     getDeviceTimeMs: Date.now,
     map: createMapServices(config.mapStyleUrls),
+    printing: expoPrinting,
     extractVideoFrame,
     viewers: createViewers(config.functionsUrl),
     DateInput: NativeDateInput,
