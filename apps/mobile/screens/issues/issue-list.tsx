@@ -1,5 +1,10 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
-import { type Issue, ISSUE_STATUS_LABELS, type IssueStatus } from "@acrewatt/domain/issues/issue"
+import type { Issue } from "@acrewatt/domain/issues/issue"
+import {
+  filterIssues,
+  ISSUE_FILTER_LABELS,
+  type IssueFilter,
+} from "@acrewatt/domain/issues/issue-filter"
 import { sortIssues } from "@acrewatt/domain/issues/issue-order"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useMemo, useState } from "react"
@@ -13,9 +18,10 @@ import { SearchField } from "@/components/ui/search-field"
 import { useActor } from "@/hooks/use-access"
 import { useToday } from "@/hooks/use-today"
 import { formatDate } from "@/lib/format-date"
-import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
+import { createSearchMatcher } from "@/lib/search"
+import { getIssueSearchText } from "@/lib/search-texts"
 
-const STATUS_OPTIONS = toPillOptions({ all: "All", ...ISSUE_STATUS_LABELS })
+const STATUS_OPTIONS = toPillOptions(ISSUE_FILTER_LABELS)
 
 function IssueListRow({ issue, today }: { issue: Issue; today: CalendarDate }): ReactNode {
   const assigneeName = useAssigneeName(issue.assigneeId)
@@ -28,7 +34,7 @@ function IssueListRow({ issue, today }: { issue: Issue; today: CalendarDate }): 
 interface IssueListProps {
   issues: readonly Issue[]
   timeZone: string
-  initialStatus: IssueStatus | "all"
+  initialStatus: IssueFilter
 }
 
 export function IssueList({ issues, timeZone, initialStatus }: IssueListProps): ReactNode {
@@ -39,19 +45,17 @@ export function IssueList({ issues, timeZone, initialStatus }: IssueListProps): 
   const [isMineOnly, setIsMineOnly] = useState(false)
   const items = useMemo(
     () =>
-      sortIssues(issues).map((issue) => ({
+      sortIssues(filterIssues(issues, status)).map((issue) => ({
         issue,
-        searchText: normalizeSearchText(`${issue.title} ${issue.description}`),
+        searchText: getIssueSearchText(issue),
       })),
-    [issues],
+    [issues, status],
   )
 
   const matchesQuery = createSearchMatcher(query)
   const visibleItems = items.filter(
     ({ issue, searchText }) =>
-      (status === "all" || issue.status === status) &&
-      (!isMineOnly || issue.assigneeId === actor.id) &&
-      matchesQuery(searchText),
+      (!isMineOnly || issue.assigneeId === actor.id) && matchesQuery(searchText),
   )
 
   function clearFilters(): void {

@@ -4,6 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { LeaseCapacityCard } from "@/components/land/lease-capacity-card"
+import { SortButton } from "@/components/sort-button"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
@@ -18,8 +19,7 @@ import { createSearchMatcher } from "@/lib/search"
 import { AssignmentBar } from "./assignment-bar"
 import { ParcelListHeader } from "./parcel-list-header"
 import { ParcelListRow } from "./parcel-list-row"
-import type { ParcelOrder } from "./parcel-order"
-import { ParcelOrderButton } from "./parcel-order-button"
+import { PARCEL_ORDER_LABELS, type ParcelOrder } from "./parcel-order"
 import { PositionNotice } from "./position-notice"
 import { useParcelSelection } from "./use-parcel-selection"
 import { useSortedParcels } from "./use-sorted-parcels"
@@ -70,7 +70,12 @@ export function ParcelList({
           {formatCount(visibleItems.length, "parcel")}
           {isRanking && order === "addedMw" ? " · ranking…" : ""}
         </Text>
-        <ParcelOrderButton order={order} onChange={setOrder} />
+        <SortButton
+          title="Sort parcels"
+          labels={PARCEL_ORDER_LABELS}
+          order={order}
+          onChange={setOrder}
+        />
       </View>
       {locationStatus && <PositionNotice status={locationStatus} />}
     </View>

@@ -5,7 +5,7 @@ import type { ParcelCapacity } from "@acrewatt/geo/lease/lease-capacity"
 import { getDistanceM } from "@acrewatt/geo/measurement"
 import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
 import { sortBy } from "es-toolkit"
-import { normalizeSearchText } from "@/lib/search"
+import { getParcelSearchText } from "@/lib/search-texts"
 
 export const PARCEL_ORDER_LABELS = {
   addedMw: "Most MW added",
@@ -58,9 +58,7 @@ export function listParcelItems(
   const entries = parcels.map((parcel) => {
     const item = {
       parcel,
-      searchText: normalizeSearchText(
-        `parcel ${parcel.parcelNumber} ${parcel.ownerRef} ${parcel.contact?.name ?? ""}`,
-      ),
+      searchText: getParcelSearchText(parcel),
       capacity: capacities?.get(parcel.id),
       distanceM: position ? getParcelDistanceM(parcel, position) : undefined,
     }

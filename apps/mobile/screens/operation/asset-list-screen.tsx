@@ -1,4 +1,4 @@
-import { ASSET_TYPE_LABELS, type AssetHealth } from "@acrewatt/domain/operation/asset"
+import type { AssetHealth } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import ChartLine from "lucide-react-native/icons/chart-line"
@@ -24,7 +24,8 @@ import { SearchField } from "@/components/ui/search-field"
 import { useAccess } from "@/hooks/use-access"
 import { useAssets, useFleetOutput } from "@/hooks/use-assets"
 import { useDocuments } from "@/hooks/use-documents"
-import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
+import { createSearchMatcher } from "@/lib/search"
+import { getAssetSearchText } from "@/lib/search-texts"
 import { AddAssetSheet } from "./add-asset-sheet"
 import {
   ASSET_FILTER_LABELS,
@@ -146,11 +147,7 @@ function AssetList({ project, initialFilter }: AssetListProps): ReactNode {
 
   const matchesQuery = createSearchMatcher(query)
   const visibleItems = items.filter(
-    (item) =>
-      matchesFilter(item, filter) &&
-      matchesQuery(
-        normalizeSearchText(`${item.asset.label} ${ASSET_TYPE_LABELS[item.asset.type]}`),
-      ),
+    (item) => matchesFilter(item, filter) && matchesQuery(getAssetSearchText(item.asset)),
   )
   const filterOptions = toPillOptions(ASSET_FILTER_LABELS).filter(
     ({ value }) => value === filter || items.some((item) => matchesFilter(item, value)),

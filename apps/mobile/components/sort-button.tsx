@@ -4,17 +4,24 @@ import { Button } from "@/components/ui/button"
 import { toPillOptions } from "@/components/ui/pills"
 import { Sheet } from "@/components/ui/sheet"
 import { CheckRow } from "@/components/ui/toggle-rows"
-import { PARCEL_ORDER_LABELS, type ParcelOrder } from "./parcel-order"
 
-interface ParcelOrderButtonProps {
-  order: ParcelOrder
-  onChange: (order: ParcelOrder) => void
+interface SortButtonProps<Order extends string> {
+  /** The title of the sheet. */
+  title: string
+  labels: Record<Order, string>
+  order: Order
+  onChange: (order: Order) => void
 }
 
-export function ParcelOrderButton({ order, onChange }: ParcelOrderButtonProps): ReactNode {
+export function SortButton<Order extends string>({
+  title,
+  labels,
+  order,
+  onChange,
+}: SortButtonProps<Order>): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
 
-  function selectOrder(newOrder: ParcelOrder): void {
+  function selectOrder(newOrder: Order): void {
     setIsOpen(false)
     onChange(newOrder)
   }
@@ -22,21 +29,16 @@ export function ParcelOrderButton({ order, onChange }: ParcelOrderButtonProps): 
   return (
     <>
       <Button
-        label={PARCEL_ORDER_LABELS[order]}
-        accessibilityLabel={`Sort: ${PARCEL_ORDER_LABELS[order]}`}
+        label={labels[order]}
+        accessibilityLabel={`Sort: ${labels[order]}`}
         icon={ArrowDownWideNarrow}
         variant="ghost"
         size="small"
         onPress={() => setIsOpen(true)}
         className="-mr-3 shrink px-3"
       />
-      <Sheet
-        title="Sort parcels"
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        className="gap-0 px-0"
-      >
-        {toPillOptions(PARCEL_ORDER_LABELS).map(({ value, label }) => (
+      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} className="gap-0 px-0">
+        {toPillOptions(labels).map(({ value, label }) => (
           <CheckRow
             key={value}
             role="radio"
