@@ -68,6 +68,11 @@ function getTabOptions({ name, icon }: Tab, windowWidth: number): BottomTabNavig
   }
 }
 
+/** A link with a new `linkId` remounts its tab, which discards the search text and other state. */
+function getLinkId(params: { linkId?: string } | undefined): string | undefined {
+  return params?.linkId
+}
+
 export function ProjectHome({
   route,
 }: StaticScreenProps<{ projectId: string; screen?: Tab["name"]; params?: object }>): ReactNode {
@@ -97,7 +102,9 @@ export function ProjectHome({
     >
       {TABS.map((tab) => (
         <Tabs.Screen key={tab.name} name={tab.name} options={getTabOptions(tab, width)}>
-          {() => <tab.Content project={project} />}
+          {({ route: tabRoute }) => (
+            <tab.Content key={getLinkId(tabRoute.params)} project={project} />
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

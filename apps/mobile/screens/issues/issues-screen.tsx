@@ -1,4 +1,4 @@
-import type { IssueStatus } from "@acrewatt/domain/issues/issue"
+import { filterIssues, type IssueFilter } from "@acrewatt/domain/issues/issue-filter"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import FileText from "lucide-react-native/icons/file-text"
@@ -19,7 +19,7 @@ import { IssueList } from "./issue-list"
 
 export function IssuesScreen({
   route,
-}: StaticScreenProps<{ projectId: string; status?: IssueStatus }>): ReactNode {
+}: StaticScreenProps<{ projectId: string; status?: IssueFilter }>): ReactNode {
   const { projectId, status = "all" } = route.params
   const navigation = useNavigation()
   const project = useProject(projectId)
@@ -28,7 +28,7 @@ export function IssuesScreen({
 
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
 
-  const openCount = issues.filter((issue) => issue.status !== "closed").length
+  const openCount = filterIssues(issues, "unclosed").length
   const menu = (
     <MenuButton
       title="Issues"
