@@ -23,3 +23,7 @@ export function formatBytes(sizeBytes: number): string {
   )
   return `${formatNumber(sizeBytes / 1000 ** exponent, exponent < 2 ? 0 : 1)} ${BYTE_UNITS[exponent]}`
 }
+
+export function formatPercent(fraction: number): string {
+  return `${formatNumber(fraction * 100)}%`
+}

@@ -58,3 +58,18 @@ export function formatCapacity(capacityMw: number): string {
 export function formatCoordinates({ latitude, longitude }: GeoPoint): string {
   return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`.replaceAll("-", "−")
 }
+
+export function formatPower(powerKw: number): string {
+  return Math.abs(powerKw) < 1000
+    ? `${formatNumber(powerKw, 1)} kW`
+    : formatCapacity(powerKw / 1000)
+}
+
+export function getEnergyQuantity(energyKwh: number): Quantity {
+  if (Math.abs(energyKwh) < 10_000) return { value: formatNumber(energyKwh), unit: "kWh" }
+  return { value: formatNumber(energyKwh / 1000, energyKwh < 100_000 ? 1 : 0), unit: "MWh" }
+}
+
+export function formatEnergy(energyKwh: number): string {
+  return formatQuantity(getEnergyQuantity(energyKwh))
+}

@@ -18,9 +18,10 @@ import { StatusBanners } from "@/components/status-banners"
 import { Banner } from "@/components/ui/banner"
 import { useFleetOutput } from "@/hooks/use-assets"
 import { formatDate } from "@/lib/format-date"
-import { formatCount } from "@/lib/format-number"
+import { formatCount, formatPercent } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
-import { ASSET_HEALTH_ICONS, formatEnergy, formatPercent } from "./asset-display"
+import { formatEnergy } from "@/lib/units"
+import { ASSET_HEALTH_ICONS } from "./asset-display"
 
 function describeUnderperformance(asset: Asset, figures: Underperformance): string {
   const peers = formatCount(

@@ -11,6 +11,7 @@ import Wind from "lucide-react-native/icons/wind"
 import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
 import { WhenLoaded } from "@/components/load-states"
+import { AssetRow } from "@/components/operation/asset-row"
 import { StatusBanners } from "@/components/status-banners"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -33,7 +34,6 @@ import {
   listWorstFirst,
   matchesFilter,
 } from "./asset-list-items"
-import { AssetRow } from "./asset-row"
 import { HealthSummary } from "./health-summary"
 import { OperationGate } from "./operation-gate"
 import { useDueAssetIds } from "./use-due-asset-ids"

@@ -11,7 +11,7 @@ import { cn } from "@/lib/cn"
 import { formatDate } from "@/lib/format-date"
 import { formatNumber } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
-import { getEnergyQuantity } from "./asset-display"
+import { getEnergyQuantity } from "@/lib/units"
 import { type AssetListItem, matchesFilter, WORST_FIRST } from "./asset-list-items"
 
 interface HealthSummaryProps {

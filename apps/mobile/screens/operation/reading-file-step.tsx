@@ -4,6 +4,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { FormStep } from "@/components/import/form-step"
+import { ASSET_TYPE_ICONS } from "@/components/operation/asset-type-icons"
 import { Banner } from "@/components/ui/banner"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
@@ -12,7 +13,6 @@ import { Text } from "@/components/ui/text"
 import { useFormAction } from "@/hooks/use-form-action"
 import { useImportFile } from "@/hooks/use-import-file"
 import { formatBytes } from "@/lib/format-number"
-import { ASSET_TYPE_ICONS } from "./asset-display"
 
 const SOURCES = [
   {

@@ -1,4 +1,9 @@
-import { ASSET_HEALTH_LABELS, ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
+import {
+  type Asset,
+  ASSET_HEALTH_LABELS,
+  ASSET_TYPE_LABELS,
+} from "@acrewatt/domain/operation/asset"
+import type { Production } from "@acrewatt/domain/operation/energy"
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import Drone from "lucide-react-native/icons/drone"
@@ -10,16 +15,25 @@ import { Chip } from "@/components/ui/chip"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { useIsPending } from "@/hooks/use-documents"
+import { formatPercent } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
-import { ASSET_TYPE_ICONS, formatEnergy, formatPercent, formatPower } from "./asset-display"
-import type { AssetListItem } from "./asset-list-items"
+import { formatEnergy, formatPower } from "@/lib/units"
+import { ASSET_TYPE_ICONS } from "./asset-type-icons"
+
+interface AssetRowProps {
+  asset: Asset
+  production?: Production | null
+  /** Null unless the asset is flagged for low output. */
+  shortfallRatio?: number | null
+  isFlightDue?: boolean
+}
 
 export function AssetRow({
   asset,
   production,
-  shortfallRatio,
+  shortfallRatio = null,
   isFlightDue,
-}: AssetListItem): ReactNode {
+}: AssetRowProps): ReactNode {
   const navigation = useNavigation()
   const { id: assetId, projectId, ratedPowerKw } = asset
   const isPending = useIsPending(projectId, "assets", assetId)
