@@ -68,6 +68,13 @@ test("form fill", async ({ app, demo, captureScreen }) => {
   await captureScreen("field-queued")
   await app.pressButton(/^Site survey.*Waiting to sync/)
   await captureScreen("record-queued")
+
+  await app.pressButton("Developer menu")
+  await app.page.getByRole("switch", { name: "Uploads fail" }).click()
+  await app.pressButton("Done")
+  await app.goOnline()
+  await expect(app.getButton("Retry upload")).toBeVisible()
+  await captureScreen("record-upload-failed")
 })
 
 test("correction and daily report", async ({ app, demo, captureScreen }) => {
@@ -99,6 +106,23 @@ test("templates", async ({ app, demo, captureScreen }) => {
   await captureScreen("template-editor")
   await app.pressButton(/^Attendees/)
   await captureScreen("template-field-editor")
+  await app.pressButton("Back")
+  await app.pressButton("Close")
+  await app.pressButton("Discard")
+  await app.pressButton("Back")
+
+  await app.pressButton(/^Turbine inspection/)
+  await app.pressButton("Clone")
+  await app.chooseOption("Preview")
+  await new FormPage(app).chooseAnswer("Any blade damage?", "Yes")
+  await captureScreen("template-preview")
+  await app.pressButton("Publish")
+  await app.pressButton(/^Turbine inspection \(copy\)/)
+  await app.pressButton("More actions")
+  await app.pressButton(/^Archive/)
+  await expect(app.getButton("Restore")).toBeEnabled()
+  await expect(app.getText("Template archived")).toBeHidden()
+  await captureScreen("template-archived")
 })
 
 test("empty Field tab", async ({ app, organization, captureScreen }) => {

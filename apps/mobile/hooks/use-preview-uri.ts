@@ -3,6 +3,7 @@ import { getCollectionPath } from "@acrewatt/domain/sync/collections"
 import { noop } from "es-toolkit"
 import { useEffect, useEffectEvent, useState } from "react"
 import { getPreviewPath } from "@/stores/local-paths"
+import { getPreviewKey } from "@/sync/preview-downloads"
 import { useDownloadedValue } from "./use-downloaded-value"
 import { useIsOffline, useWorkspace } from "./use-workspace"
 
@@ -39,7 +40,7 @@ export function usePreviewUri(
 
   const download = useDownloadedValue({
     scopeId: projectId,
-    key: needsDownload ? `preview-${id}` : null,
+    key: needsDownload ? getPreviewKey(id) : null,
     isCurrent: () => true,
     async fetchValue() {
       const preview = (await services.database.getDocument(documentPath)) as

@@ -34,7 +34,7 @@ test("submits no answer for an emptied number", () => {
   expect(parseAnswers(TEMPLATE.fields, { offset: "" })).toStrictEqual({})
 })
 
-test.each([0, 1500, 1.234, -0.5])("copies %d into a draft unchanged", (offset) => {
+test.each([0, 1500, 1.234, -0.5, 0.000_000_5])("copies %d into a draft unchanged", (offset) => {
   expect(parseAnswers(TEMPLATE.fields, toDraftAnswers({ offset }))).toEqual({ offset })
 })
 

@@ -11,7 +11,7 @@ import type { UserStores } from "@/stores/user-stores"
 import { toRecordEntry } from "./drafts"
 
 /** Each property keeps its identity until it changes. */
-export interface RecordSources {
+interface RecordSources {
   projectId: string
   records: readonly FieldRecord[]
   pendingMutations: ReadonlyMap<string, Mutation>

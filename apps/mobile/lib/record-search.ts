@@ -8,7 +8,7 @@ import { memoize } from "es-toolkit"
 import { createSearchMatcher, normalizeSearchText } from "./search"
 
 /** The documents whose names a search also matches. */
-export interface RecordSearchContext {
+interface RecordSearchContext {
   templates: readonly Template[]
   members: readonly Pick<User, "id" | "displayName">[]
   parcels: readonly Pick<Parcel, "id" | "parcelNumber" | "ownerRef">[]

@@ -4,7 +4,7 @@ import pLimit from "p-limit"
 import type { Draft } from "./draft-store"
 import type { ItemStore } from "./item-store"
 
-/** Saves one open form. Its steps run in order, and each reads the form when its turn comes. */
+/** Saves one open form. Its steps run in order, and each reads the form values when it starts. */
 export interface DraftAutosave {
   /** Saves the draft, unless it is new and the user has not entered anything yet. */
   saveChanges: () => Promise<void>

@@ -27,7 +27,7 @@ export interface Draft extends Pick<
   attachments: Attachment[]
   /** The field whose picker is open. Android can terminate the app while it is. */
   pickerFieldKey: string | null
-  /** Set from the tap on Submit until the draft is removed, so that a restart can finish the job. */
+  /** Set from the tap on Submit until the draft is removed, so that a restart can complete the submission. */
   submissionId: string | null
 }
 

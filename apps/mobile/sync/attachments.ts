@@ -21,7 +21,7 @@ const METADATA_BYTES = 256_000
 /** The resolution of `formatBytes` for megabytes. */
 const SIZE_STEP_BYTES = 100_000
 
-export interface AttachmentContext {
+interface AttachmentContext {
   files: FileSystem
   project: Pick<Project, "id" | "orgId" | "timeZone">
   createId: () => string

@@ -54,7 +54,7 @@ function getLeaseUpdate(
   const actor = { id: userId, role: connection.getState().role }
   if (parcel?.deletedAt !== null || !canUpdateLease(actor, parcel)) return null
 
-  // A correction repeats the original's answers, and the parcel may have moved on since.
+  // A correction repeats the original's answers, and the parcel may have changed since.
   const original = correctsRecordId
     ? view.getDocument(projectId, "records", correctsRecordId)
     : undefined

@@ -18,7 +18,7 @@ export function repeatShape(count: number, drawShape: (index: number) => string)
 }
 
 /** Draws `shape`, whose origin is its foot, at a position and scale. */
-export function placeShape(x: number, y: number, scale: number, shape: string): string {
+export function transformShape(x: number, y: number, scale: number, shape: string): string {
   return `<g transform="translate(${x} ${y}) scale(${scale})">${shape}</g>`
 }
 
@@ -31,7 +31,7 @@ export function drawSky({ pickItem, getNumber }: SeededRandom, horizonY: number)
       () =>
         `<ellipse cx="${getNumber(-110, 110)}" cy="${getNumber(-16, 10)}" rx="${getNumber(60, 120)}" ry="${getNumber(18, 38)}" fill="url(#cloud)"/>`,
     )
-    return placeShape(getNumber(0, PHOTO_WIDTH), y, 1.4 - y / horizonY, puffs)
+    return transformShape(getNumber(0, PHOTO_WIDTH), y, 1.4 - y / horizonY, puffs)
   })
   return `
     <linearGradient id="sky" x2="0" y2="1"><stop stop-color="${zenith}"/><stop offset="1" stop-color="${horizon}"/></linearGradient>
@@ -83,7 +83,7 @@ export function drawCountryside(random: SeededRandom, horizonY: number): string 
     drawRidge(random, horizonY + 8, 20, "#86a583"),
     drawRidge(random, horizonY + 36, 12, pickItem(FIELD_COLORS)),
     repeatShape(16, () =>
-      placeShape(
+      transformShape(
         treeLineX + getNumber(0, 420),
         horizonY + getNumber(42, 50),
         getNumber(0.25, 0.5),

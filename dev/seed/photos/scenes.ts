@@ -8,7 +8,7 @@ import {
   drawTree,
   FIELD_COLORS,
   PHOTO_HEIGHT,
-  placeShape,
+  transformShape,
   repeatShape,
 } from "./scenery"
 
@@ -27,7 +27,7 @@ function drawLandscape(random: SeededRandom): string {
   const road = `<path d="M${roadX - 3} 450Q${roadX - 40} 620 300 900H760Q${roadX + 70} 620 ${roadX + 5} 450Z" fill="#cdbd9c"/>`
   const posts = repeatShape(9, (index) => {
     const depth = 0.72 ** index
-    return placeShape(
+    return transformShape(
       roadX + 30 + (950 - roadX) * depth,
       455 + 420 * depth,
       depth,
@@ -38,25 +38,25 @@ function drawLandscape(random: SeededRandom): string {
     drawCountryside(random, 410) +
     road +
     posts +
-    placeShape(random.getNumber(90, 260), 600, 2.4, drawTree(random))
+    transformShape(random.getNumber(90, 260), 600, 2.4, drawTree(random))
   )
 }
 
 function drawSurvey(random: SeededRandom): string {
   const stake = `<rect x="-4" y="-110" width="8" height="110" fill="#dcc79c"/><path d="M4-106q30 0 46 20q-24-6-46-6Z" fill="#f0428a"/>`
   const stakes = repeatShape(4, (index) =>
-    placeShape(180 + index * 110, 840 - index * 80, 1.3 - index * 0.27, stake),
+    transformShape(180 + index * 110, 840 - index * 80, 1.3 - index * 0.27, stake),
   )
   return (
     drawCountryside(random, random.getNumber(340, 440)) +
     stakes +
-    placeShape(random.getNumber(660, 860), 850, 1.9, SURVEY_TRIPOD)
+    transformShape(random.getNumber(660, 860), 850, 1.9, SURVEY_TRIPOD)
   )
 }
 
 function drawFarmstead(random: SeededRandom): string {
   const trees = repeatShape(5, (index) =>
-    placeShape(
+    transformShape(
       120 + index * 240 + random.getNumber(-50, 50),
       600,
       random.getNumber(1.6, 2.6),
@@ -71,7 +71,7 @@ function drawFarmstead(random: SeededRandom): string {
   return (
     drawCountryside(random, 450) +
     trees +
-    placeShape(random.getNumber(520, 740), 650, 1.8, BARN) +
+    transformShape(random.getNumber(520, 740), 650, 1.8, BARN) +
     rails +
     fence
   )
@@ -87,10 +87,10 @@ function drawWetland(random: SeededRandom): string {
   )
   const reed = `<path d="M0 0Q2-80 10-150M0 0Q-8-60-28-104" fill="none" stroke="#56702f" stroke-width="3.5"/><path d="M7-122L11-156" stroke="#5a3c22" stroke-width="9" stroke-linecap="round"/>`
   const reeds = repeatShape(60, () =>
-    placeShape(getNumber(0, 1200), getNumber(860, 940), getNumber(0.7, 1.5), reed),
+    transformShape(getNumber(0, 1200), getNumber(860, 940), getNumber(0.7, 1.5), reed),
   )
   const birds = repeatShape(9, () =>
-    placeShape(
+    transformShape(
       getNumber(300, 950),
       getNumber(110, 270),
       getNumber(0.7, 1.3),
@@ -106,8 +106,8 @@ function drawConstruction(random: SeededRandom): string {
   return (
     drawGradedSite(random) +
     spoil +
-    placeShape(x, 740, 1.35, EXCAVATOR) +
-    placeShape(random.getNumber(150, 260), 850, 1.5, WORKER)
+    transformShape(x, 740, 1.35, EXCAVATOR) +
+    transformShape(random.getNumber(150, 260), 850, 1.5, WORKER)
   )
 }
 
@@ -117,10 +117,10 @@ function drawPiles(random: SeededRandom): string {
   const piles = repeatShape(12, (step) => {
     const depth = 1 / (1 + (11 - step) * 0.42)
     return repeatShape(12, (row) =>
-      placeShape(vanishingX + (row - 5.5) * 560 * depth, 410 + 470 * depth, depth, pile),
+      transformShape(vanishingX + (row - 5.5) * 560 * depth, 410 + 470 * depth, depth, pile),
     )
   })
-  return drawGradedSite(random) + piles + placeShape(vanishingX + 20, 720, 1.3, WORKER)
+  return drawGradedSite(random) + piles + transformShape(vanishingX + 20, 720, 1.3, WORKER)
 }
 
 function drawTurbines(random: SeededRandom): string {
@@ -131,7 +131,7 @@ function drawTurbines(random: SeededRandom): string {
     [480, 770, 1.4],
   ] as const
   const turbines = positions.map(([x, y, scale]) =>
-    placeShape(x + random.getNumber(-70, 70), y, scale, drawTurbine(random.getNumber(0, 120))),
+    transformShape(x + random.getNumber(-70, 70), y, scale, drawTurbine(random.getNumber(0, 120))),
   )
   return drawCountryside(random, 540) + turbines.join("")
 }
@@ -139,7 +139,7 @@ function drawTurbines(random: SeededRandom): string {
 function drawFoundation(random: SeededRandom): string {
   const bolts = repeatShape(23, (index) => {
     const angle = (Math.PI * (index + 0.5)) / 23
-    return placeShape(
+    return transformShape(
       600 + 352 * Math.cos(angle),
       622 + 74 * Math.sin(angle),
       1,
@@ -180,7 +180,7 @@ function drawSolarRows(random: SeededRandom): string {
         <path d="${cellLines}" stroke="#9db6d8" stroke-width="1.2" stroke-opacity=".7"/>`
     })
     const shadow = `<rect y="${430 + 400 * depth}" width="1200" height="${46 * depth}" fill="#000" opacity=".22"/>`
-    return shadow + placeShape(vanishingX, 430 + 430 * depth, depth, modules)
+    return shadow + transformShape(vanishingX, 430 + 430 * depth, depth, modules)
   })
   return `${drawCountryside(random, 360)}
     <linearGradient id="module" x2=".4" y2="1"><stop stop-color="#4670ad"/><stop offset="1" stop-color="#14284d"/></linearGradient>
@@ -190,8 +190,8 @@ function drawSolarRows(random: SeededRandom): string {
 function drawElectrical(random: SeededRandom): string {
   return (
     drawGradedSite(random) +
-    placeShape(random.getNumber(540, 620), 760, 1.45, INVERTER_SKID) +
-    placeShape(random.getNumber(900, 1080), 860, 2, WORKER)
+    transformShape(random.getNumber(540, 620), 760, 1.45, INVERTER_SKID) +
+    transformShape(random.getNumber(900, 1080), 860, 2, WORKER)
   )
 }
 
@@ -200,7 +200,7 @@ function drawFieldsFromAbove({ getNumber, pickItem }: SeededRandom): string {
     const furrows = repeatShape(22, (row) =>
       index % 3 ? `M0 ${row * 18}h380` : `M${row * 17} 0v400`,
     )
-    return placeShape(
+    return transformShape(
       (index % 5) * 380 - 350,
       Math.floor(index / 5) * 400 - 350,
       1,

@@ -82,7 +82,7 @@ const contentSchema = Joi.object({
     }),
 })
 
-export interface DefinitionProblem<Definition> {
+interface DefinitionProblem<Definition> {
   property: keyof Definition
   /** For users. */
   message: string

@@ -52,7 +52,7 @@ export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
 }
 
 /** The answer to such a field is a list of media ids. Its type is also their `MediaKind`. */
-export type FileFieldType = "photo" | "video" | "document"
+type FileFieldType = "photo" | "video" | "document"
 
 export function isFileFieldType(type: FieldType): type is FileFieldType {
   return type === "photo" || type === "video" || type === "document"

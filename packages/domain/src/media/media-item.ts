@@ -3,7 +3,7 @@ import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
 export type MediaKind = "photo" | "video" | "model3d" | "drone" | "document"
 
-export type MediaOwnerType = "record" | "document" | "asset" | "project" | "issue"
+type MediaOwnerType = "record" | "document" | "asset" | "project" | "issue"
 
 export const MEDIA_KIND_NOUNS: Record<MediaKind, string> = {
   photo: "photo",
