@@ -21,12 +21,15 @@ interface RecordRowProps {
   entry: RecordEntry
   /** Replaces the record's date, in a list that is grouped by day. */
   timeLabel?: string
+  /** Replaces the first answers. */
+  excerpt?: string
 }
 
 /** Opens the record, or the form of a draft. It has its own gutter, like `ListRow`. */
 export function RecordRow({
   entry,
   timeLabel = formatDate(entry.recordDate),
+  excerpt,
 }: RecordRowProps): ReactNode {
   const { id, projectId } = entry
   const navigation = useNavigation()
@@ -39,7 +42,7 @@ export function RecordRow({
 
   const cover = [...mediaItems, ...(draft?.attachments ?? [])].find((media) => media.hasPreview)
   const subject = asset?.label ?? (parcel && `Parcel ${parcel.parcelNumber}`)
-  const summary = summarizeAnswers(template?.fields ?? [], entry.values)
+  const summary = excerpt ?? summarizeAnswers(template?.fields ?? [], entry.values)
 
   function openEntry(): void {
     if (entry.status === "draft") navigation.navigate("FormFill", { projectId, draftId: id })
