@@ -1,10 +1,10 @@
 import Slider from "@react-native-community/slider"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import type { LayerDescription } from "@/components/map/map-layers"
 import { Text } from "@/components/ui/text"
 import { SwitchRow } from "@/components/ui/toggle-rows"
 import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
-import type { LayerDescription } from "./map-layers"
 
 const OPACITY_STEP = 0.1
 

@@ -1,14 +1,14 @@
 import { uniq } from "es-toolkit"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { getLayerOpacity, MAP_LAYERS, type MapSettings } from "@/components/map/map-layers"
+import { hasLayerContent, type MapData } from "@/components/map/use-map-data"
 import { Button } from "@/components/ui/button"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { Text } from "@/components/ui/text"
 import { useServices } from "@/hooks/use-services"
 import { LayerRow } from "./layer-row"
-import { getLayerOpacity, MAP_LAYERS, type MapSettings } from "./map-layers"
 import { MapPanel, PanelScrollView } from "./map-panel"
-import { hasLayerContent, type MapData } from "./use-map-data"
 
 const BASE_STYLE_OPTIONS = toPillOptions({ street: "Street", satellite: "Satellite" })
 

@@ -3,8 +3,8 @@ import { getAreaHa, getDistanceM } from "@acrewatt/geo/measurement"
 import { compact, sortBy } from "es-toolkit"
 import type { Point } from "geojson"
 import { toPointGeometry } from "@/components/map/overlays/overlay-data"
+import type { MapData } from "@/components/map/use-map-data"
 import type { MapPress } from "@/services/map-services"
-import type { MapData } from "./use-map-data"
 
 /** A press selects the first of these kinds that is under it. */
 const ITEM_KINDS = ["asset", "parcel", "site", "record", "issue"] as const

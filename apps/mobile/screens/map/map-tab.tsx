@@ -2,19 +2,25 @@ import type { GeoPoint } from "@acrewatt/domain/geometry"
 import { fitCamera, getVisibleBounds } from "@acrewatt/domain/maps/viewport"
 import { getBoundingBox, getPositionsBoundingBox } from "@acrewatt/geo/bounding-box"
 import { toPosition } from "@acrewatt/geo/positions"
+import { useRoute } from "@react-navigation/native"
 import Layers from "lucide-react-native/icons/layers"
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Crosshair } from "@/components/map/crosshair"
 import { MAP_HEADER_HEIGHT, MapHeader } from "@/components/map/map-header"
+import { getDefaultMapSettings } from "@/components/map/map-layers"
 import { createOwnPositionOverlay } from "@/components/map/overlays/own-position-overlay"
 import { PassThroughView } from "@/components/map/pass-through-view"
 import type { MapPin } from "@/components/map/pin-clusters"
 import { type MapHandle, ThemedMap } from "@/components/map/themed-map"
+import { useMapData } from "@/components/map/use-map-data"
+import { useProjectLabels, useProjectPins } from "@/components/map/use-project-markers"
+import { useProjectOverlays } from "@/components/map/use-project-overlays"
 import type { ProjectTabProps } from "@/components/project-tab-header"
 import { IconButton } from "@/components/ui/icon-button"
 import { BackButton } from "@/components/ui/screen-header"
+import { useSavedViews, type ViewContent } from "@/hooks/use-saved-views"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { playSelectionHaptic } from "@/lib/haptics"
 import type { LocationFix } from "@/services/location"
@@ -23,17 +29,12 @@ import { AddSheet } from "./add-sheet"
 import { ItemPreview } from "./item-preview"
 import { LayersPanel } from "./layers-panel"
 import { MapControls } from "./map-controls"
-import { getDefaultMapSettings } from "./map-layers"
 import { findItem, findPressedKey, type MapItemKey } from "./map-selection"
 import { MapStatus } from "./map-status"
 import { MeasurePanel } from "./measure-panel"
 import { PinListPanel } from "./pin-list-panel"
-import { useMapData } from "./use-map-data"
 import { useMapMode } from "./use-map-mode"
 import { useMeasurement } from "./use-measurement"
-import { useProjectLabels, useProjectPins } from "./use-project-markers"
-import { useProjectOverlays } from "./use-project-overlays"
-import type { ViewContent } from "./use-saved-views"
 import { useSelectionOverlay } from "./use-selection-overlay"
 import { ViewsPanel } from "./views-panel"
 
@@ -48,7 +49,9 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
   const insets = useSafeAreaInsets()
   const data = useMapData(project.id)
   const [mode, setMode] = useMapMode()
-  const [settings, setSettings] = useState(getDefaultMapSettings(project.phase))
+  const { viewId }: { viewId?: string } = useRoute().params ?? {}
+  const initialView = useSavedViews(project.id).views.find(({ id }) => id === viewId)
+  const [settings, setSettings] = useState(initialView ?? getDefaultMapSettings(project.phase))
   const [addTarget, setAddTarget] = useState<{ point: GeoPoint | null }>()
   const [ownPosition, setOwnPosition] = useState<LocationFix | null>(null)
   const [panelHeight, setPanelHeight] = useState(0)
@@ -100,7 +103,12 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
 
   function getCurrentView(): ViewContent {
     const viewport = mapRef.current?.getViewport()
-    return { ...settings, bounds: viewport ? getVisibleBounds(viewport, 0) : projectBounds }
+    const { baseStyle, layerOpacities } = settings
+    return {
+      baseStyle,
+      layerOpacities,
+      bounds: viewport ? getVisibleBounds(viewport, 0) : projectBounds,
+    }
   }
 
   function openView({ bounds, baseStyle, layerOpacities }: ViewContent): void {
@@ -114,7 +122,7 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
       <View className="flex-1" style={{ top: -mapShift }}>
         <ThemedMap
           ref={mapRef}
-          initialBounds={projectBounds}
+          initialBounds={initialView?.bounds ?? projectBounds}
           padding={padding}
           baseStyle={settings.baseStyle}
           overlays={[...projectOverlays, selectionOverlay, measurement.overlay, ownPositionOverlay]}

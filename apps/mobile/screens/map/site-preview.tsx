@@ -8,6 +8,7 @@ import { compact } from "es-toolkit"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import type { AssessedSite } from "@/components/map/use-map-data"
 import { Chip } from "@/components/ui/chip"
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
 import { Stat } from "@/components/ui/stat"
@@ -16,7 +17,6 @@ import { useUnitSystem } from "@/hooks/use-workspace"
 import { SITE_STATUS_TONES } from "@/lib/tones"
 import { formatArea, getAreaQuantity, getCapacityQuantity } from "@/lib/units"
 import { PreviewPanel } from "./preview-panel"
-import type { AssessedSite } from "./use-map-data"
 
 function SiteFigures({ assessment }: { assessment: SiteAssessment }): ReactNode {
   const unitSystem = useUnitSystem()

@@ -13,9 +13,9 @@ import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
+import { useSavedViews, type ViewContent } from "@/hooks/use-saved-views"
 import { requestConfirmation } from "@/lib/confirmation"
 import { MapPanel, PanelScrollView } from "./map-panel"
-import { useSavedViews, type ViewContent } from "./use-saved-views"
 import { ViewNameForm } from "./view-name-form"
 
 interface ViewsPanelProps {

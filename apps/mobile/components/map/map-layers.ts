@@ -7,10 +7,10 @@ import {
   CONSTRAINT_KINDS,
   type ConstraintKind,
 } from "@acrewatt/domain/screening/constraint-layer"
-import { CONSTRAINT_STYLES } from "@/components/map/overlays/constraint-overlay"
 import type { ThemeColors } from "@/hooks/use-theme-colors"
 import { MIN_FAIR_SCORE, MIN_GOOD_SCORE } from "@/lib/score-tone"
 import { ASSET_HEALTH_TONES, LEASE_STATUS_TONES, type Tone } from "@/lib/tones"
+import { CONSTRAINT_STYLES } from "./overlays/constraint-overlay"
 
 export type MapSettings = Pick<MapView, "baseStyle" | "layerOpacities">
 

@@ -6,11 +6,10 @@ import PowerOff from "lucide-react-native/icons/power-off"
 import Star from "lucide-react-native/icons/star"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useMemo } from "react"
-import type { MapLabel } from "@/components/map/map-labels"
-import { createPins, type MapPin } from "@/components/map/pin-clusters"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
+import type { MapLabel } from "./map-labels"
 import { getLayerOpacity, type MapSettings } from "./map-layers"
-import type { MapItemKey } from "./map-selection"
+import { createPins, type MapPin } from "./pin-clusters"
 import type { MapData } from "./use-map-data"
 
 const ASSET_LABEL_OFFSET = 22
@@ -35,7 +34,7 @@ export function useProjectPins({ records, issues }: MapData, settings: MapSettin
 export function useProjectLabels(
   { sites, assets }: MapData,
   settings: MapSettings,
-  onSelect: (key: MapItemKey) => void,
+  onSelect: (key: { kind: "asset" | "site"; id: string }) => void,
 ): MapLabel[] {
   const showsSites = getLayerOpacity(settings, "sites") > 0
   const showsAssets = getLayerOpacity(settings, "assets") > 0

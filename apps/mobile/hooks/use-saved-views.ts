@@ -1,8 +1,8 @@
 import type { MapView } from "@acrewatt/domain/maps/map-view"
 import { buildCreate, buildDelete } from "@acrewatt/domain/sync/document-write"
 import { sortBy } from "es-toolkit"
-import { useDocuments } from "@/hooks/use-documents"
-import { useWorkspace } from "@/hooks/use-workspace"
+import { useDocuments } from "./use-documents"
+import { useWorkspace } from "./use-workspace"
 
 export type ViewContent = Pick<MapView, "bounds" | "baseStyle" | "layerOpacities">
 
