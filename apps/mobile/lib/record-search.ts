@@ -1,10 +1,9 @@
 import type { User } from "@acrewatt/domain/accounts/user"
-import type { FieldValues, RecordEntry } from "@acrewatt/domain/forms/field-record"
-import { hasOptions, type Template } from "@acrewatt/domain/forms/template"
-import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
+import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
+import { hasOptions, type Template, type TemplateDefinition } from "@acrewatt/domain/forms/template"
+import { BUILT_IN_TEMPLATES } from "@acrewatt/domain/forms/template-catalog"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import type { Asset } from "@acrewatt/domain/operation/asset"
-import { memoize } from "es-toolkit"
 import { createSearchMatcher, normalizeSearchText } from "./search"
 
 /** The documents whose names a search also matches. */
@@ -20,54 +19,50 @@ export type RecordSearch = (
   query: string,
 ) => readonly RecordEntry[]
 
-/** Submitted answers never change, so their text outlives a change of the context. */
-const answerTexts = new WeakMap<FieldValues, string>()
-
-function getAnswerText(values: FieldValues, keys: string[]): string {
-  const text =
-    answerTexts.get(values) ??
-    normalizeSearchText(
-      keys.map((key) => values[key] as string | number | string[] | undefined).join(" "),
-    )
-  answerTexts.set(values, text)
-  return text
+function getSearchTerms({ name, fields }: TemplateDefinition): { name: string; keys: string[] } {
+  const searchableFields = fields.filter(
+    ({ type }) => type === "text" || type === "number" || hasOptions(type),
+  )
+  return { name: normalizeSearchText(name), keys: searchableFields.map((field) => field.key) }
 }
 
-/** Returns a search of answers, template, author, parcel and asset. It indexes a record on first use. */
-export function createRecordSearch({
-  templates,
+function getNamesById({
   members,
   parcels,
   assets,
-}: RecordSearchContext): RecordSearch {
+}: RecordSearchContext): Map<string | null, string> {
+  const names = [
+    ...members.map(({ id, displayName }) => ({ id, name: displayName })),
+    ...parcels.map(({ id, parcelNumber, ownerRef }) => ({
+      id,
+      name: `Parcel ${parcelNumber} ${ownerRef}`,
+    })),
+    ...assets.map(({ id, label }) => ({ id, name: label })),
+  ]
+  return new Map(names.map(({ id, name }) => [id, normalizeSearchText(name)]))
+}
+
+/** Returns a search of answers, template, author, parcel and asset. It indexes a record on first use. */
+export function createRecordSearch(context: RecordSearchContext): RecordSearch {
   const entryTexts = new WeakMap<RecordEntry, string>()
-  const names = new Map<string | null, string>([
-    ...members.map(({ id, displayName }) => [id, displayName] as const),
-    ...parcels.map(
-      ({ id, parcelNumber, ownerRef }) => [id, `parcel ${parcelNumber} ${ownerRef}`] as const,
-    ),
-    ...assets.map(({ id, label }) => [id, label] as const),
-  ])
-  const getName = memoize((id: string | null) => normalizeSearchText(names.get(id) ?? ""))
-  const getTemplateTerms = memoize(
-    (entry: RecordEntry) => {
-      const { name = "", fields = [] } = findTemplate(templates, entry) ?? {}
-      const searchableFields = fields.filter(
-        ({ type }) => type === "text" || type === "number" || hasOptions(type),
-      )
-      return { name: normalizeSearchText(name), keys: searchableFields.map((field) => field.key) }
-    },
-    { getCacheKey: (entry) => `${entry.templateId}/${entry.templateVersion}` },
+  const names = getNamesById(context)
+  const termsByTemplate = new Map(
+    [...BUILT_IN_TEMPLATES, ...context.templates].map((template) => [
+      `${template.templateId}/${template.version}`,
+      getSearchTerms(template),
+    ]),
   )
 
   function indexEntry(entry: RecordEntry): string {
-    const { name, keys } = getTemplateTerms(entry)
+    const terms = termsByTemplate.get(`${entry.templateId}/${entry.templateVersion}`)
+    const answers =
+      terms?.keys.map((key) => entry.values[key] as string | number | string[] | undefined) ?? []
     const text = [
-      name,
-      getName(entry.authorId),
-      getName(entry.parcelId),
-      getName(entry.assetId),
-      getAnswerText(entry.values, keys),
+      terms?.name,
+      names.get(entry.authorId),
+      names.get(entry.parcelId),
+      names.get(entry.assetId),
+      normalizeSearchText(answers.join(" ")),
     ].join(" ")
     entryTexts.set(entry, text)
     return text

@@ -2,8 +2,8 @@ import { deburr } from "es-toolkit"
 
 /** Returns `text` in the form that searches compare: lower case and without accents. */
 export function normalizeSearchText(text: string): string {
-  const lowerCaseText = text.toLowerCase()
-  return /^[ -~]*$/.test(lowerCaseText) ? lowerCaseText : deburr(lowerCaseText)
+  // `deburr` loops in JavaScript, so it is given only the characters outside ASCII.
+  return text.toLowerCase().replace(/[\u0080-\uFFFF]+/g, deburr)
 }
 
 /** Returns a test of whether a normalized text holds every word of `query`, in any order. */
