@@ -9,6 +9,7 @@ import {
 } from "@acrewatt/domain/sync/collections"
 import { useEffect, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
+import { getDisplayName } from "@/stores/member-name"
 import { useWorkspace } from "./use-workspace"
 
 /**
@@ -79,8 +80,5 @@ export function useMembers(): readonly User[] {
 /** Returns the name of a present or former member. */
 export function useMemberName(userId: string): string {
   const { view } = useWorkspace()
-  return useSyncExternalStore(
-    view.subscribe,
-    () => view.getDocument(ORG_SCOPE, "users", userId)?.displayName ?? "A former member",
-  )
+  return useSyncExternalStore(view.subscribe, () => getDisplayName(view, userId))
 }

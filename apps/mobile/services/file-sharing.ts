@@ -1,10 +1,10 @@
-export interface SharedFileInfo {
+interface SharedFileInfo {
   /** The name that the recipient sees. It may hold any of the user's text. */
   fileName: string
   mimeType: string
 }
 
-export type WriteContent = (writeChunk: (chunk: Uint8Array) => void) => Promise<void>
+type WriteContent = (writeChunk: (chunk: Uint8Array) => void) => Promise<void>
 
 /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
 export interface FileSharing {

@@ -2,7 +2,12 @@ import { expect, test } from "vitest"
 import { listReadyMutations } from "./push-order"
 
 function buildMutation(operation: string, documentId: string, fields = {}) {
-  return { projectId: "project", call: null, writes: [{ operation, documentId, fields }] }
+  return {
+    groupId: `${operation} ${documentId}`,
+    projectId: "project",
+    call: null,
+    writes: [{ operation, documentId, fields }],
+  }
 }
 
 test("sends mutations of unrelated documents together", () => {
@@ -28,6 +33,12 @@ test("holds a document behind the creation of a parent that it names", () => {
     buildMutation("create", "issue"),
     buildMutation("create", "comment", { issueId: "issue" }),
   ]
+
+  expect([...listReadyMutations(queue)]).toEqual([queue[0]])
+})
+
+test("sends the batches of one group one at a time", () => {
+  const queue = ["a", "b"].map((id) => ({ ...buildMutation("create", id), groupId: "import" }))
 
   expect([...listReadyMutations(queue)]).toEqual([queue[0]])
 })

@@ -15,7 +15,7 @@ const STORED = 0
 const DEFLATED = 8
 const INFLATE_CHUNK_BYTES = 16_384
 
-export interface ZipEntry {
+interface ZipEntry {
   path: string
   compressionMethod: number
   isEncrypted: boolean

@@ -1,5 +1,4 @@
 import type { Project } from "@acrewatt/domain/projects/project"
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import type { FeatureLayer, LayerFeature } from "@acrewatt/formats/features/feature-layer"
 import type { ImportPlan, PlanContext } from "@acrewatt/formats/import/import-plan"
@@ -8,6 +7,7 @@ import { planConstraints } from "@acrewatt/formats/import/plan-constraints"
 import { planParcels } from "@acrewatt/formats/import/plan-parcels"
 import { planSites } from "@acrewatt/formats/import/plan-sites"
 import type { ReportProgress } from "@acrewatt/formats/progress"
+import { getDisplayName } from "@/stores/member-name"
 import type { Workspace } from "@/sync/workspace"
 import type { ImportSettings } from "./import-settings"
 
@@ -75,8 +75,7 @@ export async function planImport(
       userId: workspace.userId,
       timeMs: workspace.clock.getTimeMs(),
       createId: workspace.services.createId,
-      getUserName: (userId) =>
-        workspace.view.getDocument(ORG_SCOPE, "users", userId)?.displayName ?? "A former member",
+      getUserName: (userId) => getDisplayName(workspace.view, userId),
       onProgress,
     },
   )

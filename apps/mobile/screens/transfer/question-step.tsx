@@ -11,7 +11,7 @@ import { ColumnField } from "./column-field"
 import { CrsStep } from "./crs-step"
 
 /** A refusal that an answer of the user can settle. */
-export type ImportQuestion = UnknownCrsError | UnknownCoordinateColumnsError | UnknownEncodingError
+type ImportQuestion = UnknownCrsError | UnknownCoordinateColumnsError | UnknownEncodingError
 
 export function isImportQuestion(error: unknown): error is ImportQuestion {
   return [UnknownCrsError, UnknownCoordinateColumnsError, UnknownEncodingError].some(

@@ -7,7 +7,7 @@ const SAMPLE_BYTE_COUNT = 8192
 export const SUPPORTED_FORMATS_HINT =
   "Choose a KML, KMZ, GeoJSON, GPX, CSV or Excel file, or a zipped shapefile."
 
-export type FileFormat = "archive" | "table" | "geojson" | "kml" | "gpx"
+type FileFormat = "archive" | "table" | "geojson" | "kml" | "gpx"
 
 /** Goes by content, since mail and chat apps rename files. `path` only improves a refusal. */
 export function detectFormat(bytes: Uint8Array, path: string): FileFormat {

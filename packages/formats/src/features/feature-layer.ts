@@ -25,7 +25,7 @@ export interface FeatureLayer {
   skippedFeatures: SkippedFeature[]
 }
 
-export interface CoordinateColumns {
+interface CoordinateColumns {
   x: string
   y: string
 }

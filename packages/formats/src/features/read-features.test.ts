@@ -24,6 +24,12 @@ test("detects the format of a renamed file", async () => {
   expect(layer.features).toHaveLength(2)
 })
 
+test("names the unnamed layer of a KMZ after the file", async () => {
+  const [layer] = await readFeatures({ ...buildKmz(1), name: "Wetlands.kmz" })
+
+  expect(layer.name).toBe("Wetlands")
+})
+
 test("refuses a file one byte over the size limit", async () => {
   const file = { name: "a.kml", bytes: new Uint8Array(MAX_FILE_BYTES + 1) }
 

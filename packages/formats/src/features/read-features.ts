@@ -60,7 +60,7 @@ async function readLayers(
 ): Promise<FeatureLayer[]> {
   switch (detectFormat(bytes, name)) {
     case "archive":
-      return readArchive(bytes, options, context)
+      return readArchive({ name, bytes }, options, context)
     case "table":
       return readTableFeatures(bytes, getBaseName(name), options)
     case "geojson":
@@ -73,20 +73,20 @@ async function readLayers(
 }
 
 async function readArchive(
-  archiveBytes: Uint8Array,
+  archive: SourceFile,
   options: ReadOptions,
   { depth, unpacked }: ArchiveContext,
 ): Promise<FeatureLayer[]> {
   if (depth === MAX_ARCHIVE_DEPTH) {
     throw new UserFacingError("This zip file holds zip files within zip files. Unpack it first.")
   }
-  const entries = listZipEntries(archiveBytes)
+  const entries = listZipEntries(archive.bytes)
   const memberPaths = selectMemberPaths(entries.map((entry) => entry.path))
   const isNeeded = (path: string): boolean => isShapefileSidecar(path) || memberPaths.includes(path)
   unpacked.byteCount += sumBy(entries, (entry) => (isNeeded(entry.path) ? entry.unpackedBytes : 0))
   checkUnpackedSize(unpacked.byteCount)
   const files = await unzipEntries(
-    archiveBytes,
+    archive.bytes,
     isNeeded,
     scaleProgress(options.onProgress, 0, UNPACK_FRACTION),
   )
@@ -104,7 +104,9 @@ async function readArchive(
       layers.push(await readShapefile(parts, getBaseName(name), memberOptions))
     } else {
       const context = { depth: depth + 1, memberPaths, unpacked }
-      layers.push(...(await readLayers({ name, bytes }, memberOptions, context)))
+      // The main file of every KMZ has this name, so it would not tell two layers apart.
+      const member = { name: name === "doc.kml" ? archive.name : name, bytes }
+      layers.push(...(await readLayers(member, memberOptions, context)))
     }
     checkFeatureCount(sumBy(layers, countSourceFeatures), options.maxFeatureCount)
   }

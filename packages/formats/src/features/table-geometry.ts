@@ -15,7 +15,7 @@ import { createImpliedWgs84Transform, getAnsweredTransform } from "./layer-build
 const DECIMAL_PATTERN = /^-?(\d+(\.\d+)?|\.\d+)(e-?\d+)?$/i
 const UNREADABLE_GEOMETRY = { type: "Point", coordinates: [NaN, NaN] }
 
-export interface GeometryReader {
+interface GeometryReader {
   /** The columns that hold the geometry, and so are not properties. */
   columnIndexes: number[]
   readGeometry: (row: TableRow) => unknown

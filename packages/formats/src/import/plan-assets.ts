@@ -23,7 +23,7 @@ const ASSET_TYPE_PATTERNS: [AssetType, RegExp][] = [
   ["met_mast", /\bmast|^met([\W_]|$)/i],
 ]
 
-export interface AssetImportSettings {
+interface AssetImportSettings {
   labelColumn: string | null
   typeColumn: string | null
   /** The type of a new asset for which `typeColumn` names none. */

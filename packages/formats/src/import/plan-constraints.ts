@@ -42,7 +42,7 @@ const SETBACK_REACH_M = 10_000
 const MAX_PIECE_VERTEX_COUNT = 15_000
 const MAX_FEATURE_NAME_LENGTH = 200
 
-export interface ConstraintImportSettings {
+interface ConstraintImportSettings {
   layerName: string
   kind: ConstraintKind
   nameColumn: string | null

@@ -13,7 +13,7 @@ import { getColumnText, getCreationFields, type ImportPlan, type PlanContext } f
 import { buildOutline } from "./outline"
 import { planDocuments } from "./plan-documents"
 
-export interface ParcelImportSettings {
+interface ParcelImportSettings {
   numberColumn: string | null
   ownerColumn: string | null
   /** Where given, only the parcels that overlap it are imported. */

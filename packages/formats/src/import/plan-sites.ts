@@ -12,7 +12,7 @@ import { getCreationFields, type ImportPlan, type PlanContext } from "./import-p
 import { buildOutline } from "./outline"
 import { planDocuments } from "./plan-documents"
 
-export interface SiteImportSettings {
+interface SiteImportSettings {
   nameColumn: string | null
   boundary: AreaGeometry
 }

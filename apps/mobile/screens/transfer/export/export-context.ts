@@ -1,8 +1,8 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { toPosition } from "@acrewatt/geo/positions"
 import type { Point } from "geojson"
 import type { Tone } from "@/lib/tones"
+import { getDisplayName } from "@/stores/member-name"
 import type { Workspace } from "@/sync/workspace"
 
 export interface ExportContext {
@@ -13,7 +13,7 @@ export interface ExportContext {
 
 export function getMemberName({ workspace }: ExportContext, userId: string | null): string | null {
   if (userId === null) return null
-  return workspace.view.getDocument(ORG_SCOPE, "users", userId)?.displayName ?? "A former member"
+  return getDisplayName(workspace.view, userId)
 }
 
 export function getLocationGeometry(location: GeoPoint | null): Point | null {
