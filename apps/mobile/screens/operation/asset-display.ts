@@ -14,8 +14,7 @@ import Eye from "lucide-react-native/icons/eye"
 import PowerOff from "lucide-react-native/icons/power-off"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { formatDate } from "@/lib/format-date"
-import { formatNumber } from "@/lib/format-number"
-import { formatCapacity, type Quantity, type UnitSystem } from "@/lib/units"
+import type { UnitSystem } from "@/lib/units"
 
 export const ASSET_HEALTH_ICONS: Record<AssetHealth, LucideIcon> = {
   ok: CircleCheck,

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react"
+import { Pressable, View } from "react-native"
+import { Text } from "@/components/ui/text"
+import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
+import type { Tone } from "@/lib/tones"
+
+interface LegendButtonProps {
+  label: string
+  valueText: string
+  tone: Tone
+  onPress: () => void
+}
+
+/** One row of the legend beside a donut chart. */
+export function LegendButton({ label, valueText, tone, onPress }: LegendButtonProps): ReactNode {
+  const colors = useThemeColors()
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${valueText}`}
+      onPress={() => onPress()}
+      className="-mx-2 min-h-12 flex-row items-center gap-2.5 rounded-lg px-2 active:bg-muted"
+    >
+      <View
+        className="size-2.5 rounded-full"
+        style={{ backgroundColor: getToneColor(colors, tone) }}
+      />
+      <Text className="flex-1">{label}</Text>
+      <Text className="font-semibold tabular-nums">{valueText}</Text>
+    </Pressable>
+  )
+}
