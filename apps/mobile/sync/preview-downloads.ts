@@ -13,13 +13,28 @@ export function getPreviewKey(mediaId: string): string {
   return `preview-${mediaId}`
 }
 
+/** Stores a preview on the phone and returns its base64 text, or undefined if it has not synced. */
+export async function downloadPreview(
+  { downloads, services, orgId, requestTimeoutMs }: SyncContext,
+  projectId: string,
+  mediaId: string,
+): Promise<string | undefined> {
+  const path = `${getCollectionPath(orgId, projectId, "mediaPreviews")}/${mediaId}`
+  const preview = (await runWithTimeout(
+    () => services.database.getDocument(path),
+    requestTimeoutMs,
+  )) as MediaPreview | undefined
+  if (preview) await downloads.writeValue(projectId, getPreviewKey(mediaId), preview.jpegBase64)
+  return preview?.jpegBase64
+}
+
 /** Stores the previews of the last year's drone images on the phone. */
 export async function downloadDronePreviews(
-  { view, downloads, services, clock, orgId }: SyncContext,
+  context: SyncContext,
   projectId: string,
   signal?: AbortSignal,
 ): Promise<void> {
-  const collectionPath = getCollectionPath(orgId, projectId, "mediaPreviews")
+  const { view, downloads, clock } = context
   const earliestTime = clock.getTimeMs() - MAX_IMAGE_AGE_MS
   const images = view
     .listDocuments(projectId, "media")
@@ -30,9 +45,6 @@ export async function downloadDronePreviews(
 
   await pLimit(CONCURRENT_REQUEST_COUNT).map(images, async ({ id }) => {
     if (signal?.aborted || (await downloads.readValue(projectId, getPreviewKey(id)))) return
-    const preview = (await runWithTimeout(() =>
-      services.database.getDocument(`${collectionPath}/${id}`),
-    )) as MediaPreview | undefined
-    if (preview) await downloads.writeValue(projectId, getPreviewKey(id), preview.jpegBase64)
+    await downloadPreview(context, projectId, id)
   })
 }

@@ -3,30 +3,12 @@ import {
   getScreeningSettings,
   listGenerationTypes,
 } from "@acrewatt/domain/screening/default-settings"
-import type {
-  GenerationType,
-  ScreeningSettings,
-} from "@acrewatt/domain/screening/screening-settings"
-import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/capacity"
 import type { ReactNode } from "react"
 import { Banner } from "@/components/ui/banner"
 import { Sheet, type SheetProps } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
-import { formatArea, formatCapacity, formatDistance, type UnitSystem } from "@/lib/units"
-
-function describeRule(
-  type: GenerationType,
-  settings: ScreeningSettings,
-  unitSystem: UnitSystem,
-): string {
-  const setback = formatDistance(settings[type].setbacksM.propertyLines, unitSystem)
-  if (type === "wind") {
-    return `A ${formatCapacity(settings.wind.ratedPowerMw)} turbine counts when its estimated position is on a signed parcel, at least ${setback} from land that is not signed.`
-  }
-  const areaPerMw = formatArea(1 / SOLAR_DENSITY_MW_PER_HA[settings.solar.arrayType], unitSystem)
-  return `Solar counts 1 MW for every ${areaPerMw} of buildable land on signed parcels, at least ${setback} from land that is not signed.`
-}
+import { describeLeaseRule } from "@/lib/lease-rule"
 
 interface LeaseAssumptionsSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   project: Project
@@ -46,7 +28,7 @@ export function LeaseAssumptionsSheet({
         counts once.
       </Text>
       {listGenerationTypes(project.technology).map((type) => (
-        <Text key={type}>{describeRule(type, getScreeningSettings(project), unitSystem)}</Text>
+        <Text key={type}>{describeLeaseRule(type, getScreeningSettings(project), unitSystem)}</Text>
       ))}
       <Text>
         No setback applies between signed neighbours, so a parcel can add more than fits on its own
