@@ -1,5 +1,6 @@
 import { type Project, TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import {
   getScreeningSettings,
   listGenerationTypes,
@@ -36,7 +37,6 @@ import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
 import { getSiteAnalyzer } from "@/sync/site-assessments"
 import { ArrayControls, TurbineControls } from "./capacity-controls"
-import { listDataGaps } from "./constraint-display"
 import { SetbackControls } from "./setback-controls"
 import { useSiteOverlays } from "./site-overlays"
 import { useSaveSettings } from "./use-save-settings"

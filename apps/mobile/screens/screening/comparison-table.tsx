@@ -4,6 +4,7 @@ import {
   type MetricKey,
   SITE_STATUS_LABELS,
 } from "@acrewatt/domain/screening/candidate-site"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import { listMetricKeys, METRIC_SCALES } from "@acrewatt/domain/screening/score"
 import {
   describeMetricCount,
@@ -15,15 +16,14 @@ import Check from "lucide-react-native/icons/check"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { OutlineThumbnail } from "@/components/outline-thumbnail"
+import { ScoreBadge } from "@/components/screening/score-badge"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { cn } from "@/lib/cn"
+import { getMetricUnit } from "@/lib/format-metric"
 import { formatNumber } from "@/lib/format-number"
 import { formatArea, formatCapacity } from "@/lib/units"
-import { listDataGaps } from "./constraint-display"
-import { getMetricUnit } from "./metric-display"
-import { ScoreBadge } from "./score-badge"
 
 interface ComparisonCell {
   text: string

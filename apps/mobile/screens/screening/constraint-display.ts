@@ -1,6 +1,6 @@
 import type { ConstraintKind } from "@acrewatt/domain/screening/constraint-layer"
+import { findExclusion } from "@acrewatt/domain/screening/data-gaps"
 import type {
-  Exclusion,
   ExclusionCause,
   SiteAnalysis,
   SiteLayout,
@@ -31,15 +31,6 @@ export const EXCLUSION_COLOR_NAMES: Record<ExclusionCause, keyof ThemeColors> = 
   powerLines: "mapPower",
   exclusions: "danger",
   slope: "info",
-}
-
-/** Returns the causes that limit building but lack data, so that the buildable area is an upper bound. */
-export function listDataGaps({ layouts, uncoveredCauses }: SiteAnalysis): ExclusionCause[] {
-  return uncoveredCauses.filter((cause) => layouts.some((layout) => findExclusion(layout, cause)))
-}
-
-function findExclusion(layout: SiteLayout, cause: ExclusionCause): Exclusion | undefined {
-  return layout.buildableArea.exclusions.find((exclusion) => exclusion.cause === cause)
 }
 
 export function describeExclusion(

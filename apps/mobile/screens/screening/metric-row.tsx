@@ -8,9 +8,10 @@ import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { cn } from "@/lib/cn"
+import { formatMetric } from "@/lib/format-metric"
 import { formatNumber } from "@/lib/format-number"
 import { getScoreTone } from "@/lib/score-tone"
-import { formatMetric, METRIC_ICONS } from "./metric-display"
+import { METRIC_ICONS } from "./metric-display"
 
 export function MetricRow({
   metric,

@@ -27,10 +27,10 @@ import { useAction } from "@/hooks/use-action"
 import { useMemberName } from "@/hooks/use-documents"
 import { useUnitSystem, useWorkspace } from "@/hooks/use-workspace"
 import { formatDate } from "@/lib/format-date"
+import { formatMetric, getMetricUnit } from "@/lib/format-metric"
 import { formatNumber } from "@/lib/format-number"
 import { parseNumber, toNumberText } from "@/lib/parse-number"
 import type { UnitSystem } from "@/lib/units"
-import { formatMetric, getMetricUnit } from "./metric-display"
 
 const METRIC_DEFINITIONS: Record<MetricKey, string> = {
   windSpeedMs: "The long-term mean over the site.",

@@ -1,4 +1,4 @@
-import { CONSTRAINT_KIND_LABELS } from "@acrewatt/domain/screening/constraint-layer"
+import { listDataGapNames } from "@acrewatt/domain/screening/data-gaps"
 import type { SiteAssessment } from "@acrewatt/domain/screening/site-assessment"
 import { useNavigation } from "@react-navigation/native"
 import CircleX from "lucide-react-native/icons/circle-x"
@@ -8,16 +8,13 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { Banner } from "@/components/ui/banner"
 import { useProjectConstraints } from "@/hooks/use-project-constraints"
-import { listDataGaps } from "./constraint-display"
 
 /** The findings and the gaps in the data that qualify a site's figures. */
 export function SiteNotices({ assessment }: { assessment: SiteAssessment }): ReactNode {
   const navigation = useNavigation()
   const { projectId, rejectionReason } = assessment.site
   const { regionConstraints } = useProjectConstraints(projectId)
-  const gapNames = listDataGaps(assessment).map((cause) =>
-    cause === "slope" ? "slope" : CONSTRAINT_KIND_LABELS[cause].toLowerCase(),
-  )
+  const gapNames = listDataGapNames(assessment)
   const gapCause = regionConstraints
     ? `No data covers this site for ${gapNames.join(", ")}.`
     : "The project's constraints are not on this phone yet."

@@ -1,4 +1,5 @@
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import type { SiteScore } from "@acrewatt/domain/screening/score"
 import {
   describeMetricCount,
@@ -11,7 +12,6 @@ import { Pressable, View } from "react-native"
 import { Text } from "@/components/ui/text"
 import { useSiteAssessments } from "@/hooks/use-site-assessments"
 import { getAssessmentTone } from "@/lib/score-tone"
-import { listDataGaps } from "./constraint-display"
 import { ScoreRing } from "./score-ring"
 import { YieldStats } from "./yield-stats"
 

@@ -9,12 +9,12 @@ import {
 import { compact } from "es-toolkit"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { ScoreBadge } from "@/components/screening/score-badge"
 import { ListRow } from "@/components/ui/list-row"
 import { Panel, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useSiteAssessment, useSiteAssessments } from "@/hooks/use-site-assessments"
 import { getAssessmentTone } from "@/lib/score-tone"
-import { ScoreBadge } from "./score-badge"
 import { ScoreRing } from "./score-ring"
 
 const PREVIEW_SITE_COUNT = 3

@@ -1,4 +1,5 @@
 import { type CandidateSite, SITE_STATUS_LABELS } from "@acrewatt/domain/screening/candidate-site"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import {
   describeMetricCount,
   type SiteAssessment,
@@ -17,7 +18,6 @@ import { Skeleton } from "@/components/ui/skeleton"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { SITE_STATUS_TONES } from "@/lib/tones"
 import { formatArea, formatCapacity, type UnitSystem } from "@/lib/units"
-import { listDataGaps } from "./constraint-display"
 import { ScoreBadge } from "./score-badge"
 
 interface SiteRowProps {
