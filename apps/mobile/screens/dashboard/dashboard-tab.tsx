@@ -1,11 +1,45 @@
-import type { ReactNode } from "react"
+import Pencil from "lucide-react-native/icons/pencil"
+import { type ReactNode, useState } from "react"
+import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
+import { IconButton } from "@/components/ui/icon-button"
 import { Screen } from "@/components/ui/screen"
+import { useAccess } from "@/hooks/use-access"
+import { useLoadStatus } from "@/hooks/use-documents"
+import { DashboardEditor } from "./dashboard-editor"
+import { EmptyDashboard } from "./empty-dashboard"
+import { useDashboard } from "./use-dashboard"
+import { WidgetGrid, WidgetGridSkeleton } from "./widget-grid"
 
 export function DashboardTab({ project }: ProjectTabProps): ReactNode {
+  const { widgets } = useDashboard(project.id)
+  const loadStatus = useLoadStatus(project.id)
+  const access = useAccess("editOwnViews")
+  const [isEditing, setIsEditing] = useState(false)
+
+  // Every role has a dashboard, and the header's banners give any other reason for a refusal.
+  const canEdit = access.isAllowed && loadStatus === "ready" && widgets.length > 0
+  const editButton = canEdit && !isEditing && (
+    <IconButton icon={Pencil} label="Edit dashboard" onPress={() => setIsEditing(true)} />
+  )
+
+  function renderContent(): ReactNode {
+    if (widgets.length === 0) return <EmptyDashboard project={project} />
+    if (canEdit && isEditing) {
+      return <DashboardEditor projectId={project.id} onDone={() => setIsEditing(false)} />
+    }
+    return <WidgetGrid project={project} widgets={widgets} />
+  }
+
+  // Figures from a partial download would be too low, so none is shown before it is complete.
   return (
     <Screen>
-      <ProjectTabHeader project={project} />
+      <ProjectTabHeader project={project} trailing={editButton} />
+      {loadStatus === "loading" ? (
+        <WidgetGridSkeleton />
+      ) : (
+        <WhenLoaded scopeId={project.id}>{renderContent()}</WhenLoaded>
+      )}
     </Screen>
   )
 }

@@ -10,8 +10,8 @@ import { Chip } from "@/components/ui/chip"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { useDocument } from "@/hooks/use-documents"
+import type { DocumentEntry } from "@/lib/document-entries"
 import { formatDate } from "@/lib/format-date"
-import type { DocumentEntry } from "./document-entries"
 import { StatusChip } from "./status-chip"
 
 export function DocumentRow({ entry }: { entry: DocumentEntry }): ReactNode {

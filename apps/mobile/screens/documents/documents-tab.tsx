@@ -1,6 +1,7 @@
 import { DOCUMENT_STATUS_LABELS, DOCUMENT_STATUSES } from "@acrewatt/domain/documents/document"
-import { type Discipline, DISCIPLINE_LABELS } from "@acrewatt/domain/forms/template"
+import { type Discipline, DISCIPLINE_LABELS, DISCIPLINES } from "@acrewatt/domain/forms/template"
 import { CommonActions, useNavigation, useRoute } from "@react-navigation/native"
+import ChartBarStacked from "lucide-react-native/icons/chart-bar-stacked"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useMemo, useState } from "react"
@@ -9,6 +10,7 @@ import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
 import { SectionLink } from "@/components/section-link"
 import { EmptyState } from "@/components/ui/empty-state"
+import { IconButton } from "@/components/ui/icon-button"
 import { List } from "@/components/ui/list"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
@@ -22,7 +24,7 @@ import {
   buildDocumentEntries,
   type DocumentFilter,
   filterDocumentEntries,
-} from "./document-entries"
+} from "@/lib/document-entries"
 import { DocumentRow } from "./document-row"
 import { FolderGrid } from "./folder-grid"
 import { UploadButton } from "./upload-button"
@@ -31,12 +33,14 @@ const STATUS_OPTIONS = toPillOptions({ all: "All", ...DOCUMENT_STATUS_LABELS })
 
 export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
   const navigation = useNavigation()
-  const params = useRoute().params as { status?: string } | undefined
+  const params = useRoute().params as { status?: string; discipline?: string } | undefined
   const documents = useDocuments(project.id, "documents")
   const versions = useDocuments(project.id, "documentVersions")
   const access = useAccess("editDocuments")
   const [query, setQuery] = useState("")
-  const [discipline, setDiscipline] = useState<Discipline | null>(null)
+  const [discipline, setDiscipline] = useState(
+    DISCIPLINES.find((candidate) => candidate === params?.discipline) ?? null,
+  )
   const entries = useMemo(() => buildDocumentEntries(documents, versions), [documents, versions])
   useHardwareBack(discipline !== null, () => setDiscipline(null))
 
@@ -53,6 +57,13 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
     setDiscipline(newDiscipline)
   }
 
+  const analyticsButton = (
+    <IconButton
+      icon={ChartBarStacked}
+      label="Document analytics"
+      onPress={() => navigation.navigate("DocumentAnalytics", { projectId: project.id })}
+    />
+  )
   const emptyState = (
     <WhenLoaded scopeId={project.id}>
       <EmptyState
@@ -118,7 +129,7 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
 
   return (
     <Screen>
-      <ProjectTabHeader project={project} />
+      <ProjectTabHeader project={project} trailing={entries.length > 0 && analyticsButton} />
       {entries.length > 0 ? results : emptyState}
       {access.isAllowed && (
         <UploadButton project={project} defaultDiscipline={discipline} onQueued={showUnfiltered} />

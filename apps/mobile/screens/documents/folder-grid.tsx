@@ -7,9 +7,9 @@ import { Pressable, View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
+import type { DocumentEntry } from "@/lib/document-entries"
 import { formatCount } from "@/lib/format-number"
 import { playSelectionHaptic } from "@/lib/haptics"
-import type { DocumentEntry } from "./document-entries"
 
 interface FolderGridProps {
   entries: readonly DocumentEntry[]

@@ -6,7 +6,7 @@ import {
 } from "@acrewatt/domain/documents/document"
 import type { Discipline } from "@acrewatt/domain/forms/template"
 import { groupBy, maxBy } from "es-toolkit"
-import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
+import { createSearchMatcher, normalizeSearchText } from "./search"
 
 export interface DocumentEntry {
   document: ProjectDocument

@@ -1,0 +1,98 @@
+import {
+  type Asset,
+  ASSET_HEALTH_LABELS,
+  ASSET_HEALTH_STATES,
+  type AssetHealth,
+} from "@acrewatt/domain/operation/asset"
+import { sumBy } from "es-toolkit"
+import { formatDate } from "@/lib/format-date"
+import { ASSET_HEALTH_TONES } from "@/lib/tones"
+import { getEnergyQuantity } from "@/lib/units"
+import {
+  buildBreakdown,
+  buildCounter,
+  buildProgressCounter,
+  type StatusScheme,
+} from "./widget-content"
+import { defineWidget } from "./widget-definition"
+
+const GROUP = "Assets and readings"
+const KWH_PER_MWH = 1000
+
+const ASSET_SCHEME: StatusScheme<AssetHealth> = {
+  statuses: ASSET_HEALTH_STATES,
+  labels: ASSET_HEALTH_LABELS,
+  tones: ASSET_HEALTH_TONES,
+  getLink: (health) => ({ route: "Assets", health }),
+  emptyMessage: "No assets yet. Add them to follow their health.",
+}
+
+function countAssets(assets: readonly Asset[], health: AssetHealth): number {
+  return assets.filter((asset) => asset.health === health).length
+}
+
+export const ASSET_WIDGETS = [
+  defineWidget({
+    kind: "counter",
+    source: "assets/ok",
+    title: "Healthy assets",
+    group: GROUP,
+    inputNames: ["assets"],
+    computeContent: ({ assets }) =>
+      buildProgressCounter(countAssets(assets, "ok"), assets.length, ASSET_SCHEME.getLink("ok")),
+  }),
+  defineWidget({
+    kind: "counter",
+    source: "assets/fault",
+    title: "Assets with a fault",
+    group: GROUP,
+    inputNames: ["assets"],
+    computeContent: ({ assets }) =>
+      buildCounter(countAssets(assets, "fault"), ASSET_SCHEME.getLink("fault")),
+  }),
+  defineWidget({
+    kind: "status_breakdown",
+    source: "assets",
+    title: "Assets by health",
+    group: GROUP,
+    inputNames: ["assets"],
+    computeContent: ({ assets }) =>
+      buildBreakdown(ASSET_SCHEME, assets.length, (health) => countAssets(assets, health)),
+  }),
+  defineWidget({
+    kind: "counter",
+    source: "readings/energy",
+    title: "Energy produced",
+    group: GROUP,
+    inputNames: ["fleetOutput"],
+    computeContent({ fleetOutput }) {
+      const link = ASSET_SCHEME.getLink()
+      if (!fleetOutput) return { type: "counter", value: "–", caption: "No readings yet", link }
+      const { dailyTotals, dateRange } = fleetOutput
+      return {
+        type: "counter",
+        ...getEnergyQuantity(sumBy(dailyTotals, ({ energyKwh }) => energyKwh ?? 0)),
+        caption: `${dailyTotals.length} days to ${formatDate(dateRange.endDate)}`,
+        link,
+      }
+    },
+  }),
+  defineWidget({
+    kind: "timeseries",
+    source: "readings/energy",
+    title: "Energy a day",
+    group: GROUP,
+    inputNames: ["fleetOutput"],
+    computeContent({ fleetOutput }) {
+      const link = ASSET_SCHEME.getLink()
+      if (!fleetOutput) {
+        return { type: "empty", message: "No readings yet. Import them from Assets.", link }
+      }
+      const days = fleetOutput.dailyTotals.map(({ date, energyKwh }) => ({
+        date,
+        value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
+      }))
+      return { type: "series", axisTitle: "MWh, assets with readings", days, unit: "MWh", link }
+    },
+  }),
+]

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react"
+import { Pressable, View } from "react-native"
+import { DonutChart } from "@/components/charts/donut-chart"
+import { LegendButton } from "@/components/charts/legend-button"
+import { formatNumber } from "@/lib/format-number"
+import type { DonutContent } from "./catalog/widget-content"
+import type { OpenLink } from "./use-open-link"
+
+interface StatusBreakdownProps {
+  content: DonutContent
+  onOpenLink: OpenLink
+}
+
+export function StatusBreakdown({ content, onOpenLink }: StatusBreakdownProps): ReactNode {
+  const totalText = formatNumber(content.totalCount)
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2">
+      <Pressable
+        role="button"
+        aria-label={`All: ${totalText}`}
+        onPress={() => onOpenLink(content.link)}
+        className="active:opacity-70"
+      >
+        <DonutChart
+          slices={content.statusCounts.map(({ count, tone }) => ({ value: count, tone }))}
+          centerText={totalText}
+        />
+      </Pressable>
+      <View className="grow basis-40">
+        {content.statusCounts.map(({ label, count, tone, link }) => (
+          <LegendButton
+            key={label}
+            label={label}
+            valueText={formatNumber(count)}
+            tone={tone}
+            onPress={() => onOpenLink(link)}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}
