@@ -1,6 +1,11 @@
 import type { User } from "@acrewatt/domain/accounts/user"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
-import { hasOptions, type Template, type TemplateDefinition } from "@acrewatt/domain/forms/template"
+import {
+  hasOptions,
+  type Template,
+  type TemplateDefinition,
+  type TemplateField,
+} from "@acrewatt/domain/forms/template"
 import { BUILT_IN_TEMPLATES } from "@acrewatt/domain/forms/template-catalog"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import type { Asset } from "@acrewatt/domain/operation/asset"
@@ -19,10 +24,12 @@ export type RecordSearch = (
   query: string,
 ) => readonly RecordEntry[]
 
+export function isSearchableField({ type }: TemplateField): boolean {
+  return type === "text" || type === "number" || hasOptions(type)
+}
+
 function getSearchTerms({ name, fields }: TemplateDefinition): { name: string; keys: string[] } {
-  const searchableFields = fields.filter(
-    ({ type }) => type === "text" || type === "number" || hasOptions(type),
-  )
+  const searchableFields = fields.filter(isSearchableField)
   return { name: normalizeSearchText(name), keys: searchableFields.map((field) => field.key) }
 }
 

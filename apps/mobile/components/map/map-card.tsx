@@ -19,7 +19,9 @@ interface CardProps {
 }
 
 interface MapCardProps
-  extends CardProps, Pick<ThemedMapProps, "overlays" | "labels" | "pins" | "baseStyle"> {
+  extends
+    CardProps,
+    Pick<ThemedMapProps, "overlays" | "labels" | "pins" | "baseStyle" | "padding"> {
   bounds: BoundingBox
 }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
-import { type ReactNode, useMemo, useRef, useState } from "react"
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react"
 import { View } from "react-native"
 import { Separator } from "./list-row"
 import { useBottomInset } from "./use-bottom-inset"
@@ -10,8 +10,13 @@ const END_PADDING = 96
 /** More rows than fit a screen. */
 const ROW_COUNT_STEP = 30
 
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The list returns to its first row when this changes. Unlike a `key`, it keeps the rows mounted. */
+  scrollResetKey?: string
+}
+
 /** A list that fills the rest of the screen and mounts only the rows near it. */
-export function List<Item>({ data, ...props }: FlashListProps<Item>): ReactNode {
+export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null)
   const isFocused = useIsFocused()
   const [reachedRowCount, setReachedRowCount] = useState(ROW_COUNT_STEP)
@@ -20,6 +25,10 @@ export function List<Item>({ data, ...props }: FlashListProps<Item>): ReactNode 
     () => (isFocused ? data : data?.slice(0, reachedRowCount)),
     [data, isFocused, reachedRowCount],
   )
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false })
+  }, [scrollResetKey])
 
   function updateReachedRowCount(): void {
     if (!isFocused || !listRef.current) return

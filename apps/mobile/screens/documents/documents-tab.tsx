@@ -6,6 +6,7 @@ import FolderOpen from "lucide-react-native/icons/folder-open"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
+import { DocumentRow } from "@/components/documents/document-row"
 import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
 import { SectionLink } from "@/components/section-link"
@@ -25,7 +26,6 @@ import {
   type DocumentFilter,
   filterDocumentEntries,
 } from "@/lib/document-entries"
-import { DocumentRow } from "./document-row"
 import { FolderGrid } from "./folder-grid"
 import { UploadButton } from "./upload-button"
 

@@ -1,13 +1,13 @@
 import type { DocumentVersion } from "@acrewatt/domain/documents/document"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { StatusChip } from "@/components/documents/status-chip"
 import { SyncBadge } from "@/components/sync-badge"
 import { Text } from "@/components/ui/text"
 import { CheckRow } from "@/components/ui/toggle-rows"
 import { useMemberName } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
 import { formatBytes } from "@/lib/format-number"
-import { StatusChip } from "./status-chip"
 
 interface VersionRowProps {
   version: DocumentVersion

@@ -5,11 +5,9 @@ import {
 } from "@acrewatt/domain/forms/field-record"
 import { CommonActions, useNavigation, useRoute } from "@react-navigation/native"
 import { useDeferredValue, useMemo, useState } from "react"
-import { useDocuments, useMembers } from "@/hooks/use-documents"
-import { useOrgTemplates } from "@/hooks/use-templates"
+import { useRecordSearch } from "@/hooks/use-record-search"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { countRecordsByStatus } from "@/lib/record-entries"
-import { createRecordSearch } from "@/lib/record-search"
 
 /** The parameters of the Field tab's route, so that other screens can link to a filtered list. */
 interface FilterParams {
@@ -35,14 +33,7 @@ export function useRecordFilter(projectId: string, entries: readonly RecordEntry
   const deferredQuery = useDeferredValue(query)
 
   const { userId } = useWorkspace()
-  const templates = useOrgTemplates()
-  const members = useMembers()
-  const parcels = useDocuments(projectId, "parcels")
-  const assets = useDocuments(projectId, "assets")
-  const searchRecords = useMemo(
-    () => createRecordSearch({ templates, members, parcels, assets }),
-    [templates, members, parcels, assets],
-  )
+  const searchRecords = useRecordSearch(projectId)
 
   const results = useMemo(() => {
     const scopedEntries =
