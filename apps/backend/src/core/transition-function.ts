@@ -104,12 +104,14 @@ async function commitTransition<Input>(
 interface TransitionFunctionOptions<Input> extends CallableOptions {
   /** Adds data that only the server has to the validated input, before the transaction. */
   completeInput?: (input: Input, scope: Scope) => Promise<Input>
+  /** Must be idempotent. If it fails, the phone repeats the call, which runs it again. */
+  afterCommit?: (scope: Scope) => Promise<void>
 }
 
 /** Defines the function that phones call from their queue. Export it as `transition.name`. */
 export function defineTransitionFunction<Input>(
   transition: Transition<Input>,
-  { completeInput, ...options }: TransitionFunctionOptions<Input> = {},
+  { completeInput, afterCommit, ...options }: TransitionFunctionOptions<Input> = {},
 ): Callable<TransitionResponse> {
   const schema = Joi.object<TransitionRequest<Input>>({
     mutationId: idSchema,
@@ -130,9 +132,11 @@ export function defineTransitionFunction<Input>(
         editedAt: Math.min(data.editedAt, Date.now()),
       }
       const input = completeInput ? await completeInput(data.input, scope) : data.input
-      return getFirestore().runTransaction((transaction) =>
+      const response = await getFirestore().runTransaction((transaction) =>
         commitTransition(transaction, transition, { actor, scope, stamp, input }),
       )
+      await afterCommit?.(scope)
+      return response
     },
     options,
   )

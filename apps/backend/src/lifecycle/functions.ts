@@ -5,6 +5,7 @@ import {
 } from "@acrewatt/domain/lifecycle/checklist-transitions"
 import { defineTransitionFunction } from "../core/transition-function"
 import type { BackendDependencies } from "../dependencies"
+import { saveChecklistTotals } from "../summaries/count-checklist-progress"
 import { advancePhase } from "./advance-phase"
 import { createDeleteProject } from "./delete-project"
 import { createFinishProjectDeletions } from "./finish-project-deletions"
@@ -14,7 +15,9 @@ import { seedChecklist } from "./seed-checklist"
 export function createLifecycleFunctions(dependencies: BackendDependencies): object {
   return {
     seedChecklist,
-    saveChecklistItem: defineTransitionFunction(saveChecklistItem),
+    saveChecklistItem: defineTransitionFunction(saveChecklistItem, {
+      afterCommit: saveChecklistTotals,
+    }),
     setChecklistItemDone: defineTransitionFunction(setChecklistItemDone),
     removeChecklistItem: defineTransitionFunction(removeChecklistItem),
     advancePhase,

@@ -4,8 +4,9 @@ import { seedIssue } from "../../../../dev/seed/issues/seed-issue"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
-import { getCollection, readDocument } from "../../src/core/documents"
-import { countOpenIssues } from "../../src/issues/count-open-issues"
+import { getCollection } from "../../src/core/documents"
+import { countOpenIssues } from "../../src/summaries/count-open-issues"
+import { expectFigures } from "./expect-figures"
 
 let organization
 
@@ -25,9 +26,8 @@ async function changeIssue({ params, data }, buildWrite) {
   return { params, data: { before: data.after, after: await data.after.ref.get() } }
 }
 
-async function deliverEvents(scope, events) {
+async function deliverEvents(events) {
   for (const event of events) await countOpenIssues.run(event)
-  return (await readDocument(scope, "projects", scope.projectId)).openIssueCount
 }
 
 test("counts every issue that is not closed", async () => {
@@ -36,14 +36,18 @@ test("counts every issue that is not closed", async () => {
     ["open", "ready_for_review", "closed"].map((status) => raiseIssue(scope, status)),
   )
 
-  expect(await deliverEvents(scope, events)).toBe(2)
+  await deliverEvents(events)
+
+  await expectFigures(scope, { project: { openIssueCount: 2 } })
 })
 
 test("counts an issue once when its event is delivered twice", async () => {
   const scope = await seedProject(organization)
   const event = await raiseIssue(scope)
 
-  expect(await deliverEvents(scope, [event, event])).toBe(1)
+  await deliverEvents([event, event])
+
+  await expectFigures(scope, { project: { openIssueCount: 1 } })
 })
 
 test.each([
@@ -54,12 +58,16 @@ test.each([
   const creation = await raiseIssue(scope)
   const change = await changeIssue(creation, buildWrite)
 
-  expect(await deliverEvents(scope, [change, creation])).toBe(0)
+  await deliverEvents([change, creation])
+
+  await expectFigures(scope, { project: { openIssueCount: 0 } })
 })
 
 test("leaves a deleted project alone", async () => {
   const scope = await seedProject(organization)
   await seedDocuments(scope, [buildDelete("projects", scope.projectId)])
 
-  expect(await deliverEvents(scope, [await raiseIssue(scope)])).toBe(0)
+  await deliverEvents([await raiseIssue(scope)])
+
+  await expectFigures(scope, { project: { openIssueCount: 0 } })
 })
