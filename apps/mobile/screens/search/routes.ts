@@ -1,1 +1,5 @@
-export const SEARCH_SCREENS = {}
+import { ProjectSearchScreen } from "./project-search-screen"
+
+export const SEARCH_SCREENS = {
+  ProjectSearch: { screen: ProjectSearchScreen, linking: "projects/:projectId/search" },
+}

@@ -1,0 +1,69 @@
+import type { GeoPoint } from "@acrewatt/domain/geometry"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { createOverlayData, toPointGeometry } from "@/components/map/overlays/overlay-data"
+import type { MapOverlay } from "@/services/map-services"
+
+const TOUCH_TARGET_RADIUS = 24
+
+export interface ProjectMarker {
+  project: Project
+  point: GeoPoint
+  color: string
+  /** In points. */
+  radius: number
+}
+
+/** Returns the boundaries, and above them a circle for each project. Each feature has its `id`. */
+export function createProjectOverlays(
+  markers: readonly ProjectMarker[],
+  strokeColor: string,
+): MapOverlay[] {
+  const boundaries = markers.map(({ project, color }) => ({
+    geometry: project.boundary,
+    properties: { id: project.id, color },
+  }))
+  const circles = markers.map(({ project, point, color, radius }) => ({
+    geometry: toPointGeometry(point),
+    properties: { id: project.id, color, radius },
+  }))
+
+  return [
+    {
+      id: "portfolio-boundaries",
+      data: createOverlayData(boundaries),
+      layers: [
+        {
+          id: "portfolio-boundaries-fill",
+          type: "fill",
+          paint: { "fill-color": ["get", "color"], "fill-opacity": 0.15 },
+        },
+        {
+          id: "portfolio-boundaries-line",
+          type: "line",
+          paint: { "line-color": ["get", "color"], "line-width": 1.5 },
+        },
+      ],
+    },
+    {
+      id: "portfolio-circles",
+      data: createOverlayData(circles),
+      layers: [
+        {
+          id: "portfolio-circles-touch-target",
+          type: "circle",
+          paint: { "circle-radius": TOUCH_TARGET_RADIUS, "circle-opacity": 0 },
+        },
+        {
+          id: "portfolio-circles-fill",
+          type: "circle",
+          paint: {
+            "circle-color": ["get", "color"],
+            "circle-radius": ["get", "radius"],
+            "circle-stroke-color": strokeColor,
+            "circle-stroke-width": 1.5,
+          },
+        },
+      ],
+    },
+  ]
+}

@@ -1,0 +1,57 @@
+import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
+import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
+import { compact, uniq } from "es-toolkit"
+import type { ReactNode } from "react"
+import { DocumentRow } from "@/components/documents/document-row"
+import { RecordRow } from "@/components/form/record-row"
+import { IssueRow } from "@/components/land/issue-row"
+import { ParcelRow } from "@/components/land/parcel-row"
+import { AssetRow } from "@/components/operation/asset-row"
+import { SiteRow } from "@/components/screening/site-row"
+import { useSiteAssessment } from "@/hooks/use-site-assessments"
+import { useTemplate } from "@/hooks/use-templates"
+import { formatAnswer } from "@/lib/format-answer"
+import { isSearchableField } from "@/lib/record-search"
+import { findExcerpt } from "./excerpt"
+import type { SearchResult } from "./search-results"
+
+function SiteResult({ site }: { site: CandidateSite }): ReactNode {
+  return <SiteRow site={site} assessment={useSiteAssessment(site)} />
+}
+
+function RecordResult({ entry, query }: { entry: RecordEntry; query: string }): ReactNode {
+  const fields = useTemplate(entry)?.fields ?? []
+  const answers = fields.filter(isSearchableField).flatMap((field) => {
+    const value = entry.values[field.key]
+    return value === undefined ? [] : [formatAnswer(field, value)]
+  })
+  return <RecordRow entry={entry} excerpt={findExcerpt(answers, query)} />
+}
+
+interface ResultRowProps {
+  result: SearchResult
+  query: string
+  today: CalendarDate
+}
+
+export function ResultRow({ result: { kind, item }, query, today }: ResultRowProps): ReactNode {
+  switch (kind) {
+    case "sites":
+      return <SiteResult site={item} />
+    case "parcels": {
+      const names = uniq(compact([item.ownerRef, item.contact?.name]))
+      return <ParcelRow parcel={item} today={today} subtitle={names.join(" · ")} />
+    }
+    case "assets":
+      return <AssetRow asset={item} />
+    case "issues":
+      return (
+        <IssueRow issue={item} today={today} subtitle={findExcerpt([item.description], query)} />
+      )
+    case "documents":
+      return <DocumentRow entry={item} />
+    case "records":
+      return <RecordResult entry={item} query={query} />
+  }
+}
