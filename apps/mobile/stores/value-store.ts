@@ -9,6 +9,8 @@ const ITEM_ID = "current"
 /** A zustand store of one small object that is saved as a whole. */
 export interface ValueStore<Value> extends StoreApi<Value> {
   saveChanges: (changes: Partial<Value>) => Promise<void>
+  /** Restores the default value. It only removes files, so it works when storage is full. */
+  resetValue: () => Promise<void>
 }
 
 export async function openValueStore<Value extends object>(
@@ -28,5 +30,14 @@ export async function openValueStore<Value extends object>(
     store.setState(value)
   }
 
-  return { ...store, saveChanges: (changes) => runSerially(saveChanges, changes) }
+  async function resetValue(): Promise<void> {
+    await itemStore.removeItem(ITEM_ID)
+    store.setState(defaultValue)
+  }
+
+  return {
+    ...store,
+    saveChanges: (changes) => runSerially(saveChanges, changes),
+    resetValue: () => runSerially(resetValue),
+  }
 }

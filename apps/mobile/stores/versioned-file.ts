@@ -1,4 +1,5 @@
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { noop } from "es-toolkit"
 import Joi from "joi"
 import type { FileSystem } from "@/services/file-system"
 
@@ -37,7 +38,7 @@ export async function writeVersionedFile(
   try {
     await files.writeFile(path, JSON.stringify({ formatVersion: FORMAT_VERSION, content }))
   } catch (error) {
-    await files.removePath(path)
+    await files.removePath(path).catch(noop)
     throw new StorageError(error)
   }
 }

@@ -1,6 +1,7 @@
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { getAuth } from "firebase-admin/auth"
 import { describe, expect, test, vi } from "vitest"
+import { RemoteError } from "@/services/remote-error"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { waitUntil } from "@/test-support/test-client"
@@ -29,6 +30,31 @@ test("keeps the queue when Auth ends the session, and sends it after the next si
   await client.waitUntilSynced()
 
   expect(await listServerDocuments("records")).toHaveLength(1)
+})
+
+test("accepts the same user's sign-in after their refresh token was refused", async () => {
+  const { client, members } = await startProjectClient("surveyor")
+  vi.spyOn(client.services.auth, "refreshUser").mockRejectedValueOnce(
+    new RemoteError("unauthenticated", "auth/invalid-refresh-token"),
+  )
+  await client.workspace.connection.reconnect()
+  await waitUntil(() => client.session.getState().hasExpired)
+
+  await client.signIn(members.surveyor)
+
+  expect(client.workspace.userId).toBe(members.surveyor.id)
+})
+
+test("stays signed out after a sign-out with full storage and a restart offline", async () => {
+  const { client } = await startProjectClient("surveyor")
+  client.goOffline()
+  vi.spyOn(console, "warn").mockImplementationOnce(() => {})
+  vi.spyOn(client.fileSystem, "writeFile").mockRejectedValue(new Error("ENOSPC"))
+
+  await client.session.signOut()
+  await client.restartApp()
+
+  expect(client.session.getState().user).toBeNull()
 })
 
 describe("a second user on a phone with the first user's queued work", () => {

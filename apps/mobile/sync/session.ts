@@ -42,10 +42,14 @@ export async function openSession(
 
   async function saveSession(session: SavedSession): Promise<void> {
     if (isEqual(session, savedSession.getState())) return
-    // Full storage must not block signing in or out. Auth corrects the session on the next start.
-    await savedSession
-      .saveChanges(session)
-      .catch((error) => console.warn("Cannot save the session", error))
+    try {
+      await savedSession.saveChanges(session)
+    } catch (error) {
+      // Full storage must not block signing in or out, nor reopen the previous user's data.
+      console.warn("Cannot save the session", error)
+      const savedUser = savedSession.getState().user
+      if (savedUser && savedUser.id !== session.user?.id) await savedSession.resetValue()
+    }
   }
 
   async function getWorkspace(user: AuthUser): Promise<Workspace | null> {
@@ -77,7 +81,10 @@ export async function openSession(
   /** Applies Auth's answer about `userId`, unless that user has signed out since. */
   function replaceUser(userId: string, user: AuthUser | null): Promise<void> {
     return runSerially(async () => {
-      if (store.getState().user?.id === userId) await applyUser(user, user === null)
+      if (store.getState().user?.id !== userId) return
+      // Auth keeps a user whose refresh token is invalid, and would not report their next sign-in.
+      if (user === null) await services.auth.signOut()
+      await applyUser(user, user === null)
     })
   }
 
