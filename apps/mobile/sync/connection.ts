@@ -7,6 +7,9 @@ import { getRetryDelayMs } from "./backoff"
 import type { SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
+/** iOS reports no connection when its query times out, and sends no event to correct that. */
+const OFFLINE_POLL_INTERVAL_MS = 30_000
+
 export interface ConnectionState {
   /** `online` means that Auth has confirmed the membership since the network last came up. */
   status: "connecting" | "online" | "offline"
@@ -114,8 +117,9 @@ export function openConnection(context: SyncContext, options: ConnectionOptions)
     pendingRefresh = undefined
     clearTimeout(retryTimer)
     store.setState({ isCellular })
-    if (isConnected) await applyRefresh(() => true)
-    else store.setState({ status: "offline" })
+    if (isConnected) return applyRefresh(() => true)
+    store.setState({ status: "offline" })
+    retryTimer = setTimeout(reconnect, OFFLINE_POLL_INTERVAL_MS)
   }
 
   async function reconnect(): Promise<void> {

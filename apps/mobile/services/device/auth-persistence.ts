@@ -13,6 +13,11 @@ export function createAuthPersistence(): Persistence {
   return getReactNativePersistence({
     getItem: (key) => SecureStore.getItemAsync(toSecureStoreKey(key), OPTIONS),
     setItem: (key, value) => SecureStore.setItemAsync(toSecureStoreKey(key), value, OPTIONS),
-    removeItem: (key) => SecureStore.deleteItemAsync(toSecureStoreKey(key), OPTIONS),
+    // Android fails a removal when storage is full. Firebase removes a test key at start, and ignores
+    // the saved user if that fails.
+    removeItem: (key) =>
+      SecureStore.deleteItemAsync(toSecureStoreKey(key), OPTIONS).catch((error) =>
+        console.warn(`Cannot remove key ${key} from SecureStore`, error),
+      ),
   })
 }

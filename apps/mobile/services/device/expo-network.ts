@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit"
 import * as ExpoNetwork from "expo-network"
 import { AppState } from "react-native"
 import type { Network, NetworkState } from "@/services/network"
@@ -16,8 +17,14 @@ async function getState(): Promise<NetworkState> {
 export const expoNetwork: Network = {
   getState,
   subscribe(listener) {
+    let lastEvent: ExpoNetwork.NetworkState | undefined
     const subscriptions = [
-      ExpoNetwork.addNetworkStateListener((state) => listener(toNetworkState(state))),
+      ExpoNetwork.addNetworkStateListener((event) => {
+        // Android repeats the state on each change of signal strength or estimated bandwidth.
+        if (isEqual(event, lastEvent)) return
+        lastEvent = event
+        listener(toNetworkState(event))
+      }),
       AppState.addEventListener("change", (appState) => {
         if (appState === "active") void getState().then(listener)
       }),
