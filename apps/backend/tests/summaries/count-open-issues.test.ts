@@ -1,5 +1,5 @@
 import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
-import { beforeAll, expect, test } from "vitest"
+import { beforeAll, test } from "vitest"
 import { seedIssue } from "../../../../dev/seed/issues/seed-issue"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"

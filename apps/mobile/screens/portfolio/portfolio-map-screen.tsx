@@ -19,8 +19,9 @@ import type { MapPress } from "@/services/map-services"
 import { EmptyPortfolio } from "./empty-portfolio"
 import { TECHNOLOGY_TONES } from "./portfolio-display"
 import { PortfolioRow } from "./portfolio-row"
+import { getEntriesBoundingBox } from "./project-markers"
 import { usePortfolioEntries } from "./use-portfolio-entries"
-import { getEntriesBoundingBox, usePortfolioMap } from "./use-portfolio-map"
+import { usePortfolioMap } from "./use-portfolio-map"
 
 /** A press on more projects than this zooms in on them. */
 const MAX_LISTED_COUNT = 5

@@ -1,4 +1,3 @@
-import type { ChecklistProgress } from "@acrewatt/domain/dashboard/project-summary"
 import type { PortfolioEntry } from "@acrewatt/domain/portfolio/portfolio-entry"
 import { PHASE_LABELS, TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -16,8 +15,9 @@ import { formatCount } from "@/lib/format-number"
 import { formatCapacity } from "@/lib/units"
 import { formatDayCount, TECHNOLOGY_TONES } from "./portfolio-display"
 
-function ChecklistBar({ doneCount, itemCount }: ChecklistProgress): ReactNode {
-  if (itemCount === 0) return null
+function ChecklistBar({ project, checklist: { doneCount, itemCount } }: PortfolioEntry): ReactNode {
+  // The checklist of operation leads to decommissioning, so an empty bar would falsely suggest delay.
+  if (itemCount === 0 || (project.phase === "operation" && doneCount === 0)) return null
   return (
     <View className="mt-2 flex-row items-center gap-3">
       <ProgressBar
@@ -85,7 +85,7 @@ export function PortfolioRow({ entry, onPress }: PortfolioRowProps): ReactNode {
           <Text className="font-semibold tabular-nums">{formatCapacity(capacityMw)}</Text>
         </View>
         <Text variant="secondary">{`${PHASE_LABELS[phase]} ${duration}`}</Text>
-        <ChecklistBar {...entry.checklist} />
+        <ChecklistBar {...entry} />
         <StatusChips {...entry} />
       </View>
     </Pressable>

@@ -1,30 +1,26 @@
-import type { GeoPoint } from "@acrewatt/domain/geometry"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { createOverlayData, toPointGeometry } from "@/components/map/overlays/overlay-data"
+import { getToneColor, type ThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay } from "@/services/map-services"
+import { TECHNOLOGY_TONES } from "./portfolio-display"
+import type { ProjectMarker } from "./project-markers"
 
 const TOUCH_TARGET_RADIUS = 24
-
-export interface ProjectMarker {
-  project: Project
-  point: GeoPoint
-  color: string
-  /** In points. */
-  radius: number
-}
 
 /** Returns the boundaries, and above them a circle for each project. Each feature has its `id`. */
 export function createProjectOverlays(
   markers: readonly ProjectMarker[],
-  strokeColor: string,
+  colors: ThemeColors,
 ): MapOverlay[] {
-  const boundaries = markers.map(({ project, color }) => ({
+  const getColor = ({ technology }: Project): string =>
+    getToneColor(colors, TECHNOLOGY_TONES[technology])
+  const boundaries = markers.map(({ project }) => ({
     geometry: project.boundary,
-    properties: { id: project.id, color },
+    properties: { id: project.id, color: getColor(project) },
   }))
-  const circles = markers.map(({ project, point, color, radius }) => ({
+  const circles = markers.map(({ project, point, radius }) => ({
     geometry: toPointGeometry(point),
-    properties: { id: project.id, color, radius },
+    properties: { id: project.id, color: getColor(project), radius },
   }))
 
   return [
@@ -59,7 +55,7 @@ export function createProjectOverlays(
           paint: {
             "circle-color": ["get", "color"],
             "circle-radius": ["get", "radius"],
-            "circle-stroke-color": strokeColor,
+            "circle-stroke-color": colors.background,
             "circle-stroke-width": 1.5,
           },
         },

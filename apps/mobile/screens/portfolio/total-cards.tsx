@@ -68,11 +68,11 @@ function ProblemCards({ totals, onOpenList }: TotalCardProps): ReactNode {
 function TechnologyCard({ totals: { active }, onOpenList }: TotalCardProps): ReactNode {
   if (active.technologies.length < 2) return null
   return (
-    <Card className="gap-1 pb-2">
+    <Card>
       <Text role="heading" className="font-semibold">
         Capacity by technology
       </Text>
-      <View className="min-h-36 flex-row flex-wrap content-center items-center justify-center gap-x-5 gap-y-2">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2">
         <DonutChart
           slices={toChartSegments(active.technologies)}
           centerText={getCapacityQuantity(active.capacityMw).value}

@@ -1,17 +1,14 @@
 import type { BoundingBox } from "@acrewatt/domain/geometry"
-import { type PortfolioEntry, sortEntries } from "@acrewatt/domain/portfolio/portfolio-entry"
-import { getBoundingBox, mergeBoundingBoxes } from "@acrewatt/geo/bounding-box"
-import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
+import type { PortfolioEntry } from "@acrewatt/domain/portfolio/portfolio-entry"
 import { useMemo } from "react"
 import type { MapLabel } from "@/components/map/map-labels"
 import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
-import { getToneColor, type ThemeColors, useThemeColors } from "@/hooks/use-theme-colors"
+import { useThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay } from "@/services/map-services"
 import { TECHNOLOGY_TONES } from "./portfolio-display"
-import { createProjectOverlays, type ProjectMarker } from "./project-overlays"
+import { getEntriesBoundingBox, listProjectMarkers } from "./project-markers"
+import { createProjectOverlays } from "./project-overlays"
 
-const MIN_RADIUS = 4
-const MAX_RADIUS = 11
 /** From the edge of a circle to the centre of its label, in points. */
 const LABEL_DISTANCE = 16
 
@@ -21,22 +18,6 @@ interface PortfolioMapContent {
   labels: MapLabel[]
 }
 
-export function getEntriesBoundingBox(entries: readonly PortfolioEntry[]): BoundingBox {
-  return mergeBoundingBoxes(entries.map(({ project }) => getBoundingBox(project.boundary)))
-}
-
-/** Largest first, so that a large project keeps its label and a small circle is drawn on top. */
-function listMarkers(entries: readonly PortfolioEntry[], colors: ThemeColors): ProjectMarker[] {
-  const maxCapacityMw = Math.max(...entries.map(({ project }) => project.capacityMw))
-  return sortEntries(entries, "capacity").map(({ project }) => ({
-    project,
-    point: getInteriorPoint(project.boundary),
-    color: getToneColor(colors, TECHNOLOGY_TONES[project.technology]),
-    // The area of a circle is proportional to the capacity.
-    radius: Math.max(MAX_RADIUS * Math.sqrt(project.capacityMw / maxCapacityMw), MIN_RADIUS),
-  }))
-}
-
 /** `entries` must not be empty, and `onLabelPress` must be stable. */
 export function usePortfolioMap(
   entries: readonly PortfolioEntry[],
@@ -44,10 +25,10 @@ export function usePortfolioMap(
 ): PortfolioMapContent {
   const colors = useThemeColors()
   return useMemo(() => {
-    const markers = listMarkers(entries, colors)
+    const markers = listProjectMarkers(entries)
     return {
       bounds: getEntriesBoundingBox(entries),
-      overlays: createProjectOverlays(markers, colors.background),
+      overlays: createProjectOverlays(markers, colors),
       labels: markers.map(({ project: { id, name, technology }, point, radius }) => ({
         id,
         point,

@@ -29,7 +29,7 @@ function HeadingRow({ heading, onShowAll }: HeadingRowProps): ReactNode {
   const title = RESULT_KIND_LABELS[heading.resultKind]
   const linkLabel = `Show all ${formatNumber(heading.resultCount)}`
   return (
-    <View className="min-h-13 flex-row items-center justify-between gap-3 px-4 pt-3 pb-2">
+    <View className="min-h-12 flex-row items-center justify-between gap-3 px-4 pt-3">
       <Text role="heading" variant="heading" className="shrink">
         {title}
       </Text>

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
+import type { Issue } from "@acrewatt/domain/issues/issue"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import { compact, uniq } from "es-toolkit"
 import type { ReactNode } from "react"
@@ -9,10 +10,12 @@ import { IssueRow } from "@/components/land/issue-row"
 import { ParcelRow } from "@/components/land/parcel-row"
 import { AssetRow } from "@/components/operation/asset-row"
 import { SiteRow } from "@/components/screening/site-row"
+import { useDocument } from "@/hooks/use-documents"
 import { useSiteAssessment } from "@/hooks/use-site-assessments"
 import { useTemplate } from "@/hooks/use-templates"
 import { formatAnswer } from "@/lib/format-answer"
 import { isSearchableField } from "@/lib/record-search"
+import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
 import { findExcerpt } from "./excerpt"
 import type { SearchResult } from "./search-results"
 
@@ -21,12 +24,27 @@ function SiteResult({ site }: { site: CandidateSite }): ReactNode {
 }
 
 function RecordResult({ entry, query }: { entry: RecordEntry; query: string }): ReactNode {
-  const fields = useTemplate(entry)?.fields ?? []
+  const { name = "", fields = [] } = useTemplate(entry) ?? {}
+  // The title already shows this match, and the usual summary says more than an excerpt.
+  if (createSearchMatcher(query)(normalizeSearchText(name))) return <RecordRow entry={entry} />
+
   const answers = fields.filter(isSearchableField).flatMap((field) => {
     const value = entry.values[field.key]
     return value === undefined ? [] : [formatAnswer(field, value)]
   })
   return <RecordRow entry={entry} excerpt={findExcerpt(answers, query)} />
+}
+
+interface IssueResultProps {
+  issue: Issue
+  query: string
+  today: CalendarDate
+}
+
+function IssueResult({ issue, query, today }: IssueResultProps): ReactNode {
+  const asset = useDocument(issue.projectId, "assets", issue.assetId)
+  const details = compact([asset?.label, findExcerpt([issue.description], query)])
+  return <IssueRow issue={issue} today={today} subtitle={details.join(" · ")} />
 }
 
 interface ResultRowProps {
@@ -46,9 +64,7 @@ export function ResultRow({ result: { kind, item }, query, today }: ResultRowPro
     case "assets":
       return <AssetRow asset={item} />
     case "issues":
-      return (
-        <IssueRow issue={item} today={today} subtitle={findExcerpt([item.description], query)} />
-      )
+      return <IssueResult issue={item} query={query} today={today} />
     case "documents":
       return <DocumentRow entry={item} />
     case "records":
