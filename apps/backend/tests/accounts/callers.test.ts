@@ -1,12 +1,14 @@
 // Who may call each function. Every request is valid apart from what its test changes.
+import { randomUUID } from "node:crypto"
 import { subDays } from "date-fns"
 import { difference } from "es-toolkit"
-import { beforeAll, expect, test } from "vitest"
+import { beforeAll, describe, expect, test } from "vitest"
 import { buildFakeReceipt } from "../../../../dev/fakes/fake-receipt"
 import { createUnusedEmail } from "../../../../dev/seed/seed-account"
 import { type SeededOrganization, seedOrganization } from "../../../../dev/seed/seed-organization"
 import type { Callable } from "../../src/core/callable"
-import { callAccountFunction, createTestFunctions } from "./support"
+import { callFunction } from "../support/call-function"
+import { advanceClock, callAccountFunction, createTestFunctions } from "./support"
 
 const PUBLIC_FUNCTIONS = [
   "requestSignInCode",
@@ -95,6 +97,35 @@ test.each(CALLABLES)("%s refuses an unknown key and a wrong type in each key", a
 
     await expect(call, key).rejects.toMatchObject({ code: "invalid-argument" })
   }
+})
+
+describe("after 100 public calls from one IP address", () => {
+  const ipAddress = randomUUID()
+
+  function callFromIpAddress(name: string) {
+    const callable = createTestFunctions()[name] as Callable
+    return callFunction(callable, null, buildRequest(name, organization), ipAddress)
+  }
+
+  beforeAll(async () => {
+    for (let callCount = 0; callCount < 100; callCount++) {
+      await callFromIpAddress("beginPasskeySignIn")
+    }
+  })
+
+  test.each(PUBLIC_FUNCTIONS)("%s refuses that address", async (name) => {
+    await expect(callFromIpAddress(name)).rejects.toThrow("too many attempts from this network")
+  })
+
+  test("another address is accepted", async () => {
+    expect(await callAccountFunction("beginPasskeySignIn", null)).toHaveProperty("challenge")
+  })
+
+  test("that address is accepted 15 minutes later", async () => {
+    advanceClock({ minutes: 15 })
+
+    expect(await callFromIpAddress("beginPasskeySignIn")).toHaveProperty("challenge")
+  })
 })
 
 test.each(OWNER_FUNCTIONS)("%s refuses an admin", async (name) => {

@@ -2,11 +2,15 @@ import { randomUUID } from "node:crypto"
 import type { SeededMember } from "../../../../dev/seed/seed-organization"
 import type { Callable } from "../../src/core/callable"
 
-/** Runs a callable in this process against the emulators. A null `caller` is signed out. */
+/**
+ * Runs a callable in this process against the emulators. A null `caller` is signed out.
+ * The default `ipAddress` is unique, so that tests do not share a rate limit.
+ */
 export function callFunction<Result>(
   callable: Callable<Result>,
   caller: Partial<SeededMember> | null,
   data: unknown,
+  ipAddress: string = randomUUID(),
 ) {
   const token = {
     orgId: caller?.orgId,
@@ -14,7 +18,8 @@ export function callFunction<Result>(
     email: caller?.email,
     email_verified: true,
   }
-  const request = { data, auth: caller ? { uid: caller.id, token } : undefined, rawRequest: {} }
+  const rawRequest = { headers: { "x-forwarded-for": ipAddress } }
+  const request = { data, auth: caller ? { uid: caller.id, token } : undefined, rawRequest }
   return callable.run(request as never)
 }
 

@@ -1,7 +1,8 @@
 import type { PasskeyOptions } from "@acrewatt/domain/accounts/sign-in-methods"
 import { omit } from "es-toolkit"
 import Joi from "joi"
-import { type Callable, defineCallable } from "../../core/callable"
+import type { Callable } from "../../core/callable"
+import { definePublicCallable } from "../public-callable"
 import {
   CHALLENGE_LIFETIME_MS,
   type RelyingParty,
@@ -12,7 +13,7 @@ import {
 export function defineBeginPasskeySignIn(
   relyingParty: RelyingParty | null,
 ): Callable<PasskeyOptions> {
-  return defineCallable(Joi.object({}), async () => {
+  return definePublicCallable(Joi.object({}), async () => {
     const { generateAuthenticationOptions } = await import("@simplewebauthn/server")
     const options = await generateAuthenticationOptions({
       rpID: requireRelyingParty(relyingParty).id,

@@ -4,7 +4,8 @@ import type {
 } from "@acrewatt/domain/accounts/sign-in-methods"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import Joi from "joi"
-import { type Callable, defineCallable } from "../../core/callable"
+import type { Callable } from "../../core/callable"
+import { definePublicCallable } from "../public-callable"
 import { getServerDocument } from "../server-collections"
 import { issueCustomToken } from "./custom-token"
 import {
@@ -27,7 +28,7 @@ const requestSchema = Joi.object<PasskeyAssertion>({
 export function defineFinishPasskeySignIn(
   relyingParty: RelyingParty | null,
 ): Callable<CustomTokenResponse> {
-  return defineCallable(requestSchema, async ({ credentialId: id, ...response }) => {
+  return definePublicCallable(requestSchema, async ({ credentialId: id, ...response }) => {
     const { id: expectedRPID, origins } = requireRelyingParty(relyingParty)
     const reference = getServerDocument("passkeys", id)
     const passkey = (await reference.get()).data()

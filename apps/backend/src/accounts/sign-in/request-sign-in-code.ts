@@ -1,7 +1,8 @@
 import type { CodeRecipient } from "@acrewatt/domain/accounts/sign-in-methods"
 import { delay } from "es-toolkit"
 import Joi from "joi"
-import { type Callable, defineCallable } from "../../core/callable"
+import type { Callable } from "../../core/callable"
+import { definePublicCallable } from "../public-callable"
 import { buildCodeMessage, type CodeDelivery, getGatewayAddress } from "./code-messages"
 import { RECIPIENT_SCHEMAS, SIGN_IN_PURPOSE } from "./code-recipient"
 import { issueCode } from "./one-time-codes"
@@ -26,7 +27,9 @@ async function sendPhoneCode(delivery: CodeDelivery, address: string): Promise<v
 }
 
 export function defineRequestSignInCode(delivery: CodeDelivery): Callable {
-  return defineCallable(Joi.object<CodeRecipient>(RECIPIENT_SCHEMAS), ({ channel, address }) =>
-    channel === "email" ? sendEmailCode(delivery, address) : sendPhoneCode(delivery, address),
+  return definePublicCallable(
+    Joi.object<CodeRecipient>(RECIPIENT_SCHEMAS),
+    ({ channel, address }) =>
+      channel === "email" ? sendEmailCode(delivery, address) : sendPhoneCode(delivery, address),
   )
 }

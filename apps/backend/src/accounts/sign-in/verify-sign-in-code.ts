@@ -2,8 +2,8 @@ import { oneTimeCodeSchema } from "@acrewatt/domain/accounts/account-fields"
 import type { CodeRecipient } from "@acrewatt/domain/accounts/sign-in-methods"
 import { getAuth } from "firebase-admin/auth"
 import Joi from "joi"
-import { defineCallable } from "../../core/callable"
 import { ignoreMissingUser } from "../auth-users"
+import { definePublicCallable } from "../public-callable"
 import { RECIPIENT_SCHEMAS, SIGN_IN_PURPOSE } from "./code-recipient"
 import { issueCustomToken } from "./custom-token"
 import { InvalidCodeError, redeemCode } from "./one-time-codes"
@@ -18,7 +18,7 @@ async function findOrCreateUserId(email: string): Promise<string> {
   return (await getAuth().createUser({ email, emailVerified: true })).uid
 }
 
-export const verifySignInCode = defineCallable(
+export const verifySignInCode = definePublicCallable(
   Joi.object<CodeRecipient & { code: string }>({ ...RECIPIENT_SCHEMAS, code: oneTimeCodeSchema }),
   async ({ channel, address, code }) => {
     await redeemCode({ purpose: SIGN_IN_PURPOSE, address }, code)
