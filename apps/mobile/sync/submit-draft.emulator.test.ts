@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
+import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { range } from "es-toolkit"
 import { expect, test } from "vitest"
 import { createDraft } from "@/lib/drafts"
@@ -7,6 +8,7 @@ import { getMediaDirectory } from "@/stores/local-paths"
 import { startProjectClient } from "@/test-support/project-client"
 import { startTestClient, waitUntil } from "@/test-support/test-client"
 import { seedParcel } from "../../../dev/seed/land/seed-parcel"
+import { seedDocuments } from "../../../dev/seed/seed-documents"
 import { createAttachment } from "./attachments"
 import { deleteDraft, submitDraft } from "./submit-draft"
 import { getUploadSummary } from "./upload-status"
@@ -96,6 +98,39 @@ test("does not revert a signed lease when an earlier form is corrected", async (
   await fileRecord(client, projectId, "lease", { ...earlierForm, correctsRecordId })
 
   expect(await listServerDocuments("parcels")).toMatchObject([{ leaseStatus: "signed" }])
+})
+
+test("sets the lease status of the parcel that a correction names instead", async () => {
+  const { client, members, scope, projectId } = await startProjectClient("landman")
+  const wrongParcelId = await addParcel(client, scope, members.landman.id)
+  const parcelId = await addParcel(client, scope, members.landman.id)
+  const answers = { leaseStatus: "Signed" }
+  const correctsRecordId = await fileRecord(client, projectId, "lease", {
+    parcelId: wrongParcelId,
+    answers,
+  })
+
+  await fileRecord(client, projectId, "lease", { parcelId, answers, correctsRecordId })
+
+  const parcel = client.workspace.view.getDocument(projectId, "parcels", parcelId)
+  expect(parcel.leaseStatus).toBe("signed")
+})
+
+test("delivers a lease form whose parcel was reassigned while its author was offline", async () => {
+  const { client, members, scope, projectId, listServerDocuments } =
+    await startProjectClient("landman")
+  const parcelId = await addParcel(client, scope, members.landman.id)
+  client.goOffline()
+  const { submit } = await saveDraft(client, projectId, "lease", {
+    parcelId,
+    answers: { leaseStatus: "Signed" },
+  })
+  await submit()
+  await seedDocuments(scope, [buildUpdate("parcels", parcelId, { createdBy: members.admin.id })])
+
+  client.goOnline()
+
+  await expect.poll(() => listServerDocuments("records")).toHaveLength(1)
 })
 
 // The file operations are: mark the draft, remove its older file, queue the lease, queue the record.

@@ -58,8 +58,9 @@ function getLeaseUpdate(
   const original = correctsRecordId
     ? view.getDocument(projectId, "records", correctsRecordId)
     : undefined
+  const appliedValues = original?.parcelId === parcelId ? original.values : {}
   const newAnswers = Object.entries(entry.values).filter(
-    ([key, value]) => value !== original?.values[key],
+    ([key, value]) => value !== appliedValues[key],
   )
   return buildLeaseUpdate({ ...entry, values: Object.fromEntries(newAnswers) })
 }
@@ -85,7 +86,8 @@ async function completeSubmission(
   if (!view.getDocument(projectId, "records", id)) {
     const leaseUpdate = template.purpose === "lease" ? getLeaseUpdate(context, entry) : null
     if (leaseUpdate) {
-      const options = { mutationId: `${draft.submissionId}-lease`, groupId: id }
+      // Not in the record's group: the record must sync even if the parcel has been reassigned.
+      const options = { mutationId: `${draft.submissionId}-lease` }
       await writer.saveTransition(updateLease, projectId, leaseUpdate, options)
     }
     const writes = buildRecordWrites(entry, template, attachments)
