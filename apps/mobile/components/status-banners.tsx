@@ -49,9 +49,13 @@ function ReadOnlyBanner({ className }: StatusBannerProps): ReactNode {
 function SyncBanner({ className }: StatusBannerProps): ReactNode {
   const navigation = useNavigation()
   const isOffline = useIsOffline()
-  const { items, notices, unreadablePaths } = useSyncQueue()
+  const { items, notices, orphanedDrafts, unreadablePaths } = useSyncQueue()
   const refusedItems = items.filter((item) => item.state.status === "refused")
-  const problemCount = refusedItems.length + notices.length + Math.min(unreadablePaths.length, 1)
+  const problemCount =
+    refusedItems.length +
+    notices.length +
+    orphanedDrafts.length +
+    Math.min(unreadablePaths.length, 1)
   const props = { className, onPress: () => navigation.navigate("SyncQueue") }
 
   if (problemCount > 0) {

@@ -1,8 +1,11 @@
 import { throttle } from "es-toolkit"
 import { useEffect, useState } from "react"
 import { useStore } from "zustand"
+import { useShallow } from "zustand/react/shallow"
+import type { Draft } from "@/stores/draft-store"
 import type { Notice } from "@/stores/notice-store"
 import { listQueueItems, type QueueItem } from "@/sync/queue-items"
+import { isProjectDeleted } from "@/sync/sync-context"
 import { usePreferences, useWorkspace } from "./use-workspace"
 
 /** A draining queue changes hundreds of times a second. */
@@ -11,6 +14,8 @@ const REFRESH_INTERVAL_MS = 200
 interface SyncQueue {
   items: QueueItem[]
   notices: Notice[]
+  /** Drafts whose project has been deleted, so that no Field tab lists them. */
+  orphanedDrafts: Draft[]
   /** Damaged files of unsent work that the user has not been told about. */
   unreadablePaths: string[]
 }
@@ -19,6 +24,12 @@ export function useSyncQueue(): SyncQueue {
   const workspace = useWorkspace()
   const { reportedPaths } = usePreferences()
   const notices = useStore(workspace.notices, (state) => state.items)
+  const orphanedDrafts = useStore(
+    workspace.drafts,
+    useShallow((state) =>
+      [...state.items.values()].filter((draft) => isProjectDeleted(workspace, draft.projectId)),
+    ),
+  )
   const [items, setItems] = useState(() => listQueueItems(workspace))
 
   useEffect(() => {
@@ -37,5 +48,5 @@ export function useSyncQueue(): SyncQueue {
     .flatMap((store) => store.getState().unreadablePaths)
     .filter((path) => !reportedPaths.includes(path))
 
-  return { items, notices: [...notices.values()], unreadablePaths }
+  return { items, notices: [...notices.values()], orphanedDrafts, unreadablePaths }
 }

@@ -5,6 +5,7 @@ import type { TemplateDefinition, TemplateField } from "@acrewatt/domain/forms/t
 import type { Project } from "@acrewatt/domain/projects/project"
 import { mapValues, omit } from "es-toolkit"
 import type { Draft } from "@/stores/draft-store"
+import { requestConfirmation } from "./confirmation"
 import { parseNumber, toNumberText } from "./parse-number"
 
 export function createDraft(
@@ -28,6 +29,15 @@ export function createDraft(
     submissionId: null,
     ...fields,
   }
+}
+
+export function confirmDraftDeletion(): Promise<boolean> {
+  return requestConfirmation({
+    title: "Delete this draft?",
+    message: "Its answers and files will be removed from this phone.",
+    confirmLabel: "Delete",
+    isDestructive: true,
+  })
 }
 
 /** Returns the values that `answers` would submit. Text that is not a number becomes NaN. */

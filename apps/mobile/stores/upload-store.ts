@@ -8,9 +8,11 @@ import type { Mutation } from "./mutation-store"
 export interface Upload
   extends
     Pick<Attachment, "id" | "kind" | "storageKey" | "fileName" | "mimeType" | "sizeBytes">,
-    Pick<Mutation, "sequence" | "projectId" | "groupId" | "label"> {
+    Pick<Mutation, "sequence" | "projectId" | "groupId" | "label" | "editedAt"> {
   /** The mutation that created the MediaItem. */
   mutationId: string
+  /** How many files that mutation added, this one included. */
+  mutationFileCount: number
   isPreviewPending: boolean
 }
 
@@ -25,7 +27,9 @@ const uploadSchema = Joi.object<Upload>({
   projectId: Joi.string(),
   groupId: Joi.string(),
   label: Joi.string(),
+  editedAt: Joi.number(),
   mutationId: Joi.string(),
+  mutationFileCount: Joi.number(),
   isPreviewPending: Joi.boolean(),
 })
 

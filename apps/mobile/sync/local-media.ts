@@ -3,9 +3,11 @@ import { getMediaDirectory } from "@/stores/local-paths"
 import type { Mutation } from "@/stores/mutation-store"
 import type { UserStores } from "@/stores/user-stores"
 
+/** Leaves out viewer links, which have no file. */
 export function listCreatedMediaIds({ writes }: Mutation): string[] {
   return writes
     .filter(({ collection, operation }) => collection === "media" && operation === "create")
+    .filter(({ fields }) => fields.storageKey !== "")
     .map((write) => write.documentId)
 }
 

@@ -3,7 +3,7 @@ import { type CollectionDocument, getScopeId } from "@acrewatt/domain/sync/colle
 import { groupBy, pick } from "es-toolkit"
 import { listInQueueOrder, type Mutation } from "@/stores/mutation-store"
 import type { Connection } from "./connection"
-import { removeMediaFiles } from "./local-media"
+import { listCreatedMediaIds, removeMediaFiles } from "./local-media"
 import { listReadyMutations } from "./push-order"
 import { sendMutation } from "./send-mutation"
 import type { SyncContext } from "./sync-context"
@@ -27,15 +27,17 @@ async function cacheDocuments(
 
 /** Queues the file of each MediaItem that `mutation` created, and drops that of each it deleted. */
 async function updateUploads(context: SyncContext, mutation: Mutation): Promise<void> {
+  const createdIds = listCreatedMediaIds(mutation)
   for (const { collection, operation, documentId, fields } of mutation.writes) {
     if (collection !== "media") continue
     const media = fields as unknown as MediaItem
-    if (operation === "create" && media.storageKey !== "") {
+    if (createdIds.includes(documentId)) {
       await context.uploads.saveItem({
         ...pick(media, ["kind", "storageKey", "fileName", "mimeType", "sizeBytes"]),
-        ...pick(mutation, ["sequence", "projectId", "groupId", "label"]),
+        ...pick(mutation, ["sequence", "projectId", "groupId", "label", "editedAt"]),
         id: documentId,
         mutationId: mutation.id,
+        mutationFileCount: createdIds.length,
         isPreviewPending: media.hasPreview,
       })
     } else if (operation === "delete") {

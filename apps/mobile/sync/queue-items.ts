@@ -3,12 +3,14 @@ import { getPlanStatus, isPlanWritable } from "@acrewatt/domain/accounts/plan"
 import { PROJECT_DELETED_MESSAGE } from "@acrewatt/domain/projects/project"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { groupBy, sortBy, sumBy, uniqBy } from "es-toolkit"
+import { dropWhile, groupBy, sortBy, sumBy, union, uniqBy } from "es-toolkit"
 import { isRemoteError } from "@/services/remote-error"
-import type { Mutation } from "@/stores/mutation-store"
+import { listInQueueOrder, type Mutation } from "@/stores/mutation-store"
 import type { Upload } from "@/stores/upload-store"
 import { listCreatedMediaIds, removeMediaFiles } from "./local-media"
 import { isProjectDeleted } from "./sync-context"
+import type { TaskRunner } from "./task-runner"
+import type { UploadProgress } from "./upload-status"
 import { isWaitingForWifi } from "./uploads"
 import type { Workspace } from "./workspace"
 
@@ -17,12 +19,10 @@ export type QueueItemState =
   | { status: "refused"; reason: string }
 
 /** One piece of the user's work, such as a record with its photos. */
-export interface QueueItem extends Pick<Mutation, "groupId" | "projectId" | "label"> {
+export interface QueueItem extends Pick<Mutation, "groupId" | "projectId" | "label" | "editedAt"> {
   state: QueueItemState
-  /** Files that have not been uploaded yet. */
-  fileCount: number
-  /** How much of the remaining files has been sent, from 0 to 1. */
-  uploadProgress: number
+  /** Null if no original is left to upload, or the build has no MediaStore. */
+  uploadProgress: UploadProgress | null
 }
 
 export function isRefusal(error: unknown): boolean {
@@ -71,6 +71,26 @@ function getItemState(
   return { status: needsWifi ? "waitingForWifi" : "waiting" }
 }
 
+function listUnsentMediaIds(mutations: Mutation[], uploads: Upload[]): string[] {
+  return union(
+    mutations.flatMap(listCreatedMediaIds),
+    uploads.map(({ id }) => id),
+  )
+}
+
+function getUploadProgress(
+  { uploadRunner }: Workspace,
+  mutations: Mutation[],
+  uploads: Upload[],
+): UploadProgress | null {
+  const unsentCount = listUnsentMediaIds(mutations, uploads).length
+  if (unsentCount === 0) return null
+  const fileCount = uploads[0]?.mutationFileCount ?? unsentCount
+  const uploadedCount = fileCount - unsentCount
+  const runningProgress = sumBy(uploads, ({ id }) => uploadRunner.getState().progress.get(id) ?? 0)
+  return { fileCount, uploadedCount, progress: (uploadedCount + runningProgress) / fileCount }
+}
+
 /** Lists the unsent work, oldest first. Without a MediaStore, originals do not count as waiting. */
 export function listQueueItems(workspace: Workspace): QueueItem[] {
   const hasMediaStore = workspace.services.mediaStore !== null
@@ -87,41 +107,42 @@ export function listQueueItems(workspace: Workspace): QueueItem[] {
     sortBy([...allUploads, ...allMutations], ["sequence"]),
     (entry) => entry.groupId,
   )
-  const { progress } = workspace.uploadRunner.getState()
 
-  return firstEntries.map(({ groupId, projectId, label }) => {
+  return firstEntries.map(({ groupId, projectId, label, editedAt }) => {
     const mutations = mutationsByGroup[groupId] ?? []
     const uploads = uploadsByGroup[groupId] ?? []
-    const sentBytes = sumBy(uploads, ({ id, sizeBytes }) => sizeBytes * (progress.get(id) ?? 0))
     return {
       groupId,
       projectId,
       label,
+      editedAt,
       state: getItemState(workspace, projectId, mutations, uploads),
-      fileCount: new Set([
-        ...uploads.map(({ id }) => id),
-        ...mutations.flatMap(listCreatedMediaIds),
-      ]).size,
-      uploadProgress:
-        sentBytes === 0 ? 0 : sentBytes / sumBy(uploads, (upload) => upload.sizeBytes),
+      uploadProgress: hasMediaStore ? getUploadProgress(workspace, mutations, uploads) : null,
     }
   })
 }
 
-/** Gives up the unsent work of one queue item, with its files. */
+/** Removes what cannot be sent of one queue item. A file that can still be uploaded is kept. */
 export async function discardQueueItem(
   workspace: Workspace,
   { groupId, projectId }: QueueItem,
 ): Promise<void> {
-  const mutations = workspace.mutations
+  const isBlocked = getBlockingReason(workspace, projectId) !== null
+  const isRefused = (runner: TaskRunner, id: string): boolean =>
+    isBlocked || isRefusal(runner.getState().failures.get(id)?.error)
+
+  // The mutations after a refused one depend on it.
+  const mutations = dropWhile(
+    listInQueueOrder(workspace.mutations).filter((mutation) => mutation.groupId === groupId),
+    ({ id }) => !isRefused(workspace.pushRunner, id),
+  )
+  const uploads = workspace.uploads
     .listItems()
-    .filter((mutation) => mutation.groupId === groupId)
-  const uploads = workspace.uploads.listItems().filter((upload) => upload.groupId === groupId)
-  for (const { id } of mutations) await workspace.mutations.removeItem(id)
+    .filter((upload) => upload.groupId === groupId && isRefused(workspace.uploadRunner, upload.id))
+
+  // Last first, because a removal starts the next mutation of the group.
+  for (const { id } of [...mutations].reverse()) await workspace.mutations.removeItem(id)
   for (const { id } of uploads) await workspace.uploads.removeItem(id)
-  const mediaIds = new Set([
-    ...uploads.map(({ id }) => id),
-    ...mutations.flatMap(listCreatedMediaIds),
-  ])
-  await removeMediaFiles(workspace.files, projectId, (mediaId) => mediaIds.has(mediaId))
+  const mediaIds = listUnsentMediaIds(mutations, uploads)
+  await removeMediaFiles(workspace.files, projectId, (mediaId) => mediaIds.includes(mediaId))
 }

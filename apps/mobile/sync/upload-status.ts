@@ -16,13 +16,16 @@ const UPLOAD_STATUSES = [
 
 export type UploadStatus = (typeof UPLOAD_STATUSES)[number]
 
-export interface UploadSummary {
-  status: UploadStatus
+export interface UploadProgress {
   fileCount: number
-  /** The files that the server has confirmed. */
   uploadedCount: number
   /** From 0 to 1. */
   progress: number
+}
+
+/** It counts a file as uploaded once the server has confirmed that. */
+export interface UploadSummary extends UploadProgress {
+  status: UploadStatus
 }
 
 function getUploadStatus(workspace: Workspace, media: MediaItem): UploadStatus {

@@ -3,7 +3,7 @@ import { getMediaDirectory } from "@/stores/local-paths"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { waitUntil } from "@/test-support/test-client"
-import { listQueueItems } from "./queue-items"
+import { discardQueueItem, listQueueItems } from "./queue-items"
 
 test("a failed upload is sent by a retry", async () => {
   const { client, projectId, listServerDocuments } = await startProjectClient("surveyor")
@@ -30,6 +30,22 @@ test("a file that has become empty is reported and not uploaded", async () => {
     .poll(() => listQueueItems(client.workspace)[0].state)
     .toEqual({ status: "refused", reason: "photo.jpg is missing or damaged on this phone." })
   expect(put).not.toHaveBeenCalled()
+})
+
+test("discarding a damaged file keeps the other unsent files of its record", async () => {
+  const { client, projectId } = await startProjectClient("surveyor")
+  const { workspace } = client
+  vi.spyOn(client.services.mediaStore, "put").mockRejectedValue(new Error("Connection reset"))
+  client.goOffline()
+  const [damagedId, intactId] = (await queueRecord(workspace, projectId, 2)).mediaIds
+  await workspace.files.writeFile(`${getMediaDirectory(projectId)}/${damagedId}.jpg`, "")
+  client.goOnline()
+  await waitUntil(() => workspace.uploadRunner.getState().failures.size === 2)
+
+  await discardQueueItem(workspace, listQueueItems(workspace)[0])
+
+  expect(workspace.uploads.listItems()).toMatchObject([{ id: intactId }])
+  expect(await workspace.files.listNames(getMediaDirectory(projectId))).toContain(`${intactId}.jpg`)
 })
 
 describe("without a MediaStore", () => {

@@ -3,6 +3,7 @@ import type { Role } from "@acrewatt/domain/accounts/user"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
+import type { Services } from "@/services/services"
 import type { SeededOrganization } from "../../../dev/seed/seed-organization"
 import { seedProject } from "../../../dev/seed/seed-project"
 import { queryDocuments, type Scope } from "../../backend/src/core/documents"
@@ -14,9 +15,10 @@ export async function openForm(
   organization: SeededOrganization,
   templateName: string,
   role: Role = "surveyor",
+  serviceOverrides: Partial<Services> = {},
 ) {
   const scope = await seedProject(organization)
-  const app = await renderApp(organization.members[role])
+  const app = await renderApp(organization.members[role], serviceOverrides)
   await openPath(`/projects/${scope.projectId}/field`)
   await screen.findByText("No field records yet")
   await pressButton("New record")

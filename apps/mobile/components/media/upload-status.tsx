@@ -18,7 +18,7 @@ import { useUploadState } from "@/hooks/use-upload-state"
 import { cn } from "@/lib/cn"
 import { formatCount } from "@/lib/format-number"
 import type { Tone } from "@/lib/tones"
-import type { UploadStatus, UploadSummary } from "@/sync/upload-status"
+import type { UploadProgress, UploadStatus } from "@/sync/upload-status"
 
 const STATUS_STYLES: Record<UploadStatus, { icon: LucideIcon; tone: Tone }> = {
   failed: { icon: CloudAlert, tone: "danger" },
@@ -30,7 +30,7 @@ const STATUS_STYLES: Record<UploadStatus, { icon: LucideIcon; tone: Tone }> = {
   uploaded: { icon: CloudCheck, tone: "success" },
 }
 
-function describeUploadedCount({ uploadedCount, fileCount }: UploadSummary): string {
+export function describeUploadedCount({ uploadedCount, fileCount }: UploadProgress): string {
   return `${uploadedCount} of ${formatCount(fileCount, "file")} uploaded`
 }
 

@@ -4,7 +4,7 @@ import { KeyboardController } from "react-native-keyboard-controller"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
+import { confirmDraftDeletion } from "@/lib/drafts"
 import { formatCount } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
@@ -54,13 +54,7 @@ export function useDraftActions(
   }
 
   async function deleteAndClose(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this draft?",
-      message: "Its answers and files will be removed from this phone.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
+    if (!(await confirmDraftDeletion())) return
     await autosave.finishWith((draft) => deleteDraft(workspace, draft))
     closeForm("Draft deleted")
   }

@@ -1,5 +1,3 @@
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
-import { compact } from "es-toolkit"
 import type { LucideIcon } from "lucide-react-native"
 import Clock from "lucide-react-native/icons/clock"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
@@ -8,6 +6,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import Wifi from "lucide-react-native/icons/wifi"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { describeUploadedCount } from "@/components/media/upload-status"
 import { Button } from "@/components/ui/button"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
@@ -18,9 +17,9 @@ import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { cn } from "@/lib/cn"
 import { requestConfirmation } from "@/lib/confirmation"
-import { formatCount } from "@/lib/format-number"
 import type { Tone } from "@/lib/tones"
 import { discardQueueItem, type QueueItem, type QueueItemState } from "@/sync/queue-items"
+import { useOriginText } from "./use-origin-text"
 
 const APPEARANCES: Record<
   QueueItemState["status"],
@@ -35,54 +34,58 @@ const APPEARANCES: Record<
 
 export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
   const workspace = useWorkspace()
+  const originText = useOriginText(item.projectId, item.editedAt)
   const retry = useAction(workspace.connection.reconnect)
   const discard = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: "Discard this work?",
-      message: `“${item.label}” exists only on this phone. Export it first if you may need it.`,
+      message: `What could not be sent of “${item.label}” will be deleted from this phone. Export it first if you may need it.`,
       confirmLabel: "Discard",
       isDestructive: true,
     })
     if (isConfirmed) await discardQueueItem(workspace, item)
   })
 
-  const { state, label, fileCount } = item
+  const { state, label, uploadProgress } = item
   const { text, icon, tone } = APPEARANCES[state.status]
-  const projectName = workspace.view.getDocument(ORG_SCOPE, "projects", item.projectId)?.name
-  const subtitle = compact([
-    projectName,
-    fileCount > 0 && `${formatCount(fileCount, "file")} to send`,
-  ]).join(" · ")
 
   return (
     <ListRow
       title={label}
-      subtitle={subtitle}
+      subtitle={originText}
       leading={<IconTile icon={icon} tone={tone} />}
       className="items-start"
     >
       <Text className={cn("text-sm font-medium", TONE_TEXT_CLASSES[tone])}>
         {state.status === "refused" ? `${text} ${state.reason}` : text}
       </Text>
-      {state.status === "sending" && fileCount > 0 && (
+      {uploadProgress && <Text variant="secondary">{describeUploadedCount(uploadProgress)}</Text>}
+      {uploadProgress && state.status === "sending" && (
         <ProgressBar
           label={`Upload of ${label}`}
-          fraction={item.uploadProgress}
+          fraction={uploadProgress.progress}
           tone="info"
           className="mt-2"
         />
       )}
       {(state.status === "refused" || state.status === "retrying") && (
-        <View className="mt-2 flex-row gap-2">
+        <View className="mt-2 flex-row flex-wrap gap-2">
           <Button
             label="Retry"
+            accessibilityLabel={`Retry: ${label}`}
             size="small"
             variant="secondary"
             onPress={retry.run}
             isLoading={retry.isPending}
           />
           {state.status === "refused" && (
-            <Button label="Discard" size="small" variant="ghost" onPress={discard.run} />
+            <Button
+              label="Discard"
+              accessibilityLabel={`Discard: ${label}`}
+              size="small"
+              variant="ghost"
+              onPress={discard.run}
+            />
           )}
         </View>
       )}

@@ -4,6 +4,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
+import { useStore } from "zustand"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -16,13 +17,14 @@ import { useSyncQueue } from "@/hooks/use-sync-queue"
 import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 import { formatCount } from "@/lib/format-number"
 import { showErrorToast } from "@/lib/toast"
-import { NoticeRow, UnreadableFilesRow } from "./notice-rows"
+import { NoticeRow, OrphanedDraftRow, UnreadableFilesRow } from "./notice-rows"
 import { QueueItemRow } from "./queue-item-row"
 
 export function SyncQueueScreen(): ReactNode {
   const navigation = useNavigation()
-  const { connection } = useWorkspace()
-  const { items, notices, unreadablePaths } = useSyncQueue()
+  const { connection, drafts } = useWorkspace()
+  const draftCount = useStore(drafts, (state) => state.items.size)
+  const { items, notices, orphanedDrafts, unreadablePaths } = useSyncQueue()
   const isOffline = useIsOffline()
   const syncNow = useAction(async () => {
     await connection.reconnect()
@@ -31,12 +33,15 @@ export function SyncQueueScreen(): ReactNode {
       showErrorToast("Still no connection. Your work is safe on this phone.")
   })
 
-  const hasNotices = notices.length + unreadablePaths.length > 0
+  const hasNotices = notices.length + orphanedDrafts.length + unreadablePaths.length > 0
   const noticePanel = (
     <Panel className="mx-4 my-2">
       {unreadablePaths.length > 0 && <UnreadableFilesRow paths={unreadablePaths} />}
       {notices.map((notice) => (
         <NoticeRow key={notice.id} notice={notice} />
+      ))}
+      {orphanedDrafts.map((draft) => (
+        <OrphanedDraftRow key={draft.id} draft={draft} />
       ))}
     </Panel>
   )
@@ -65,11 +70,15 @@ export function SyncQueueScreen(): ReactNode {
         <EmptyState
           icon={CloudCheck}
           title="Nothing is waiting"
-          message="Work that you save without a signal waits here until it has been sent."
+          message={
+            draftCount > 0
+              ? `You have ${formatCount(draftCount, "draft")} on this phone. A draft is sent once you submit it from its project's Field tab.`
+              : "Work that you save without a signal waits here until it has been sent."
+          }
         />
       )}
       <BottomBar>
-        {items.length > 0 && (
+        {items.length + draftCount > 0 && (
           <Button
             label="Export"
             icon={Share}
