@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import { AppState, Linking } from "react-native"
+import { LOCATION_TIMEOUT_MS } from "@/lib/location-tracker"
 import { answerSurvey, openForm, pickPhotos, waitForServerRecord } from "@/test-support/form-driver"
 import { nativeLocation } from "@/test-support/native-modules/expo-location"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
@@ -7,6 +8,7 @@ import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
 import { pressButton, pressControl, typeText } from "@/test-support/render-app"
 import { COUNTY_CENTER } from "../../../../dev/seed/demo-projects"
+import { seedParcel } from "../../../../dev/seed/land/seed-parcel"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 
 let organization
@@ -84,6 +86,20 @@ test("offers a manual pin when location is switched off", async () => {
   await openForm(organization, "Issue report")
 
   expect(await screen.findByText("Location is switched off")).toBeOnTheScreen()
+  expect(screen.getByLabelText("Drop a pin: Location")).toBeOnTheScreen()
+})
+
+test("offers a manual pin when the GPS search times out", async () => {
+  const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout")
+  await openForm(organization, "Issue report")
+  const [onTimeout] = setTimeoutSpy.mock.calls.findLast(
+    ([, delayMs]) => delayMs === LOCATION_TIMEOUT_MS,
+  )
+  setTimeoutSpy.mockRestore()
+
+  await act(async () => onTimeout())
+
+  expect(screen.getByText("No accurate GPS fix yet")).toBeOnTheScreen()
   expect(screen.getByLabelText("Drop a pin: Location")).toBeOnTheScreen()
 })
 
@@ -172,6 +188,36 @@ test("uploads a video and a document with the record", async () => {
   await pressButton("Submitted")
 
   expect(await screen.findByText("3 of 3 files uploaded")).toBeOnTheScreen()
+})
+
+test("marks a photo as on this phone only in a build without a MediaStore", async () => {
+  nativeLocation.fix = COUNTY_CENTER
+  await openForm(organization, "Site survey", "surveyor", { mediaStore: null })
+  await answerSurvey()
+  await pickPhotos([buildTestPhoto()])
+
+  await pressButton("Submit")
+
+  expect(await screen.findByText("On this phone only")).toBeOnTheScreen()
+})
+
+test("unlinks a correction from the parcel when its pin is moved out of that parcel", async () => {
+  nativeLocation.fix = { latitude: 41.205, longitude: -98.303 }
+  const { scope } = await openForm(organization, "Landowner visit", "landman")
+  await seedParcel(scope, { createdBy: organization.members.landman.id })
+  await screen.findByText("Parcel 14-220")
+  await pressControl("radio", "Phone")
+  await pressButton("Submit")
+  await pressButton("Submitted")
+  await pressButton("More actions")
+  await pressButton("File a correction")
+
+  await pressButton(/^GPS position/)
+  await pressButton("Drop a pin")
+  await nativeMap.moveTo({ latitude: 41.19, longitude: -98.33 })
+  await pressButton("Use this location")
+
+  expect(await screen.findByText("Choose the parcel")).toBeOnTheScreen()
 })
 
 test("starts a daily report from the previous one", async () => {

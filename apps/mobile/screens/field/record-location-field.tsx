@@ -9,17 +9,19 @@ import type { DraftForm } from "./use-draft-form"
 function useParcelLink({ draft, setValue }: DraftForm): void {
   const parcels = useDocuments(draft.projectId, "parcels")
   const { latitude, longitude } = draft.location ?? {}
-  const containingId = useMemo(() => {
-    if (latitude === undefined || longitude === undefined) return null
-    return (
-      parcels.find(({ geometry }) => isPointInArea({ latitude, longitude }, geometry))?.id ?? null
-    )
+  const containingIds = useMemo(() => {
+    if (latitude === undefined || longitude === undefined) return []
+    return parcels
+      .filter(({ geometry }) => isPointInArea({ latitude, longitude }, geometry))
+      .map(({ id }) => id)
   }, [parcels, latitude, longitude])
 
   const updateLink = useEffectEvent(() => {
-    if (!draft.isParcelChosen) setValue("parcelId", containingId)
+    // Parcels can overlap, so the linked one is kept while it contains the location.
+    const parcelId = containingIds.find((id) => id === draft.parcelId) ?? containingIds[0] ?? null
+    if (!draft.isParcelChosen && parcelId !== draft.parcelId) setValue("parcelId", parcelId)
   })
-  useEffect(() => updateLink(), [containingId])
+  useEffect(() => updateLink(), [containingIds])
 }
 
 export function RecordLocationField({

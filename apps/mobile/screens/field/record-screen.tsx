@@ -6,7 +6,8 @@ import CircleCheck from "lucide-react-native/icons/circle-check"
 import FilePen from "lucide-react-native/icons/file-pen"
 import FileText from "lucide-react-native/icons/file-text"
 import MessageSquareWarning from "lucide-react-native/icons/message-square-warning"
-import type { ReactNode } from "react"
+import Undo2 from "lucide-react-native/icons/undo-2"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { AccuracyChip } from "@/components/form/accuracy-chip"
 import { RecordStatusChip } from "@/components/form/record-status-chip"
@@ -63,11 +64,18 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
   const canSubmit = useAccess(getSubmitAction(template.purpose)).isAllowed
   const canReview = useAccess("reviewRecords").isAllowed
   const canCorrect = isAuthor && canSubmit && !correction
+  const [isChangingReview, setIsChangingReview] = useState(false)
+  const isReviewing = canReview && (record.status === "submitted" || isChangingReview)
 
   const correctAction = {
     label: "File a correction",
     icon: FilePen,
     onPress: () => navigation.navigate("FormFill", { projectId, correctsRecordId: recordId }),
+  }
+  const changeReviewAction = {
+    label: "Change the review",
+    icon: Undo2,
+    onPress: () => setIsChangingReview(true),
   }
   const reportAction = {
     label: "PDF report",
@@ -89,7 +97,14 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
         title={template.name}
         subtitle={project.name}
         trailing={
-          <MenuButton title={template.name} actions={[reportAction, canCorrect && correctAction]} />
+          <MenuButton
+            title={template.name}
+            actions={[
+              reportAction,
+              canCorrect && correctAction,
+              canReview && review && !correction && changeReviewAction,
+            ]}
+          />
         }
       />
       <ScreenScrollView>
@@ -122,8 +137,8 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
           {`Version ${template.version} of this form. A submitted record is locked: an admin reviews it, and its author can file a correction.`}
         </Text>
       </ScreenScrollView>
-      {canReview && record.status === "submitted" && <ReviewBar record={record} />}
-      {canCorrect && review?.outcome === "correction_requested" && (
+      {isReviewing && <ReviewBar record={record} onReviewed={() => setIsChangingReview(false)} />}
+      {!isReviewing && canCorrect && review?.outcome === "correction_requested" && (
         <BottomBar>
           <Button {...correctAction} className="flex-1" />
         </BottomBar>

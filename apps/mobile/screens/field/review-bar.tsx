@@ -15,8 +15,13 @@ import { playSuccessHaptic } from "@/lib/haptics"
 
 const correctionSchema = Joi.object({ comment: reviewCommentSchema })
 
-/** A reviewer's two actions on a submitted record. */
-export function ReviewBar({ record }: { record: RecordEntry }): ReactNode {
+interface ReviewBarProps {
+  record: RecordEntry
+  onReviewed: () => void
+}
+
+/** A reviewer's two actions on a record. */
+export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
   const { writer } = useWorkspace()
   const authorName = useMemberName(record.authorId)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -29,6 +34,7 @@ export function ReviewBar({ record }: { record: RecordEntry }): ReactNode {
     const input = { recordId: record.id, templateId: record.templateId, outcome, comment }
     await writer.saveTransition(reviewRecord, record.projectId, input)
     playSuccessHaptic()
+    onReviewed()
   }
 
   const accept = useAction(() => saveReview("accepted", ""))

@@ -1,6 +1,6 @@
 import { LEASE_STATUS_LABELS } from "@acrewatt/domain/land/parcel"
 import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
-import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
+import { ASSET_TYPE_LABELS, getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { sortBy } from "es-toolkit"
 import LandPlot from "lucide-react-native/icons/land-plot"
 import Wrench from "lucide-react-native/icons/wrench"
@@ -13,18 +13,22 @@ import { LinkField } from "./link-field"
 import type { DraftForm } from "./use-draft-form"
 
 export function ParcelField({ form }: { form: DraftForm }): ReactNode {
-  const { projectId, parcelId } = form.draft
+  const { projectId, parcelId, correctsRecordId } = form.draft
   const parcels = useDocuments(projectId, "parcels")
   const parcel = useDocument(projectId, "parcels", parcelId)
+  const original = useDocument(projectId, "records", correctsRecordId)
+  const originalParcel = useDocument(projectId, "parcels", original?.parcelId)
   const actor = useActor()
   const access = useAccess("updateLeases")
   const options = useMemo(
     () =>
-      sortBy(parcels, ["parcelNumber"]).map(({ id, parcelNumber, ownerRef, leaseStatus }) => ({
-        id,
-        title: `Parcel ${parcelNumber}`,
-        subtitle: [ownerRef, LEASE_STATUS_LABELS[leaseStatus]].filter(Boolean).join(" · "),
-      })),
+      sortBy(parcels, [({ parcelNumber }) => getLabelSortKey({ label: parcelNumber })]).map(
+        ({ id, parcelNumber, ownerRef, leaseStatus }) => ({
+          id,
+          title: `Parcel ${parcelNumber}`,
+          subtitle: [ownerRef, LEASE_STATUS_LABELS[leaseStatus]].filter(Boolean).join(" · "),
+        }),
+      ),
     [parcels],
   )
 
@@ -52,6 +56,13 @@ export function ParcelField({ form }: { form: DraftForm }): ReactNode {
           className="mt-2"
         />
       )}
+      {originalParcel && originalParcel.id !== parcelId && (
+        <Banner
+          tone="warning"
+          message={`This does not undo any change to parcel ${originalParcel.parcelNumber}. Check its lease status.`}
+          className="mt-2"
+        />
+      )}
     </>
   )
 }
@@ -60,7 +71,7 @@ export function AssetField({ form }: { form: DraftForm }): ReactNode {
   const assets = useDocuments(form.draft.projectId, "assets")
   const options = useMemo(
     () =>
-      sortBy(assets, ["label"]).map(({ id, label, type }) => ({
+      sortBy(assets, [getLabelSortKey]).map(({ id, label, type }) => ({
         id,
         title: label,
         subtitle: ASSET_TYPE_LABELS[type],

@@ -1,5 +1,6 @@
 import { getCorrectionAnswers } from "@acrewatt/domain/forms/copy-answers"
 import { toManualLocation } from "@acrewatt/domain/forms/field-record"
+import { isPointInArea } from "@acrewatt/geo/point-in-area"
 import { pick } from "es-toolkit"
 import { useState } from "react"
 import { useDocument, useProject } from "@/hooks/use-documents"
@@ -30,6 +31,7 @@ export function useInitialDraft(params: FormFillParams): Draft | undefined {
   const project = useProject(projectId)
   const original = useDocument(projectId, "records", correctsRecordId)
   const originalTemplate = useTemplate(original)
+  const originalParcel = useDocument(projectId, "parcels", original?.parcelId)
   const template = useActiveTemplates().find(({ templateId }) => templateId === params.templateId)
   const [resolved, setResolved] = useState<{ params: FormFillParams; draft: Draft }>()
 
@@ -41,9 +43,13 @@ export function useInitialDraft(params: FormFillParams): Draft | undefined {
 
     const identity = { id: services.createId(), authorId: userId, createdAt: clock.getTimeMs() }
     if (original && originalTemplate) {
+      const { location, parcelId } = original
+      const isLinkedByLocation =
+        location && originalParcel && isPointInArea(location, originalParcel.geometry)
       return createDraft(project, originalTemplate, {
         ...identity,
         ...pick(original, ["parcelId", "assetId", "location"]),
+        isParcelChosen: parcelId !== null && !isLinkedByLocation,
         correctsRecordId: original.id,
         answers: toDraftAnswers(getCorrectionAnswers(originalTemplate, original.values)),
       })
