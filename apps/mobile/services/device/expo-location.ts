@@ -1,6 +1,6 @@
 import * as Location from "expo-location"
 import pLimit from "p-limit"
-import { AppState } from "react-native"
+import { AppState, type NativeEventSubscription, Platform } from "react-native"
 import type { LocationListener, LocationService } from "@/services/location"
 
 const WATCH_OPTIONS: Location.LocationOptions = {
@@ -9,6 +9,13 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   distanceInterval: 0,
   // Android's dialog asks for network location, which a site without signal does not have.
   mayShowUserSettingsDialog: false,
+}
+
+/** Android's quick settings can switch location on, and opening them does not change the app state. */
+function subscribeToAppFocus(onFocus: () => void): NativeEventSubscription {
+  return Platform.OS === "android"
+    ? AppState.addEventListener("focus", onFocus)
+    : AppState.addEventListener("change", (state) => state === "active" && onFocus())
 }
 
 function watchLocation(listener: LocationListener): () => void {
@@ -45,14 +52,14 @@ function watchLocation(listener: LocationListener): () => void {
   }
 
   restartWatch(Location.requestForegroundPermissionsAsync)
-  // The permission dialog also changes the app state, so a second request here would loop.
-  const appStateSubscription = AppState.addEventListener("change", (state) => {
-    if (state === "active") restartWatch(Location.getForegroundPermissionsAsync)
-  })
+  // The permission dialog also takes the focus, so a second request here would loop.
+  const focusSubscription = subscribeToAppFocus(() =>
+    restartWatch(Location.getForegroundPermissionsAsync),
+  )
 
   return () => {
     isStopped = true
-    appStateSubscription.remove()
+    focusSubscription.remove()
     void runSerially(removeSubscription)
   }
 }
