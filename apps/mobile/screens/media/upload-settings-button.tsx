@@ -2,17 +2,10 @@ import Wifi from "lucide-react-native/icons/wifi"
 import { type ReactNode, useState } from "react"
 import { IconButton } from "@/components/ui/icon-button"
 import { Sheet } from "@/components/ui/sheet"
-import { SwitchRow } from "@/components/ui/toggle-rows"
-import { useAction } from "@/hooks/use-action"
-import { usePreferences, useWorkspace } from "@/hooks/use-workspace"
+import { VideoWifiSwitch } from "@/components/video-wifi-switch"
 
 export function UploadSettingsButton(): ReactNode {
-  const { preferences } = useWorkspace()
-  const { isVideoWifiOnly } = usePreferences()
   const [isOpen, setIsOpen] = useState(false)
-  const save = useAction((isChecked: boolean) =>
-    preferences.saveChanges({ isVideoWifiOnly: isChecked }),
-  )
 
   return (
     <>
@@ -23,12 +16,7 @@ export function UploadSettingsButton(): ReactNode {
         onClose={() => setIsOpen(false)}
         className="px-0"
       >
-        <SwitchRow
-          title="Upload video on Wi-Fi only"
-          subtitle="Photos and records still use mobile data"
-          isChecked={isVideoWifiOnly}
-          onChange={save.run}
-        />
+        <VideoWifiSwitch />
       </Sheet>
     </>
   )
