@@ -14,6 +14,7 @@ export function addFakes(services: Services): DevServices {
   const mediaStore = createFakeMediaStore({
     fileSystem: services.fileSystem,
     demoFilesUrl: getDevUrl("demoFiles"),
+    isUploadSlow: () => devSwitches.getState().areUploadsSlow,
     shouldFailUpload: async () =>
       devSwitches.getState().areUploadsFailing || !(await network.getState()).isConnected,
   })

@@ -60,6 +60,11 @@ export function DevMenu({ services }: { services: DevServices }): ReactNode {
               onChange={(isOffline) => devSwitches.setState({ isOffline })}
             />
             <SwitchRow
+              title="Uploads are slow"
+              isChecked={switches.areUploadsSlow}
+              onChange={(areUploadsSlow) => devSwitches.setState({ areUploadsSlow })}
+            />
+            <SwitchRow
               title="Uploads fail"
               isChecked={switches.areUploadsFailing}
               onChange={(areUploadsFailing) => devSwitches.setState({ areUploadsFailing })}

@@ -4,6 +4,7 @@ import type { StoreResponse } from "../fakes/fake-billing"
 
 interface DevSwitches {
   isOffline: boolean
+  areUploadsSlow: boolean
   areUploadsFailing: boolean
   storeResponse: StoreResponse
 }
@@ -11,6 +12,7 @@ interface DevSwitches {
 /** The faults that the dev menu turns on. */
 export const devSwitches = createStore<DevSwitches>(() => ({
   isOffline: false,
+  areUploadsSlow: false,
   areUploadsFailing: false,
   storeResponse: "purchased",
 }))

@@ -5,12 +5,14 @@ import type { MediaStore } from "@/services/media-store"
 
 const PROGRESS_STEPS = [0.25, 0.5, 0.75]
 const STEP_DURATION_MS = 80
+const SLOW_STEP_DURATION_MS = 3000
 
 interface FakeMediaStoreOptions {
   fileSystem: FileSystem
   /** Serves the files of the demo data by storage key. */
   demoFilesUrl: string
   shouldFailUpload: () => boolean | Promise<boolean>
+  isUploadSlow?: () => boolean
 }
 
 /** Keeps files on the device, outside any user's directory, so the test users there share them. */
@@ -18,6 +20,7 @@ export function createFakeMediaStore({
   fileSystem,
   demoFilesUrl,
   shouldFailUpload,
+  isUploadSlow,
 }: FakeMediaStoreOptions): MediaStore {
   const files = createScopedFileSystem(fileSystem, "fake-media-store")
 
@@ -29,7 +32,7 @@ export function createFakeMediaStore({
         )
       }
       for (const fraction of PROGRESS_STEPS) {
-        await delay(STEP_DURATION_MS)
+        await delay(isUploadSlow?.() ? SLOW_STEP_DURATION_MS : STEP_DURATION_MS)
         if (await shouldFailUpload()) throw new Error(`Simulated failure of the upload of ${key}`)
         onProgress(fraction)
       }
