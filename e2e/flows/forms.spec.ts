@@ -21,14 +21,6 @@ async function waitForDocument<Collection extends CollectionName>(
   return (await listDocuments())[0]!
 }
 
-async function answerSurvey(form: FormPage) {
-  await form.startRecord("Site survey")
-  await form.setGpsPosition()
-  await form.chooseAnswer("Ground condition", "Firm")
-  await form.app.getField("Access road width").pressSequentially("12,05")
-  await form.sign()
-}
-
 test(
   "delivers a survey filed offline across a restart",
   { tag: "@acceptance-04" },
@@ -40,7 +32,7 @@ test(
     await expect(app.getText("No field records yet")).toBeVisible()
 
     await app.goOffline()
-    await answerSurvey(form)
+    await form.answerSurvey()
     await form.addPhotos("Site photos", 2)
     await form.submit()
     await app.restartApp()
@@ -71,7 +63,7 @@ test(
     const form = new FormPage(app)
     await app.signIn(organization.members.surveyor)
     await form.openFieldTab()
-    await answerSurvey(form)
+    await form.answerSurvey()
 
     await app.pressButton("Submit")
 
@@ -123,7 +115,7 @@ test("keeps a portrait photo upright, with its own time, position and caption", 
   const form = new FormPage(app)
   await app.signIn(organization.members.surveyor)
   await form.openFieldTab()
-  await answerSurvey(form)
+  await form.answerSurvey()
 
   await form.pickFromLibrary("Site photos", [
     { name: "gate.jpg", mimeType: "image/jpeg", buffer: await createPortraitPhoto() },

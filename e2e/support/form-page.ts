@@ -84,6 +84,15 @@ export class FormPage {
     await this.app.pressButton("Done")
   }
 
+  /** From the Field tab. Gives every required answer of a site survey except its photos. */
+  async answerSurvey() {
+    await this.startRecord("Site survey")
+    await this.setGpsPosition()
+    await this.chooseAnswer("Ground condition", "Firm")
+    await this.app.getField("Access road width").pressSequentially("12,05")
+    await this.sign()
+  }
+
   /** Resolves once the form has closed. */
   async submit() {
     await this.app.pressButton("Submit")
