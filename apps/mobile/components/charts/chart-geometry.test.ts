@@ -21,3 +21,7 @@ test("adds no tick below zero for a slightly negative value", () => {
 test("finds the point nearest to a touch", () => {
   expect(buildGeometry([1, 2, 3]).findNearestPoint(60)).toEqual({ x: 1, value: 2 })
 })
+
+test("has no fractional tick when every value is an integer", () => {
+  expect(buildGeometry([0, 1]).ticks).toEqual([0, 1])
+})

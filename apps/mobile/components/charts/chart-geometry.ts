@@ -40,6 +40,7 @@ export function buildChartGeometry(points: readonly ChartPoint[], box: PlotBox):
   const values = points.map(({ value }) => value ?? 0)
   const minValue = Math.min(0, ...values)
   const maxValue = Math.max(0, ...values)
+  const hasFractions = !values.every(Number.isInteger)
   const xScale = scaleLinear([points[0]?.x ?? 0, points.at(-1)?.x ?? 1], [box.left, box.right])
   const [niceMin = 0, niceMax = 1] = scaleLinear()
     .domain([minValue, maxValue === minValue ? 1 : maxValue])
@@ -54,7 +55,7 @@ export function buildChartGeometry(points: readonly ChartPoint[], box: PlotBox):
   return {
     getX: xScale,
     getY: yScale,
-    ticks: yScale.ticks(TICK_COUNT),
+    ticks: yScale.ticks(TICK_COUNT).filter((tick) => hasFractions || Number.isInteger(tick)),
     linePath: line(getPointX, getPointY).defined(hasValue)(points) ?? "",
     areaPath: area(getPointX, yScale(0), getPointY).defined(hasValue)(points) ?? "",
     isolatedPoints: points.filter(

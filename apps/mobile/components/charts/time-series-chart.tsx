@@ -2,17 +2,9 @@ import { clamp } from "es-toolkit"
 import { type ReactNode, useMemo, useState } from "react"
 import { type AccessibilityActionEvent, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
-import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg"
 import { Text } from "@/components/ui/text"
-import { useThemeColors } from "@/hooks/use-theme-colors"
-import { formatNumber } from "@/lib/format-number"
-import { buildChartGeometry, type ChartGeometry, type ChartPoint } from "./chart-geometry"
-
-const AXIS_WIDTH = 40
-const PADDING = 7
-
-/** Above this many points, a thick line hides the detail. */
-const DENSE_POINT_COUNT = 100
+import { buildChartGeometry, type ChartPoint } from "./chart-geometry"
+import { AXIS_WIDTH, Plot, PLOT_PADDING, type PlotVariant } from "./plot"
 
 interface TimeSeriesChartProps {
   /** The quantity and its unit, such as "MWh a day". */
@@ -23,15 +15,17 @@ interface TimeSeriesChartProps {
   /** Returns a value with its unit, for the read-out. */
   formatValue: (value: number) => string
   height?: number
+  variant?: PlotVariant
 }
 
-/** A line with gaps. A tap or a sideways drag shows the value under the finger. */
+/** A line with gaps, or columns. A tap or a sideways drag shows the value under the finger. */
 export function TimeSeriesChart({
   title,
   points,
   formatX,
   formatValue,
   height = 150,
+  variant = "line",
 }: TimeSeriesChartProps): ReactNode {
   const [width, setWidth] = useState(0)
   const [selectedX, setSelectedX] = useState<number>()
@@ -39,9 +33,9 @@ export function TimeSeriesChart({
     () =>
       buildChartGeometry(points, {
         left: AXIS_WIDTH,
-        right: width - PADDING,
-        top: PADDING,
-        bottom: height - PADDING,
+        right: width - PLOT_PADDING,
+        top: PLOT_PADDING,
+        bottom: height - PLOT_PADDING,
       }),
     [points, width, height],
   )
@@ -105,7 +99,8 @@ export function TimeSeriesChart({
               geometry={geometry}
               width={width}
               height={height}
-              lineWidth={points.length > DENSE_POINT_COUNT ? 1.25 : 2}
+              points={points}
+              variant={variant}
               selectedPoint={selectedPoint}
             />
           )}
@@ -119,73 +114,5 @@ export function TimeSeriesChart({
         ))}
       </View>
     </View>
-  )
-}
-
-interface PlotProps {
-  geometry: ChartGeometry
-  width: number
-  height: number
-  lineWidth: number
-  selectedPoint: ChartPoint | undefined
-}
-
-function Plot({ geometry, width, height, lineWidth, selectedPoint }: PlotProps): ReactNode {
-  const colors = useThemeColors()
-  const { getX, getY } = geometry
-  return (
-    <Svg width={width} height={height}>
-      {geometry.ticks.map((tick) => (
-        <G key={tick}>
-          <Line
-            x1={AXIS_WIDTH}
-            x2={width - PADDING}
-            y1={getY(tick)}
-            y2={getY(tick)}
-            stroke={colors.border}
-          />
-          <SvgText
-            x={0}
-            y={getY(tick) + 4}
-            fill={colors.mutedForeground}
-            fontFamily="Inter_400Regular"
-            fontSize={12}
-          >
-            {formatNumber(tick, 2)}
-          </SvgText>
-        </G>
-      ))}
-      <Path d={geometry.areaPath} fill={colors.info} fillOpacity={0.14} />
-      <Path
-        d={geometry.linePath}
-        fill="none"
-        stroke={colors.info}
-        strokeWidth={lineWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      {geometry.isolatedPoints.map(({ x, value }) => (
-        <Circle key={x} cx={getX(x)} cy={getY(value ?? 0)} r={3} fill={colors.info} />
-      ))}
-      {selectedPoint && (
-        <Line
-          x1={getX(selectedPoint.x)}
-          x2={getX(selectedPoint.x)}
-          y1={PADDING}
-          y2={height - PADDING}
-          stroke={colors.mutedForeground}
-        />
-      )}
-      {typeof selectedPoint?.value === "number" && (
-        <Circle
-          cx={getX(selectedPoint.x)}
-          cy={getY(selectedPoint.value)}
-          r={5}
-          fill={colors.info}
-          stroke={colors.background}
-          strokeWidth={2}
-        />
-      )}
-    </Svg>
   )
 }

@@ -31,6 +31,7 @@ export function Chart({ project, content, onOpenLink }: ChartProps): ReactNode {
       return (
         <DailyChart
           title={content.axisTitle}
+          variant={content.variant}
           days={content.days}
           formatValue={(value) => `${formatNumber(value, 2)} ${content.unit ?? ""}`.trim()}
           height={SERIES_HEIGHT}

@@ -1,6 +1,5 @@
 import type { DashboardWidget } from "@acrewatt/domain/dashboard/widget"
 import { useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useState } from "react"
 import { AccessibilityInfo, View } from "react-native"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
@@ -94,7 +93,6 @@ export function DashboardEditor({ projectId, onDone }: DashboardEditorProps): Re
       <BottomBar>
         <Button
           label="Add widget"
-          icon={Plus}
           variant="secondary"
           onPress={() => navigation.navigate("WidgetPicker", { projectId })}
           className="flex-1"

@@ -35,8 +35,9 @@ test("lists exactly the issues that the open-issue counter counts", async () => 
   for (const status of ["closed", "open", "ready_for_review"]) {
     await seedIssue(scope, { createdBy, status, title: `Gate ${status}` })
   }
+  await screen.findByText("2")
 
-  await pressButton(/^Open issues ?2$/)
+  await pressButton("Open issues")
 
   expect(await screen.findByText("Gate open")).toBeOnTheScreen()
   expect(screen.getByText("Gate ready_for_review")).toBeOnTheScreen()

@@ -81,6 +81,7 @@ function defineSeries(answerSource: AnswerSource, statistic: Statistic): WidgetD
       }
       return {
         type: "series",
+        variant: statistic === "sum" ? "columns" : "line",
         axisTitle: compact([`${STATISTIC_LABELS[statistic]} a day`, field.unit]).join(", "),
         days: aggregateRecordsByDay(records, inputs.today, (dayRecords) =>
           computeStatistic(dayRecords, field, statistic),

@@ -92,7 +92,14 @@ export const ASSET_WIDGETS = [
         date,
         value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
       }))
-      return { type: "series", axisTitle: "MWh, assets with readings", days, unit: "MWh", link }
+      return {
+        type: "series",
+        variant: "line",
+        axisTitle: "MWh, assets with readings",
+        days,
+        unit: "MWh",
+        link,
+      }
     },
   }),
 ]

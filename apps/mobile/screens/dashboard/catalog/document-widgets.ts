@@ -37,7 +37,7 @@ export const DOCUMENT_WIDGETS = [
   defineWidget({
     kind: "counter",
     source: "documents/approved",
-    title: "Documents approved",
+    title: "Approved",
     group: GROUP,
     inputNames: ["documentEntries"],
     computeContent: ({ documentEntries }) =>
@@ -45,6 +45,7 @@ export const DOCUMENT_WIDGETS = [
         countDocuments(documentEntries, "approved"),
         documentEntries.length,
         DOCUMENT_SCHEME.getLink("approved"),
+        "document",
       ),
   }),
   defineWidget({

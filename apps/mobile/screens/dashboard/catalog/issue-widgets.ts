@@ -28,8 +28,13 @@ export const ISSUE_WIDGETS = [
     title: "Open issues",
     group: GROUP,
     inputNames: ["issues"],
-    computeContent: ({ issues }) =>
-      buildCounter(filterIssues(issues, "unclosed").length, UNCLOSED_LINK),
+    computeContent({ issues }) {
+      const reviewCount = filterIssues(issues, "ready_for_review").length
+      return {
+        ...buildCounter(filterIssues(issues, "unclosed").length, UNCLOSED_LINK),
+        caption: reviewCount > 0 ? `${formatNumber(reviewCount)} of them to review` : undefined,
+      }
+    },
   }),
   defineWidget({
     kind: "status_breakdown",
@@ -48,6 +53,7 @@ export const ISSUE_WIDGETS = [
     inputNames: ["issues", "today", "timeZone"],
     computeContent: ({ issues, today, timeZone }) => ({
       type: "series",
+      variant: "line",
       axisTitle: `${formatNumber(filterIssues(issues, "unclosed").length)} open now`,
       days: countOpenIssuesByDay(issues, today, timeZone),
       unit: "open",

@@ -64,6 +64,7 @@ export const RECORD_WIDGETS = [
       const records = listRecentRecords(recordEntries, today)
       return {
         type: "series",
+        variant: "columns",
         axisTitle: `${formatNumber(records.length)} in the last ${SERIES_DAY_COUNT} days`,
         days: aggregateRecordsByDay(records, today, (dayRecords) => dayRecords.length),
         link: { route: "WidgetRecords", kind: "timeseries", source: "records" },

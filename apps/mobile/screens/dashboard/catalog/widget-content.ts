@@ -8,7 +8,7 @@ import type { LeaseStatus } from "@acrewatt/domain/land/parcel"
 import type { MapView } from "@acrewatt/domain/maps/map-view"
 import type { AssetHealth } from "@acrewatt/domain/operation/asset"
 import type { SiteStatus } from "@acrewatt/domain/screening/candidate-site"
-import { formatNumber } from "@/lib/format-number"
+import { formatCount, formatNumber } from "@/lib/format-number"
 import type { Tone } from "@/lib/tones"
 
 /** The route of the list behind a figure, with its parameters except `projectId`. */
@@ -68,6 +68,7 @@ interface BarsContent {
 
 interface SeriesContent {
   type: "series"
+  variant: "line" | "columns"
   axisTitle: string
   days: DailyValue[]
   unit?: string
@@ -145,10 +146,12 @@ export function buildProgressCounter(
   count: number,
   totalCount: number,
   link: WidgetLink,
+  noun?: string,
 ): CounterContent {
+  if (totalCount === 0) return { type: "counter", value: "–", caption: "None yet", link }
   return {
     ...buildCounter(count, link),
-    unit: `of ${formatNumber(totalCount)}`,
-    fraction: totalCount > 0 ? count / totalCount : 0,
+    unit: `of ${noun ? formatCount(totalCount, noun) : formatNumber(totalCount)}`,
+    fraction: count / totalCount,
   }
 }
