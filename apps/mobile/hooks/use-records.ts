@@ -8,6 +8,7 @@ import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { getRecordSources, listRecordEntries } from "@/lib/record-entries"
 import type { Draft } from "@/stores/draft-store"
+import { subscribeToAll } from "@/stores/subscribe-to-all"
 import { useLoadStatus } from "./use-documents"
 import { useTemplate } from "./use-templates"
 import { useWorkspace } from "./use-workspace"
@@ -19,13 +20,9 @@ export function useRecordEntries(projectId: string): readonly RecordEntry[] {
   // Keeps the project in memory and up to date.
   useLoadStatus(projectId)
 
+  // A draft changes on every keystroke, which must not recompute the screens under its form.
   const subscribe = useCallback(
-    (listener: () => void) => {
-      // A draft changes on every keystroke, which must not recompute the screens under its form.
-      const stores = isFocused ? [view, drafts] : [view]
-      const unsubscribers = stores.map((store) => store.subscribe(listener))
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
-    },
+    (listener: () => void) => subscribeToAll(isFocused ? [view, drafts] : [view], listener),
     [view, drafts, isFocused],
   )
   const getSources = useShallow((id: string) => getRecordSources({ view, drafts }, id))

@@ -4,6 +4,7 @@ import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import type { Draft } from "@/stores/draft-store"
 import type { Notice } from "@/stores/notice-store"
+import { subscribeToAll } from "@/stores/subscribe-to-all"
 import { listQueueItems, type QueueItem } from "@/sync/queue-items"
 import { isProjectDeleted } from "@/sync/sync-context"
 import { usePreferences, useWorkspace } from "./use-workspace"
@@ -36,11 +37,11 @@ export function useSyncQueue(): SyncQueue {
     const { view, uploads, pushRunner, uploadRunner, connection } = workspace
     const refreshItems = throttle(() => setItems(listQueueItems(workspace)), REFRESH_INTERVAL_MS)
     const sources = [view, uploads, pushRunner, uploadRunner, connection]
-    const unsubscribers = sources.map((source) => source.subscribe(refreshItems))
+    const unsubscribe = subscribeToAll(sources, refreshItems)
     refreshItems()
     return () => {
       refreshItems.cancel()
-      unsubscribers.forEach((unsubscribe) => unsubscribe())
+      unsubscribe()
     }
   }, [workspace])
 

@@ -1,6 +1,7 @@
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import { useCallback, useSyncExternalStore } from "react"
 import { useShallow } from "zustand/react/shallow"
+import { subscribeToAll } from "@/stores/subscribe-to-all"
 import { getUploadSummary, type UploadStatus, type UploadSummary } from "@/sync/upload-status"
 import { useAction } from "./use-action"
 import { useMemberName } from "./use-documents"
@@ -33,10 +34,7 @@ export function useUploadState(mediaItems: readonly MediaItem[]): UploadState {
   const subscribe = useCallback(
     (listener: () => void) => {
       const { view, uploads, uploadRunner, connection, preferences } = workspace
-      const unsubscribers = [view, uploads, uploadRunner, connection, preferences].map((source) =>
-        source.subscribe(listener),
-      )
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
+      return subscribeToAll([view, uploads, uploadRunner, connection, preferences], listener)
     },
     [workspace],
   )

@@ -14,6 +14,7 @@ import { shallow } from "zustand/vanilla/shallow"
 import type { DocumentCache, DocumentsById } from "./document-cache"
 import type { ItemStore } from "./item-store"
 import { listInQueueOrder, type Mutation } from "./mutation-store"
+import { subscribeToAll } from "./subscribe-to-all"
 
 /**
  * What screens show: the cached server documents with the queued mutations applied on top. A result
@@ -130,9 +131,6 @@ export function createLocalView(
 
     getPendingMutations: (projectId, collection) => getView(projectId, collection).pendingMutations,
 
-    subscribe(listener) {
-      const unsubscribers = [cache.subscribe(listener), mutationStore.subscribe(listener)]
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
-    },
+    subscribe: (listener) => subscribeToAll([cache, mutationStore], listener),
   }
 }
