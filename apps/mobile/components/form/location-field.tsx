@@ -64,10 +64,12 @@ export function LocationField({
       {value && (
         <Panel>
           <ListRow
-            title={title ?? (value.source === "gps" ? "GPS position" : "Dropped pin")}
+            title={title ?? (value.source === "gps" ? "GPS position" : "Manual pin")}
             subtitle={formatCoordinates(value)}
             leading={<IconTile icon={MapPin} />}
-            trailing={<AccuracyChip location={value} />}
+            trailing={
+              title || value.source === "gps" ? <AccuracyChip location={value} /> : undefined
+            }
             onPress={() => setIsSheetOpen(true)}
             className="px-3"
           />

@@ -55,7 +55,7 @@ function OptionList({ noun, options, value, onChange }: OptionListProps): ReactN
       {matches.length === 0 && (
         <Text variant="secondary" className="p-4">
           {options.length === 0
-            ? `This project has no ${noun}s yet.`
+            ? `This project has no ${noun}s on this phone yet. You can save the form as a draft.`
             : `No ${noun} matches this search.`}
         </Text>
       )}

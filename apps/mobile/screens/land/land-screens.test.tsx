@@ -121,7 +121,7 @@ test("keeps my work from a project that was never downloaded after a restart in 
 
   setAirplaneMode(true)
   await app.restartApp()
-  await screen.findByText("Not synced yet")
+  await screen.findByText("Not downloaded")
   await pressButton("My work")
 
   expect(await screen.findByText("Silt fence down")).toBeOnTheScreen()

@@ -11,16 +11,21 @@ import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
 import { Chip } from "@/components/ui/chip"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { useIsPending } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { formatRelativeTime } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 
+function useLastSyncText(projectId: string, nowMs: number): string {
+  const cursor = useStore(useWorkspace().cursors, (state) => state.items.get(projectId))
+  const isPending = useIsPending(projectId, "projects", projectId)
+  if (cursor?.lastSyncedAt) return formatRelativeTime(cursor.lastSyncedAt, nowMs)
+  return cursor || isPending ? "Not synced yet" : "Not downloaded"
+}
+
 export function ProjectRow({ project, nowMs }: { project: Project; nowMs: number }): ReactNode {
   const navigation = useNavigation()
-  const lastSyncedAt = useStore(
-    useWorkspace().cursors,
-    (state) => state.items.get(project.id)?.lastSyncedAt,
-  )
+  const lastSyncText = useLastSyncText(project.id, nowMs)
 
   return (
     <Pressable
@@ -34,9 +39,7 @@ export function ProjectRow({ project, nowMs }: { project: Project; nowMs: number
           <Text variant="heading" numberOfLines={2} className="flex-1 leading-6">
             {project.name}
           </Text>
-          <Text variant="caption">
-            {lastSyncedAt ? formatRelativeTime(lastSyncedAt, nowMs) : "Not synced yet"}
-          </Text>
+          <Text variant="caption">{lastSyncText}</Text>
         </View>
         <View className="flex-row items-center gap-1.5">
           <Icon
