@@ -5,11 +5,11 @@ import { getAuth } from "firebase-admin/auth"
 import { getFirestore } from "firebase-admin/firestore"
 import Joi from "joi"
 import { type Callable, defineCallable } from "../core/callable"
-import { getCollection, queryDocuments } from "../core/documents"
+import { getCollection } from "../core/documents"
 import type { BackendDependencies } from "../dependencies"
 import { requireAccount } from "./auth-users"
 import { endOwnMembership } from "./members/end-membership"
-import { findMembership } from "./members/member-reads"
+import { countMembers, findMembership } from "./members/member-reads"
 import { REASSIGNMENT_OPTIONS } from "./members/reassign-work"
 import { getOrganizationScope } from "./organization-writes"
 import { deleteMatches, getServerDocument } from "./server-collections"
@@ -23,9 +23,8 @@ type Dependencies = Pick<BackendDependencies, "removeProjectMedia">
 async function closeOrganization({ orgId }: User): Promise<void> {
   const scope = getOrganizationScope(orgId)
   await getFirestore().runTransaction(async (transaction) => {
-    const isPresent = { field: "deletedAt", value: null }
-    const members = await queryDocuments(scope, "users", isPresent, transaction)
-    if (members.length > 1) throw new UserFacingError(OWNER_CANNOT_LEAVE_MESSAGE)
+    const memberCount = await countMembers(orgId, transaction)
+    if (memberCount > 1) throw new UserFacingError(OWNER_CANNOT_LEAVE_MESSAGE)
     const invitations = await transaction.get(getCollection(scope, "invitations"))
     for (const { ref } of invitations.docs) transaction.delete(ref)
   })

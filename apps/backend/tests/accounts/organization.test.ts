@@ -5,15 +5,16 @@ import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { findMembership } from "../../src/accounts/members/member-reads"
 import { commitMembershipChange } from "../../src/accounts/members/membership-change"
 import { getOrganizationScope, requireOrganization } from "../../src/accounts/organization-writes"
+import { setPlan } from "../../src/accounts/subscription/plan-writes"
 import { queryDocuments } from "../../src/core/documents"
 import { callAccountFunction, readClaims, readMember } from "./support"
 
-describe("createOrganization", () => {
-  function createOrganization(user: { id: string }) {
-    const request = { name: " Sandhill  Energy", displayName: "Ana Reyes" }
-    return callAccountFunction("createOrganization", user, request)
-  }
+function createOrganization(user: { id: string }) {
+  const request = { name: " Sandhill  Energy", displayName: "Ana Reyes" }
+  return callAccountFunction("createOrganization", user, request)
+}
 
+describe("createOrganization", () => {
   test("makes the caller the owner of an organisation without a plan", async () => {
     const user = await seedAccount()
 
@@ -40,6 +41,30 @@ describe("createOrganization", () => {
     const user = await seedAccount({ emailVerified: false })
 
     await expect(createOrganization(user)).rejects.toThrow("Verify your email")
+  })
+})
+
+describe("an owner with no colleagues", () => {
+  async function seedSoleOwner() {
+    const user = await seedAccount()
+    await createOrganization(user)
+    return { ...user, orgId: (await readClaims(user)).orgId }
+  }
+
+  test("deletes an organisation that never had a plan by leaving it", async () => {
+    const owner = await seedSoleOwner()
+
+    await callAccountFunction("leaveOrganization", owner)
+
+    expect(await readClaims(owner)).toEqual({})
+    await expect(requireOrganization(owner.orgId)).rejects.toThrow("No organisation")
+  })
+
+  test("cannot leave an organisation whose plan has expired", async () => {
+    const owner = await seedSoleOwner()
+    await setPlan(owner.orgId, Date.parse("2020-01-01"))
+
+    await expect(callAccountFunction("leaveOrganization", owner)).rejects.toThrow("Invite someone")
   })
 })
 

@@ -1,3 +1,4 @@
+import type { Organization } from "./organization"
 import { hasPermission } from "./permissions"
 import type { Actor } from "./user"
 
@@ -8,6 +9,18 @@ export function findMemberChangeProblem(actor: Actor, member: Actor): string | n
   if (member.role === "owner") return "The owner changes only by transferring ownership."
   if (member.id === actor.id) return "Only the owner or another admin can change your role."
   return null
+}
+
+/**
+ * Returns why the owner cannot leave, or null if they can. Their leaving deletes the organisation,
+ * so it must never have had a plan, without which it cannot hold a project.
+ */
+export function findOwnerLeavingProblem(
+  { planExpiresAt }: Organization,
+  memberCount: number,
+): string | null {
+  if (memberCount > 1) return OWNER_CANNOT_LEAVE_MESSAGE
+  return planExpiresAt === null ? null : "Invite someone and make them the owner first."
 }
 
 /** A successor must be able to edit every kind of document that they take over. */

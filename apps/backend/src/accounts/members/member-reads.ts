@@ -3,7 +3,7 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getAuth } from "firebase-admin/auth"
 import type { Transaction } from "firebase-admin/firestore"
 import { buildRefusal } from "../../core/callable"
-import { readDocument } from "../../core/documents"
+import { queryDocuments, readDocument } from "../../core/documents"
 import { ignoreMissingUser } from "../auth-users"
 import { getOrganizationScope } from "../organization-writes"
 import { getServerDocument } from "../server-collections"
@@ -15,6 +15,11 @@ async function findMember(
 ): Promise<User | undefined> {
   const member = await readDocument(getOrganizationScope(orgId), "users", userId, transaction)
   return member?.deletedAt === null ? member : undefined
+}
+
+export async function countMembers(orgId: string, transaction: Transaction): Promise<number> {
+  const filter = { field: "deletedAt", value: null }
+  return (await queryDocuments(getOrganizationScope(orgId), "users", filter, transaction)).length
 }
 
 /** Returns a present member of the actor's organisation. */

@@ -1,11 +1,9 @@
 import { organizationNameSchema } from "@acrewatt/domain/accounts/account-fields"
-import { OWNER_CANNOT_LEAVE_MESSAGE } from "@acrewatt/domain/accounts/membership"
 import type { User } from "@acrewatt/domain/accounts/user"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left"
 import Building from "lucide-react-native/icons/building"
 import Crown from "lucide-react-native/icons/crown"
-import DoorOpen from "lucide-react-native/icons/door-open"
 import { type ReactNode, useState } from "react"
 import { ConnectionNeededBanner } from "@/components/accounts/banners"
 import { MemberChoiceSheet } from "@/components/accounts/member-choice-sheet"
@@ -17,18 +15,17 @@ import { Panel } from "@/components/ui/section"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useAccess, useOrganization } from "@/hooks/use-access"
-import { useAction } from "@/hooks/use-action"
 import { useMembers } from "@/hooks/use-documents"
 import { useServices, useSession } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { showToast } from "@/lib/toast"
-import { confirmLeaving } from "./confirm-leaving"
+import { LeaveOrganizationRow } from "./leave-organization-row"
 import { SettingsRow } from "./settings-row"
 
 export function OrganizationScreen(): ReactNode {
   const { functions } = useServices()
   const session = useSession()
-  const workspace = useWorkspace()
+  const { userId } = useWorkspace()
   const organization = useOrganization()
   const members = useMembers()
   const editAccess = useAccess("editOrganization")
@@ -36,7 +33,7 @@ export function OrganizationScreen(): ReactNode {
   const [openSheet, setOpenSheet] = useState<"name" | "transfer" | null>(null)
 
   const owner = members.find((member) => member.role === "owner")
-  const colleagues = members.filter((member) => member.id !== workspace.userId)
+  const colleagues = members.filter((member) => member.id !== userId)
   const closeSheet = (): void => setOpenSheet(null)
 
   async function renameOrganization(name: string): Promise<void> {
@@ -49,13 +46,6 @@ export function OrganizationScreen(): ReactNode {
     await session.refreshUser()
     showToast(`${newOwner.displayName} is now the owner`)
   }
-
-  const leave = useAction(async () => {
-    if (!(await confirmLeaving(workspace))) return
-    await functions.call("leaveOrganization", {})
-    await session.refreshUser()
-    await session.leaveOrganization()
-  })
 
   if (!organization) return <MissingItemScreen scopeId={ORG_SCOPE} noun="organisation" />
 
@@ -86,22 +76,7 @@ export function OrganizationScreen(): ReactNode {
               onPress={() => setOpenSheet("transfer")}
             />
           )}
-          {owner?.id === workspace.userId ? (
-            <SettingsRow
-              icon={DoorOpen}
-              title="Leave organisation"
-              subtitle={OWNER_CANNOT_LEAVE_MESSAGE}
-            />
-          ) : (
-            <SettingsRow
-              icon={DoorOpen}
-              title="Leave organisation"
-              subtitle="Your open work passes to the owner"
-              isDestructive
-              onPress={leave.run}
-              isLoading={leave.isPending}
-            />
-          )}
+          <LeaveOrganizationRow organization={organization} />
         </Panel>
       </ScreenScrollView>
 
