@@ -12,7 +12,7 @@ import Users from "lucide-react-native/icons/users"
 import type { ReactNode } from "react"
 import { useStore } from "zustand"
 import { PlanStatusChip } from "@/components/accounts/plan-status-chip"
-import { describeUnsentWork } from "@/components/accounts/unsent-work"
+import { useSignOut } from "@/components/accounts/use-sign-out"
 import { Avatar } from "@/components/ui/avatar"
 import { Button } from "@/components/ui/button"
 import { Chip } from "@/components/ui/chip"
@@ -22,12 +22,10 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useOrganization, usePlanStatus } from "@/hooks/use-access"
-import { useAction } from "@/hooks/use-action"
 import { useDocument, useMembers } from "@/hooks/use-documents"
-import { useSession, useSessionState } from "@/hooks/use-services"
+import { useSessionState } from "@/hooks/use-services"
 import { useSyncQueue } from "@/hooks/use-sync-queue"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
 import { formatNumber } from "@/lib/format-number"
 import { PreferencesSection } from "./preferences-section"
 import { RemovedMemberCard } from "./removed-member-card"
@@ -35,7 +33,6 @@ import { SettingsRow } from "./settings-row"
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation()
-  const session = useSession()
   const { user } = useSessionState()
   const workspace = useWorkspace()
   const { role, isRemoved } = useStore(workspace.connection)
@@ -44,20 +41,7 @@ export function SettingsScreen(): ReactNode {
   const memberCount = useMembers().length
   const canOpenProjects = usePlanStatus() !== "none"
   const unsentCount = useSyncQueue().items.length
-
-  const signOut = useAction(async () => {
-    const unsentWork = describeUnsentWork(workspace)
-    const isConfirmed =
-      unsentWork === null ||
-      (await requestConfirmation({
-        title: "Sign out with unsent work?",
-        message: `This phone has ${unsentWork} that your team cannot see yet. Nothing is lost, but nothing is sent until you sign in on this phone again.`,
-        confirmLabel: "Sign out anyway",
-        cancelLabel: "Stay signed in",
-        isDestructive: true,
-      }))
-    if (isConfirmed) await session.signOut()
-  })
+  const signOut = useSignOut()
 
   return (
     <Screen>
@@ -133,7 +117,7 @@ export function SettingsScreen(): ReactNode {
         )}
 
         <PreferencesSection />
-        <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut.run} />
+        <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut} />
       </ScreenScrollView>
     </Screen>
   )
