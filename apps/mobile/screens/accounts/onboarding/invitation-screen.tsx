@@ -14,6 +14,7 @@ import MailX from "lucide-react-native/icons/mail-x"
 import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { useSignOut } from "@/components/accounts/use-sign-out"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { IconTile } from "@/components/ui/icon"
@@ -30,6 +31,7 @@ import { StepScreen } from "./step-screen"
 function NextStep({ email }: { email: string }): ReactNode {
   const navigation = useNavigation()
   const { user, workspace } = useSessionState()
+  const signOut = useSignOut()
 
   if (!user) {
     const signUpRoutes = [{ name: "SignIn" }, { name: "SignUp", params: { email } }] as const
@@ -42,22 +44,31 @@ function NextStep({ email }: { email: string }): ReactNode {
         <Button
           label="I already have an account"
           variant="secondary"
-          onPress={() => navigation.reset({ routes: [{ name: "SignIn" }] })}
+          onPress={() => navigation.reset({ routes: [{ name: "SignIn", params: { email } }] })}
         />
       </View>
     )
   }
   if (user.email.toLowerCase() !== email) {
     const message = `You are signed in as ${user.email}. Sign out, then use the invited address.`
-    return <Banner tone="warning" message={message} />
+    return (
+      <View className="gap-3">
+        <Banner tone="warning" message={message} />
+        <Button label="Sign out" onPress={signOut} />
+      </View>
+    )
   }
   if (workspace) {
+    // A removed member leaves by the card at the top of Settings.
+    const leavingRoute = user.membership ? "Organization" : "Settings"
     return (
-      <Banner
-        tone="warning"
-        message="You can belong to one organisation at a time. Leave yours in Settings to join this one."
-        onPress={() => navigation.navigate("Settings")}
-      />
+      <View className="gap-3">
+        <Banner
+          tone="warning"
+          message="You can belong to one organisation at a time. Leave yours to join this one."
+        />
+        <Button label="Go to my organisation" onPress={() => navigation.navigate(leavingRoute)} />
+      </View>
     )
   }
   return (

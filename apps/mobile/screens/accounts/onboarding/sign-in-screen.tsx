@@ -1,49 +1,43 @@
 import { emailSchema } from "@acrewatt/domain/accounts/account-fields"
 import { joiResolver } from "@hookform/resolvers/joi"
-import { useNavigation } from "@react-navigation/native"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Joi from "joi"
 import type { ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
 import { ErrorBanner } from "@/components/accounts/banners"
-import { EMAIL_FIELD_PROPS } from "@/components/accounts/field-props"
 import { Logo } from "@/components/logo"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
-import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
 import { useFormAction } from "@/hooks/use-form-action"
 import { useServices, useSessionState } from "@/hooks/use-services"
+import { CredentialFields, type Credentials } from "./credential-fields"
 import { OtherSignInMethods } from "./other-sign-in-methods"
-import { usePasswordField } from "./use-password-field"
-
-interface Credentials {
-  email: string
-  password: string
-}
 
 const credentialsSchema = Joi.object<Credentials>({
   email: emailSchema,
   password: Joi.string().messages({ "*": "Enter your password" }),
 })
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({
+  route,
+}: StaticScreenProps<{ email?: string } | undefined>): ReactNode {
   const navigation = useNavigation()
   const { auth } = useServices()
   const { hasExpired } = useSessionState()
-  const passwordField = usePasswordField()
-  const { control, handleSubmit, setFocus, getValues } = useForm<Credentials>({
+  const form = useForm<Credentials>({
     resolver: joiResolver(credentialsSchema),
-    defaultValues: { email: "", password: "" },
+    defaultValues: { email: route.params?.email ?? "", password: "" },
   })
 
   const signIn = useFormAction(
-    handleSubmit(({ email, password }) => auth.signInWithPassword(email, password)),
+    form.handleSubmit(({ email, password }) => auth.signInWithPassword(email, password)),
   )
 
   function continueOnScreen(screen: "SignUp" | "ResetPassword" | "CodeSignIn"): void {
-    navigation.navigate(screen, { email: getValues("email") })
+    navigation.navigate(screen, { email: form.getValues("email") })
   }
 
   return (
@@ -66,20 +60,10 @@ export function SignInScreen(): ReactNode {
             message="Sign in again to sync. Your unsent work is safe on this phone."
           />
         )}
-        <ControlledTextField
-          {...EMAIL_FIELD_PROPS}
-          control={control}
-          name="email"
-          textContentType="username"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus("password")}
-        />
-        <ControlledTextField
-          {...passwordField}
-          control={control}
-          name="password"
-          autoComplete="current-password"
-          onSubmitEditing={() => signIn.run()}
+        <CredentialFields
+          form={form}
+          passwordProps={{ autoComplete: "current-password" }}
+          onSubmit={signIn.run}
         />
         <ErrorBanner message={signIn.errorMessage} />
         <View>

@@ -11,34 +11,26 @@ import type { ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
 import { ErrorBanner } from "@/components/accounts/banners"
-import { EMAIL_FIELD_PROPS } from "@/components/accounts/field-props"
 import { Button } from "@/components/ui/button"
-import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { useFormAction } from "@/hooks/use-form-action"
 import { useServices } from "@/hooks/use-services"
 import { showErrorToast } from "@/lib/toast"
+import { CredentialFields, type Credentials } from "./credential-fields"
 import { BackToSignInButton, StepScreen } from "./step-screen"
-import { usePasswordField } from "./use-password-field"
 
-interface NewAccount {
-  email: string
-  password: string
-}
-
-const accountSchema = Joi.object<NewAccount>({ email: emailSchema, password: newPasswordSchema })
+const accountSchema = Joi.object<Credentials>({ email: emailSchema, password: newPasswordSchema })
 
 export function SignUpScreen({
   route,
 }: StaticScreenProps<{ email?: string } | undefined>): ReactNode {
   const { auth } = useServices()
-  const passwordField = usePasswordField()
-  const { control, handleSubmit, setFocus } = useForm<NewAccount>({
+  const form = useForm<Credentials>({
     resolver: joiResolver(accountSchema),
     defaultValues: { email: route.params?.email ?? "", password: "" },
   })
 
   const signUp = useFormAction(
-    handleSubmit(async ({ email, password }) => {
+    form.handleSubmit(async ({ email, password }) => {
       await auth.signUp(email, password)
       // This screen has closed by now, so a failure is a toast.
       await auth
@@ -55,21 +47,13 @@ export function SignUpScreen({
       leading={<BackToSignInButton />}
     >
       <View className="gap-4">
-        <ControlledTextField
-          {...EMAIL_FIELD_PROPS}
-          control={control}
-          name="email"
-          textContentType="username"
-          enterKeyHint="next"
-          onSubmitEditing={() => setFocus("password")}
-        />
-        <ControlledTextField
-          {...passwordField}
-          control={control}
-          name="password"
-          placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-          autoComplete="new-password"
-          onSubmitEditing={() => signUp.run()}
+        <CredentialFields
+          form={form}
+          passwordProps={{
+            autoComplete: "new-password",
+            placeholder: `At least ${MIN_PASSWORD_LENGTH} characters`,
+          }}
+          onSubmit={signUp.run}
         />
         <ErrorBanner message={signUp.errorMessage} />
         <Button label="Create account" onPress={signUp.run} isLoading={signUp.isPending} />
