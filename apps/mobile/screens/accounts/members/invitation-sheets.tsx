@@ -5,7 +5,7 @@ import {
 } from "@acrewatt/domain/accounts/invitation"
 import Ban from "lucide-react-native/icons/ban"
 import Send from "lucide-react-native/icons/send"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { Button } from "@/components/ui/button"
@@ -17,9 +17,12 @@ import { useServices } from "@/hooks/use-services"
 import { requestConfirmation } from "@/lib/confirmation"
 import { showToast } from "@/lib/toast"
 
-interface InvitationSentSheetProps {
+export interface SentInvitation {
   email: string
   code: string
+}
+
+interface InvitationSentSheetProps extends SentInvitation {
   onClose: () => void
 }
 
@@ -61,10 +64,11 @@ export function InvitationActionSheet({
   const { functions } = useServices()
   const inviteAccess = useAccess("manageMembers")
   const revokeAccess = useAccess("removeMembers")
+  const [sentInvitation, setSentInvitation] = useState<SentInvitation>()
 
   const resend = useAction(async ({ email, role }: Invitation) => {
-    await functions.call("inviteMember", { email, role })
-    showToast(`Invitation sent to ${email}`)
+    const { code } = await functions.call<{ code: string }>("inviteMember", { email, role })
+    setSentInvitation({ email, code })
     onChange()
   })
   const revoke = useAction(async ({ id, email }: Invitation) => {
@@ -76,9 +80,13 @@ export function InvitationActionSheet({
     })
     if (!isConfirmed) return
     await functions.call("revokeInvitation", { invitationId: id })
+    showToast("Invitation withdrawn")
     onChange()
   })
 
+  if (sentInvitation) {
+    return <InvitationSentSheet {...sentInvitation} onClose={() => setSentInvitation(undefined)} />
+  }
   if (!invitation) return null
   return (
     <ActionSheet

@@ -18,7 +18,7 @@ import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useServices } from "@/hooks/use-services"
 import { playSuccessHaptic } from "@/lib/haptics"
-import { InvitationSentSheet } from "./invitation-sheets"
+import { InvitationSentSheet, type SentInvitation } from "./invitation-sheets"
 import { RolePicker } from "./role-picker"
 
 const inviteeSchema = Joi.object<Invitee>({ email: emailSchema, role: assignableRoleSchema })
@@ -27,7 +27,7 @@ export function InviteMemberScreen(): ReactNode {
   const navigation = useNavigation()
   const { functions } = useServices()
   const access = useAccess("manageMembers")
-  const [sentInvitation, setSentInvitation] = useState<{ email: string; code: string }>()
+  const [sentInvitation, setSentInvitation] = useState<SentInvitation>()
   const { control, handleSubmit, setError, formState } = useForm<Invitee>({
     resolver: joiResolver(inviteeSchema),
     defaultValues: { email: "", role: "landman" },
