@@ -22,7 +22,6 @@ import { Text } from "@/components/ui/text"
 import { useAction } from "@/hooks/use-action"
 import { useAsyncValue } from "@/hooks/use-async-value"
 import { useDocuments } from "@/hooks/use-documents"
-import { useServices } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import { formatBytes } from "@/lib/format-number"
@@ -35,7 +34,7 @@ interface StorageRowProps {
 
 function StorageRow({ storage, onClear }: StorageRowProps): ReactNode {
   const navigation = useNavigation()
-  const { project, sizeBytes, isClearable, hasLocalOnlyWork } = storage
+  const { project, sizeBytes, isClearable, hasUnsentWork } = storage
   const action = isClearable
     ? { label: "Clear", onPress: () => onClear(project) }
     : {
@@ -57,21 +56,17 @@ function StorageRow({ storage, onClear }: StorageRowProps): ReactNode {
         />
       }
     >
-      {hasLocalOnlyWork && <Chip tone="warning" label="Has unsent work" className="self-start" />}
+      {hasUnsentWork && <Chip tone="warning" label="Has unsent work" className="self-start" />}
     </ListRow>
   )
 }
 
 export function OfflineStorageScreen(): ReactNode {
   const workspace = useWorkspace()
-  const { offlineMaps } = useServices().map
   const projects = useDocuments(ORG_SCOPE, "projects")
   const isFocused = useIsFocused()
   const storage = useAsyncValue(
-    () =>
-      Promise.all(
-        projects.map((project) => measureProjectStorage(workspace, offlineMaps, project)),
-      ),
+    () => Promise.all(projects.map((project) => measureProjectStorage(workspace, project))),
     `${isFocused}/${projects.length}`,
   )
 

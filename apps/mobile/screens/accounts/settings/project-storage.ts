@@ -1,7 +1,7 @@
 import type { Project } from "@acrewatt/domain/projects/project"
-import type { OfflineMaps } from "@/services/map-services"
 import { getCacheDirectory, getScopeDirectory } from "@/stores/local-paths"
-import type { UserStores } from "@/stores/user-stores"
+import { listQueueItems } from "@/sync/queue-items"
+import type { Workspace } from "@/sync/workspace"
 
 export interface ProjectStorage {
   project: Project
@@ -9,23 +9,22 @@ export interface ProjectStorage {
   sizeBytes: number
   /** Whether the phone holds anything that can be downloaded again. */
   isClearable: boolean
-  hasLocalOnlyWork: boolean
+  hasUnsentWork: boolean
 }
 
 export async function measureProjectStorage(
-  { files, drafts, mutations, uploads }: UserStores,
-  offlineMaps: OfflineMaps | null,
+  workspace: Workspace,
   project: Project,
 ): Promise<ProjectStorage> {
+  const { files, drafts, services } = workspace
   const scopeBytes = (await files.getSizeBytes(getScopeDirectory(project.id))) ?? 0
   const cacheBytes = (await files.getSizeBytes(getCacheDirectory(project.id))) ?? 0
-  const tileBytes = (await offlineMaps?.getStatus(project.id))?.sizeBytes ?? 0
+  const tileBytes = (await services.map.offlineMaps?.getStatus(project.id))?.sizeBytes ?? 0
+  const unsentItems = [...drafts.listItems(), ...listQueueItems(workspace)]
   return {
     project,
     sizeBytes: scopeBytes + tileBytes,
     isClearable: cacheBytes + tileBytes > 0,
-    hasLocalOnlyWork: [drafts, mutations, uploads].some((store) =>
-      store.listItems().some((item) => item.projectId === project.id),
-    ),
+    hasUnsentWork: unsentItems.some(({ projectId }) => projectId === project.id),
   }
 }
