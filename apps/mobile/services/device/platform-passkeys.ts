@@ -8,12 +8,23 @@ type CreationOptions = Parameters<typeof NativePasskeys.create>[0]
 /** How iOS ("User cancelled"), Android ("UserCancelled") and browsers report a closed prompt. */
 const CANCELLATION_PATTERN = /user ?cancelled|NotAllowedError/i
 
+const KNOWN_ERRORS = [
+  { pattern: /InvalidStateError/, message: "This device already has a passkey for your account." },
+  {
+    pattern: /NoCredentials/,
+    message: "This device has no passkey. Sign in another way, then add one in your profile.",
+  },
+  {
+    pattern: /Biometrics must be enabled/,
+    message: "Set up Face ID or Touch ID to use a passkey.",
+  },
+]
+
 function handlePromptError(error: unknown): null {
   if (CANCELLATION_PATTERN.test(String(error))) return null
-  if (String(error).includes("InvalidStateError")) {
-    throw new UserFacingError("This device already has a passkey for your account.")
-  }
-  const message = "A passkey could not be used on this device. Try again, or use another method."
+  const message =
+    KNOWN_ERRORS.find(({ pattern }) => pattern.test(String(error)))?.message ??
+    "A passkey could not be used on this device. Try again, or use another method."
   throw new UserFacingError(message, { cause: error })
 }
 
