@@ -10,7 +10,7 @@ export interface QueuedWrite extends DocumentWrite {
   baseMutationId: string | null
 }
 
-/** One change that waits for the server. It is applied as a whole and never edited. */
+/** One change that waits for the server. It is applied as a whole. */
 export interface Mutation {
   id: string
   /** The position in the queue. */
@@ -23,7 +23,7 @@ export interface Mutation {
   /** Sent as direct writes if `call` is null. Otherwise the call's expected result, for display. */
   writes: QueuedWrite[]
   call: { name: string; input: object } | null
-  /** The edit time by the clock offset known then. */
+  /** The edit time by the clock offset known then. An impossible one is corrected before sending. */
   editedAt: number
   /** The edit time by the device clock. */
   deviceTimeMs: number

@@ -11,6 +11,7 @@ import { createTaskRunner, type TaskRunner } from "./task-runner"
 import { runWithTimeout } from "./timeout"
 
 const PUSH_CONCURRENCY = 12
+const MIN_BYTES_PER_SECOND = 8000
 
 async function cacheDocuments(
   context: SyncContext,
@@ -25,41 +26,42 @@ async function cacheDocuments(
   }
 }
 
-/** Queues the file of each MediaItem that `mutation` created, and drops that of each it deleted. */
-async function updateUploads(context: SyncContext, mutation: Mutation): Promise<void> {
+/** Queues the file of each MediaItem that `mutation` created. */
+async function queueUploads({ uploads }: SyncContext, mutation: Mutation): Promise<void> {
   const createdIds = listCreatedMediaIds(mutation)
-  for (const { collection, operation, documentId, fields } of mutation.writes) {
-    if (collection !== "media") continue
+  for (const { collection, documentId, fields } of mutation.writes) {
+    if (collection !== "media" || !createdIds.includes(documentId)) continue
     const media = fields as unknown as MediaItem
-    if (createdIds.includes(documentId)) {
-      await context.uploads.saveItem({
-        ...pick(media, ["kind", "storageKey", "fileName", "mimeType", "sizeBytes"]),
-        ...pick(mutation, ["sequence", "projectId", "groupId", "label", "editedAt"]),
-        id: documentId,
-        mutationId: mutation.id,
-        mutationFileCount: createdIds.length,
-        isPreviewPending: media.hasPreview,
-      })
-    } else if (operation === "delete") {
-      await context.uploads.removeItem(documentId)
-      await removeMediaFiles(context.files, mutation.projectId, (mediaId) => mediaId === documentId)
+    await uploads.saveItem({
+      ...pick(media, ["kind", "storageKey", "fileName", "mimeType", "sizeBytes"]),
+      ...pick(mutation, ["sequence", "projectId", "groupId", "label", "editedAt"]),
+      id: documentId,
+      mutationId: mutation.id,
+      mutationFileCount: createdIds.length,
+      isPreviewPending: media.hasPreview,
+    })
+  }
+}
+
+/** Follows the server's tombstones, because a queued deletion can be superseded. */
+async function removeDeletedMedia(
+  { services: { mediaStore }, uploads, files, requestTimeoutMs }: SyncContext,
+  documents: CollectionDocument[],
+): Promise<void> {
+  for (const { collection, document } of documents) {
+    if (collection !== "media" || document.deletedAt === null) continue
+    const { id, projectId, storageKey } = document as MediaItem
+    await uploads.removeItem(id)
+    await removeMediaFiles(files, projectId, (mediaId) => mediaId === id)
+    if (mediaStore && storageKey !== "") {
+      await runWithTimeout(() => mediaStore.remove(storageKey), requestTimeoutMs)
     }
   }
 }
 
-/** Removes the stored original of each deleted MediaItem among `documents`. */
-async function removeStoredOriginals(
-  context: SyncContext,
-  documents: CollectionDocument[],
-): Promise<void> {
-  const { mediaStore } = context.services
-  if (!mediaStore) return
-  for (const { collection, document } of documents) {
-    const { deletedAt, storageKey } = document as MediaItem
-    if (collection === "media" && deletedAt !== null && storageKey !== "") {
-      await runWithTimeout(() => mediaStore.remove(storageKey), context.requestTimeoutMs)
-    }
-  }
+/** A request reports no progress, so a large one is given the time that a weak link needs. */
+function getTransferTimeMs(mutation: Mutation): number {
+  return (JSON.stringify(mutation.call ?? mutation.writes).length / MIN_BYTES_PER_SECOND) * 1000
 }
 
 /** Sends the queued mutations. One leaves the queue only after all its local effects are saved. */
@@ -68,11 +70,11 @@ export function startPush(context: SyncContext, connection: Connection): TaskRun
     await connection.ensureCalibrated()
     const { outcome, documents } = await runWithTimeout(
       () => sendMutation(context, mutation),
-      context.requestTimeoutMs,
+      context.requestTimeoutMs + getTransferTimeMs(mutation),
     )
     await cacheDocuments(context, mutation, documents)
-    await updateUploads(context, mutation)
-    await removeStoredOriginals(context, documents)
+    await queueUploads(context, mutation)
+    await removeDeletedMedia(context, documents)
     if (outcome !== "applied") {
       await context.notices.saveItem({
         ...pick(mutation, ["id", "projectId", "label", "editedAt"]),

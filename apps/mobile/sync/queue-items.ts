@@ -7,7 +7,9 @@ import { dropWhile, groupBy, sortBy, sumBy, union, uniqBy } from "es-toolkit"
 import { isRemoteError } from "@/services/remote-error"
 import { listInQueueOrder, type Mutation } from "@/stores/mutation-store"
 import type { Upload } from "@/stores/upload-store"
+import { StorageError } from "@/stores/versioned-file"
 import { listCreatedMediaIds, removeMediaFiles } from "./local-media"
+import { listReadyMutations } from "./push-order"
 import { isProjectDeleted } from "./sync-context"
 import type { TaskRunner } from "./task-runner"
 import type { UploadProgress } from "./upload-status"
@@ -15,7 +17,15 @@ import { isWaitingForWifi } from "./uploads"
 import type { Workspace } from "./workspace"
 
 export type QueueItemState =
-  | { status: "waiting" | "waitingForWifi" | "sending" | "retrying" }
+  | {
+      status:
+        | "waiting"
+        | "waitingForWifi"
+        | "waitingForStorage"
+        | "blocked"
+        | "sending"
+        | "retrying"
+    }
   | { status: "refused"; reason: string }
 
 /** One piece of the user's work, such as a record with its photos. */
@@ -25,7 +35,9 @@ export interface QueueItem extends Pick<Mutation, "groupId" | "projectId" | "lab
   uploadProgress: UploadProgress | null
 }
 
+/** Refused work can be discarded. Full storage is no refusal: the work is sent once there is room. */
 export function isRefusal(error: unknown): boolean {
+  if (error instanceof StorageError) return false
   return error instanceof UserFacingError || isRemoteError(error, "refused")
 }
 
@@ -43,11 +55,20 @@ function getBlockingReason(
   return null
 }
 
+/** Returns true if each queued mutation has been refused, or depends on one that has. */
+function isQueueBlocked({ mutations, pushRunner }: Workspace): boolean {
+  const { failures } = pushRunner.getState()
+  if (failures.size === 0) return false
+  const readyMutations = [...listReadyMutations(listInQueueOrder(mutations))]
+  return readyMutations.every(({ id }) => isRefusal(failures.get(id)?.error))
+}
+
 function getItemState(
   workspace: Workspace,
   projectId: string,
   mutations: Mutation[],
   uploads: Upload[],
+  isBlocked: boolean,
 ): QueueItemState {
   const blockingReason = getBlockingReason(workspace, projectId)
   if (blockingReason) return { status: "refused", reason: blockingReason }
@@ -62,9 +83,12 @@ function getItemState(
   if (refusal)
     return { status: "refused", reason: "You no longer have permission to make this change." }
 
+  if (isBlocked && mutations.length > 0) return { status: "blocked" }
+
   const { status, isCellular } = workspace.connection.getState()
   if (status !== "online") return { status: "waiting" }
   if (tasks.some(({ id, runner }) => runner.progress.has(id))) return { status: "sending" }
+  if (errors.some((error) => error instanceof StorageError)) return { status: "waitingForStorage" }
   if (errors.length > 0) return { status: "retrying" }
   const { isVideoWifiOnly } = workspace.preferences.getState()
   const needsWifi = uploads.some((upload) => isWaitingForWifi(upload, isVideoWifiOnly, isCellular))
@@ -107,6 +131,7 @@ export function listQueueItems(workspace: Workspace): QueueItem[] {
     sortBy([...allUploads, ...allMutations], ["sequence"]),
     (entry) => entry.groupId,
   )
+  const isBlocked = isQueueBlocked(workspace)
 
   return firstEntries.map(({ groupId, projectId, label, editedAt }) => {
     const mutations = mutationsByGroup[groupId] ?? []
@@ -116,7 +141,7 @@ export function listQueueItems(workspace: Workspace): QueueItem[] {
       projectId,
       label,
       editedAt,
-      state: getItemState(workspace, projectId, mutations, uploads),
+      state: getItemState(workspace, projectId, mutations, uploads, isBlocked),
       uploadProgress: hasMediaStore ? getUploadProgress(workspace, mutations, uploads) : null,
     }
   })

@@ -18,7 +18,7 @@ interface WritePlan extends TransitionResponse {
   writes: RemoteWrite[]
 }
 
-type DirectWrites = Pick<Mutation, "projectId" | "writes" | "editedAt">
+type DirectWrites = Pick<Mutation, "projectId" | "writes">
 
 /** Returns the outcome of `write` if `stored` already decides it, or null if it must be sent. */
 function getSettledOutcome(
@@ -29,6 +29,8 @@ function getSettledOutcome(
   // Ids are unique to one create, so an existing document means that an acknowledgement was lost.
   if (write.operation === "create" || stored.mutationId === mutationId) return "applied"
   if (stored.deletedAt !== null) return write.operation === "delete" ? "applied" : "deleted"
+  // Only the phone that has the file reports its upload, so no other edit can supersede that.
+  if (write.fields.uploadState === "done") return null
   const hasConflict = stored.mutationId !== write.baseMutationId
   return hasConflict && stored.updatedAt > editedAt ? "superseded" : null
 }
@@ -36,7 +38,7 @@ function getSettledOutcome(
 /** Sends the writes of a document's owner. Sending them again has no further effect. */
 export async function sendDirectWrites(
   { services: { database }, orgId }: SyncContext,
-  { projectId, writes, editedAt: queuedAt }: DirectWrites,
+  { projectId, writes }: DirectWrites,
   stamp: WriteStamp,
 ): Promise<TransitionResponse> {
   const getPath = (write: QueuedWrite): string =>
@@ -65,9 +67,9 @@ export async function sendDirectWrites(
     return plan
   }
 
-  // New documents need no read: the rules refuse a repeat with the same `updatedAt`, and the
-  // transaction then recognises it. A corrected time can differ between attempts.
-  if (stamp.editedAt === queuedAt && writes.every((write) => write.operation === "create")) {
+  // New documents need no read: the rules refuse a repeat whose `updatedAt` is not later, and the
+  // transaction then recognises it.
+  if (writes.every((write) => write.operation === "create")) {
     try {
       const plan = buildPlan([])
       await database.commitBatch(plan.writes)
@@ -79,11 +81,23 @@ export async function sendDirectWrites(
   return database.runTransaction(writes.map(getPath), buildPlan)
 }
 
-export function sendMutation(
+/** A corrected time is saved first, since a retry with a later one would overwrite newer edits. */
+async function resolveEditTime(
+  { clock, mutations }: SyncContext,
+  mutation: Mutation,
+): Promise<number> {
+  const editedAt = clock.correctEditTime(mutation)
+  if (editedAt !== mutation.editedAt && mutations.getItem(mutation.id)) {
+    await mutations.saveItem({ ...mutation, editedAt })
+  }
+  return editedAt
+}
+
+export async function sendMutation(
   context: SyncContext,
   mutation: Mutation,
 ): Promise<TransitionResponse> {
-  const stamp = { mutationId: mutation.id, editedAt: context.clock.correctEditTime(mutation) }
+  const stamp = { mutationId: mutation.id, editedAt: await resolveEditTime(context, mutation) }
   if (!mutation.call) return sendDirectWrites(context, mutation, stamp)
 
   const { name, input } = mutation.call

@@ -47,6 +47,17 @@ describe.each([
   })
 })
 
+test("keeps the time of an edit when the clock is put back an hour after it", async () => {
+  const { clock, device } = await openClockAt(SERVER_TIME_MS)
+  await clock.calibrate(SERVER_TIME_MS)
+  const editTimes = clock.getEditTimes()
+
+  device.timeMs = SERVER_TIME_MS + 4 * HOUR_MS
+  await clock.calibrate(SERVER_TIME_MS + 5 * HOUR_MS)
+
+  expect(clock.correctEditTime(editTimes)).toBe(SERVER_TIME_MS)
+})
+
 test("does not mistake network delay for a wrong clock", async () => {
   const { clock } = await openClockAt(SERVER_TIME_MS)
 

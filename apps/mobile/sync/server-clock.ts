@@ -5,6 +5,8 @@ import { openValueStore } from "@/stores/value-store"
 
 /** A measured offset includes network delay, so a difference below this one is noise. */
 const OFFSET_TOLERANCE_MS = 30_000
+/** Precedes the first release, so it is a lower bound of the time until the first calibration. */
+const MIN_SERVER_TIME_MS = Date.UTC(2025, 0, 1)
 
 interface Calibration {
   /** Server time minus device time. */
@@ -23,7 +25,10 @@ export interface ServerClock {
   /** Returns the device time corrected by the last known offset. Use it in place of `Date.now`. */
   getTimeMs: () => number
   getEditTimes: () => EditTimes
-  /** Returns when an edit was made, by the current offset. */
+  /**
+   * Returns the first possible one of: the edit time by the offset known then, by the current offset
+   * (the clock was set before the edit), and the current time (it was set before and after).
+   */
   correctEditTime: (times: EditTimes) => number
   calibrate: (serverTimeMs: number) => Promise<void>
   /** False before the first calibration of this run, and after the device clock has been set. */
@@ -36,7 +41,7 @@ export async function openServerClock(
 ): Promise<ServerClock> {
   const saved = await openValueStore(files, "clock", calibrationSchema, {
     offsetMs: 0,
-    serverTimeMs: 0,
+    serverTimeMs: MIN_SERVER_TIME_MS,
   })
   let calibration = saved.getState()
   let calibratedOriginMs: number | undefined
@@ -56,11 +61,11 @@ export async function openServerClock(
       notBeforeMs: calibration.serverTimeMs,
     }),
 
-    correctEditTime({ deviceTimeMs, notBeforeMs }) {
-      const editedAt = deviceTimeMs + calibration.offsetMs
-      // An impossible time means that the clock was set after the edit. Its arrival time is used.
-      const isPossible = editedAt >= notBeforeMs - OFFSET_TOLERANCE_MS && editedAt <= getTimeMs()
-      return isPossible ? editedAt : getTimeMs()
+    correctEditTime({ editedAt, deviceTimeMs, notBeforeMs }) {
+      const nowMs = getTimeMs()
+      const isPossible = (timeMs: number): boolean =>
+        timeMs >= notBeforeMs - OFFSET_TOLERANCE_MS && timeMs <= nowMs
+      return [editedAt, deviceTimeMs + calibration.offsetMs].find(isPossible) ?? nowMs
     },
 
     async calibrate(serverTimeMs) {

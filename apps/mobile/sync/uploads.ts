@@ -45,8 +45,7 @@ export function startUploads(
     })
     const writes = [{ ...write, baseMutationId: null }]
     await runWithTimeout(
-      () =>
-        sendDirectWrites(context, { projectId, writes, editedAt }, { mutationId: id, editedAt }),
+      () => sendDirectWrites(context, { projectId, writes }, { mutationId: id, editedAt }),
       requestTimeoutMs,
     )
   }

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native"
 import Clock from "lucide-react-native/icons/clock"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import HardDrive from "lucide-react-native/icons/hard-drive"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import Wifi from "lucide-react-native/icons/wifi"
 import type { ReactNode } from "react"
@@ -27,6 +28,16 @@ const APPEARANCES: Record<
 > = {
   waiting: { text: "Waiting to sync", icon: Clock, tone: "warning" },
   waitingForWifi: { text: "Waiting for Wi-Fi", icon: Wifi, tone: "warning" },
+  waitingForStorage: {
+    text: "This phone is full. Free some storage to finish.",
+    icon: HardDrive,
+    tone: "danger",
+  },
+  blocked: {
+    text: "Waiting for an earlier change that was not sent",
+    icon: Clock,
+    tone: "warning",
+  },
   sending: { text: "Sending", icon: CloudUpload, tone: "info" },
   retrying: { text: "Sending failed. It will be tried again.", icon: RefreshCw, tone: "warning" },
   refused: { text: "Not sent.", icon: CloudAlert, tone: "danger" },
