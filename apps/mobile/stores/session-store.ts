@@ -9,6 +9,8 @@ export interface SavedSession {
   user: AuthUser | null
   /** By user id. A removed member's entry stays, so that their unsent work can still be exported. */
   lastMemberships: Record<string, Membership>
+  /** True until Auth has removed its own copy of the user who signed out. */
+  isSigningOut: boolean
 }
 
 const membershipSchema = Joi.object<Membership>({ orgId: Joi.string(), role: Joi.valid(...ROLES) })
@@ -21,8 +23,13 @@ const sessionSchema = Joi.object<SavedSession>({
     membership: membershipSchema.allow(null),
   }).allow(null),
   lastMemberships: Joi.object().pattern(Joi.string(), membershipSchema),
+  isSigningOut: Joi.boolean(),
 })
 
 export function openSessionStore(files: FileSystem): Promise<ValueStore<SavedSession>> {
-  return openValueStore(files, "session", sessionSchema, { user: null, lastMemberships: {} })
+  return openValueStore(files, "session", sessionSchema, {
+    user: null,
+    lastMemberships: {},
+    isSigningOut: false,
+  })
 }

@@ -17,6 +17,35 @@ test("opens on cached data while Auth is stalled", async () => {
   expect(client.workspace.view.listDocuments(ORG_SCOPE, "projects")).toHaveLength(1)
 })
 
+describe("after a sign-out while Auth is stalled", () => {
+  async function startStalledSignOut() {
+    const { client } = await startProjectClient("surveyor")
+    vi.spyOn(client.services.auth, "signOut").mockReturnValue(new Promise(() => {}))
+    void client.session.signOut()
+    await waitUntil(() => client.session.getState().user === null)
+    return client
+  }
+
+  test("the user whom Auth restores stays signed out", async () => {
+    const client = await startStalledSignOut()
+
+    await client.restartApp()
+    await client.session.refreshUser()
+
+    expect(client.session.getState().user).toBeNull()
+  })
+
+  test("the next start ends the session in Auth", async () => {
+    const client = await startStalledSignOut()
+    vi.mocked(client.services.auth.signOut).mockReset()
+
+    await client.restartApp()
+    await vi.waitFor(() => expect(client.services.auth.signOut).toHaveResolved())
+
+    await expect(client.services.auth.refreshUser()).rejects.toThrow("currentUser is null")
+  })
+})
+
 test("keeps the queue when Auth ends the session, and sends it after the next sign-in", async () => {
   const { client, members, projectId, listServerDocuments } = await startProjectClient("surveyor")
   client.goOffline()

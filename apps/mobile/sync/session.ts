@@ -38,7 +38,7 @@ export async function openSession(
     hasExpired: false,
   }))
   const runSerially = pLimit(1)
-  let { lastMemberships } = savedSession.getState()
+  let { lastMemberships, isSigningOut } = savedSession.getState()
 
   async function saveSession(session: SavedSession): Promise<void> {
     if (isEqual(session, savedSession.getState())) return
@@ -72,7 +72,7 @@ export async function openSession(
     // Closed first, so that nothing of one user is sent with another's token.
     if (previous?.userId !== user?.id) previous?.close()
     if (user?.membership) lastMemberships = { ...lastMemberships, [user.id]: user.membership }
-    await saveSession({ user, lastMemberships })
+    await saveSession({ user, lastMemberships, isSigningOut })
     const workspace = user && (await getWorkspace(user))
     if (workspace !== previous) previous?.close()
     store.setState({ user, workspace, hasExpired })
@@ -88,13 +88,23 @@ export async function openSession(
     })
   }
 
+  /** On a stalled link, Auth first finishes restoring the user and reports them as signed in. */
+  async function signOut(): Promise<void> {
+    isSigningOut = true
+    await runSerially(() => applyUser(null))
+    await services.auth.signOut().finally(() => (isSigningOut = false))
+    await runSerially(() => saveSession({ ...savedSession.getState(), isSigningOut }))
+  }
+
   await runSerially(() => applyUser(savedSession.getState().user))
-  const unsubscribe = services.auth.subscribeToSignIn(
-    (user) => void runSerially(() => applyUser(user)),
-  )
+  if (isSigningOut) signOut().catch((error) => console.warn("Cannot finish signing out", error))
+  const unsubscribe = services.auth.subscribeToSignIn((user) => {
+    if (!isSigningOut) void runSerially(() => applyUser(user))
+  })
 
   return {
     ...store,
+    signOut,
 
     async refreshUser() {
       const { user } = await runWithTimeout(services.auth.refreshUser, requestTimeoutMs)
@@ -108,11 +118,6 @@ export async function openSession(
         if (user) lastMemberships = omit(lastMemberships, [user.id])
         await applyUser(user)
       }),
-
-    async signOut() {
-      await runSerially(() => applyUser(null))
-      await services.auth.signOut()
-    },
 
     close() {
       unsubscribe()
