@@ -62,6 +62,22 @@ test("keeps the cursor when one collection fails to pull", async () => {
   expect(client.workspace.cursors.getItem(projectId)).toEqual(cursor)
 })
 
+test("saves no cursor for a first download during which the project was cleared", async () => {
+  const { client, projectId } = await startProjectClient("viewer")
+  await client.restartApp()
+  const { pull, cursors } = client.workspace
+  await pull.clearProject(projectId)
+  const { getChanges } = client.services.database
+  vi.spyOn(client.services.database, "getChanges").mockImplementation(async (path, ...options) => {
+    if (path.endsWith("comments")) await pull.clearProject(projectId)
+    return getChanges(path, ...options)
+  })
+
+  await pull.downloadScope(projectId)
+
+  expect(cursors.getItem(projectId)).toBeUndefined()
+})
+
 test("listens again after a listener has failed", async () => {
   const { client, scope, projectId } = await startProjectClient("viewer")
   const subscribeToChanges = vi.spyOn(client.services.database, "subscribeToChanges")

@@ -38,6 +38,8 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
   const { cache, cursors, files, clock } = context
   const store = createStore<PullState>(() => ({ statuses: {} }))
   const retainedScopes = new Map<ScopeId, RetainedScope>()
+  /** Clearing a project cancels its download, whose cursor would otherwise cover removed pages. */
+  const clearCounts = new Map<ScopeId, number>()
 
   function startFollowing(scopeId: ScopeId): RetainedScope {
     const follower = followScope(context, connection, scopeId, (status) =>
@@ -69,7 +71,9 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
 
   async function downloadScope(scopeId: ScopeId): Promise<void> {
     await connection.ensureCalibrated()
-    await pullScope(context, scopeId, { failureCount: 0, isCancelled: () => false })
+    const clearCount = clearCounts.get(scopeId)
+    const isCancelled = (): boolean => clearCounts.get(scopeId) !== clearCount
+    await pullScope(context, scopeId, { failureCount: 0, isCancelled })
   }
 
   async function refreshOldCopies(): Promise<void> {
@@ -98,6 +102,7 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
     },
 
     async clearProject(projectId) {
+      clearCounts.set(projectId, (clearCounts.get(projectId) ?? 0) + 1)
       const scope = retainedScopes.get(projectId)
       if (scope?.retainCount === 0) stopFollowing(scope, projectId)
       await cache.clearScope(projectId)
