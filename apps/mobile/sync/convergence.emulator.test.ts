@@ -1,56 +1,58 @@
-import { NEW_PARCEL_STATE } from "@acrewatt/domain/land/parcel"
 import { updateLease } from "@acrewatt/domain/land/update-lease"
-import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { range, sortBy } from "es-toolkit"
 import { expect, test } from "vitest"
+import { createLeaseFunctions } from "@/test-support/lease-functions"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { startTestClient } from "@/test-support/test-client"
-import { seedDocuments } from "../../../dev/seed/seed-documents"
+import { seedParcel } from "../../../dev/seed/land/seed-parcel"
+import { queryDocuments } from "../../backend/src/core/documents"
+import { listQueueItems } from "./queue-items"
+
+const CLIENT_COUNT = 20
+const REQUEST_TIMEOUT_MS = 100_000
+
+async function openWritingWorkspace(member, projectId) {
+  const { workspace } = await startTestClient(member, {
+    overrideServices: () => ({ functions: createLeaseFunctions(member) }),
+    requestTimeoutMs: REQUEST_TIMEOUT_MS,
+  })
+  await workspace.pull.downloadScope(projectId)
+  return workspace
+}
 
 test(
-  "20 clients that add records and edit one lease at once converge",
+  `${CLIENT_COUNT} clients that add records and edit one lease at once converge`,
   { timeout: 300_000 },
   async () => {
-    const { members, scope, projectId, listServerDocuments } = await startProjectClient("viewer")
-    const parcel = {
-      ...NEW_PARCEL_STATE,
-      projectId,
-      parcelNumber: "1",
-      createdBy: members.landman.id,
-    }
-    await seedDocuments(scope, [buildCreate("parcels", "parcel", parcel)])
+    const { members, scope, projectId } = await startProjectClient("viewer")
+    const parcelId = await seedParcel(scope, { createdBy: members.landman.id })
     const writers = [members.owner, members.admin, members.landman]
-    const clients = []
-    for (const index of range(20)) {
-      clients.push(await startTestClient(writers[index % writers.length]))
-      await clients[index].openScope(projectId)
+    const workspaces = []
+    for (const index of range(CLIENT_COUNT)) {
+      workspaces.push(await openWritingWorkspace(writers[index % writers.length], projectId))
     }
 
     await Promise.all(
-      clients.map(async ({ workspace }, index) => {
-        const changes = { accessNotes: `Note ${index}` }
-        await workspace.writer.saveTransition(updateLease, projectId, {
-          parcelId: "parcel",
-          recordId: null,
-          changes,
-        })
+      workspaces.map(async (workspace, index) => {
+        const input = { parcelId, recordId: null, changes: { accessNotes: `Note ${index}` } }
+        await workspace.writer.saveTransition(updateLease, projectId, input)
         await queueRecord(workspace, projectId)
       }),
     )
-    // A call that loses the contention for the parcel is retried after its backoff.
     await expect
-      .poll(() => clients.flatMap(({ workspace }) => workspace.mutations.listItems()), {
-        timeout: 240_000,
-      })
+      .poll(() => workspaces.flatMap(listQueueItems), { timeout: REQUEST_TIMEOUT_MS })
       .toEqual([])
+    for (const { pull } of workspaces) await pull.downloadScope(projectId)
 
-    for (const collection of ["records", "parcels"] as const) {
-      const expected = sortBy(await listServerDocuments(collection), ["id"])
-      for (const { workspace } of clients) {
-        await expect
-          .poll(() => sortBy(workspace.view.listDocuments(projectId, collection), ["id"]))
-          .toEqual(expected)
+    const expectedCounts = { records: CLIENT_COUNT, auditEntries: CLIENT_COUNT, parcels: 1 }
+    for (const [collection, expectedCount] of Object.entries(expectedCounts)) {
+      const stored = await queryDocuments(scope, collection, { field: "deletedAt", value: null })
+      expect(stored).toHaveLength(expectedCount)
+      for (const { view } of workspaces) {
+        expect(sortBy(view.listDocuments(projectId, collection), ["id"])).toEqual(
+          sortBy(stored, ["id"]),
+        )
       }
     }
   },
