@@ -163,6 +163,20 @@ test("refuses a negative setback", () => {
   )
 })
 
+/** Generates concave polygons around the origin. */
+function generateStar(minRadiusM, maxRadiusM) {
+  return fc
+    .array(fc.integer({ min: minRadiusM, max: maxRadiusM }), { minLength: 8 })
+    .map((radiiM) =>
+      buildPolygon(
+        ...radiiM.flatMap((radiusM, index) => {
+          const angle = (2 * Math.PI * index) / radiiM.length
+          return [radiusM * Math.cos(angle), radiusM * Math.sin(angle)]
+        }),
+      ),
+    )
+}
+
 test("agrees with the subtraction of every buffer, one at a time", () => {
   const offset = fc.tuple(
     fc.integer({ min: -2500, max: 2500 }),
@@ -177,13 +191,16 @@ test("agrees with the subtraction of every buffer, one at a time", () => {
       .map(([[east, north], width, height]) =>
         buildRectangle(east, north, east + width, north + height),
       ),
+    fc
+      .tuple(generateStar(900, 1400), generateStar(20, 600))
+      .map(([exterior, hole]) => addHole(exterior, hole)),
   )
   const site = projectSite(buildRectangle(-1500, -1500, 1500, 1500))
 
   fc.assert(
     fc.property(
       fc.array(geometry, { maxLength: 20 }),
-      fc.integer({ min: 1, max: 2000 }),
+      fc.oneof(fc.integer({ min: 1, max: 200 }), fc.integer({ min: 200, max: 2000 })),
       (geometries, setbackM) => {
         const expectedPaths = geometries
           .flatMap((member) => projectShapes(member, site.projection))

@@ -1,5 +1,5 @@
 // Operations on projected paths, in the units of their projection.
-import type { Path64, Paths64, Point64 } from "clipper2-ts"
+import type { Path64, Paths64, Point64, Rect64 } from "clipper2-ts"
 import { forEachRingEdge } from "./positions"
 
 function getSquaredDistanceToSegment(point: Point64, start: Point64, end: Point64): number {
@@ -47,6 +47,24 @@ export function simplifyLine(line: Path64, tolerance: number): Path64 {
   if (splitIndex === 0) return [start, end]
   const head = simplifyLine(line.slice(0, splitIndex + 1), tolerance)
   return head.concat(simplifyLine(line.slice(splitIndex), tolerance).slice(1))
+}
+
+/**
+ * Drops each vertex that is beyond the same side of the rectangle as its neighbours, by their
+ * Cohen-Sutherland outcodes. Winding numbers within the rectangle do not change.
+ */
+export function trimRing(ring: Path64, { left, top, right, bottom }: Rect64): Path64 {
+  const outcodes = ring.map(
+    ({ x, y }) =>
+      (x < left ? 1 : 0) | (x > right ? 2 : 0) | (y < top ? 4 : 0) | (y > bottom ? 8 : 0),
+  )
+  let previousOutcode = 0
+  return ring.filter((_vertex, index) => {
+    const outcode = outcodes[index] ?? 0
+    if (previousOutcode & outcode & (outcodes[index + 1] ?? 0)) return false
+    previousOutcode = outcode
+    return true
+  })
 }
 
 /** Returns true if `point` is inside `rings` or at most `distance` from one of their edges. */

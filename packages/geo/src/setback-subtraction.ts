@@ -1,10 +1,7 @@
 import {
   difference,
-  EndType,
   FillRule,
   getBoundsPaths,
-  inflatePaths,
-  JoinType,
   type Paths64,
   type Point64,
   type Rect64,
@@ -12,17 +9,19 @@ import {
   rectClip,
   rectClipLines,
 } from "clipper2-ts"
+import { sumBy } from "es-toolkit"
+import { bufferLine, bufferRing } from "./buffer"
 import type { Computation } from "./computation"
-import { isWithinDistance, simplifyLine } from "./planar"
+import { isWithinDistance, simplifyLine, trimRing } from "./planar"
 import { createShape, expandBounds, getBoundsDistance, type Shape } from "./shapes"
 
-/** As a fraction of the setback. It equals the error of an arc with 16 segments a quadrant. */
-const RELATIVE_ARC_TOLERANCE = 0.0012
-const MIN_ARC_TOLERANCE_CM = 20
 /** Below the positional accuracy of public constraint data. */
 const SIMPLIFICATION_TOLERANCE_CM = 100
-/** Overlapping buffers intersect each other quadratically often, so few are subtracted at once. */
-const BUFFERS_PER_BATCH = 6
+/**
+ * A batch of buffers is subtracted once it has this many vertices, and as many as the land. A
+ * smaller one repeats the work on the land, and a larger one intersects itself quadratically often.
+ */
+const MIN_BATCH_VERTEX_COUNT = 300
 
 /**
  * Returns the part of `land` that is more than `setbackCm` from every shape. The nearest shapes
@@ -49,17 +48,21 @@ export function* subtractSetback(
     .sort((first, second) => first.distance - second.distance)
 
   let remainingLand = land
-  let buffers: Paths64 = []
+  let remainingBounds = landBounds
+  let batch: Paths64 = []
   for (const { shape, center, radius } of candidates) {
     if (!isWithinDistance(center, remainingLand, radius + setbackCm)) continue
-    buffers.push(...bufferShape(shape, setbackCm))
-    if (buffers.length >= BUFFERS_PER_BATCH) {
-      remainingLand = difference(remainingLand, buffers, FillRule.NonZero)
-      buffers = []
+    batch.push(...bufferShape(shape, setbackCm).map((ring) => trimRing(ring, remainingBounds)))
+    if (
+      countPathVertices(batch) >= Math.max(countPathVertices(remainingLand), MIN_BATCH_VERTEX_COUNT)
+    ) {
+      remainingLand = difference(remainingLand, batch, FillRule.NonZero)
+      remainingBounds = getBoundsPaths(remainingLand)
+      batch = []
     }
     yield
   }
-  return buffers.length > 0 ? difference(remainingLand, buffers, FillRule.NonZero) : remainingLand
+  return batch.length > 0 ? difference(remainingLand, batch, FillRule.NonZero) : remainingLand
 }
 
 function clipShape(shape: Shape, bounds: Rect64): Shape[] {
@@ -73,16 +76,12 @@ function clipShape(shape: Shape, bounds: Rect64): Shape[] {
 function bufferShape({ isPolygon, paths }: Shape, setbackCm: number): Paths64 {
   const simplifiedPaths = paths.map((path) => simplifyLine(path, SIMPLIFICATION_TOLERANCE_CM))
   if (setbackCm === 0) return simplifiedPaths
-  const arcToleranceCm = Math.max(setbackCm * RELATIVE_ARC_TOLERANCE, MIN_ARC_TOLERANCE_CM)
-  const endType = isPolygon ? EndType.Polygon : EndType.Round
-  return inflatePaths(
-    simplifiedPaths,
-    setbackCm,
-    JoinType.Round,
-    endType,
-    undefined,
-    arcToleranceCm,
-  )
+  const bufferPath = isPolygon ? bufferRing : bufferLine
+  return simplifiedPaths.map((path) => bufferPath(path, setbackCm))
+}
+
+function countPathVertices(paths: Paths64): number {
+  return sumBy(paths, (path) => path.length)
 }
 
 function getCenter({ left, top, right, bottom }: Rect64): Point64 {
