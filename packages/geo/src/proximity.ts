@@ -1,22 +1,12 @@
 import type { ConstraintFeature } from "@acrewatt/domain/screening/constraint-layer"
 import type { VectorLayer } from "@acrewatt/domain/screening/constraints"
-import {
-  Clipper64,
-  ClipType,
-  FillRule,
-  getBoundsPaths,
-  type Paths64,
-  type Point64,
-} from "clipper2-ts"
+import { Clipper64, ClipType, FillRule, getBoundsPaths, type Paths64 } from "clipper2-ts"
 import { sortBy } from "es-toolkit"
-import type { Geometry } from "geojson"
 import { expandBoundingBox } from "./bounding-box"
 import type { Computation } from "./computation"
 import { searchFeatures } from "./feature-search"
-import { projectPolygon } from "./paths"
-import { getCentroid, getDistanceToLine, isWithinDistance } from "./planar"
-import { getGeometryParts } from "./positions"
-import { CENTIMETRES_PER_METRE, type Projection } from "./projection"
+import { getDistanceToLine, isWithinDistance } from "./planar"
+import { CENTIMETRES_PER_METRE } from "./projection"
 import { getBoundsDistance, type ProjectedSite, projectShapes, type Shape } from "./shapes"
 
 /** Searches for the nearest feature widen through these distances and end at the last. */
@@ -83,24 +73,4 @@ function doesShapeIntersect(siteRings: Paths64, { isPolygon, paths, bounds }: Sh
   const commonLines: Paths64 = []
   clipper.execute(ClipType.Intersection, FillRule.NonZero, commonRings, commonLines)
   return commonRings.length > 0 || commonLines.length > 0
-}
-
-/** Counts the points and footprint centroids that are in the site or within `distanceM` of it. */
-export function countFeaturesWithin(
-  site: ProjectedSite,
-  layers: VectorLayer[],
-  distanceM: number,
-): number {
-  return searchFeatures(layers, expandBoundingBox(site.box, distanceM))
-    .flatMap(({ geometry }) => listCenters(geometry, site.projection))
-    .filter((center) => isWithinDistance(center, site.paths, distanceM * CENTIMETRES_PER_METRE))
-    .length
-}
-
-function listCenters(geometry: Geometry, projection: Projection): Point64[] {
-  const { points, lines, polygons } = getGeometryParts(geometry)
-  // CAD and OpenStreetMap exports can store a footprint as a closed line.
-  const footprints = [...polygons, ...lines.map((line) => [line])]
-  if (footprints.length === 0) return points.map(projection.project)
-  return [getCentroid(footprints.flatMap((rings) => projectPolygon(rings, projection)))]
 }

@@ -67,6 +67,30 @@ describe("dwellings", () => {
     ).toBe(0)
   })
 
+  function buildImportedLayer(geometries) {
+    return { ...buildVectorLayer("dwellings", geometries), source: { name: "Addresses", at: 0 } }
+  }
+
+  test("counts a home once where two sources list it", () => {
+    const footprints = buildVectorLayer("dwellings", [buildRectangle(0, 0, 12, 10)])
+    const addresses = buildImportedLayer([buildPoint(15, 5), buildPoint(200, 0)])
+
+    expect(screenSite(footprints, addresses).metrics.dwellingsWithin500m).toBe(2)
+  })
+
+  test("counts the neighbour of a home that two sources list", () => {
+    const footprints = buildVectorLayer("dwellings", [buildPoint(0, 0)])
+    const addresses = buildImportedLayer([buildPoint(1, 0), buildPoint(9, 0)])
+
+    expect(screenSite(footprints, addresses).metrics.dwellingsWithin500m).toBe(2)
+  })
+
+  test("counts neighbouring homes in different parts of one import", () => {
+    const parts = [buildImportedLayer([buildPoint(0, 0)]), buildImportedLayer([buildPoint(8, 0)])]
+
+    expect(screenSite(...parts).metrics.dwellingsWithin500m).toBe(2)
+  })
+
   test("is missing where the coverage ends within 500 m of the site", () => {
     expect(
       screenSite(buildVectorLayer("dwellings", [], buildRectangle(-900, -2000, 2000, 2000)))

@@ -16,7 +16,8 @@ import { areaPaths, FillRule, union } from "clipper2-ts"
 import { clamp, round, uniq } from "es-toolkit"
 import type { Computation } from "./computation"
 import { isSiteCovered } from "./coverage"
-import { countFeaturesWithin, findNearestFeature } from "./proximity"
+import { countFeaturesWithin } from "./feature-count"
+import { findNearestFeature } from "./proximity"
 import {
   listSiteRasters,
   type Measurement,
@@ -49,7 +50,7 @@ export function* computeSiteMetrics(
       site,
       getVectorLayers(constraints, "protectedAreas"),
     ),
-    dwellingsWithin500m: countDwellings(site, getVectorLayers(constraints, "dwellings")),
+    dwellingsWithin500m: yield* countDwellings(site, getVectorLayers(constraints, "dwellings")),
   }
 
   const result: SourcedMetrics = { metrics: {}, metricSources: {} }
@@ -82,10 +83,13 @@ function* measureOverlap(
   return { value: clamp(100 * (1 - remainingFraction), 0, 100), sources: listSources(layers) }
 }
 
-function countDwellings(site: ProjectedSite, layers: VectorLayer[]): Measurement | null {
+function* countDwellings(
+  site: ProjectedSite,
+  layers: VectorLayer[],
+): Computation<Measurement | null> {
   if (!isSiteCovered(site, layers, DWELLING_RADIUS_M)) return null
   return {
-    value: countFeaturesWithin(site, layers, DWELLING_RADIUS_M),
+    value: yield* countFeaturesWithin(site, layers, DWELLING_RADIUS_M),
     sources: listSources(layers),
   }
 }
