@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { isAreaInside } from "./containment"
+import { findSiteProblem, isAreaInside } from "./containment"
 import { addHole, buildPolygon, buildRectangle, joinPolygons } from "./test-support/local-shapes"
 
 const square = buildRectangle(0, 0, 1000, 1000)
@@ -28,6 +28,12 @@ test("refuses an outline that covers a hole of the boundary", () => {
   const boundary = addHole(square, buildRectangle(400, 400, 600, 600))
 
   expect(isAreaInside(buildRectangle(100, 100, 900, 900), boundary)).toBe(false)
+})
+
+test("refuses a site of more than 100 km across", () => {
+  const outline = buildRectangle(-36_000, -36_000, 36_000, 36_000)
+
+  expect(findSiteProblem(outline, outline)).toContain("at most 100 km across")
 })
 
 test("accepts parts that lie in different parts of the boundary", () => {

@@ -1,10 +1,14 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { difference, EndType, FillRule, inflatePaths, JoinType } from "clipper2-ts"
+import { getBoundingBox } from "./bounding-box"
+import { getLengthM } from "./measurement"
 import { projectArea } from "./paths"
 import { DEGREE_GRID } from "./projection"
 
 /** About 0.3 m. A vertex on a shared edge is off it by up to 0.16 m at six decimals. */
 const TOLERANCE_GRID_UNITS = 30
+/** Beyond this, the local projection is inaccurate and screening takes minutes. */
+const MAX_SITE_DIAGONAL_KM = 100
 
 /** A shared edge is inside. An edge that leaves `boundary`, or a covered hole, is outside. */
 export function isAreaInside(geometry: AreaGeometry, boundary: AreaGeometry): boolean {
@@ -25,9 +29,12 @@ export function isAreaInside(geometry: AreaGeometry, boundary: AreaGeometry): bo
   return difference(outsidePaths, tolerancePaths, FillRule.NonZero).length === 0
 }
 
-/** Returns the refusal, written for users, of a site that is not inside `boundary`. */
-export function findBoundaryProblem(site: AreaGeometry, boundary: AreaGeometry): string | null {
-  return isAreaInside(site, boundary)
-    ? null
-    : "Site outside boundary. Keep all of it within the project."
+/** Returns the refusal, written for users, of a site that is outside `boundary` or too large. */
+export function findSiteProblem(site: AreaGeometry, boundary: AreaGeometry): string | null {
+  if (!isAreaInside(site, boundary))
+    return "Site outside boundary. Keep all of it within the project."
+  const box = getBoundingBox(site)
+  return getLengthM([box.slice(0, 2), box.slice(2)]) > MAX_SITE_DIAGONAL_KM * 1000
+    ? `A site can be at most ${MAX_SITE_DIAGONAL_KM} km across. Split it into smaller sites.`
+    : null
 }

@@ -50,6 +50,19 @@ test.each([
     "invalid_nesting",
   ],
   ["a part inside another", joinPolygons(square, innerSquare), "invalid_nesting"],
+  [
+    "an outline across the antimeridian",
+    getBoundingBoxPolygon([179.9, -17, -179.9, -16]),
+    "antimeridian",
+  ],
+  [
+    "parts on both sides of the antimeridian",
+    joinPolygons(
+      getBoundingBoxPolygon([179.9, -17, 180, -16]),
+      getBoundingBoxPolygon([-180, -17, -179.9, -16]),
+    ),
+    "antimeridian",
+  ],
   ["projected coordinates", getBoundingBoxPolygon([500_000, 0, 500_100, 100]), "out_of_range"],
 ])("refuses %s", (_description, outline, expectedKind) => {
   expect(findOutlineProblem(outline)?.kind).toBe(expectedKind)

@@ -1,6 +1,7 @@
 import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
 import { areaPaths, FillRule, type Paths64, union } from "clipper2-ts"
 import { sumBy } from "es-toolkit"
+import { getBoundingBox } from "./bounding-box"
 import { projectArea } from "./paths"
 import { getPolygons, getRingVertices } from "./positions"
 import { DEGREE_GRID } from "./projection"
@@ -17,6 +18,7 @@ export interface OutlineProblem {
     | "too_few_vertices"
     | "too_many_vertices"
     | "out_of_range"
+    | "antimeridian"
     | "self_intersection"
     | "invalid_nesting"
     | "no_area"
@@ -48,6 +50,13 @@ export function findOutlineProblem(
     return {
       kind: "out_of_range",
       message: "The outline has a point that is not a valid longitude and latitude.",
+    }
+  }
+  const [west, , east] = getBoundingBox(geometry)
+  if (east - west > 180) {
+    return {
+      kind: "antimeridian",
+      message: "An outline cannot cross the 180th meridian or span half the globe.",
     }
   }
   const position = findSelfIntersection(rings)

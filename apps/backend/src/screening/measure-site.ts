@@ -6,7 +6,7 @@ import type { SiteMeasurement } from "@acrewatt/domain/screening/screen-site"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { runToCompletion } from "@acrewatt/geo/computation"
-import { findBoundaryProblem } from "@acrewatt/geo/containment"
+import { findSiteProblem } from "@acrewatt/geo/containment"
 import { computeSiteMetrics } from "@acrewatt/geo/site-metrics"
 import { findOutlineProblem } from "@acrewatt/geo/validation"
 import type { RegionDataset } from "./regions/dataset"
@@ -23,7 +23,7 @@ export async function measureSite(
   geometry: AreaGeometry,
   { boundary, datasets, projectLayers }: MeasurementContext,
 ): Promise<SiteMeasurement> {
-  const problem = findOutlineProblem(geometry)?.message ?? findBoundaryProblem(geometry, boundary)
+  const problem = findOutlineProblem(geometry)?.message ?? findSiteProblem(geometry, boundary)
   if (problem) throw new UserFacingError(problem)
 
   const constraints = addProjectLayers(

@@ -3,7 +3,7 @@ import type { Project } from "@acrewatt/domain/projects/project"
 import { type CandidateSite, NEW_SITE_STATE } from "@acrewatt/domain/screening/candidate-site"
 import { screenSiteTransition } from "@acrewatt/domain/screening/screen-site"
 import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
-import { findBoundaryProblem } from "@acrewatt/geo/containment"
+import { findSiteProblem } from "@acrewatt/geo/containment"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { type ReactNode, useCallback, useMemo } from "react"
@@ -47,7 +47,7 @@ function SiteEditor({ project, site, startPoint }: SiteEditorProps): ReactNode {
   const contextOverlays = useContextOverlays(project, site?.id)
   const boundaryOverlay = useMemo(() => createBoundaryOverlay(boundary, colors), [boundary, colors])
   const findProblem = useCallback(
-    (geometry: AreaGeometry) => findBoundaryProblem(geometry, boundary),
+    (geometry: AreaGeometry) => findSiteProblem(geometry, boundary),
     [boundary],
   )
 
