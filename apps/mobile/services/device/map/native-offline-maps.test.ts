@@ -1,5 +1,5 @@
 import { noop } from "es-toolkit"
-import { beforeEach, expect, test, vi } from "vitest"
+import { afterEach, beforeEach, expect, test, vi } from "vitest"
 import type { OfflineMapStatus } from "@/services/map-services"
 import { offlinePacks } from "@/test-support/native-modules/maplibre-offline"
 import { nativeOfflineMaps } from "./native-offline-maps"
@@ -43,7 +43,12 @@ function listStoredStyles() {
   return [...offlinePacks.values()].map((pack) => pack.options.mapStyle)
 }
 
-beforeEach(() => offlinePacks.clear())
+beforeEach(() => {
+  offlinePacks.clear()
+  vi.useFakeTimers()
+})
+
+afterEach(() => void vi.useRealTimers())
 
 test("reports the progress and size of all styles together", async () => {
   const onProgress = vi.fn()
@@ -65,14 +70,39 @@ test("replaces the earlier map once the new one is complete", async () => {
   expect(listStoredStyles()).toEqual(["new"])
 })
 
-test("keeps the earlier map when a download fails", async () => {
+test("completes a download in which one request failed", async () => {
+  const { result } = startDownload(["light"])
+  const pack = await waitForPack("light")
+
+  pack.emitError("HTTP status code 404")
+  pack.emitStatus(COMPLETE_STATUS)
+
+  await expect(result).resolves.toBeUndefined()
+})
+
+test("completes a slow download that keeps advancing", async () => {
+  const { result } = startDownload(["light"])
+  const pack = await waitForPack("light")
+
+  await vi.advanceTimersByTimeAsync(50_000)
+  pack.emitStatus({ state: "active", percentage: 50, completedResourceSize: 200 })
+  await vi.advanceTimersByTimeAsync(50_000)
+  pack.emitStatus(COMPLETE_STATUS)
+
+  await expect(result).resolves.toBeUndefined()
+})
+
+test("keeps the earlier map when a download stalls for a minute", async () => {
   await completeDownload("old")
   const { result } = startDownload(["new"])
-
   const pack = await waitForPack("new")
+
   pack.emitError("The connection was lost")
 
-  await expect(result).rejects.toThrow("The connection was lost")
+  await Promise.all([
+    expect(result).rejects.toThrow("The connection was lost"),
+    vi.advanceTimersByTimeAsync(60_000),
+  ])
   expect(listStoredStyles()).toEqual(["old"])
 })
 

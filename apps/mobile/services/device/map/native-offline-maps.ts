@@ -3,11 +3,12 @@ import {
   type OfflinePack,
   type OfflinePackStatus,
 } from "@maplibre/maplibre-react-native"
-import { difference, meanBy, sumBy } from "es-toolkit"
+import { debounce, difference, meanBy, sumBy } from "es-toolkit"
 import type { OfflineMapRequest, OfflineMaps, OfflineMapStatus } from "@/services/map-services"
 
 /** Until the tile count is known, `percentage` of an incomplete pack can be 100, or NaN on Android. */
 const MAX_INCOMPLETE_PROGRESS = 0.99
+const STALL_TIMEOUT_MS = 60_000
 
 function combineStatuses(statuses: (OfflinePackStatus | undefined)[]): OfflineMapStatus {
   return {
@@ -32,6 +33,10 @@ async function deletePacks(packs: OfflinePack[]): Promise<void> {
   }
 }
 
+/**
+ * MapLibre reports each failed request as an error, and then retries or (after a 404) skips it. So
+ * a download has failed only once it has stored nothing for `STALL_TIMEOUT_MS`.
+ */
 function downloadPack(
   { projectId, bounds, maxZoom }: OfflineMapRequest,
   styleUrl: string,
@@ -39,9 +44,23 @@ function downloadPack(
   signal: AbortSignal,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
+    let lastErrorMessage = "no response"
+    let storedSizeBytes = 0
+    const restartStallTimer = debounce(
+      () => reject(new Error(`Download of styleUrl ${styleUrl} stalled: ${lastErrorMessage}`)),
+      STALL_TIMEOUT_MS,
+      { signal },
+    )
+
     function handleStatus(status: OfflinePackStatus): void {
       onStatus(status)
-      if (status.state === "complete") resolve()
+      if (status.completedResourceSize > storedSizeBytes) restartStallTimer()
+      storedSizeBytes = status.completedResourceSize
+      // A pack whose style was skipped is complete and empty.
+      if (status.state === "complete" && storedSizeBytes > 0) {
+        restartStallTimer.cancel()
+        resolve()
+      }
     }
 
     function handleAbort(): void {
@@ -51,9 +70,12 @@ function downloadPack(
     OfflineManager.createPack(
       { mapStyle: styleUrl, bounds, minZoom: 0, maxZoom, metadata: { projectId } },
       (_pack, status) => handleStatus(status),
-      (_pack, error) => reject(new Error(error.message)),
+      (_pack, error) => {
+        lastErrorMessage = error.message
+      },
     )
       .then(async (pack) => {
+        restartStallTimer()
         signal.addEventListener("abort", handleAbort)
         if (signal.aborted) handleAbort()
         // A pack whose resources are cached can complete before its listeners are attached.
