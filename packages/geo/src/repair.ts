@@ -1,5 +1,6 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { EndType, FillRule, inflatePaths, JoinType, type Paths64, union } from "clipper2-ts"
+import type { Geometry } from "geojson"
 import { projectArea, projectPolygon, unprojectArea } from "./paths"
 import { getPolygons, getRingVertices, toAreaGeometry } from "./positions"
 import { DEGREE_GRID } from "./projection"
@@ -22,6 +23,14 @@ export function repairArea(geometry: AreaGeometry): AreaGeometry {
     repaired = toGeometry(inflatePaths(paths, -INSET_GRID_UNITS, JoinType.Miter, EndType.Polygon))
   }
   return repaired
+}
+
+/** Repairs only a self-intersecting area, whose reversed lobe a buffer would treat as a hole. */
+export function repairGeometry(geometry: Geometry): Geometry {
+  if (geometry.type !== "Polygon" && geometry.type !== "MultiPolygon") return geometry
+  if (!hasSelfIntersection(geometry)) return geometry
+  const repaired = repairArea(geometry)
+  return repaired.coordinates.length > 0 ? repaired : geometry
 }
 
 function toGeometry(paths: Paths64): AreaGeometry {

@@ -4,11 +4,8 @@ import type { ConstraintFeature } from "@acrewatt/domain/screening/constraint-la
 import type { LayerFeature } from "@acrewatt/formats/features/feature-layer"
 import type { ReportProgress } from "@acrewatt/formats/progress"
 import { getBoundingBox, mergeBoundingBoxes } from "@acrewatt/geo/bounding-box"
-import { getPolygons, getRingVertices } from "@acrewatt/geo/positions"
-import { repairArea } from "@acrewatt/geo/repair"
-import { findSelfIntersection } from "@acrewatt/geo/self-intersection"
+import { repairGeometry } from "@acrewatt/geo/repair"
 import { groupBy, round } from "es-toolkit"
-import type { Geometry } from "geojson"
 import { getPartitionPath } from "../regions/dataset"
 import { findFeatureName } from "./vector-file"
 
@@ -50,15 +47,6 @@ function toConstraintFeature(feature: LayerFeature): ConstraintFeature {
     geometry: repairGeometry(feature.geometry),
     properties: { name: findFeatureName(feature) },
   }
-}
-
-/** A buffer would treat the reversed lobe of a self-intersecting ring as a hole. */
-function repairGeometry(geometry: Geometry): Geometry {
-  if (geometry.type !== "Polygon" && geometry.type !== "MultiPolygon") return geometry
-  const rings = getPolygons(geometry).flat().map(getRingVertices)
-  if (!findSelfIntersection(rings)) return geometry
-  const repaired = repairArea(geometry)
-  return repaired.coordinates.length > 0 ? repaired : geometry
 }
 
 function roundNumber(_key: string, value: unknown): unknown {
