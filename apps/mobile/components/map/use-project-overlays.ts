@@ -1,6 +1,6 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
-import { CONSTRAINT_KINDS } from "@acrewatt/domain/screening/constraint-layer"
-import { getVectorLayers } from "@acrewatt/domain/screening/constraints"
+import type { ConstraintKind } from "@acrewatt/domain/screening/constraint-layer"
+import { type Constraints, getVectorLayers } from "@acrewatt/domain/screening/constraints"
 import { useMemo } from "react"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { getAssessmentTone } from "@/lib/score-tone"
@@ -18,6 +18,19 @@ function useFadedOverlay(overlay: MapOverlay, opacity: number): MapOverlay {
   return useMemo(() => applyOpacity(overlay, opacity), [overlay, opacity])
 }
 
+function useConstraintOverlay(
+  kind: ConstraintKind,
+  constraints: Constraints,
+  settings: MapSettings,
+): MapOverlay {
+  const colors = useThemeColors()
+  const overlay = useMemo(() => {
+    const features = getVectorLayers(constraints, kind).flatMap((layer) => layer.features)
+    return createConstraintOverlay(kind, features, colors)
+  }, [kind, constraints, colors])
+  return useFadedOverlay(overlay, getLayerOpacity(settings, kind))
+}
+
 /** Returns the project's overlays, bottom first. A change to one collection rebuilds only its own. */
 export function useProjectOverlays(
   boundary: AreaGeometry,
@@ -25,17 +38,6 @@ export function useProjectOverlays(
   settings: MapSettings,
 ): MapOverlay[] {
   const colors = useThemeColors()
-  const constraintOverlays = useMemo(
-    () =>
-      CONSTRAINT_KINDS.map((kind) => {
-        const features = getVectorLayers(constraints, kind).flatMap((layer) => layer.features)
-        return applyOpacity(
-          createConstraintOverlay(kind, features, colors),
-          getLayerOpacity(settings, kind),
-        )
-      }),
-    [constraints, colors, settings],
-  )
   const siteOverlay = useMemo(
     () =>
       createSiteOverlay(
@@ -52,7 +54,11 @@ export function useProjectOverlays(
   const assetOverlay = useMemo(() => createAssetOverlay(assets, colors), [assets, colors])
 
   return [
-    ...constraintOverlays,
+    useConstraintOverlay("protectedAreas", constraints, settings),
+    useConstraintOverlay("dwellings", constraints, settings),
+    useConstraintOverlay("roads", constraints, settings),
+    useConstraintOverlay("powerLines", constraints, settings),
+    useConstraintOverlay("exclusions", constraints, settings),
     useFadedOverlay(parcelOverlay, getLayerOpacity(settings, "parcels")),
     useFadedOverlay(siteOverlay, getLayerOpacity(settings, "sites")),
     boundaryOverlay,

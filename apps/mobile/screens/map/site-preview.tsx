@@ -1,4 +1,5 @@
 import { SITE_STATUS_LABELS } from "@acrewatt/domain/screening/candidate-site"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import {
   describeMetricCount,
   type SiteAssessment,
@@ -20,7 +21,7 @@ import { PreviewPanel } from "./preview-panel"
 
 function SiteFigures({ assessment }: { assessment: SiteAssessment }): ReactNode {
   const unitSystem = useUnitSystem()
-  const { score, buildableHa, capacityMw, blockingFindings, uncoveredCauses } = assessment
+  const { score, buildableHa, capacityMw, blockingFindings } = assessment
   return (
     <>
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
@@ -35,7 +36,7 @@ function SiteFigures({ assessment }: { assessment: SiteAssessment }): ReactNode 
           ))}
         </View>
       )}
-      {uncoveredCauses.length > 0 && (
+      {listDataGaps(assessment).length > 0 && (
         <Text variant="secondary">
           Some constraints are not mapped here, so less may be buildable.
         </Text>

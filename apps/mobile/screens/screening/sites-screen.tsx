@@ -89,7 +89,7 @@ export function SitesScreen({
             title="No candidate sites yet"
             message={
               access.isAllowed
-                ? "Draw a site to see its score, its buildable land and how many MW fit."
+                ? "Draw a site to see its score, its buildable land and how many MW fit. To import sites from a file, open the menu above."
                 : `Sites appear here once they are drawn. ${access.reason}`
             }
             action={access.isAllowed ? drawAction : undefined}

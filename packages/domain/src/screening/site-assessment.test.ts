@@ -13,7 +13,7 @@ const ALL_METRICS = {
   dwellingsWithin500m: 2,
 }
 
-function assess({ site, metrics = {}, capacityMw = 10, hasRegionData = true }) {
+function buildAssessment({ site, metrics = {}, capacityMw = 10, hasRegionData = true }) {
   const layouts = [{ type: "wind", capacityMw, turbinePositions: [], buildableArea: { areaHa: 1 } }]
   return assessSite(
     { ...NEW_SITE_STATE, geometry, ...site },
@@ -25,31 +25,33 @@ function assess({ site, metrics = {}, capacityMw = 10, hasRegionData = true }) {
 const screenedSite = { metrics: ALL_METRICS, screenedGeometryHash: hashGeometry(geometry) }
 
 test("uses the stored metrics on a phone without region data", () => {
-  expect(assess({ site: screenedSite, hasRegionData: false }).metrics).toEqual(ALL_METRICS)
+  expect(buildAssessment({ site: screenedSite, hasRegionData: false }).metrics).toEqual(ALL_METRICS)
 })
 
 test("ignores the stored metrics of an earlier outline", () => {
-  expect(assess({ site: { ...screenedSite, screenedGeometryHash: "0" } }).score).toBeNull()
+  expect(buildAssessment({ site: { ...screenedSite, screenedGeometryHash: "0" } }).score).toBeNull()
 })
 
 test("counts a home that the server does not know yet", () => {
   expect(
-    assess({ site: screenedSite, metrics: { dwellingsWithin500m: 3 } }).metrics.dwellingsWithin500m,
+    buildAssessment({ site: screenedSite, metrics: { dwellingsWithin500m: 3 } }).metrics
+      .dwellingsWithin500m,
   ).toBe(3)
 })
 
 test("prefers a value entered by hand", () => {
   expect(
-    assess({ site: { ...screenedSite, manualMetrics: { windSpeedMs: 8.2 } } }).metrics.windSpeedMs,
+    buildAssessment({ site: { ...screenedSite, manualMetrics: { windSpeedMs: 8.2 } } }).metrics
+      .windSpeedMs,
   ).toBe(8.2)
 })
 
 test("states how many metrics a score rests on", () => {
-  expect(describeMetricCount(assess({ metrics: { slopePct: 1 } }))).toBe("1 of 5 metrics")
+  expect(describeMetricCount(buildAssessment({ metrics: { slopePct: 1 } }))).toBe("1 of 5 metrics")
 })
 
 test("reports the blocking findings of a fully protected site", () => {
-  const assessment = assess({
+  const assessment = buildAssessment({
     metrics: { ...ALL_METRICS, protectedOverlapPct: 100 },
     capacityMw: 0,
   })
@@ -59,18 +61,18 @@ test("reports the blocking findings of a fully protected site", () => {
 
 test("ranks complete sites above incomplete, blocked and rejected sites with higher scores", () => {
   const assessments = [
-    assess({
+    buildAssessment({
       site: { name: "rejected", status: "rejected" },
       metrics: { ...ALL_METRICS, windSpeedMs: 9 },
     }),
-    assess({
+    buildAssessment({
       site: { name: "blocked" },
       metrics: { ...ALL_METRICS, windSpeedMs: 9 },
       capacityMw: 0,
     }),
-    assess({ site: { name: "incomplete" }, metrics: { slopePct: 0 } }),
-    assess({ site: { name: "second" }, metrics: { ...ALL_METRICS, windSpeedMs: 6 } }),
-    assess({ site: { name: "first" }, metrics: ALL_METRICS }),
+    buildAssessment({ site: { name: "incomplete" }, metrics: { slopePct: 0 } }),
+    buildAssessment({ site: { name: "second" }, metrics: { ...ALL_METRICS, windSpeedMs: 6 } }),
+    buildAssessment({ site: { name: "first" }, metrics: ALL_METRICS }),
   ]
 
   expect(rankAssessments(assessments).map(({ site }) => site.name)).toEqual([
