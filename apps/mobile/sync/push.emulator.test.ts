@@ -19,7 +19,7 @@ test("sends work from a cold start offline on reconnection, without a tap", asyn
   expect(await listServerDocuments("records")).toHaveLength(1)
 })
 
-test("a lost acknowledgement and a restart give one record and no notice", async () => {
+test("a lost acknowledgement and a restart give one record, each photo once and no notice", async () => {
   const { client, projectId, listServerDocuments } = await startProjectClient("surveyor")
   const { commitBatch } = client.services.database
   vi.spyOn(client.services.database, "commitBatch").mockImplementationOnce(async (writes) => {
@@ -33,6 +33,7 @@ test("a lost acknowledgement and a restart give one record and no notice", async
   await client.waitUntilSynced()
 
   expect(await listServerDocuments("records")).toHaveLength(1)
+  expect(await listServerDocuments("media")).toHaveLength(2)
   expect(client.workspace.notices.listItems()).toEqual([])
 })
 

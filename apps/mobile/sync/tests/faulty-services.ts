@@ -6,14 +6,39 @@ import type { SyncServices } from "@/services/services"
 
 export const REQUEST_TIMEOUT_MS = 4000
 
-export type RequestFault = "stall" | "lateDelivery" | "lostAcknowledgement"
+export const FAULT_KINDS = [
+  "stall",
+  "lateDelivery",
+  "lostAcknowledgement",
+  "failedPull",
+  "crash",
+  "fullStorage",
+  "disconnection",
+  "clockChange",
+  "demotion",
+  "expiry",
+  "userSwitch",
+] as const
 
-/** The faults that wait to strike one phone. */
+export type FaultKind = (typeof FAULT_KINDS)[number]
+
+/** The faults that are injected into the next operations of one phone. */
 export interface PendingFaults {
-  requestFaults: RequestFault[]
+  pushFaults: ("stall" | "lateDelivery" | "lostAcknowledgement")[]
+  /** The pull request at this count from now fails. */
+  pullRequestsUntilFailure: number
   /** The process ends at this many file changes from now. */
   fileChangesUntilCrash: number
   failingWriteCount: number
+}
+
+export function createPendingFaults(): PendingFaults {
+  return {
+    pushFaults: [],
+    pullRequestsUntilFailure: 0,
+    fileChangesUntilCrash: 0,
+    failingWriteCount: 0,
+  }
 }
 
 /** One run of the app. After it has ended, nothing that it started has any effect or settles. */
@@ -23,7 +48,7 @@ export interface AppProcess {
 }
 
 export interface FaultObserver {
-  onFault: (kind: string) => void
+  onFault: (kind: FaultKind) => void
   onCommit: (write: RemoteWrite) => void
 }
 
@@ -73,7 +98,7 @@ export function injectFaults(
 
   async function sendRequest<Result>(send: () => Promise<Result>): Promise<Result> {
     if (process.hasEnded) return waitForever()
-    const fault = faults.requestFaults.shift()
+    const fault = faults.pushFaults.shift()
     if (fault) observer.onFault(fault)
     if (fault === "stall") return waitForever()
     if (fault === "lateDelivery") await delay(REQUEST_TIMEOUT_MS + 500)
@@ -89,7 +114,12 @@ export function injectFaults(
     functions: { call: (name, data) => sendRequest(() => functions.call(name, data)) },
     database: {
       ...database,
-      getChanges: (...args) => sendRequest(() => database.getChanges(...args)),
+      async getChanges(...args) {
+        if (process.hasEnded) return waitForever()
+        if (--faults.pullRequestsUntilFailure !== 0) return database.getChanges(...args)
+        observer.onFault("failedPull")
+        throw new RemoteError("unavailable", "The response was lost")
+      },
       commitBatch: (writes) =>
         sendRequest(async () => {
           await database.commitBatch(writes)

@@ -1,6 +1,6 @@
 import type { CollectionName } from "@acrewatt/domain/sync/collections"
 import { countBy, groupBy, isEqual, keyBy, omit } from "es-toolkit"
-import { queryDocuments, readDocument } from "../../../backend/src/core/documents"
+import { getCollection, queryDocuments, readDocument } from "../../../backend/src/core/documents"
 import type { AcceptedMutation, ModelWorld } from "./model-world"
 
 async function readServerDocuments<Collection extends CollectionName>(
@@ -24,7 +24,7 @@ export async function listLostMutations(world: ModelWorld) {
 
   async function isAccountedFor({ id, kind, documentId, phone, mediaIds = [] }: AcceptedMutation) {
     if (kind === "forbidden") return phone.workspace.mutations.getItem(id)
-    if (kind === "deleteComment") return comments[documentId].deletedAt !== null
+    if (kind === "deleteComment" && comments[documentId].deletedAt !== null) return true
     if (kind === "record") {
       return (
         records[documentId] &&
@@ -45,11 +45,15 @@ export async function listLostMutations(world: ModelWorld) {
   return lost
 }
 
-/** Returns the writes that were committed twice, and the records that no user was told are saved. */
+/** Returns the writes and calls that were applied twice, and the records that no user was told are saved. */
 export async function listDuplicates(world: ModelWorld) {
   const acceptedIds = new Set(world.accepted.map((mutation) => mutation.id))
   const commitCounts = Object.entries(countBy(world.commits, (commit) => commit))
+  const auditEntries = await getCollection(world.scope, "auditEntries").select().get()
   return [
+    ...auditEntries.docs
+      .filter((entry) => !entry.updateTime.isEqual(entry.createTime))
+      .map(({ id }) => id),
     ...commitCounts.filter(([, count]) => count > 1).map(([commit]) => commit),
     ...Object.keys(await readServerDocuments(world, "records")).filter(
       (id) => !acceptedIds.has(id),

@@ -4,6 +4,7 @@ import { inMemoryPersistence } from "firebase/auth"
 import { createFirebaseServices } from "@/services/firebase/firebase-clients"
 import { openSession, type Session } from "@/sync/session"
 import type { Workspace } from "@/sync/workspace"
+import { createLeaseFunctions } from "@/test-support/lease-functions"
 import { waitUntil } from "@/test-support/test-client"
 import { createEmulatorClients } from "../../../../dev/emulator-clients"
 import { createFakeNetwork } from "../../../../dev/fakes/fake-network"
@@ -12,20 +13,17 @@ import type { SeededMember } from "../../../../dev/seed/seed-organization"
 import { TEST_PASSWORD } from "../../../../dev/test-logins"
 import {
   type AppProcess,
+  createPendingFaults,
   type FaultObserver,
   injectFaults,
-  type PendingFaults,
   REQUEST_TIMEOUT_MS,
 } from "./faulty-services"
+import { omitUncheckedCollections } from "./model-database"
 
 /** A phone that runs the real sync engine against the emulators, on services that fail on demand. */
 export class ModelPhone {
   readonly network = createFakeNetwork()
-  readonly faults: PendingFaults = {
-    requestFaults: [],
-    fileChangesUntilCrash: 0,
-    failingWriteCount: 0,
-  }
+  readonly faults = createPendingFaults()
   clockErrorMs = 0
   requestTimeoutMs: number | undefined = REQUEST_TIMEOUT_MS
   private readonly firebase = createEmulatorClients(inMemoryPersistence, randomUUID())
@@ -56,7 +54,14 @@ export class ModelPhone {
   async ensureRunning() {
     while (!this.process || this.process.hasEnded) {
       const appProcess = this.startProcess()
-      const services = injectFaults(this.services, this.faults, appProcess, this.observer)
+      const database = omitUncheckedCollections(this.services.database)
+      const functions = createLeaseFunctions(this.member)
+      const services = injectFaults(
+        { ...this.services, database, functions },
+        this.faults,
+        appProcess,
+        this.observer,
+      )
       const startup = openSession(services, this.requestTimeoutMs).then(async (session) => {
         if (appProcess.hasEnded) return session.close()
         this.session = session
@@ -76,20 +81,20 @@ export class ModelPhone {
     return Promise.race([result, this.processEnd.then(() => false)])
   }
 
+  /** Pending faults are deferred until the member is signed in. */
   async signIn({ email }: SeededMember) {
+    const deferredFaults = { ...this.faults }
     this.clearFaults()
     await this.ensureRunning()
+    await this.session!.signOut()
     await this.services.auth.signInWithPassword(email, TEST_PASSWORD)
     await waitUntil(() => this.session!.getState().user?.email === email)
     await this.openProject()
+    Object.assign(this.faults, deferredFaults)
   }
 
   clearFaults() {
-    Object.assign(this.faults, {
-      requestFaults: [],
-      fileChangesUntilCrash: 0,
-      failingWriteCount: 0,
-    })
+    Object.assign(this.faults, createPendingFaults())
   }
 
   endProcess() {

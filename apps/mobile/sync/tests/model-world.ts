@@ -1,12 +1,14 @@
 import { NEW_PARCEL_STATE } from "@acrewatt/domain/land/parcel"
 import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { range } from "es-toolkit"
+import { getFirestore } from "firebase-admin/firestore"
 import { onTestFinished } from "vitest"
+import { waitUntil } from "@/test-support/test-client"
 import { DEMO_PROJECTS } from "../../../../dev/seed/demo-projects"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
-import type { FaultObserver } from "./faulty-services"
+import type { FaultKind, FaultObserver } from "./faulty-services"
 import { ModelPhone } from "./model-phone"
 
 /** A mutation whose save resolved, so that the user was told it is safe. */
@@ -25,6 +27,8 @@ export async function createModelWorld(parcelCount: number) {
   const organization = await seedOrganization()
   const { members } = organization
   const scope = await seedProject(organization)
+  // The cost of each query in the emulator grows with all the documents that it holds.
+  onTestFinished(() => getFirestore().recursiveDelete(getFirestore().doc(`orgs/${scope.orgId}`)))
   const parcel = {
     ...NEW_PARCEL_STATE,
     projectId: scope.projectId,
@@ -39,7 +43,7 @@ export async function createModelWorld(parcelCount: number) {
     range(parcelCount).map((index) => buildCreate("parcels", `parcel-${index}`, parcel)),
   )
 
-  const faultKinds: string[] = []
+  const faultKinds: FaultKind[] = []
   /** `{mutationId} {documentId}` for each direct write that the server committed. */
   const commits: string[] = []
   const observer: FaultObserver = {
@@ -53,9 +57,26 @@ export async function createModelWorld(parcelCount: number) {
   for (const phone of phones) {
     onTestFinished(() => phone.dispose())
     await phone.signIn(phone.member)
+    await waitUntil(() => phone.workspace.cursors.listItems().length === 2)
   }
 
-  return { members, scope, phones, faultKinds, commits, accepted: [] as AcceptedMutation[] }
+  return {
+    members,
+    scope,
+    phones,
+    faultKinds,
+    commits,
+    accepted: [] as AcceptedMutation[],
+    isLandmanDemoted: false,
+    isPlanExpired: false,
+  }
 }
 
 export type ModelWorld = Awaited<ReturnType<typeof createModelWorld>>
+
+export interface ModelStep {
+  /** How often the step occurs in each cycle. */
+  weight: number
+  /** `choice` is a random integer from 0 to 99. */
+  run: (world: ModelWorld, phone: ModelPhone, choice: number) => unknown
+}

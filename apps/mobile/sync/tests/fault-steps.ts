@@ -1,0 +1,93 @@
+import { buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { addDays } from "date-fns"
+import { millisecondsInYear } from "date-fns/constants"
+import { delay } from "es-toolkit"
+import { getAuth } from "firebase-admin/auth"
+import { expect } from "vitest"
+import { listQueueItems } from "@/sync/queue-items"
+import { seedDocuments } from "../../../../dev/seed/seed-documents"
+import type { ModelPhone } from "./model-phone"
+import type { ModelStep, ModelWorld } from "./model-world"
+
+export async function setLandmanDemoted(world: ModelWorld, isDemoted: boolean) {
+  if (world.isLandmanDemoted === isDemoted) return
+  world.isLandmanDemoted = isDemoted
+  if (isDemoted) world.faultKinds.push("demotion")
+  const { id, orgId } = world.members.landman
+  const role = isDemoted ? "viewer" : "landman"
+  await getAuth().setCustomUserClaims(id, { orgId, role })
+  await seedDocuments(world.scope, [buildUpdate("users", id, { role })])
+}
+
+export async function setPlanExpired(world: ModelWorld, isExpired: boolean) {
+  if (world.isPlanExpired === isExpired) return
+  world.isPlanExpired = isExpired
+  if (isExpired) world.faultKinds.push("expiry")
+  const planExpiresAt = addDays(Date.now(), isExpired ? -8 : 30).getTime()
+  await seedDocuments(world.scope, [buildUpdate("orgs", world.scope.orgId, { planExpiresAt })])
+}
+
+async function setConnected(world: ModelWorld, phone: ModelPhone, isConnected: boolean) {
+  if ((await phone.network.getState()).isConnected === isConnected) return
+  if (!isConnected) world.faultKinds.push("disconnection")
+  phone.network.setState({ isConnected })
+}
+
+async function setClockError(world: ModelWorld, phone: ModelPhone, clockErrorMs: number) {
+  if (phone.clockErrorMs === clockErrorMs) return
+  world.faultKinds.push("clockChange")
+  await phone.ensureRunning()
+  phone.clockErrorMs = clockErrorMs
+  for (const mutation of world.accepted) {
+    if (phone.workspace.mutations.getItem(mutation.id)) mutation.hasReliableTime = false
+  }
+}
+
+async function switchUser(world: ModelWorld, phone: ModelPhone) {
+  world.faultKinds.push("userSwitch")
+  await phone.signIn(world.members.contractor)
+  expect(listQueueItems(phone.workspace), "the queue that another user sees").toEqual([])
+  expect(phone.workspace.notices.listItems(), "the notices that another user sees").toEqual([])
+  await phone.signIn(phone.member)
+}
+
+/** The faults, and the steps that end them. */
+export const FAULT_STEPS: Record<string, ModelStep> = {
+  stallRequest: { weight: 1, run: (_, { faults }) => faults.pushFaults.push("stall") },
+  delayRequest: { weight: 1, run: (_, { faults }) => faults.pushFaults.push("lateDelivery") },
+  loseAcknowledgement: {
+    weight: 16,
+    run: (_, { faults }) => faults.pushFaults.push("lostAcknowledgement"),
+  },
+  failPull: {
+    weight: 1,
+    run: (_, { faults }, choice) => (faults.pullRequestsUntilFailure = 1 + (choice % 6)),
+  },
+  crashApp: {
+    weight: 3,
+    run: (_, { faults }, choice) => (faults.fileChangesUntilCrash = 1 + (choice % 12)),
+  },
+  fillStorage: {
+    weight: 3,
+    run: (_, { faults }, choice) => (faults.failingWriteCount = 1 + (choice % 4)),
+  },
+  switchUser: { weight: 1, run: switchUser },
+
+  disconnectPhone: { weight: 2, run: (world, phone) => setConnected(world, phone, false) },
+  reconnectPhone: { weight: 12, run: (world, phone) => setConnected(world, phone, true) },
+
+  setClockTo1970: { weight: 1, run: (world, phone) => setClockError(world, phone, -Date.now()) },
+  setClockToNextYear: {
+    weight: 1,
+    run: (world, phone) => setClockError(world, phone, millisecondsInYear),
+  },
+  correctClock: { weight: 18, run: (world, phone) => setClockError(world, phone, 0) },
+
+  demoteLandman: { weight: 1, run: (world) => setLandmanDemoted(world, true) },
+  restoreLandman: { weight: 6, run: (world) => setLandmanDemoted(world, false) },
+
+  expirePlan: { weight: 1, run: (world) => setPlanExpired(world, true) },
+  renewPlan: { weight: 10, run: (world) => setPlanExpired(world, false) },
+
+  waitForRequests: { weight: 30, run: (_, __, choice) => delay(choice * 3) },
+}
