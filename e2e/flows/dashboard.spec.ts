@@ -19,6 +19,22 @@ async function answerIssueReport(form: FormPage) {
   await form.chooseAnswer("Priority", "High")
 }
 
+/** Retries, because the grid ignores a drag that starts before it has measured its rows. */
+async function dragToTop(app: AppPage, title: string) {
+  const { mouse } = app.page
+  const moveUpButton = app.getButton(`Move up: ${title}`)
+  await expect(async () => {
+    const firstHandle = (await app.page.getByTestId("drag-handle").first().boundingBox())!
+    const { y, height } = (await moveUpButton.boundingBox())!
+    const x = firstHandle.x + firstHandle.width / 2
+    await mouse.move(x, y + height / 2)
+    await mouse.down()
+    await mouse.move(x, firstHandle.y, { steps: 120 })
+    await mouse.up()
+    await expect(moveUpButton).toBeDisabled({ timeout: 3000 })
+  }).toPass({ timeout: 40_000 })
+}
+
 test(
   "counts records by status as the Field tab does, drafts and queued ones included",
   { tag: "@acceptance-11" },
@@ -92,20 +108,11 @@ test("keeps a dragged order across a restart", async ({ app, organization }) => 
   await openDashboard(app)
   await app.pressButton("Use this set")
   await app.pressButton("Edit dashboard")
-  const handles = app.page.getByTestId("drag-handle")
-  await handles.nth(2).hover()
-  const { x, y } = (await handles.first().boundingBox())!
 
-  await app.page.mouse.down()
-  await expect(async () => {
-    await app.page.mouse.move(x + 24, y, { steps: 60 })
-    expect((await handles.first().boundingBox())!.y).toBeGreaterThan(y + 40)
-  }).toPass({ timeout: 20_000 })
-  await app.page.mouse.up()
-
-  await expect(app.getButton("Move up: Sites by status")).toBeDisabled()
+  await dragToTop(app, "Sites by status")
   await app.restartApp()
   await openDashboard(app)
   await app.pressButton("Edit dashboard")
+
   await expect(app.getButton("Move up: Sites by status")).toBeDisabled()
 })

@@ -17,6 +17,9 @@ import { EditorRow } from "./editor-row"
 import { useDashboard } from "./use-dashboard"
 import { useWidgetCatalog } from "./use-widget-catalog"
 
+/** In points. At the default of 5, a fast drag is cancelled before the frame that activates it. */
+const DRAG_FAIL_OFFSET = 48
+
 interface DashboardEditorProps {
   projectId: string
   onDone: () => void
@@ -84,6 +87,7 @@ export function DashboardEditor({ projectId, onDone }: DashboardEditorProps): Re
             overDrag="vertical"
             activeItemScale={1.03}
             dragActivationDelay={0}
+            dragActivationFailOffset={DRAG_FAIL_OFFSET}
             scrollableRef={scrollViewRef}
             onDragStart={playSelectionHaptic}
             onDragEnd={({ fromIndex, toIndex }) => moveAction.run(fromIndex, toIndex)}
