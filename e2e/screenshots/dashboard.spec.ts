@@ -18,6 +18,7 @@ test("dashboards of each phase", async ({ app, demo, captureScreen }) => {
   await app.pressButton("Back")
   await app.pressButton("Edit dashboard")
   await captureScreen("dashboard-editor")
+  await app.pressButton("Done")
 
   for (const [projectName, phase] of [
     ["North Fork", "screening"],

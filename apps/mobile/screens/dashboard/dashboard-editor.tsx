@@ -1,11 +1,15 @@
 import type { DashboardWidget } from "@acrewatt/domain/dashboard/widget"
+import type { Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
+import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import { type ReactNode, useState } from "react"
 import { AccessibilityInfo, View } from "react-native"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 import Sortable from "react-native-sortables"
 import { Button } from "@/components/ui/button"
-import { BottomBar } from "@/components/ui/screen"
+import { IconButton } from "@/components/ui/icon-button"
+import { BottomBar, Screen } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
 import { Text } from "@/components/ui/text"
 import { useAction } from "@/hooks/use-action"
 import { useHardwareBack } from "@/hooks/use-hardware-back"
@@ -21,12 +25,13 @@ import { useWidgetCatalog } from "./use-widget-catalog"
 const DRAG_FAIL_OFFSET = 48
 
 interface DashboardEditorProps {
-  projectId: string
+  project: Project
   onDone: () => void
 }
 
-/** Each change is saved at once. */
-export function DashboardEditor({ projectId, onDone }: DashboardEditorProps): ReactNode {
+/** Each change is saved at once. There is no sync banner, which would shift the rows after each. */
+export function DashboardEditor({ project, onDone }: DashboardEditorProps): ReactNode {
+  const projectId = project.id
   const navigation = useNavigation()
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   const catalog = useWidgetCatalog(projectId)
@@ -73,7 +78,12 @@ export function DashboardEditor({ projectId, onDone }: DashboardEditorProps): Re
   }
 
   return (
-    <>
+    <Screen>
+      <ScreenHeader
+        title="Edit dashboard"
+        subtitle={project.name}
+        leading={<IconButton icon={ArrowLeft} label="Back" onPress={onDone} />}
+      />
       <Animated.ScrollView ref={scrollViewRef} style={{ flex: 1 }}>
         <View className="gap-3 px-4 pt-2 pb-8">
           <Text variant="secondary">Drag a widget by its handle, or use the arrows.</Text>
@@ -103,6 +113,6 @@ export function DashboardEditor({ projectId, onDone }: DashboardEditorProps): Re
         />
         <Button label="Done" onPress={onDone} className="flex-1" />
       </BottomBar>
-    </>
+    </Screen>
   )
 }

@@ -19,17 +19,19 @@ export function DashboardTab({ project }: ProjectTabProps): ReactNode {
 
   // Every role has a dashboard, and the header's banners give any other reason for a refusal.
   const canEdit = access.isAllowed && loadStatus === "ready" && widgets.length > 0
-  const editButton = canEdit && !isEditing && (
+  if (canEdit && isEditing) {
+    return <DashboardEditor project={project} onDone={() => setIsEditing(false)} />
+  }
+
+  const editButton = canEdit && (
     <IconButton icon={Pencil} label="Edit dashboard" onPress={() => setIsEditing(true)} />
   )
-
-  function renderContent(): ReactNode {
-    if (widgets.length === 0) return <EmptyDashboard project={project} />
-    if (canEdit && isEditing) {
-      return <DashboardEditor projectId={project.id} onDone={() => setIsEditing(false)} />
-    }
-    return <WidgetGrid project={project} widgets={widgets} />
-  }
+  const content =
+    widgets.length > 0 ? (
+      <WidgetGrid project={project} widgets={widgets} />
+    ) : (
+      <EmptyDashboard project={project} />
+    )
 
   // Figures from a partial download would be too low, so none is shown before it is complete.
   return (
@@ -38,7 +40,7 @@ export function DashboardTab({ project }: ProjectTabProps): ReactNode {
       {loadStatus === "loading" ? (
         <WidgetGridSkeleton />
       ) : (
-        <WhenLoaded scopeId={project.id}>{renderContent()}</WhenLoaded>
+        <WhenLoaded scopeId={project.id}>{content}</WhenLoaded>
       )}
     </Screen>
   )
