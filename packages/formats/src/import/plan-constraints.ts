@@ -16,6 +16,7 @@ import {
   getBoundingBox,
 } from "@acrewatt/geo/bounding-box"
 import { getGeometryParts } from "@acrewatt/geo/positions"
+import { repairGeometry } from "@acrewatt/geo/repair"
 import { simplifyToVertexLimit } from "@acrewatt/geo/simplification"
 import { windowed } from "es-toolkit"
 import { strToU8 } from "fflate"
@@ -81,7 +82,7 @@ export async function planConstraints(
       skippedFeatures.push({ label, reason: "It is too far from the project to affect it." })
     } else {
       features.push({ label, geometry, action: replacedLayers.length > 0 ? "update" : "create" })
-      for (const piece of splitLargeGeometry(geometry)) {
+      for (const piece of splitLargeGeometry(repairGeometry(geometry))) {
         addToParts({ type: "Feature", properties: name ? { name } : {}, geometry: piece })
       }
     }

@@ -5,7 +5,7 @@ import {
   NEW_SITE_STATE,
 } from "@acrewatt/domain/screening/candidate-site"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { isAreaInside } from "@acrewatt/geo/containment"
+import { findSiteProblem } from "@acrewatt/geo/containment"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import type { LayerFeature } from "../features/feature-layer"
 import { getCreationFields, type ImportPlan, type PlanContext } from "./import-plan"
@@ -36,9 +36,8 @@ export function planSites(
       getGeometry: (site) => site.geometry,
       readContent: ([feature]) => {
         const geometry = buildOutline([feature.geometry])
-        if (!isAreaInside(geometry, boundary)) {
-          throw new UserFacingError("It is partly or wholly outside the project boundary.")
-        }
+        const problem = findSiteProblem(geometry, boundary)
+        if (problem) throw new UserFacingError(problem)
         const geometryFields = { geometry, areaHa: getAreaHa(geometry) }
         return {
           geometry,
