@@ -28,9 +28,21 @@ export function isSearchableField({ type }: TemplateField): boolean {
   return type === "text" || type === "number" || hasOptions(type)
 }
 
-function getSearchTerms({ name, fields }: TemplateDefinition): { name: string; keys: string[] } {
-  const searchableFields = fields.filter(isSearchableField)
-  return { name: normalizeSearchText(name), keys: searchableFields.map((field) => field.key) }
+interface TemplateTerms {
+  name: string
+  keys: string[]
+}
+
+/** Each array is indexed by version. */
+function getTermsByTemplateId(templates: TemplateDefinition[]): Map<string, TemplateTerms[]> {
+  const termsByTemplateId = new Map<string, TemplateTerms[]>()
+  for (const { templateId, version, name, fields } of templates) {
+    const termsByVersion = termsByTemplateId.get(templateId) ?? []
+    const keys = fields.filter(isSearchableField).map((field) => field.key)
+    termsByVersion[version] = { name: normalizeSearchText(name), keys }
+    termsByTemplateId.set(templateId, termsByVersion)
+  }
+  return termsByTemplateId
 }
 
 function getNamesById({
@@ -53,15 +65,10 @@ function getNamesById({
 export function createRecordSearch(context: RecordSearchContext): RecordSearch {
   const entryTexts = new WeakMap<RecordEntry, string>()
   const names = getNamesById(context)
-  const termsByTemplate = new Map(
-    [...BUILT_IN_TEMPLATES, ...context.templates].map((template) => [
-      `${template.templateId}/${template.version}`,
-      getSearchTerms(template),
-    ]),
-  )
+  const termsByTemplateId = getTermsByTemplateId([...BUILT_IN_TEMPLATES, ...context.templates])
 
   function indexEntry(entry: RecordEntry): string {
-    const terms = termsByTemplate.get(`${entry.templateId}/${entry.templateVersion}`)
+    const terms = termsByTemplateId.get(entry.templateId)?.[entry.templateVersion]
     const answers =
       terms?.keys.map((key) => entry.values[key] as string | number | string[] | undefined) ?? []
     const text = [
