@@ -82,7 +82,7 @@ export function RecordRow({
         <View className="mt-2 flex-row flex-wrap gap-1.5">
           <RecordStatusChip entry={entry} />
           {entry.correctsRecordId ? <Chip label="Correction" /> : null}
-          {entry.status !== "queued" && <UploadChip mediaItems={mediaItems} />}
+          {entry.status !== "queued" && <UploadChip mediaItems={mediaItems} subject="Files" />}
         </View>
       </View>
     </Pressable>

@@ -1,4 +1,5 @@
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import { lowerFirst } from "es-toolkit"
 import type { LucideIcon } from "lucide-react-native"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudCheck from "lucide-react-native/icons/cloud-check"
@@ -46,14 +47,22 @@ export function UploadBadge({ media }: { media: MediaItem }): ReactNode {
   )
 }
 
+interface UploadChipProps {
+  mediaItems: readonly MediaItem[]
+  /** Precedes "on this phone only" in a row whose own item has synced. */
+  subject?: string
+}
+
 /** For a list row. Renders nothing once every file is uploaded. */
-export function UploadChip({ mediaItems }: { mediaItems: readonly MediaItem[] }): ReactNode {
+export function UploadChip({ mediaItems, subject }: UploadChipProps): ReactNode {
   const state = useUploadState(mediaItems)
   if (state.status === "uploaded") return null
   const isPartial = state.uploadedCount > 0 && state.status !== "failed"
+  const isOnOneDevice = state.status === "localOnly" || state.status === "onOtherDevice"
+  const label = subject && isOnOneDevice ? `${subject} ${lowerFirst(state.label)}` : state.label
   return (
     <Chip
-      label={isPartial ? describeUploadedCount(state) : state.label}
+      label={isPartial ? describeUploadedCount(state) : label}
       {...STATUS_STYLES[state.status]}
     />
   )

@@ -198,7 +198,7 @@ test("marks a photo as on this phone only in a build without a MediaStore", asyn
 
   await pressButton("Submit")
 
-  expect(await screen.findByText("On this phone only")).toBeOnTheScreen()
+  expect(await screen.findByText("Files on this phone only")).toBeOnTheScreen()
 })
 
 test("unlinks a correction from the parcel when its pin is moved out of that parcel", async () => {

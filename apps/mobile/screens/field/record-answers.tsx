@@ -69,10 +69,12 @@ function AnswerRow({ field, value, mediaItems }: AnswerRowProps): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-6 gap-y-1 border-t border-border py-3">
       {label}
-      <Text selectable className="max-w-full font-medium">
-        {formatAnswer(field, value)}
-      </Text>
-      {isLocationAnswer(value) && <AccuracyChip location={value} />}
+      <View className="max-w-full flex-row items-center gap-2">
+        <Text selectable className="shrink font-medium">
+          {formatAnswer(field, value)}
+        </Text>
+        {isLocationAnswer(value) && <AccuracyChip location={value} />}
+      </View>
     </View>
   )
 }

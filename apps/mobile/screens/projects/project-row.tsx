@@ -35,8 +35,8 @@ export function ProjectRow({ project, nowMs }: { project: Project; nowMs: number
     >
       <OutlineThumbnail geometry={project.boundary} />
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-3">
-          <Text variant="heading" numberOfLines={2} className="flex-1 leading-6">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="heading" numberOfLines={2} className="max-w-full leading-6">
             {project.name}
           </Text>
           <Text variant="caption">{lastSyncText}</Text>

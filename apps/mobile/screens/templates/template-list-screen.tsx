@@ -33,7 +33,7 @@ export function TemplateListScreen(): ReactNode {
       <ScreenHeader title="Templates" />
       <ScreenScrollView className="pb-24">
         {!access.isAllowed && (
-          <Banner icon={Lock} message={`Templates are read-only. ${access.reason}`} />
+          <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
         )}
         {access.isAllowed && isLoaded && ownTemplates.length === 0 && (
           <Banner message="Make a form of your own: clone a built-in template, or build one field by field." />

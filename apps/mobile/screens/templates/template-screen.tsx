@@ -84,7 +84,7 @@ export function TemplateScreen({ route }: StaticScreenProps<{ templateId: string
           {effect ? <Chip label={effect} tone="info" /> : null}
         </View>
         {!access.isAllowed && (
-          <Banner icon={Lock} message={`Templates are read-only. ${access.reason}`} />
+          <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
         )}
         <TemplatePreview key={template.version} fields={template.fields} />
       </ScreenScrollView>
