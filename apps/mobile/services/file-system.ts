@@ -21,6 +21,11 @@ export interface FileSystem {
   removePath: (path: string) => Promise<void>
 }
 
+/** Another instance of the app, such as a second browser tab, is using the files. */
+export class StorageLockedError extends Error {
+  override name = "StorageLockedError"
+}
+
 /** Returns a view of `fileSystem` in which every path is relative to `directory`. */
 export function createScopedFileSystem(fileSystem: FileSystem, directory: string): FileSystem {
   const resolvePath = (path: string): string => `${directory}/${path}`

@@ -1,6 +1,7 @@
 import { toBase64 } from "@exodus/bytes/base64.js"
 import { sum } from "es-toolkit"
 import type { FileSystem } from "@/services/file-system"
+import { ensureTabLock } from "./tab-lock"
 
 type Entry = FileSystemDirectoryHandle | FileSystemFileHandle
 
@@ -10,6 +11,7 @@ function splitPath(path: string): { parentNames: string[]; name: string } {
 }
 
 async function getDirectory(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+  await ensureTabLock()
   let directory = await navigator.storage.getDirectory()
   for (const name of names) directory = await directory.getDirectoryHandle(name, { create })
   return directory
