@@ -84,6 +84,7 @@ test("reports of the demo projects", async ({ app, demo, captureScreen }) => {
     ["report-punch-list", "willow-flats", "punchList"],
     ["report-status", "cedar-ridge", "status"],
     ["report-status-operation", "prairie-gate", "status"],
+    ["report-status-construction", "willow-flats", "status"],
     ["report-sites", "north-fork", "sites"],
   ]) {
     await report.openReport(projectId, kind)

@@ -61,6 +61,8 @@ function ReportDetail({ project, params }: { project: Project; params: ReportPar
   const [refreshCount, setRefreshCount] = useState(0)
   const loadStatus = useLoadStatus(projectId)
   const isLive = useStore(useWorkspace().pull, (state) => state.statuses[projectId] === "live")
+  const [hasBeenLive, setHasBeenLive] = useState(isLive)
+  if (isLive && !hasBeenLive) setHasBeenLive(true)
   const { constraints, regionConstraints } = useProjectConstraints(projectId)
   const sites = useDocuments(projectId, "sites")
   const issues = useDocuments(projectId, "issues")
@@ -77,11 +79,16 @@ function ReportDetail({ project, params }: { project: Project; params: ReportPar
     if ((kind === "sites" && sites.length === 0) || (kind === "punchList" && issues.length === 0)) {
       return <EmptyReport projectId={projectId} kind={kind} />
     }
-    const hasEstimates = (kind === "status" || kind === "sites") && sites.length > 0
+    const hasEstimates = kind === "status" || kind === "sites"
     if (hasEstimates && !constraints) return <ReportSkeleton />
 
-    // A colleague's edit does not replace the preview under the reader, but catching up does.
-    const revision = JSON.stringify([request, refreshCount, isLive, regionConstraints !== null])
+    // A report of a stale copy is rendered again after the first pull. Later edits need a refresh.
+    const revision = JSON.stringify([
+      request,
+      refreshCount,
+      hasBeenLive,
+      regionConstraints !== null,
+    ])
     return (
       <>
         <ReportOptionBar

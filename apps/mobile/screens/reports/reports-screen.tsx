@@ -30,7 +30,7 @@ const REPORTS = [
   {
     kind: "punchList",
     icon: ListChecks,
-    description: "Open items with photos and locations, for everyone or one assignee",
+    description: "Open items with assignees, photos and locations",
   },
   {
     kind: "record",

@@ -23,6 +23,8 @@ import type { Screening } from "./site-parts"
 
 export const GENERATION_LABELS: Record<GenerationType, string> = { wind: "Wind", solar: "Solar" }
 
+const NO_BREAK_SPACE = "\u00A0"
+
 const SCORE_METHOD =
   "The weighted average of the metrics that have data, each scaled from 0 to 100. A missing metric is left out, so scores with different metrics do not compare. Complete sites with no blocking finding rank first."
 
@@ -52,7 +54,7 @@ function describeSetbacks(
   )
   const slopeLimit =
     maxSlopePct === null ? "No slope limit" : `Slopes over ${formatNumber(maxSlopePct)}% left out`
-  return [...setbacks, slopeLimit].join(" · ")
+  return [...setbacks, slopeLimit].map((text) => text.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")
 }
 
 /** Renders how the estimates were made. `extraRows` are properties that one report adds. */

@@ -41,7 +41,7 @@ export function renderSection(title: string, note: string, blocks: Content[]): M
 }
 
 export function renderProperty(label: string, value: Content): Markup {
-  return html`<div class="unbroken">
+  return html`<div class="unbroken property-row">
     <div class="property">
       <div class="secondary">${label}</div>
       <div>${value}</div>

@@ -1,5 +1,9 @@
 import { escape } from "es-toolkit"
 
+/** Text beyond either limit may continue on the next page. */
+const MAX_UNBROKEN_LENGTH = 800
+const MAX_UNBROKEN_LINE_COUNT = 12
+
 /** Only the `html` tag creates one, so a value from the database can never pass as markup. */
 class Markup {
   constructor(readonly source: string) {}
@@ -26,7 +30,8 @@ export function html(literals: TemplateStringsArray, ...values: Content[]): Mark
 /** Renders a user's text with its line breaks and in its own writing direction. */
 export function renderUserText(text: string): Markup {
   const lines = text.trim().split(/\r\n?|\n/)
-  return html`<div dir="auto">
+  const isLong = text.length > MAX_UNBROKEN_LENGTH || lines.length > MAX_UNBROKEN_LINE_COUNT
+  return html`<div dir="auto" class="${isLong && "long-text"}">
     ${lines.map((line, index) => [index > 0 && html`<br />`, line])}
   </div>`
 }

@@ -8,8 +8,8 @@ import { getGeometryParts, toGeoPoint } from "@acrewatt/geo/positions"
 import { getMetresPerDegree } from "@acrewatt/geo/wgs84"
 import type { Geometry, Position } from "geojson"
 
-/** The share of the frame that the fitted bounds fill. */
-const FILL_RATIO = 0.84
+/** Keeps the fitted bounds clear of the scale bar and the north arrow. */
+const PADDING = 23
 
 /** A north-up view of the ground in SVG units. */
 export interface PlanFrame {
@@ -25,11 +25,10 @@ export function createPlanFrame(bounds: BoundingBox, width: number, height: numb
   const [west, south, east, north] = bounds
   const center = getBoundingBoxCenter(bounds)
   const metresPerDegree = getMetresPerDegree(center.latitude)
-  const metresPerUnit =
-    Math.max(
-      ((east - west) * metresPerDegree.longitude) / width,
-      ((north - south) * metresPerDegree.latitude) / height,
-    ) / FILL_RATIO
+  const metresPerUnit = Math.max(
+    ((east - west) * metresPerDegree.longitude) / (width - 2 * PADDING),
+    ((north - south) * metresPerDegree.latitude) / (height - 2 * PADDING),
+  )
   const xScale = metresPerDegree.longitude / metresPerUnit
   const yScale = metresPerDegree.latitude / metresPerUnit
   const visibleBounds: BoundingBox = [

@@ -40,24 +40,32 @@ interface Plan {
   unitSystem: UnitSystem
 }
 
+const CONTEXT_STYLES = {
+  protectedAreas: { className: "area danger", symbol: "area" },
+  roads: { className: "road", symbol: "line" },
+  powerLines: { className: "power-line", symbol: "line" },
+} as const
+
 const LEGEND_SYMBOL_PATHS = {
   area: "M1 1h12v8H1Z",
   line: "M0 5h14",
   point: "M3 5a4 4 0 1 0 8 0a4 4 0 1 0-8 0",
 }
 
-export function createBoundaryLayer(boundary: AreaGeometry, label = "Project boundary"): PlanLayer {
+export function createBoundaryLayer(boundary: AreaGeometry, label = "Boundary"): PlanLayer {
   return { label, className: "boundary", symbol: "area", geometries: [boundary] }
 }
 
-/** Returns the roads and power lines, by which a reader places a plan. */
-export function createContextLayers(constraints: Constraints): PlanLayer[] {
-  return (["roads", "powerLines"] as const).map((kind) => {
+/** Returns the constraints of `kinds`. The defaults are those by which a reader locates a plan. */
+export function createContextLayers(
+  constraints: Constraints,
+  kinds: (keyof typeof CONTEXT_STYLES)[] = ["roads", "powerLines"],
+): PlanLayer[] {
+  return kinds.map((kind) => {
     const layers = getVectorLayers(constraints, kind)
     return {
+      ...CONTEXT_STYLES[kind],
       label: CONSTRAINT_KIND_LABELS[kind],
-      className: kind === "roads" ? "road" : "power-line",
-      symbol: "line",
       geometries: layers.flatMap(({ features }) => features.map((feature) => feature.geometry)),
       sourceNames: layers.map(({ source }) => source.name),
     }
@@ -74,7 +82,7 @@ function renderShapes({ geometries = [], points = [] }: PlanLayer, frame: PlanFr
 function renderMarker({ point, number, tone }: PlanMarker, frame: PlanFrame): Markup {
   const [x, y] = frame.projectPoint(point)
   return html`<g class="marker ${tone}" transform="translate(${x} ${y})">
-    <circle class="point" r="10" />
+    <circle r="10" />
     <text y="3.5">${number}</text>
   </g>`
 }

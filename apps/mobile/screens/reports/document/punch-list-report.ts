@@ -156,7 +156,7 @@ export async function renderPunchListReport(
       renderItemPlan(data, constraints, items),
       items.length === 0
         ? renderNotice("No item is open.", "success")
-        : renderSection("Items", "By priority and due date", [
+        : renderSection("Items", "Numbered for this list, by priority and due date", [
             ...compact([renderOmission(items.length, listedIssues.length, "items")]),
             ...items.map((item) => renderItem(data, item, previews)),
           ]),

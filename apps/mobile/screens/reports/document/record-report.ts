@@ -1,22 +1,6 @@
-import {
-  isAnswered,
-  isLocationAnswer,
-  isSignatureAnswer,
-  listVisibleFields,
-  toAnswerList,
-} from "@acrewatt/domain/forms/answers"
-import {
-  RECORD_STATUS_LABELS,
-  type RecordEntry,
-  type RecordLocation,
-  type Signature,
-} from "@acrewatt/domain/forms/field-record"
-import {
-  isFileFieldType,
-  type TemplateDefinition,
-  type TemplateField,
-} from "@acrewatt/domain/forms/template"
-import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import { listVisibleFields } from "@acrewatt/domain/forms/answers"
+import { RECORD_STATUS_LABELS, type RecordEntry } from "@acrewatt/domain/forms/field-record"
+import type { TemplateDefinition } from "@acrewatt/domain/forms/template"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
 import {
   getBoundingBox,
@@ -24,11 +8,9 @@ import {
   mergeBoundingBoxes,
 } from "@acrewatt/geo/bounding-box"
 import { toPosition } from "@acrewatt/geo/positions"
-import { compact, keyBy } from "es-toolkit"
-import { formatAnswer } from "@/lib/format-answer"
-import { formatBytes, formatCount } from "@/lib/format-number"
+import { compact } from "es-toolkit"
+import { formatCount } from "@/lib/format-number"
 import { RECORD_STATUS_TONES } from "@/lib/tones"
-import { formatCoordinates, formatDistance, type UnitSystem } from "@/lib/units"
 import {
   renderCaption,
   renderChip,
@@ -41,6 +23,7 @@ import { type Content, html, type Markup, renderUserText } from "./html"
 import { renderPage } from "./page"
 import { type LoadPreviews, renderPhotoRows } from "./photos"
 import { createBoundaryLayer, createContextLayers, renderPlan } from "./plan"
+import { listFiles, renderAnswers, renderLocation } from "./record-answers"
 import type { ReportData } from "./report-data"
 import { formatCalendarDate, formatSiteDate, formatSiteDateTime } from "./report-dates"
 
@@ -48,44 +31,6 @@ interface RecordSubject {
   record: RecordEntry
   /** The version that the record was filed against. */
   template: TemplateDefinition
-}
-
-function renderLocation(location: RecordLocation, unitSystem: UnitSystem): Content {
-  const accuracy =
-    location.accuracyM === null
-      ? "accuracy unknown"
-      : `± ${formatDistance(location.accuracyM, unitSystem)}`
-  const source = location.source === "manual" ? "Manual pin" : `GPS, ${accuracy}`
-  return [formatCoordinates(location), renderCaption(source)]
-}
-
-function renderSignature({ path, width, height }: Signature): Markup {
-  return html`<svg
-    class="signature"
-    viewBox="0 0 ${width} ${height}"
-    role="img"
-    aria-label="Signed"
-  >
-    <path d="${path}" />
-  </svg>`
-}
-
-function listFiles({ media }: ReportData, record: RecordEntry, field: TemplateField): MediaItem[] {
-  const mediaById = keyBy(media, ({ id }) => id)
-  return compact(toAnswerList(record.values[field.key]).map((id) => mediaById[id]))
-}
-
-function renderAnswer(data: ReportData, record: RecordEntry, field: TemplateField): Content {
-  const value = record.values[field.key]
-  if (!isAnswered(value)) return html`<span class="secondary">Not answered</span>`
-  if (isSignatureAnswer(value)) return renderSignature(value)
-  if (isLocationAnswer(value)) return renderLocation(value, data.unitSystem)
-  const answer = renderUserText(formatAnswer(field, value))
-  if (field.type === "photo" || !isFileFieldType(field.type)) return answer
-  const fileNames = listFiles(data, record, field).map(({ fileName, sizeBytes }) =>
-    renderCaption(`${fileName} (${formatBytes(sizeBytes)})`),
-  )
-  return [answer, fileNames]
 }
 
 /** Renders what a reader must know before relying on the answers. */
@@ -144,14 +89,14 @@ function renderFacts(data: ReportData, constraints: Constraints, record: RecordE
       height: 170,
       unitSystem,
       layers: [
-        ...createContextLayers(constraints),
+        ...createContextLayers(constraints, ["roads"]),
         {
           label: "Parcel",
           className: "area info",
           symbol: "area",
           geometries: parcel && [parcel.geometry],
         },
-        createBoundaryLayer(project.boundary, "Project"),
+        createBoundaryLayer(project.boundary),
         { label: "Record", className: "point danger", symbol: "point", points: [location] },
       ],
     })
@@ -168,13 +113,10 @@ export async function renderRecordReport(
   const fields = listVisibleFields(template.fields, record.values)
   const photoFields = fields
     .filter(({ type }) => type === "photo")
-    .map((field) => ({ label: field.label, photos: listFiles(data, record, field) }))
+    .map((field) => ({ label: field.label, photos: listFiles(data, record.values[field.key]) }))
     .filter(({ photos }) => photos.length > 0)
   const previews = await loadPreviews(photoFields.flatMap(({ photos }) => photos))
   const photoOptions = { previews, timeZone, columnCount: 2, showsLocation: true }
-  const answers = fields.map((field) =>
-    renderProperty(field.label, renderAnswer(data, record, field)),
-  )
 
   return renderPage(data, {
     kind: "record",
@@ -183,10 +125,11 @@ export async function renderRecordReport(
     content: [
       renderNotices(data, record),
       renderFacts(data, constraints, record),
-      renderSection("Answers", `Version ${template.version} of the form`, [
-        null,
-        html`<div>${answers}</div>`,
-      ]),
+      renderSection(
+        "Answers",
+        `Version ${template.version} of the form`,
+        renderAnswers(data, fields, record.values),
+      ),
       photoFields.map(({ label, photos }) =>
         renderSection(
           label,

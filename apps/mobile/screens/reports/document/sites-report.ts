@@ -49,7 +49,7 @@ function renderSitePlan(assessment: SiteAssessment, unitSystem: UnitSystem): Mar
   return renderPlan({
     bounds: getBoundingBox(site.geometry),
     width: 328,
-    height: 200,
+    height: 225,
     unitSystem,
     layers: [
       createBuildableLayer([assessment]),
@@ -136,12 +136,12 @@ export function renderSitesReport(data: ReportData, screening: Screening): strin
   const detailedSites = rankedSites.slice(0, MAX_DETAILED_SITE_COUNT)
   const plan = renderPlan({
     bounds: getBoundingBox(project.boundary),
-    height: 340,
+    height: 440,
     unitSystem,
     markers: listSiteMarkers(rankedSites),
     layers: [
       createBuildableLayer(rankedSites),
-      ...createContextLayers(screening.constraints),
+      ...createContextLayers(screening.constraints, ["protectedAreas", "roads", "powerLines"]),
       createSiteLayer(rankedSites),
       createBoundaryLayer(project.boundary),
     ],

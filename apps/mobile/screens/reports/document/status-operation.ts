@@ -3,12 +3,11 @@ import {
   ASSET_TYPE_LABELS,
   getLabelSortKey,
 } from "@acrewatt/domain/operation/asset"
-import { type FleetOutput, getFleetOutput } from "@acrewatt/domain/operation/fleet-output"
-import { meanBy, sortBy, sumBy } from "es-toolkit"
+import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
+import { meanBy, sortBy } from "es-toolkit"
 import { buildChartGeometry } from "@/components/charts/chart-geometry"
 import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
-import { formatEnergy } from "@/lib/units"
 import {
   renderBreakdown,
   renderCaption,
@@ -60,18 +59,15 @@ function renderEnergyChart({ dailyTotals, dateRange }: FleetOutput): Markup {
   </svg>`
 }
 
-export function renderProduction({ assets, project }: ReportData): Markup | null {
-  const output = getFleetOutput(assets, project.timeZone)
-  if (!output) return null
-  const { dailyTotals, dateRange, productionByAssetId } = output
-  const energyKwh = sumBy(dailyTotals, (day) => day.energyKwh ?? 0)
+export function renderProduction(output: FleetOutput): Markup {
   const coverage = meanBy(
-    [...productionByAssetId.values()],
+    [...output.productionByAssetId.values()],
     (production) => production?.coverage ?? 0,
   )
-  const note = `${formatEnergy(energyKwh)} in the ${dailyTotals.length} days to ${formatCalendarDate(dateRange.endDate)}`
-  const caption = `MWh a day. Readings cover ${formatPercent(coverage)} of the period across the generating assets, and missing readings are not estimated.`
-  return renderSection("Production", note, [[renderEnergyChart(output), renderCaption(caption)]])
+  const caption = `Readings cover ${formatPercent(coverage)} of the period across the generating assets, and missing readings are not estimated.`
+  return renderSection("Production", "MWh a day", [
+    [renderEnergyChart(output), renderCaption(caption)],
+  ])
 }
 
 export function renderAssetHealth({ assets, project }: ReportData): Markup | null {

@@ -1,5 +1,6 @@
 import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
+import { getFleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import { TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
 import {
   getScreeningSettings,
@@ -12,14 +13,21 @@ import { describeLeaseRule } from "@/lib/lease-rule"
 import { formatArea, formatCapacity, formatCoordinates } from "@/lib/units"
 import type { LeaseEstimate } from "@/sync/lease-calculator"
 import { renderAssumptions } from "./assumptions"
-import { renderColumns, renderOmission, renderProperty, renderSection } from "./blocks"
+import {
+  renderColumns,
+  renderFigures,
+  renderOmission,
+  renderProperty,
+  renderSection,
+} from "./blocks"
 import type { Content } from "./html"
 import { renderPage } from "./page"
 import { type LoadPreviews, renderPhotoRows } from "./photos"
 import type { ReportData } from "./report-data"
 import { renderSiteTable, type Screening } from "./site-parts"
+import { listDevelopmentFigures, listOperationFigures } from "./status-figures"
 import { renderAssetHealth, renderProduction } from "./status-operation"
-import { renderKeyFigures, renderPhases, renderProjectPlan } from "./status-overview"
+import { renderPhases, renderProjectPlan } from "./status-overview"
 import {
   renderChecklist,
   renderDocuments,
@@ -92,35 +100,68 @@ function describeProject({ project, unitSystem }: ReportData): string {
   ].join(" · ")
 }
 
-export async function renderStatusReport(
-  data: ReportData,
-  { screening, estimate, includesPhotos }: StatusOptions,
-  loadPreviews: LoadPreviews,
-): Promise<string> {
+/** The blocks before and after those that the report has in every phase. */
+interface PhaseContent {
+  opening: Content
+  closing?: Content
+}
+
+function renderDevelopment(data: ReportData, { screening, estimate }: StatusOptions): PhaseContent {
   const activeSites = screening.assessments.filter(({ site }) => site.status !== "rejected")
   const listedSites = activeSites.slice(0, MAX_SITE_COUNT)
   const sitesNote = `${estimate.isUpperBound ? "Up to" : "An estimated"} ${formatCapacity(estimate.estimatedMw)} in all`
-
-  return renderPage(data, {
-    kind: "status",
-    heading: data.project.name,
-    subtitle: describeProject(data),
-    content: [
-      renderPhases(data.project),
-      renderKeyFigures(data, estimate),
+  return {
+    opening: [
+      renderFigures(listDevelopmentFigures(data, estimate)),
       renderProjectPlan(data, { ...screening, assessments: listedSites }),
-      renderProduction(data),
-      renderAssetHealth(data),
       renderColumns(compact([renderLand(data), renderChecklist(data)])),
       listedSites.length > 0 &&
         renderSection("Sites", sitesNote, [
           renderSiteTable(listedSites, data.unitSystem),
           renderOmission(listedSites.length, activeSites.length, "sites"),
         ]),
+      renderAssetHealth(data),
+    ],
+    closing: listedSites.length > 0 && renderAssumptions(data, screening, renderLeaseRules(data)),
+  }
+}
+
+/** A built plant is described by its assets and readings, which replace the screening estimates. */
+function renderOperation(data: ReportData, { screening }: StatusOptions): PhaseContent {
+  const output = getFleetOutput(data.assets, data.project.timeZone)
+  return {
+    opening: [
+      renderFigures(listOperationFigures(data, output)),
+      renderProjectPlan({ ...data, parcels: [] }, { ...screening, assessments: [] }),
+      output && renderProduction(output),
+      renderAssetHealth(data),
+      renderLand(data),
+    ],
+  }
+}
+
+export async function renderStatusReport(
+  data: ReportData,
+  options: StatusOptions,
+  loadPreviews: LoadPreviews,
+): Promise<string> {
+  const { name, phase } = data.project
+  const isBuilt = phase === "operation" || phase === "decommissioned"
+  const { opening, closing } = isBuilt
+    ? renderOperation(data, options)
+    : renderDevelopment(data, options)
+
+  return renderPage(data, {
+    kind: "status",
+    heading: name,
+    subtitle: describeProject(data),
+    content: [
+      renderPhases(data.project),
+      opening,
       renderIssues(data),
       renderColumns(compact([renderDocuments(data), renderFieldWork(data)])),
-      includesPhotos && (await renderLatestPhotos(data, loadPreviews)),
-      listedSites.length > 0 && renderAssumptions(data, screening, renderLeaseRules(data)),
+      options.includesPhotos && (await renderLatestPhotos(data, loadPreviews)),
+      closing,
     ],
   })
 }

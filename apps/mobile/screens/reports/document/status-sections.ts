@@ -52,7 +52,7 @@ export function renderLand({ parcels, unitSystem }: ReportData): Markup | null {
       parcelCount: matches.length,
       areaHa: sumBy(matches, ({ geometry }) => getAreaHa(geometry)),
     }
-  })
+  }).filter(({ parcelCount }) => parcelCount > 0)
   const table = renderTable(rows, [
     { title: "Lease status", renderCell: ({ label, tone }) => renderSwatch(label, tone) },
     createCountColumn("Parcels", ({ parcelCount }) => parcelCount),

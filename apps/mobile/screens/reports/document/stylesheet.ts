@@ -38,6 +38,7 @@ ${TONE_RULES.join("\n")}
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 html { font: 11.5px/1.45 "Helvetica Neue", Roboto, Arial, sans-serif; color: var(--foreground);
   background: var(--background); overflow-wrap: anywhere; -webkit-text-size-adjust: none }
+body { padding: 0 1px }
 @media screen { body { padding: 56px } }
 
 h1 { font-size: 30px; line-height: 1.15; letter-spacing: -.02em; margin: 20px 0 4px }
@@ -45,14 +46,14 @@ h2 { font-size: 15px; letter-spacing: -.01em }
 h3 { font-size: 13px }
 .masthead { padding-bottom: 10px; border-bottom: 2px solid var(--foreground) }
 .subtitle { font-size: 13px; color: var(--muted-foreground) }
-.summary { font-size: 13px; line-height: 1.55 }
 .secondary { color: var(--muted-foreground); font-weight: 400 }
 .caption { font-size: 10px; color: var(--muted-foreground); font-weight: 400 }
 .toned { color: var(--text); font-weight: 700 }
 section { margin-top: 22px }
-footer { margin-top: 22px; padding-top: 8px; border-top: 1px solid var(--border) }
+footer { break-before: avoid; margin-top: 22px; padding-top: 8px; border-top: 1px solid var(--border) }
 
 .unbroken, tr, footer { break-inside: avoid }
+.unbroken:has(.long-text) { break-inside: auto }
 .spaced { margin-top: 14px }
 .stack > * + * { margin-top: 7px }
 .split { display: flex; justify-content: space-between; align-items: baseline; gap: 16px }
@@ -61,12 +62,13 @@ footer { margin-top: 22px; padding-top: 8px; border-top: 1px solid var(--border)
 .columns.narrow { gap: 10px }
 .columns > * { flex: 1; min-width: 0 }
 .item { padding: 10px 0 5px; border-top: 1px solid var(--border) }
+section > .property-row { margin-top: 0 }
 .property { display: flex; gap: 16px; padding: 5px 0; border-top: 1px solid var(--border) }
 .property > :first-child { flex: 0 0 32% }
 .property > :last-child { flex: 1; min-width: 0 }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
-th, td { padding: 5px 8px 5px 0; text-align: left; vertical-align: baseline }
+th, td { padding: 4px 8px 4px 0; text-align: left; vertical-align: baseline }
 th { padding-top: 0; vertical-align: bottom }
 td { border-top: 1px solid var(--border) }
 .numeric { text-align: right; padding-left: 8px; padding-right: 0; font-variant-numeric: tabular-nums }
@@ -90,14 +92,15 @@ svg { display: block; width: 100% }
 svg text { font-size: 10px; fill: var(--foreground) }
 .plan { border-radius: 10px; background: var(--map-land); fill: none; fill-rule: evenodd;
   stroke-linejoin: round }
-.legend > span { display: inline-block; margin: 5px 14px 0 0 }
+.legend > span { display: inline-block; margin: 5px 11px 0 0 }
 .legend svg { display: inline-block; width: 14px; margin-right: 5px; vertical-align: -1px; fill: none }
 .boundary { stroke: var(--foreground); stroke-width: 1.6 }
 .site { stroke: var(--foreground); stroke-dasharray: 4 2.5 }
 .area { fill: var(--tone); fill-opacity: .5; stroke: var(--background); stroke-width: .6 }
 .road { stroke: var(--muted-foreground); stroke-opacity: .35 }
 .power-line { stroke: var(--map-power); stroke-width: 1.2 }
-.point { fill: var(--text, var(--foreground)); stroke: var(--background) }
+.point { fill: var(--tone, var(--foreground)); stroke: var(--foreground); stroke-width: .8 }
+.marker circle { fill: var(--text); stroke: var(--background) }
 .marker text { fill: var(--background); font-weight: 700; text-anchor: middle }
 .grid-line { stroke: var(--border) }
 .series-line { fill: none; stroke: var(--info); stroke-width: 1.8; stroke-linejoin: round }
