@@ -112,7 +112,6 @@ test("settings", async ({ app, demo, captureScreen }) => {
 })
 
 test("members", async ({ app, organization, openSecondApp, captureScreen }) => {
-  const account = new AccountPage(app)
   const email = createUnusedEmail()
   await app.signIn(organization.members.owner)
   await app.openPath("/members")
@@ -130,13 +129,20 @@ test("members", async ({ app, organization, openSecondApp, captureScreen }) => {
   await app.pressButton("Close")
   await app.pressButton(/^Ray/)
   await captureScreen("member")
+  await app.pressButton("Hand over work")
+  await captureScreen("member-handover")
+  await app.pressButton("Close")
   await app.pressButton("Remove from organisation")
   await captureScreen("member-remove")
   await app.pressButton("Close")
+  await app.openPath("/members/removed-member")
+  await captureScreen("member-missing")
 
-  await account.signOut()
   await app.openPath(await readFromLatestMessage(email, /\/join\/\w+/))
   await expect(app.getText("Join Tallgrass Renewables")).toBeVisible()
+  await captureScreen("invitation-other-account")
+  await app.pressButton("Sign out")
+  await expect(app.getButton("I already have an account")).toBeVisible()
   await captureScreen("invitation")
   await app.openPath("/join/000000000000")
   await expect(app.getButton("Try again")).toBeVisible()
@@ -168,11 +174,35 @@ test("lapsed plans", async ({ app, organization, captureScreen }) => {
   await app.pressButton(/^Read-only/)
   await expect(app.getButton(/^Subscribe for/)).toBeVisible()
   await captureScreen("paywall-expired")
+  await app.openPath("/members")
+  await captureScreen("members-read-only")
+  await app.getField("Search members").fill("Novak")
+  await captureScreen("members-no-match")
+  await app.openPath("/settings/storage")
+  await captureScreen("offline-storage-empty")
 
   await new AccountPage(app).signOut()
   await app.signIn((await seedOrganization({ planExpiresAt: null })).members.landman)
   await expect(app.getText("Ask Maya Lindqvist")).toBeVisible()
   await captureScreen("paywall-member")
+})
+
+test("a tablet and a desktop", async ({ app, organization, captureScreen }) => {
+  async function captureWideScreens(name: string) {
+    await app.page.setViewportSize({ width: 820, height: 1180 })
+    await captureScreen(`${name}-tablet`)
+    await app.page.setViewportSize({ width: 1280, height: 800 })
+    await captureScreen(`${name}-desktop`)
+  }
+
+  await app.page.goto("/")
+  await expect(app.getButton("Sign in")).toBeVisible()
+  await captureWideScreens("sign-in")
+  await app.signIn(organization.members.owner)
+  await app.pressButton("Settings")
+  await captureWideScreens("settings")
+  await app.pressButton(/^Members and roles/)
+  await captureWideScreens("members")
 })
 
 test("a small phone with long names", async ({ app, organization, captureScreen }) => {
