@@ -35,7 +35,7 @@ export interface CounterContent {
   link: WidgetLink
 }
 
-export interface StatusCount {
+interface StatusCount {
   label: string
   count: number
   tone: Tone
