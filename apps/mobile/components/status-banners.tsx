@@ -6,7 +6,7 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import Lock from "lucide-react-native/icons/lock"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { useStore } from "zustand"
 import { Banner } from "@/components/ui/banner"
 import { useOrganization, usePlanStatus } from "@/hooks/use-access"
@@ -14,6 +14,9 @@ import { useSyncQueue } from "@/hooks/use-sync-queue"
 import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
+
+/** A banner that flashed after every save would move the content under the user's finger. */
+const ONLINE_BANNER_DELAY_MS = 3000
 
 interface StatusBannerProps {
   className?: string
@@ -46,10 +49,27 @@ function ReadOnlyBanner({ className }: StatusBannerProps): ReactNode {
   return <Banner tone="warning" icon={Clock} message={message} {...props} />
 }
 
+/** Returns true once `isWaiting` has held for longer than an ordinary online save takes. */
+function useIsWaitingLong(isWaiting: boolean): boolean {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false)
+
+  useEffect(() => {
+    if (!isWaiting) return
+    const timer = setTimeout(() => setHasDelayElapsed(true), ONLINE_BANNER_DELAY_MS)
+    return () => {
+      clearTimeout(timer)
+      setHasDelayElapsed(false)
+    }
+  }, [isWaiting])
+
+  return hasDelayElapsed
+}
+
 function SyncBanner({ className }: StatusBannerProps): ReactNode {
   const navigation = useNavigation()
   const isOffline = useIsOffline()
   const { items, notices, orphanedDrafts, unreadablePaths } = useSyncQueue()
+  const isWaitingLong = useIsWaitingLong(items.length > 0)
   const refusedItems = items.filter((item) => item.state.status === "refused")
   const problemCount =
     refusedItems.length +
@@ -62,7 +82,7 @@ function SyncBanner({ className }: StatusBannerProps): ReactNode {
     const message = `${formatCount(problemCount, "item needs", "items need")} your attention`
     return <Banner tone="danger" icon={CloudAlert} message={message} {...props} />
   }
-  if (items.length > 0) {
+  if (items.length > 0 && (isOffline || isWaitingLong)) {
     const message = `${formatCount(items.length, "item")} waiting to sync`
     return (
       <Banner
