@@ -1,6 +1,8 @@
+import { toCountyPolygon } from "../../dev/seed/demo-projects"
 import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/fixtures"
 import { MapPage } from "../support/map-page"
+import { chooseFile } from "../support/transfer-page"
 
 test(
   "a new solar project appears in the list at the screening phase",
@@ -52,6 +54,19 @@ test("a boundary can be drawn when the map style cannot be loaded", async ({
   await app.pressButton("Finish")
 
   await expect(app.getText(/ha · 3 points$/)).toBeVisible()
+})
+
+test("an imported boundary returns to the form of a new project", async ({ app, organization }) => {
+  // oxfmt-ignore
+  const boundary = toCountyPolygon([[0, 0], [2, 0], [2, 2], [1, 3], [0, 2]])
+  await app.signIn(organization.members.owner)
+  await app.pressButton("New project")
+
+  await app.pressButton("Import file")
+  await chooseFile(app, "Study area.geojson", JSON.stringify(boundary))
+  await app.pressButton("Use this boundary")
+
+  await expect(app.getText(/ha · 5 points$/)).toBeVisible()
 })
 
 test("a long press on the map starts a candidate site", async ({ app, organization }) => {
