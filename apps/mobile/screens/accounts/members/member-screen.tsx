@@ -88,6 +88,6 @@ function MemberDetails({ member }: { member: User }): ReactNode {
 
 export function MemberScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   const member = useDocument(ORG_SCOPE, "users", route.params.userId)
-  if (!member) return <MissingItemScreen scopeId={ORG_SCOPE} noun="member" />
+  if (!member) return <MissingItemScreen scopeId={ORG_SCOPE} noun="membership" />
   return <MemberDetails key={member.id} member={member} />
 }
