@@ -1,16 +1,23 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { fireEventAsync, render, screen, waitFor } from "@testing-library/react-native"
 import * as WebBrowser from "expo-web-browser"
 import * as NativePasskeys from "react-native-passkeys"
+import { createApp } from "@/create-app"
 import { readAppConfig } from "@/lib/app-config"
 import { createAccountServices } from "@/services/device/create-account-services"
 import { createPlatformPasskeys } from "@/services/device/platform-passkeys"
 import { RemoteError } from "@/services/remote-error"
+import type { Services } from "@/services/services"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
-import { readLatestAuthLink, readLatestCode } from "../../../../dev/fakes/sent-mail"
+import {
+  readFromLatestMessage,
+  readLatestAuthLink,
+  readLatestCode,
+} from "../../../../dev/fakes/sent-mail"
 import { createUnusedEmail, seedAccount } from "../../../../dev/seed/seed-account"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
+import { readDocument } from "../../../backend/src/core/documents"
 
 jest.mock("expo-web-browser")
 jest.mock("expo-auth-session", () => ({
@@ -19,17 +26,39 @@ jest.mock("expo-auth-session", () => ({
   makeRedirectUri: ({ native }: { native: string }) => native,
 }))
 
-function createUnconfiguredServices() {
-  for (const name of ["FIREBASE_API_KEY", "FIREBASE_PROJECT_ID", "FIREBASE_APP_ID"]) {
-    process.env[`EXPO_PUBLIC_${name}`] = "unused"
-  }
-  process.env.EXPO_PUBLIC_SALES_EMAIL = "sales@acrewatt.test"
+const REQUIRED_VARIABLES = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: "unused",
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: "unused",
+  EXPO_PUBLIC_FIREBASE_APP_ID: "unused",
+  EXPO_PUBLIC_SALES_EMAIL: "sales@acrewatt.test",
+}
+
+function createUnconfiguredServices(variables = {}) {
+  Object.assign(process.env, REQUIRED_VARIABLES, variables)
   return createAccountServices(readAppConfig())
+}
+
+/** Signs an admin in and invites a new address. */
+async function renderAppWithInvitation() {
+  const email = createUnusedEmail()
+  const { services } = await renderApp((await seedOrganization()).members.admin)
+  const invitee = { email, role: "viewer" }
+  const { code } = await services.functions.call<{ code: string }>("inviteMember", invitee)
+  await pressButton("Settings")
+  return { email, code }
 }
 
 async function seedMembersWithoutPlan() {
   return (await seedOrganization({ planExpiresAt: null })).members
 }
+
+test.each(Object.keys(REQUIRED_VARIABLES))("a build without %s names it at start", async (name) => {
+  const App = createApp(() => createUnconfiguredServices({ [name]: "" }) as Services)
+
+  render(<App />)
+
+  expect(await screen.findByText(new RegExp(`^${name} is not set`))).toBeOnTheScreen()
+})
 
 describe("signing in", () => {
   test("shows no method that is not configured", async () => {
@@ -73,17 +102,12 @@ describe("signing in", () => {
   )
 
   test("an invitation link that reaches the running app survives a sign-in by code", async () => {
-    const email = createUnusedEmail()
-    const { services } = await renderApp((await seedOrganization()).members.admin)
-    const invitee = { email, role: "viewer" }
-    const { code } = await services.functions.call<{ code: string }>("inviteMember", invitee)
-    await pressButton("Settings")
+    const { email, code } = await renderAppWithInvitation()
     await pressButton("Sign out")
     await screen.findByLabelText("Password")
 
     await openPath(`/join/${code}`)
     await pressButton("I already have an account")
-    await typeText("Email", email)
     await pressButton("Continue with a code")
     await pressButton("Send code")
     await screen.findByLabelText("Code")
@@ -150,7 +174,35 @@ describe("settings", () => {
     await pressButton("Sign out")
 
     expect(await screen.findByText(/This phone has 1 unsent item/)).toBeOnTheScreen()
-    await pressButton("Stay signed in")
+    await pressButton("Cancel")
+  })
+
+  test("warns before signing out while offline", async () => {
+    await renderApp((await seedOrganization()).members.landman)
+    await pressButton("Settings")
+    setAirplaneMode(true)
+
+    await pressButton("Sign out")
+
+    expect(await screen.findByText("Sign out while offline?")).toBeOnTheScreen()
+    await pressButton("Cancel")
+  })
+
+  test("keeps the preferences after a restart", async () => {
+    const { restartApp } = await renderApp((await seedOrganization()).members.viewer)
+    await pressButton("Settings")
+    await pressControl("radio", "US")
+    await pressControl("radio", "Dark")
+    await fireEventAsync(screen.getByLabelText(/Wi-Fi only/), "valueChange", true)
+
+    await restartApp()
+    await pressButton("Settings")
+
+    expect(screen.getByRole("radio", { name: "US" })).toBeChecked()
+    expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked()
+    // The native switch has `value` on iOS and `on` on Android.
+    const { value, on } = screen.getByLabelText(/Wi-Fi only/).props
+    expect(value ?? on).toBe(true)
   })
 
   test("clears a downloaded project", async () => {
@@ -168,6 +220,48 @@ describe("settings", () => {
     await pressButton("Clear")
 
     expect(await screen.findByText("Not downloaded")).toBeOnTheScreen()
+  })
+})
+
+describe("members", () => {
+  test("sending an invitation again shows the code of the new message", async () => {
+    const { email } = await renderAppWithInvitation()
+    await pressButton(/Members and roles/)
+
+    await pressButton(/Invited/)
+    await pressButton(/^Send again/)
+    await screen.findByText("Invitation sent")
+
+    const mailedCode = await readFromLatestMessage(email, /\w{4}-\w{4}-\w{4}/)
+    expect(screen.getByText(mailedCode)).toBeOnTheScreen()
+  })
+
+  test("a withdrawn invitation leaves the list", async () => {
+    const { email } = await renderAppWithInvitation()
+    await pressButton(/Members and roles/)
+
+    await pressButton(/Invited/)
+    await pressButton("Withdraw invitation")
+    await pressButton("Withdraw")
+
+    await waitFor(() => expect(screen.queryAllByText(email).length).toBe(0))
+  })
+
+  test("an admin takes over the owner's project", async () => {
+    const organization = await seedOrganization()
+    const scope = await seedProject(organization)
+    const { owner, admin } = organization.members
+    await renderApp(admin)
+    await openPath(`/members/${owner.id}`)
+
+    await pressButton("Hand over work")
+    await pressButton("Hand over")
+    await screen.findByText("Handed over to Daniel Okafor")
+
+    expect(await readDocument(scope, "projects", scope.projectId)).toHaveProperty(
+      "createdBy",
+      admin.id,
+    )
   })
 
   test("an admin changes the role of a member", async () => {
