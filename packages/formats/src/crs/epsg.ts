@@ -6,7 +6,7 @@ const WEB_MERCATOR_ALIASES = [900913, 102100, 102113]
 /** The bundled list omits the south and west axes of these Krovak systems. */
 const MISDEFINED_CODES = [2065, 5513]
 
-/** proj4 needs grid files for NAD27. This is the mean shift for the contiguous US, good to 10 m. */
+/** proj4 needs grid files for NAD27. This mean shift serves rasters; features get a regional one. */
 const NAD27_DATUM = "+ellps=clrk66 +towgs84=-8,160,176"
 
 /** Returns the proj4 definition of an EPSG code, or undefined for an unknown code. */

@@ -36,6 +36,11 @@ test.each([
   ["westings and southings", "EPSG:2048", [9334.8, 3663843], [18.9, -33.1]],
   ["MGA2020", "http://www.opengis.net/def/crs/EPSG/0/7855", [455050.1, 5993752.4], [146.5, -36.2]],
   ["Esri's code for Web Mercator", "ESRI:102100", [-10942705.9, 5041886.5], [-98.3, 41.2]],
+  ["NAD27 in Mexico", "EPSG:26714", [447566, 2156028.6], [-99.5, 19.5]],
+  ["NAD27 in Alaska", "EPSG:26706", [476361.6, 7186113.1], [-147.5, 64.8]],
+  ["ED50 in Spain", "EPSG:23030", [457554.1, 4450283], [-3.5, 40.2]],
+  ["ED50 in Turkey", "EPSG:23036", [457038.5, 4372567.8], [32.5, 39.5]],
+  ["a datum with a Molodensky-Badekas shift", "EPSG:5174", [199929.4, 388707.2], [127, 37]],
   [
     "a DHDN .prj with no datum shift",
     buildPrj(GAUSS_KRUEGER_3),
@@ -57,8 +62,15 @@ test.each([
 test.each([
   ["an unknown code", "EPSG:99999"],
   ["a local grid", 'LOCAL_CS["Site grid",UNIT["Meter",1.0]]'],
-  ["an old datum with an unknown shift", buildPrj({ ...GAUSS_KRUEGER_3, datum: "D_Batavia" })],
+  ["an unknown datum on an old ellipsoid", buildPrj({ ...GAUSS_KRUEGER_3, datum: "D_Unknown" })],
   ["text that is no definition", "unknown"],
 ])("has no transform for %s", (_, crs) => {
   expect(findTransform(crs)).toBeUndefined()
+})
+
+test.each([
+  ["outside the area of every shift of its datum", "EPSG:4267", "North American Datum 1927"],
+  ["on a datum that has no accurate shift", "EPSG:4253", "Luzon 1911"],
+])("refuses a position %s", (_, crs, datumName) => {
+  expect(() => findTransform(crs)(121, 15)).toThrow(datumName)
 })

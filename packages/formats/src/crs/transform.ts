@@ -1,10 +1,12 @@
 import { SEMI_MAJOR_AXIS_M } from "@acrewatt/geo/wgs84"
+import { memoize } from "es-toolkit"
 import type { Position } from "geojson"
 import proj4 from "proj4"
-import { addDatumShift } from "./datum-shift"
+import { GeometryError } from "../geometry-error"
 import { findEpsgDefinition, parseEpsgCode } from "./epsg"
+import { findDatumByEpsgCode, findDatumByWkt, isInShiftArea, type LocalDatum } from "./local-datums"
 
-/** Converts source coordinates to WGS84 `[longitude, latitude]`. */
+/** Converts source coordinates to WGS84 `[longitude, latitude]`. Can throw `GeometryError`. */
 export type Transform = (x: number, y: number) => Position
 
 export const WGS84_CRS = "EPSG:4326"
@@ -29,14 +31,40 @@ const MISREAD_WKT_PATTERNS = [
 export function findTransform(crs: string): Transform | undefined {
   const code = parseEpsgCode(crs.trim())
   if (code === 4326 || code === 4979) return WGS84_TRANSFORM
-  const definition = code === undefined ? addDatumShift(crs.trim()) : findEpsgDefinition(code)
-  const source = definition === undefined ? undefined : parseProjection(definition)
-  if (source === undefined || !isDatumKnown(source)) return undefined
+  const definition = code === undefined ? crs.trim() : findEpsgDefinition(code)
+  const source = definition && parseProjection(definition)
+  if (!source) return undefined
 
+  const datum = code === undefined ? findDatumByWkt(crs) : findDatumByEpsgCode(code)
+  if (datum) return createLocalDatumTransform(definition, datum)
+  return isDatumKnown(source) ? createTransform(source) : undefined
+}
+
+function createTransform(source: Projection): Transform {
   const converter = proj4(source, WGS84_CRS)
   // Files have x first whatever the official axis order, but westings and southings keep their sign.
   const isAxisEnforced = source.axis.startsWith("ws")
   return (x, y) => converter.forward([x, y], isAxisEnforced).map(roundDegrees)
+}
+
+/** One datum has different shifts by region: NAD27's for Mexico and the US are 30 m apart. */
+function createLocalDatumTransform(definition: string, { name, shifts }: LocalDatum): Transform {
+  const getShiftedTransform = memoize((toWgs84: string) => {
+    const source = new proj4.Proj(definition)
+    const { a, b } = source.datum
+    source.datum = new proj4.Proj(`+proj=longlat +a=${a} +b=${b} +towgs84=${toWgs84}`).datum
+    return createTransform(source)
+  })
+  return (x, y) => {
+    const unshiftedPosition = getShiftedTransform("0,0,0")(x, y)
+    const shift = shifts.find((candidate) => isInShiftArea(unshiftedPosition, candidate))
+    if (!shift) {
+      throw new GeometryError(
+        `Its datum, ${name}, cannot be converted accurately at this position. Export the file in WGS 84.`,
+      )
+    }
+    return getShiftedTransform(shift.toWgs84)(x, y)
+  }
 }
 
 export function isInDegreeRange([x = NaN, y = NaN]: Position): boolean {

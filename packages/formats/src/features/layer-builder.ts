@@ -1,4 +1,5 @@
 import { findTransform, type Transform, WGS84_TRANSFORM } from "../crs/transform"
+import { GeometryError } from "../geometry-error"
 import { checkFeatureCount } from "../limits"
 import {
   type FeatureLayer,
@@ -6,7 +7,7 @@ import {
   type ReadOptions,
   UnknownCrsError,
 } from "./feature-layer"
-import { GeometryError, normalizeGeometry } from "./normalize-geometry"
+import { normalizeGeometry } from "./normalize-geometry"
 
 /** A feature as its file has it, before any check. */
 export interface SourceFeature {

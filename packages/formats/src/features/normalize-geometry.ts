@@ -2,9 +2,7 @@ import { getGeometryParts } from "@acrewatt/geo/positions"
 import { isPlainObject } from "es-toolkit"
 import type { Geometry, Position } from "geojson"
 import { isInDegreeRange, type Transform } from "../crs/transform"
-
-/** A fault that skips one feature. Its `message` is the reason that users read. */
-export class GeometryError extends Error {}
+import { GeometryError } from "../geometry-error"
 
 const NO_GEOMETRY_REASON = "It has no position or shape."
 const UNREADABLE_COORDINATES_REASON = "Its coordinates could not be read."

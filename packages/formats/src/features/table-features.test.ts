@@ -83,6 +83,21 @@ test("takes the coordinate system from a heading", async () => {
   expect(points[0].coordinates).toEqual([-99, 0])
 })
 
+test("asks for the coordinate system where a heading names an unsupported one", async () => {
+  const text = "Name,Lat (EPSG:99999),Lon (EPSG:99999)\nT1,41,-98"
+
+  await expect(readPoints(text)).rejects.toThrow(UnknownCrsError)
+})
+
+test.each([
+  ["heading", "Name,LAT_NAD27,LONG_NAD27\nT1,38,-122"],
+  ["datum column", "Name,Lat,Lon,Datum\nT1,38,-122,NAD27"],
+])("shifts degrees whose %s names NAD27", async (_, text) => {
+  const [point] = await readPoints(text)
+
+  expect(point.coordinates[0]).toBeCloseTo(-122.00104, 5)
+})
+
 test.each([
   ["no header", "T1\t500000\t10\nT2\t500100\t20"],
   ["two pairs of coordinates", "Start lat,Start lon,End lat,End lon\n41,-98,42,-99"],

@@ -42,7 +42,7 @@ export async function readTableFeatures(
         geometry: reader.readGeometry(row),
         properties: readProperties(table, row, reader.columnIndexes),
       }
-      addFeature(layer, source, reader.transform, options)
+      addFeature(layer, source, reader.getTransform(row), options)
       await onProgress((tableIndex + rowIndex / table.rows.length) / tables.length)
     }
     layers.push(layer)

@@ -1,6 +1,6 @@
 import { parseDegrees } from "@acrewatt/domain/maps/coordinate-text"
 import { wktToGeoJSON } from "betterknown"
-import { findTransform, type Transform, WGS84_CRS } from "../crs/transform"
+import { type Transform, WGS84_CRS } from "../crs/transform"
 import { getCellText, isMissingValue, type Table, type TableRow } from "../tables/table"
 import { createNumberReader } from "../tables/table-numbers"
 import {
@@ -10,7 +10,7 @@ import {
   getHeadingWords,
 } from "./coordinate-columns"
 import type { ReadOptions } from "./feature-layer"
-import { createImpliedWgs84Transform, getAnsweredTransform } from "./layer-builder"
+import { createTransformReader } from "./table-crs"
 
 const DECIMAL_PATTERN = /^-?(\d+(\.\d+)?|\.\d+)(e-?\d+)?$/i
 const UNREADABLE_GEOMETRY = { type: "Point", coordinates: [NaN, NaN] }
@@ -19,7 +19,7 @@ interface GeometryReader {
   /** The columns that hold the geometry, and so are not properties. */
   columnIndexes: number[]
   readGeometry: (row: TableRow) => unknown
-  transform: Transform
+  getTransform: (row: TableRow) => Transform
 }
 
 /** Returns undefined where neither the headings nor the user's answer name the coordinates. */
@@ -33,18 +33,13 @@ export function createGeometryReader(
   if (!axes && wktIndex === -1) return undefined
 
   const sourceIndexes = wktIndex === -1 ? axisIndexes : [wktIndex]
-  const message = "This table does not state the coordinate system of its positions."
   return {
     columnIndexes: [...axisIndexes, wktIndex],
     readGeometry:
       axes && wktIndex === -1
         ? createPointReader(table, axes, axes.isGeographic || options.crs === WGS84_CRS)
         : (row) => parseWkt(getCellText(row, wktIndex)),
-    transform:
-      findStatedTransform(table, sourceIndexes) ??
-      (axes?.isGeographic
-        ? createImpliedWgs84Transform(options)
-        : getAnsweredTransform(message, options)),
+    getTransform: createTransformReader(table, sourceIndexes, axes?.isGeographic ?? false, options),
   }
 }
 
@@ -52,16 +47,6 @@ function findAnsweredColumns(table: Table, options: ReadOptions): AxisColumns | 
   const xIndex = table.columnNames.indexOf(options.coordinateColumns?.x ?? "")
   const yIndex = table.columnNames.indexOf(options.coordinateColumns?.y ?? "")
   return xIndex === -1 || yIndex === -1 ? undefined : { xIndex, yIndex, isGeographic: false }
-}
-
-/** Finds an EPSG code in a heading, such as "Easting (EPSG:32605)", or before well-known text. */
-function findStatedTransform(table: Table, columnIndexes: number[]): Transform | undefined {
-  const texts = columnIndexes.flatMap((index) => [
-    table.columnNames[index],
-    table.rows[0]?.cells[index],
-  ])
-  const code = /(?:EPSG|SRID)\D{0,2}(\d{4,6})/i.exec(texts.join(" "))?.[1]
-  return code === undefined ? undefined : findTransform(code)
 }
 
 function createPointReader(
