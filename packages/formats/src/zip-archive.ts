@@ -15,6 +15,9 @@ const STORED = 0
 const DEFLATED = 8
 const INFLATE_CHUNK_BYTES = 16_384
 
+/** Bytes 0x80 to 0xA5 of code page 850, in which Windows writes Western European file names. */
+const OEM_CHARACTERS = "ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑ"
+
 interface ZipEntry {
   path: string
   compressionMethod: number
@@ -77,7 +80,7 @@ function readDirectory(bytes: Uint8Array): ZipEntry[] {
       return size === ZIP64_MARKER ? readZip64Value(view, extraOffset, zip64ValueIndex++) : size
     }
     const entry = {
-      path: strFromU8(bytes.subarray(offset + 46, extraOffset)).replaceAll("\\", "/"),
+      path: decodePath(bytes.subarray(offset + 46, extraOffset)).replaceAll("\\", "/"),
       compressionMethod: view.getUint16(offset + 10, true),
       isEncrypted: (view.getUint16(offset + 8, true) & 1) === 1,
       unpackedBytes: readSize(24),
@@ -87,6 +90,17 @@ function readDirectory(bytes: Uint8Array): ZipEntry[] {
     offset = extraOffset + view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true)
     return entry
   })
+}
+
+/** A byte with no known character is percent-encoded, so that different names stay different. */
+function decodePath(bytes: Uint8Array): string {
+  const utf8Path = strFromU8(bytes)
+  if (!utf8Path.includes("\uFFFD")) return utf8Path
+  const decodeByte = (byte: number): string =>
+    byte < 0x80
+      ? String.fromCharCode(byte)
+      : (OEM_CHARACTERS[byte - 0x80] ?? `%${byte.toString(16)}`)
+  return Array.from(bytes, decodeByte).join("")
 }
 
 function readZip64Value(view: DataView, extraOffset: number, valueIndex: number): number {

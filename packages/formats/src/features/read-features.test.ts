@@ -1,7 +1,7 @@
 import "../test-support/phone-runtime"
 import { expect, test } from "vitest"
 import { MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from "../limits"
-import { buildTextFile, buildZipFile } from "../test-support/sample-files"
+import { buildTextFile, buildZipFile, encodeBytes } from "../test-support/sample-files"
 import { readFeatures } from "./read-features"
 
 const PLACEMARK = "<Placemark><Point><coordinates>1,2</coordinates></Point></Placemark>"
@@ -28,6 +28,17 @@ test("names the unnamed layer of a KMZ after the file", async () => {
   const [layer] = await readFeatures({ ...buildKmz(1), name: "Wetlands.kmz" })
 
   expect(layer.name).toBe("Wetlands")
+})
+
+test("keeps apart the members of a Windows zip file whose names differ in an umlaut", async () => {
+  const kml = `<kml>${PLACEMARK}</kml>`
+  const file = buildZipFile("a.zip", { "H1gel.kml": kml, "H2gel.kml": kml })
+  const text = String.fromCharCode(...file.bytes)
+  const bytes = encodeBytes(text.replaceAll("H1gel", "H\x81gel").replaceAll("H2gel", "H\x94gel"))
+
+  const layers = await readFeatures({ ...file, bytes })
+
+  expect(layers.map((layer) => layer.name)).toEqual(["Hügel", "Högel"])
 })
 
 test("refuses a file one byte over the size limit", async () => {

@@ -35,6 +35,12 @@ test("finds sidecar files in another letter case and ignores macOS metadata", as
   expect(features).toMatchObject([{ properties: { NAME: "North" } }])
 })
 
+test("ignores bytes after the length that the .shp header states", async () => {
+  const shp = Uint8Array.of(...MEMBERS["a.shp"], ...MEMBERS["a.shp"].subarray(100))
+
+  expect(await readMembers({ ...MEMBERS, "a.shp": shp })).toHaveLength(1)
+})
+
 test("reads a zipped shapefile within a zip file", async () => {
   expect(await readMembers({ "inner.zip": buildZipFile("inner.zip", MEMBERS).bytes })).toHaveLength(
     1,

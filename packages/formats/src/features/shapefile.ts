@@ -30,8 +30,8 @@ export async function readShapefile(
   const throwDamagedError = (): never => {
     throw buildDamagedFileError(`${name}.shp`)
   }
-  if (!isShpComplete(parts.shp)) throwDamagedError()
-  const source = await openShp(parts.shp).catch(() => {
+  const shp = trimToStatedLength(parts.shp) ?? throwDamagedError()
+  const source = await openShp(shp).catch(() => {
     throw new UserFacingError(`${name}.shp does not hold points, lines or areas.`)
   })
   const records = await readRecords(parts, name, options)
@@ -53,10 +53,12 @@ export async function readShapefile(
   return layer
 }
 
-/** The header states the file's length in 16-bit words. */
-function isShpComplete(shp: Uint8Array): boolean {
-  if (shp.length < SHP_HEADER_LENGTH) return false
-  return new DataView(shp.buffer, shp.byteOffset).getUint32(24) * 2 <= shp.length
+/** An edited file can have stale bytes after its last shape. Returns undefined for a truncated one. */
+function trimToStatedLength(shp: Uint8Array): Uint8Array | undefined {
+  if (shp.length < SHP_HEADER_LENGTH) return undefined
+  // The header counts 16-bit words.
+  const byteCount = new DataView(shp.buffer, shp.byteOffset).getUint32(24) * 2
+  return byteCount <= shp.length ? shp.subarray(0, byteCount) : undefined
 }
 
 async function readRecords(

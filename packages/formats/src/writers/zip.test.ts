@@ -1,6 +1,6 @@
 import "../test-support/phone-runtime"
 import { strFromU8, strToU8, unzipSync } from "fflate"
-import { expect, test } from "vitest"
+import { expect, onTestFinished, test, vi } from "vitest"
 import { writeZip } from "./zip"
 
 const TEXT = "14-220,Ruiz Farms\n".repeat(20_000)
@@ -20,4 +20,11 @@ test.each([
 
   const files = unzipSync(Uint8Array.from(chunks.flatMap((chunk) => [...chunk])))
   expect(strFromU8(files["Mühle/a.csv"])).toBe(TEXT)
+})
+
+test("writes an archive while the clock says 1970", async () => {
+  vi.setSystemTime(0)
+  onTestFinished(() => void vi.useRealTimers())
+
+  await expect(writeZip(vi.fn(), (zip) => zip.addBytes("a.csv", BYTES))).resolves.toBeUndefined()
 })

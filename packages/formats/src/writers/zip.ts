@@ -1,8 +1,13 @@
+import { clamp } from "es-toolkit"
 import { Zip, ZipDeflate, ZipPassThrough } from "fflate"
 import type { ReportProgress } from "../progress"
 
 /** Bytes read and written between two progress reports. */
 const CHUNK_BYTES = 131_072
+
+/** fflate throws for a date that the format cannot hold, and a phone's clock can say 1970. */
+const MIN_MODIFIED_AT = Date.UTC(1981, 0)
+const MAX_MODIFIED_AT = Date.UTC(2099, 0)
 
 interface ByteSource {
   sizeBytes: number
@@ -31,6 +36,7 @@ export async function writeZip(
     { sizeBytes, readRange }: ByteSource,
     onProgress?: ReportProgress,
   ): Promise<void> {
+    entry.mtime = clamp(Date.now(), MIN_MODIFIED_AT, MAX_MODIFIED_AT)
     zip.add(entry)
     for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
       await onProgress?.(offset / sizeBytes)
