@@ -14,6 +14,12 @@ import { isRemoteError, RemoteError } from "@/services/remote-error"
 import type { Mutation, QueuedWrite } from "@/stores/mutation-store"
 import type { SyncContext } from "./sync-context"
 
+/**
+ * The most creates that are sent without a read. The Firestore emulator reports the refusal of a
+ * large batch as an internal error, which would be retried for ever.
+ */
+const MAX_UNCHECKED_CREATE_COUNT = 10
+
 interface WritePlan extends TransitionResponse {
   writes: RemoteWrite[]
 }
@@ -67,9 +73,15 @@ export async function sendDirectWrites(
     return plan
   }
 
+  /** A batch is atomic, so one of its documents shows whether an earlier attempt was stored. */
+  async function isLargeBatchStored(): Promise<boolean> {
+    const write = writes[MAX_UNCHECKED_CREATE_COUNT]
+    return write !== undefined && (await database.getDocument(getPath(write))) !== undefined
+  }
+
   // New documents need no read: the rules refuse a repeat whose `updatedAt` is not later, and the
   // transaction then recognises it.
-  if (writes.every((write) => write.operation === "create")) {
+  if (writes.every((write) => write.operation === "create") && !(await isLargeBatchStored())) {
     try {
       const plan = buildPlan([])
       await database.commitBatch(plan.writes)

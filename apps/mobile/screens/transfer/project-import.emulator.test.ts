@@ -3,9 +3,12 @@ import { readFeatures } from "@acrewatt/formats/features/read-features"
 import { listColumns } from "@acrewatt/formats/import/suggest-columns"
 import { buildTextFile } from "@acrewatt/formats/test-support/sample-files"
 import { range } from "es-toolkit"
-import { expect, test } from "vitest"
+import { expect, test, vi } from "vitest"
+import { RemoteError } from "@/services/remote-error"
+import { listQueueItems } from "@/sync/queue-items"
 import { readSiteAssessments } from "@/sync/site-assessments"
 import { startProjectClient } from "@/test-support/project-client"
+import { waitUntil } from "@/test-support/test-client"
 import { toCountyPolygon, toCountyPosition } from "../../../../dev/seed/demo-projects"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { suggestSettings } from "./import-settings"
@@ -59,6 +62,27 @@ test("a 15 MB import that is interrupted and repeated stores each parcel once an
     new Map(features.map((feature) => [feature.properties.APN, feature.geometry])),
   )
 })
+
+test.each([10, 100])(
+  "a batch of %i parcels whose acknowledgement is lost is stored once and leaves the queue",
+  async (parcelCount) => {
+    const phone = await startProjectClient("landman")
+    const { database } = phone.client.services
+    const { commitBatch } = database
+    vi.spyOn(database, "commitBatch").mockImplementationOnce(async (writes) => {
+      await commitBatch(writes)
+      throw new RemoteError("unavailable", "The acknowledgement was lost")
+    })
+    const features = range(parcelCount).map((index) => buildAreaFeature({ APN: `14-${index}` }))
+
+    await importFeatures(phone, "parcels", features)
+    await waitUntil(() => listQueueItems(phone.client.workspace)[0].state.status === "retrying")
+    await phone.client.restartApp()
+    await phone.client.waitUntilSynced()
+
+    expect(await phone.listServerDocuments("parcels")).toHaveLength(parcelCount)
+  },
+)
 
 test("importing a new landowner keeps the parcel's lease status", async () => {
   const phone = await startProjectClient("landman")
