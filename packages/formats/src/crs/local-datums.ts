@@ -1,5 +1,5 @@
 import type { Position } from "geojson"
-import datums from "./datums.json"
+import datums from "./datums.json" with { type: "json" }
 
 interface DatumShift {
   /** West, south, east and north of the area for which the shift is published. */
