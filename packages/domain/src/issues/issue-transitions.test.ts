@@ -75,6 +75,17 @@ test("keeps an issue open when an earlier sign-off arrives after it was sent bac
   expect(issue).toMatchObject({ status: "open", closedAt: null })
 })
 
+test("does not close a resubmitted issue with a sign-off from before it was sent back", () => {
+  const { issue, applyStatus } = createIssue({ status: "ready_for_review" })
+  applyStatus(admin, "open", 200)
+  applyStatus(assignee, "ready_for_review", 300)
+
+  const result = applyStatus(reporter, "closed", 100)
+
+  expect(issue.status).toBe("ready_for_review")
+  expect(result.isSuperseded).toBe(true)
+})
+
 test("keeps an assignee and a due date that two members set concurrently", () => {
   const { issue, applyAssignment } = createIssue()
   applyAssignment(admin, { dueDate: "2027-02-01" }, 200)

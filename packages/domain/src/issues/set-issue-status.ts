@@ -3,6 +3,7 @@ import Joi from "joi"
 import { hasPermission } from "../accounts/permissions"
 import type { Actor } from "../accounts/user"
 import { buildUpdate } from "../sync/document-write"
+import { buildFieldEdit, isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
 import { mergeEdits } from "../sync/merge-edits"
 import type { Transition } from "../sync/transition"
@@ -47,14 +48,19 @@ export const setIssueStatus: Transition<{ issueId: string; status: IssueStatus }
     if (issue.status === "closed" && status === "ready_for_review") {
       return { ...entry, writes: [], isSuperseded: true }
     }
-    const isSignOff = issue.status === "ready_for_review" && status === "closed"
-    const fieldEdits = isSignOff ? omit(issue.fieldEdits, ["status"]) : issue.fieldEdits
+    // A sign-off that precedes the last reopening does not cover the work done since.
+    const isCurrentSignOff =
+      issue.status === "ready_for_review" &&
+      status === "closed" &&
+      !isEditSuperseded(issue.fieldEdits.reopening, context)
+    const fieldEdits = isCurrentSignOff ? omit(issue.fieldEdits, ["status"]) : issue.fieldEdits
 
     const { update, isSuperseded } = mergeEdits<Pick<Issue, "status">>(
       { ...issue, fieldEdits },
       { status },
       context,
     )
+    if (update.status === "open") update.fieldEdits.reopening = buildFieldEdit(context)
     const isClosed = (update.status ?? issue.status) === "closed"
     const closedAt = isClosed ? (issue.closedAt ?? context.editedAt) : null
     return {

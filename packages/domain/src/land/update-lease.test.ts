@@ -69,6 +69,15 @@ test("clears the follow-up date on signing", () => {
   expect(parcel.followUpDate).toBeNull()
 })
 
+test("ignores a follow-up date that was set before the signing and arrives after it", () => {
+  const { parcel, applyChanges } = createParcel()
+  applyChanges(admin, { leaseStatus: "signed" }, 200)
+
+  applyChanges(landman, { followUpDate: "2027-01-12" }, 100)
+
+  expect(parcel.followUpDate).toBeNull()
+})
+
 test("keeps a follow-up date that is set together with the signing", () => {
   const { parcel, applyChanges } = createParcel()
 

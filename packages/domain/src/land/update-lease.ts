@@ -3,7 +3,7 @@ import { hasPermission } from "../accounts/permissions"
 import type { Actor } from "../accounts/user"
 import { calendarDateSchema } from "../calendar-date-schema"
 import { buildUpdate } from "../sync/document-write"
-import { isEditSuperseded } from "../sync/field-edits"
+import { buildFieldEdit, isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
 import { mergeEdits } from "../sync/merge-edits"
 import type { Transition, TransitionContext } from "../sync/transition"
@@ -99,11 +99,12 @@ export const updateLease: Transition<LeaseUpdate> = {
       changes,
       context,
     )
-    const followUpReset = isFollowUpObsolete(parcel, update.leaseStatus, context) && {
-      followUpDate: null,
+    if (isFollowUpObsolete(parcel, update.leaseStatus, context)) {
+      update.followUpDate ??= null
+      update.fieldEdits.followUpDate = buildFieldEdit(context)
     }
     return {
-      writes: [buildUpdate("parcels", parcelId, { ...followUpReset, ...update })],
+      writes: [buildUpdate("parcels", parcelId, update)],
       subjectIds: [parcelId],
       summary: describeLeaseChanges(
         parcel.parcelNumber,
