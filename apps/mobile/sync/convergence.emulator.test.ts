@@ -2,10 +2,11 @@ import { updateLease } from "@acrewatt/domain/land/update-lease"
 import { range, sortBy } from "es-toolkit"
 import { expect, test } from "vitest"
 import { createLeaseFunctions } from "@/test-support/lease-functions"
-import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { startTestClient } from "@/test-support/test-client"
 import { seedParcel } from "../../../dev/seed/land/seed-parcel"
+import { seedOrganization } from "../../../dev/seed/seed-organization"
+import { seedProject } from "../../../dev/seed/seed-project"
 import { queryDocuments } from "../../backend/src/core/documents"
 import { listQueueItems } from "./queue-items"
 
@@ -25,7 +26,10 @@ test(
   `${CLIENT_COUNT} clients that add records and edit one lease at once converge`,
   { timeout: 300_000 },
   async () => {
-    const { members, scope, projectId } = await startProjectClient("viewer")
+    const organization = await seedOrganization()
+    const scope = await seedProject(organization)
+    const { members } = organization
+    const { projectId } = scope
     const parcelId = await seedParcel(scope, { createdBy: members.landman.id })
     const writers = [members.owner, members.admin, members.landman]
     const workspaces = []

@@ -18,7 +18,7 @@ import {
   injectFaults,
   REQUEST_TIMEOUT_MS,
 } from "./faulty-services"
-import { omitUncheckedCollections } from "./model-database"
+import { createModelDatabase } from "./model-database"
 
 /** A phone that runs the real sync engine against the emulators, on services that fail on demand. */
 export class ModelPhone {
@@ -54,7 +54,7 @@ export class ModelPhone {
   async ensureRunning() {
     while (!this.process || this.process.hasEnded) {
       const appProcess = this.startProcess()
-      const database = omitUncheckedCollections(this.services.database)
+      const database = createModelDatabase(this.services.database)
       const functions = createLeaseFunctions(this.member)
       const services = injectFaults(
         { ...this.services, database, functions },

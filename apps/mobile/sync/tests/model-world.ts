@@ -8,6 +8,7 @@ import { DEMO_PROJECTS } from "../../../../dev/seed/demo-projects"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
+import { getCollection, type Scope } from "../../../backend/src/core/documents"
 import type { FaultKind, FaultObserver } from "./faulty-services"
 import { ModelPhone } from "./model-phone"
 
@@ -22,13 +23,28 @@ export interface AcceptedMutation {
   hasReliableTime: boolean
 }
 
+/** The cost of each query in the emulator grows with all the documents that it holds. */
+async function deleteRoundDocuments(scope: Scope) {
+  for (const collection of [
+    "records",
+    "comments",
+    "media",
+    "mediaPreviews",
+    "auditEntries",
+  ] as const) {
+    const batch = getFirestore().batch()
+    const { docs } = await getCollection(scope, collection).select().get()
+    for (const { ref } of docs) batch.delete(ref)
+    await batch.commit()
+  }
+}
+
 /** Three phones, of which two belong to one admin, in a project with `parcelCount` parcels. */
 export async function createModelWorld(parcelCount: number) {
   const organization = await seedOrganization()
   const { members } = organization
   const scope = await seedProject(organization)
-  // The cost of each query in the emulator grows with all the documents that it holds.
-  onTestFinished(() => getFirestore().recursiveDelete(getFirestore().doc(`orgs/${scope.orgId}`)))
+  onTestFinished(() => deleteRoundDocuments(scope))
   const parcel = {
     ...NEW_PARCEL_STATE,
     projectId: scope.projectId,
