@@ -21,6 +21,10 @@ interface AggregationContext {
 /** Output below this share of the day's peak is taken as dawn or dusk. */
 const TWILIGHT_OUTPUT_RATIO = 0.15
 
+/** Readings that run from dawn to dusk include at least these hours of the local day. */
+const MIDDAY_START_MS = 11 * millisecondsInHour
+const MIDDAY_END_MS = 14 * millisecondsInHour
+
 /** Replaces the days of `period` (`YYYY` or `YYYY-MM`) with `replacement`. */
 export function replacePeriod(
   aggregates: DailyAggregates,
@@ -48,7 +52,7 @@ export function aggregateByDay(
         return [roundReading(meanBy(dayReadings, ({ value }) => value)), 0]
 
       const nightMs = isSolarOutput
-        ? getUnreportedNightMs(intervals, clock.getDayDurationMs(date))
+        ? getUnreportedNightMs(intervals, clock.getDayStart(date), clock.getDayDurationMs(date))
         : 0
       const coveredMs = sumBy(intervals, ({ durationMs }) => durationMs) + nightMs
       const dayValue =
@@ -64,10 +68,16 @@ export function aggregateByDay(
  * Many inverters log nothing at night. When a day's readings run from dawn to dusk, the rest of the
  * day had no output; treating it as missing would double the capacity factor.
  */
-function getUnreportedNightMs(intervals: Reading[], dayDurationMs: number): number {
+function getUnreportedNightMs(
+  intervals: Reading[],
+  dayStart: number,
+  dayDurationMs: number,
+): number {
   const [first] = intervals
   const last = intervals.at(-1)
-  const twilightOutput = Math.max(...intervals.map(({ value }) => value)) * TWILIGHT_OUTPUT_RATIO
-  if (!first || !last || first.value >= twilightOutput || last.value >= twilightOutput) return 0
+  if (!first || !last) return 0
+  if (first.at > dayStart + MIDDAY_START_MS || getEndTime(last) < dayStart + MIDDAY_END_MS) return 0
+  const twilightOutput = Math.max(0, ...intervals.map(({ value }) => value)) * TWILIGHT_OUTPUT_RATIO
+  if (first.value > twilightOutput || last.value > twilightOutput) return 0
   return Math.max(0, dayDurationMs - (getEndTime(last) - first.at))
 }

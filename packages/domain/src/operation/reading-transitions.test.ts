@@ -112,6 +112,22 @@ describe("capacity factor", () => {
       coverage: 1,
     })
   })
+
+  test("counts a whole day for a failed inverter that logs zero from dawn to dusk", () => {
+    const plant = createPlant({ type: "inverter_block" })
+
+    plant.importRun("power", "2025-01-01T06:00-06:00", 3, [0, 0, 0, 0])
+
+    expect(plant.getProduction("2025-01-01").coverage).toBe(1)
+  })
+
+  test("leaves an inverter's day a gap when its readings end before dawn", () => {
+    const plant = createPlant({ type: "inverter_block" })
+
+    plant.importRun("power", "2025-01-01T00:00-06:00", 3, [-2, -2])
+
+    expect(plant.getProduction("2025-01-01").coverage).toBe(0.25)
+  })
 })
 
 describe("importReadings", () => {
