@@ -1,6 +1,8 @@
 // Prints one column of a SCADA, inverter or met-mast export as the app's importer reads it.
+import { isUtf8 } from "node:buffer"
 import { readFile, stat } from "node:fs/promises"
 import { parseArgs } from "node:util"
+import { UnknownEncodingError } from "@acrewatt/formats/decode-text"
 import { checkFileSize } from "@acrewatt/formats/limits"
 import { readColumnValues } from "@acrewatt/formats/readings/column-values"
 import { findReadingTables, type ReadingTable } from "@acrewatt/formats/readings/reading-layout"
@@ -14,6 +16,7 @@ const USAGE =
 const OPTION_HINTS = {
   dateOrder: "Pass --date-order dmy or --date-order mdy.",
   timeZone: "Pass --time-zone, for example --time-zone Europe/Paris or --time-zone=-06:00.",
+  encoding: "Pass --encoding, for example --encoding windows-1252.",
 }
 
 function normalizeName(name: string): string {
@@ -58,9 +61,15 @@ async function printReadings(): Promise<void> {
   }
 
   checkFileSize((await stat(filePath)).size)
-  const tables = await readTables(await readFile(filePath), { encoding })
+  const bytes = await readFile(filePath)
+  // Numbers and dates are the same in every Windows code page. Only asset labels can differ.
+  const assumesEncoding = encoding === undefined && !isUtf8(bytes) && !bytes.includes(0)
+  const tables = await readTables(bytes, { encoding: assumesEncoding ? "windows-1252" : encoding })
   const [readingTable, columnIndex] = findColumn(findReadingTables(tables), column)
   const { timedRows, undatedRows } = await readRowTimes(readingTable, { dateOrder, timeZone })
+  if (assumesEncoding && timedRows.some(({ assetLabel }) => /[^ -~]/.test(assetLabel ?? ""))) {
+    throw new UnknownEncodingError()
+  }
   const { rowValues, unreadableRows } = readColumnValues(readingTable.table, timedRows, columnIndex)
   warnOfSkippedRows(undatedRows, "an unreadable date")
   warnOfSkippedRows(unreadableRows, "a value that is not a number")
@@ -79,5 +88,6 @@ try {
 } catch (error) {
   console.error(error instanceof Error ? error.message : error)
   if (error instanceof AmbiguousTimeError) console.error(OPTION_HINTS[error.option])
+  if (error instanceof UnknownEncodingError) console.error(OPTION_HINTS.encoding)
   process.exitCode = 1
 }

@@ -1,4 +1,4 @@
-import type { ReadingMapping } from "@acrewatt/formats/readings/plan-import"
+import type { EnergyKind, ReadingMapping } from "@acrewatt/formats/readings/plan-import"
 import type { ReadingTable } from "@acrewatt/formats/readings/reading-layout"
 import type { TimedRows } from "@acrewatt/formats/readings/reading-times"
 import {
@@ -13,6 +13,7 @@ import { type ReactNode, useState } from "react"
 import { FormStep } from "@/components/import/form-step"
 import { Button } from "@/components/ui/button"
 import { ListRow } from "@/components/ui/list-row"
+import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { Panel, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useDocuments } from "@/hooks/use-documents"
@@ -24,6 +25,12 @@ import { SelectField, SelectSheet } from "./select-field"
 
 /** A column that is wrongly taken for asset names can have thousands of values. */
 const MAX_VISIBLE_LABEL_COUNT = 200
+
+const ENERGY_KIND_LABELS: Record<EnergyKind, string> = {
+  detect: "Automatic",
+  interval: "Per interval",
+  meter_total: "Meter totals",
+}
 
 interface ReadingMappingStepProps {
   projectId: string
@@ -52,6 +59,7 @@ export function ReadingMappingStep({
   const addDefaultAsset = (column: ColumnMapping): ColumnMapping =>
     hasRowAssets ? column : { ...column, assetId: column.assetId ?? defaultAssetId }
   const [columns, setColumns] = useState(() => suggestColumns(source, assets).map(addDefaultAsset))
+  const [energyKind, setEnergyKind] = useState<EnergyKind>("detect")
   const [isAddingColumn, setIsAddingColumn] = useState(false)
   const [isSubmitted, setIsSubmitted] = useState(false)
 
@@ -65,6 +73,18 @@ export function ReadingMappingStep({
       layout.valueColumnIndexes.includes(value) &&
       !columns.some(({ columnIndex }) => columnIndex === value),
   )
+
+  /** A file with a column for each asset has one unit, so a choice also fills the open ones. */
+  function changeColumn(changed: ColumnMapping): void {
+    setColumns(
+      columns.map((other) => {
+        if (other.columnIndex === changed.columnIndex) return changed
+        return other.metric === changed.metric
+          ? { ...other, unit: other.unit ?? changed.unit }
+          : other
+      }),
+    )
+  }
 
   function findColumnProblem({ unit, assetId }: ColumnMapping): string | undefined {
     if (!hasRowAssets && assetId === null) return "Choose the asset"
@@ -82,7 +102,7 @@ export function ReadingMappingStep({
     const problem = findProblem()
     setIsSubmitted(true)
     if (problem) showErrorToast(problem)
-    else onSubmit({ columns, assetIdsByLabel })
+    else onSubmit({ columns, assetIdsByLabel, energyKind })
   }
 
   return (
@@ -99,9 +119,7 @@ export function ReadingMappingStep({
             column={column}
             assets={hasRowAssets ? null : assets}
             error={isSubmitted ? findColumnProblem(column) : undefined}
-            onChange={(changed) =>
-              setColumns(columns.map((other) => (other === column ? changed : other)))
-            }
+            onChange={changeColumn}
             onRemove={() => setColumns(columns.filter((other) => other !== column))}
           />
         ))}
@@ -115,6 +133,16 @@ export function ReadingMappingStep({
           />
         )}
       </Section>
+      {columns.some(({ metric }) => metric === "energy") && (
+        <Section title="Energy values">
+          <ChoicePills
+            label="Energy values"
+            options={toPillOptions(ENERGY_KIND_LABELS)}
+            value={energyKind}
+            onChange={setEnergyKind}
+          />
+        </Section>
+      )}
       <Section title="Asset names" className="gap-3">
         <SelectField
           label="Column with asset names"

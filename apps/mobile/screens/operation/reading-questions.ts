@@ -1,4 +1,4 @@
-import { getTimestampText, type ReadingTable } from "@acrewatt/formats/readings/reading-layout"
+import type { ReadingTable } from "@acrewatt/formats/readings/reading-layout"
 import type { AmbiguousTimeError, TimeOptions } from "@acrewatt/formats/readings/reading-times"
 import { createTimestampParser, type DateOrder } from "@acrewatt/formats/readings/timestamp-text"
 import { tz, tzOffset } from "@date-fns/tz"
@@ -59,7 +59,7 @@ export function buildTimeQuestion(
 function describeSpan({ table, layout }: ReadingTable, dateOrder: DateOrder): string {
   const parseTimestamp = createTimestampParser()
   const timestamps = compact([table.rows[0], table.rows.at(-1)]).map((row) =>
-    parseTimestamp(getTimestampText(row, layout)),
+    parseTimestamp(layout.getTimestampText(row)),
   )
   const dates = compact(timestamps).map(({ dateMs }) =>
     format(dateMs[dateOrder], "d MMM yyyy", { in: tz("UTC") }),

@@ -14,7 +14,11 @@ const ASSETS = [
 ]
 const MS_PER_MINUTE = 60_000
 
-async function planImport(...lines) {
+function planImport(...lines) {
+  return planImportAs("detect", ...lines)
+}
+
+async function planImportAs(energyKind, ...lines) {
   const [readingTable] = findReadingTables([await readTextTable(...lines)])
   const rows = await readRowTimes(readingTable, { timeZone: "UTC" })
   const assetIdsByLabel = new Map(
@@ -25,7 +29,7 @@ async function planImport(...lines) {
   )
   return planReadingImport(
     { ...readingTable, ...rows },
-    { columns: suggestColumns(readingTable, ASSETS), assetIdsByLabel },
+    { columns: suggestColumns(readingTable, ASSETS), assetIdsByLabel, energyKind },
     { projectTimeZone: "America/Chicago", nowMs: Date.parse("2025-01-01") },
   )
 }
@@ -150,6 +154,47 @@ test("imports the differences of a meter's running total", async () => {
   const plan = await planImport("Time,Total yield (kWh)", ...lines)
 
   expect(listValues(plan)).toEqual([["first", "energy", Array(7).fill(2.5)]])
+})
+
+test("gives no energy to an asset whose meter stands still", async () => {
+  const lines = range(8).flatMap((hour) => [
+    `T01,2024-03-24 0${hour}:00,${hour * 100}`,
+    `T02,2024-03-24 0${hour}:00,5000`,
+  ])
+
+  const plan = await planImport("Turbine,Time,Energy (kWh)", ...lines)
+
+  expect(listValues(plan)[1]).toEqual(["second", "energy", Array(7).fill(0)])
+})
+
+test("recognises a lifetime total from three rows", async () => {
+  const lines = range(3).map((hour) => `2024-03-24 0${hour}:00,${70_000 + hour * 15}`)
+
+  const plan = await planImport("Time,Energy (kWh)", ...lines)
+
+  expect(listValues(plan)).toEqual([["first", "energy", [15, 15]]])
+})
+
+test("does not count a meter's return from zero as energy", async () => {
+  const lines = [9000, 9010, 0, 9030, 9040].map((total, hour) => `2024-03-24 0${hour}:00,${total}`)
+
+  const plan = await planImportAs("meter_total", "Time,Energy (kWh)", ...lines)
+
+  expect(listValues(plan)).toEqual([["first", "energy", [10, 10]]])
+})
+
+test("keeps a morning's rising values when the user says they are per interval", async () => {
+  const lines = range(8).map((hour) => `2024-03-24 0${hour}:00,${hour}`)
+
+  const plan = await planImportAs("interval", "Time,Energy (kWh)", ...lines)
+
+  expect(listValues(plan)).toEqual([["first", "energy", range(8)]])
+})
+
+test("does not take insolation for energy", async () => {
+  const plan = await planImport("Time,Ch303_Avg_kWh/m^2", "2024-03-24 14:00,1")
+
+  expect(plan.series).toEqual([])
 })
 
 test("refuses monthly energy totals", async () => {

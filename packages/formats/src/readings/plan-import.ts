@@ -17,15 +17,20 @@ import { groupBy, partition } from "es-toolkit"
 import type { ReportProgress } from "../progress"
 import type { TableRow } from "../tables/table"
 import { readColumnValues } from "./column-values"
+import { isRunningTotal, toDifferences } from "./meter-totals"
 import type { ReadingTable } from "./reading-layout"
 import { buildReadingSeries } from "./reading-series"
 import type { TimedRows } from "./reading-times"
 import type { ColumnMapping } from "./suggest-mapping"
 
+/** Whether energy values are for one interval each, or a meter's running totals. */
+export type EnergyKind = "detect" | "interval" | "meter_total"
+
 export interface ReadingMapping {
   columns: ColumnMapping[]
   /** The asset for each label in the file; the label is null where the file names none. */
   assetIdsByLabel: ReadonlyMap<string | null, string | null>
+  energyKind?: EnergyKind
 }
 
 export interface PlannedSeries {
@@ -58,7 +63,7 @@ interface PlanOptions {
 /** Returns the readings that an import would store, and what it would leave out. */
 export async function planReadingImport(
   { table, timedRows, undatedRows }: ReadingTable & TimedRows,
-  { columns, assetIdsByLabel }: ReadingMapping,
+  { columns, assetIdsByLabel, energyKind = "detect" }: ReadingMapping,
   { projectTimeZone, nowMs, onProgress }: PlanOptions,
 ): Promise<ReadingImportPlan> {
   const plan: ReadingImportPlan = { series: [], skipped: {} }
@@ -93,14 +98,21 @@ export async function planReadingImport(
     recordSkipped("unreadable", unreadableRows.length, unreadableRows[0])
     recordSkipped("no_asset", unassignedValues.length, unassignedValues[0]?.timedRow.row)
 
+    const assetSeries = []
     for (const [assetId, assetValues] of Object.entries(valuesByAssetId)) {
       await onProgress?.(index / columns.length)
+      assetSeries.push({ assetId, ...buildReadingSeries(assetValues, metric, projectTimeZone) })
+    }
+    const isMeterTotal =
+      metric === "energy" &&
+      (energyKind === "detect"
+        ? isRunningTotal(assetSeries.map(({ readings }) => readings))
+        : energyKind === "meter_total")
+
+    for (const { assetId, readings: fileReadings, duplicates } of assetSeries) {
+      await onProgress?.(index / columns.length)
       checkSingleSource(plan, assetId, metric)
-      const { readings, duplicates, isMeterTotal } = buildReadingSeries(
-        assetValues,
-        metric,
-        projectTimeZone,
-      )
+      const readings = isMeterTotal ? toDifferences(fileReadings) : fileReadings
       const storedReadings = readings
         .map(({ at, durationMs, value }) => ({ at, durationMs, value: toStoredValue(value, unit) }))
         .filter(({ value }) => isPossibleValue(metric, value))

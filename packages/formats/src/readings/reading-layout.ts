@@ -1,16 +1,18 @@
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { compact, range } from "es-toolkit"
-import { getCellText, isMissingValue, type Table, type TableRow } from "../tables/table"
-import { createTimestampParser } from "./timestamp-text"
+import { compact } from "es-toolkit"
+import { getCellText, type Table, type TableRow } from "../tables/table"
+import { type ColumnSample, findByHeading, matchesMostCells, sampleColumns } from "./column-samples"
+import { findTimestampColumns } from "./timestamp-columns"
+import type { DateOrder } from "./timestamp-text"
 
 /** Where a table holds the time, the asset and the values of its readings. */
 export interface ReadingLayout {
-  /** One column; a date and a time column; or year, month, day and optionally hour and minute. */
-  timestampColumnIndexes: number[]
+  getTimestampText: (row: TableRow) => string
   assetColumnIndex: number | null
   valueColumnIndexes: number[]
   /** What the title rows or headings state, if anything. */
   statedAssetLabel: string | null
+  statedDateOrder: DateOrder | null
   statedTimeZone: string | null
 }
 
@@ -19,28 +21,25 @@ export interface ReadingTable {
   layout: ReadingLayout
 }
 
-const SAMPLE_ROW_COUNT = 200
-
-const TIME_HEADING_PATTERN = /time|date|stamp|epoch|zeit|datum|fecha|^(ts|at)$/i
 const NUMBER_PATTERN = /^[-+−(]?[\d.,][\d.,\s'’]*(e[-+]?\d+)?[-)]?$/i
-const TIME_OF_DAY_PATTERN = /^\d\d?:\d\d/
-const DATE_PART_HEADINGS = ["year", "month", "day", "hour", "minute"]
 
 /** In order of precedence. */
 const ASSET_HEADING_PATTERNS = [
   /^(wind)?(turbine|turb|wtg|wt|wec|wea|inverter|inv|asset|device|mast|equipment|anlage)(name|id|label|no|nr|number|code)?$/,
-  /^(alternativetitle|title|name|label|sourcekey|serial(no|number)?|(unit|system|station)(name|id|no))$/,
+  /^(alternativetitle|title|name|sourcekey|manageobject|serial(no|number)?|(unit|system|station)(name|id|no))$/,
 ]
 
+/** In an NRG met-mast export, a plain `Device:` row names a sensor. */
 const STATED_ASSET_PATTERN =
-  /^#?\s*(?:turbine|inverter|asset|device|mast)(?: name| id)?\s*[:=]\s*(.+)/i
+  /^#?\s*(?:turbine|inverter|asset|device(?= \w)|mast)(?: name| id)?\s*[:=]\s*(.+)/i
 const STATED_ZONE_PATTERN = /^#?\s*time ?zone\s*[:=]?\s*(.+)/i
 
 /** Returns the tables that have a date column. Throws `UserFacingError` if there are none. */
 export function findReadingTables(tables: Table[]): [ReadingTable, ...ReadingTable[]] {
-  const [first, ...others] = tables
-    .map((table) => ({ table, layout: detectLayout(table) }))
-    .filter(({ layout }) => layout.timestampColumnIndexes.length > 0)
+  const [first, ...others] = tables.flatMap((table) => {
+    const layout = detectLayout(table)
+    return layout ? [{ table, layout }] : []
+  })
   if (!first) {
     throw new UserFacingError(
       "No column of this file holds dates. Each row needs a date and time, such as 2026-03-24 14:10.",
@@ -49,79 +48,44 @@ export function findReadingTables(tables: Table[]): [ReadingTable, ...ReadingTab
   return [first, ...others]
 }
 
-export function getTimestampText(row: TableRow, { timestampColumnIndexes }: ReadingLayout): string {
-  const texts = timestampColumnIndexes.map((columnIndex) => getCellText(row, columnIndex))
-  if (texts.length > 2) {
-    const [year, month, day, hour, minute = "0"] = texts
-    return `${year}-${month}-${day}${hour ? ` ${hour}:${minute}` : ""}`
-  }
-  const [date = "", time] = texts
-  return time === undefined ? date : `${removeMidnight(date)} ${time}`
-}
-
 export function getAssetLabel(row: TableRow, layout: ReadingLayout): string | null {
   return layout.assetColumnIndex === null
     ? layout.statedAssetLabel
     : getCellText(row, layout.assetColumnIndex)
 }
 
-function detectLayout(table: Table): ReadingLayout {
-  const rowStep = Math.ceil(table.rows.length / SAMPLE_ROW_COUNT)
-  const sampleRows = compact(range(0, table.rows.length, rowStep).map((index) => table.rows[index]))
-  const columnSamples = table.columnNames.map((_, columnIndex) =>
-    sampleRows.map((row) => getCellText(row, columnIndex)).filter((text) => !isMissingValue(text)),
-  )
-  const headings = table.columnNames.map((name) => name.toLowerCase().replace(/[^a-z\d]/g, ""))
-  const timestampColumnIndexes = findTimestampColumns(headings, columnSamples)
-  const assetColumnIndex = findAssetColumn(headings)
-  const timestampHeadings = timestampColumnIndexes.map(
-    (columnIndex) => `${table.columnNames[columnIndex]} ${table.columnUnits[columnIndex] ?? ""}`,
-  )
+function detectLayout(table: Table): ReadingLayout | null {
+  const samples = sampleColumns(table)
+  const timestamp = findTimestampColumns(samples)
+  if (!timestamp) return null
+  const timestampHeading = timestamp.columns
+    .flatMap(({ columnIndex }) => [table.columnNames[columnIndex], table.columnUnits[columnIndex]])
+    .join(" ")
 
   return {
-    timestampColumnIndexes,
-    assetColumnIndex,
-    valueColumnIndexes: range(headings.length).filter(
-      (columnIndex) =>
-        !timestampColumnIndexes.includes(columnIndex) &&
-        isMajority(columnSamples[columnIndex], (text) => NUMBER_PATTERN.test(text)),
-    ),
+    getTimestampText: timestamp.getText,
+    assetColumnIndex: findAssetColumn(samples),
+    valueColumnIndexes: samples
+      .filter((sample) => !timestamp.columns.includes(sample))
+      .filter((sample) => matchesMostCells(sample, NUMBER_PATTERN))
+      .map(({ columnIndex }) => columnIndex),
     statedAssetLabel: findStatement(table, STATED_ASSET_PATTERN),
+    statedDateOrder: parseDateOrder(timestampHeading),
     statedTimeZone:
-      parseTimeZone(timestampHeadings.join(" ")) ??
+      parseTimeZone(timestampHeading) ??
       parseTimeZone(findStatement(table, STATED_ZONE_PATTERN) ?? ""),
   }
 }
 
-function findTimestampColumns(headings: string[], columnSamples: string[][]): number[] {
-  const parseTimestamp = createTimestampParser()
-  const dateIndex = columnSamples.findIndex((texts, columnIndex) => {
-    // A plain number is a date only under a heading that says so.
-    const allowsNumbers = TIME_HEADING_PATTERN.test(headings[columnIndex] ?? "")
-    return isMajority(
-      texts,
-      (text) => (allowsNumbers || !/^\d+([.,]\d+)?$/.test(text)) && parseTimestamp(text) !== null,
-    )
-  })
-  if (dateIndex === -1) {
-    const partIndexes = DATE_PART_HEADINGS.map((heading) => headings.indexOf(heading))
-    return partIndexes.slice(0, 3).includes(-1) ? [] : partIndexes.filter((index) => index !== -1)
-  }
-
-  const hasTimes = columnSamples[dateIndex]?.some((text) => parseTimestamp(text)?.timeOfDayMs)
-  const timeIndex = columnSamples.findIndex(
-    (texts, columnIndex) =>
-      Math.abs(columnIndex - dateIndex) === 1 &&
-      isMajority(texts, (text) => TIME_OF_DAY_PATTERN.test(text)),
-  )
-  return hasTimes || timeIndex === -1 ? [dateIndex] : [dateIndex, timeIndex]
+function findAssetColumn(samples: ColumnSample[]): number | null {
+  const [column] = compact(ASSET_HEADING_PATTERNS.map((pattern) => findByHeading(samples, pattern)))
+  return column?.columnIndex ?? null
 }
 
-function findAssetColumn(headings: string[]): number | null {
-  const columnIndexes = ASSET_HEADING_PATTERNS.map((pattern) =>
-    headings.findIndex((heading) => pattern.test(heading)),
-  )
-  return columnIndexes.find((columnIndex) => columnIndex !== -1) ?? null
+/** Reads a format such as `MM/DD/YYYY`. */
+function parseDateOrder(heading: string): DateOrder | null {
+  if (/dd\Wmm\Wyy/i.test(heading)) return "dmy"
+  return /mm\Wdd\Wyy/i.test(heading) ? "mdy" : null
 }
 
 function findStatement({ preambleLines }: Table, pattern: RegExp): string | null {
@@ -140,12 +104,4 @@ function parseTimeZone(text: string): string | null {
   if (!match) return null
   const [, sign, hours, minutes = "00"] = match
   return hours ? `${sign}${hours.padStart(2, "0")}:${minutes}` : "UTC"
-}
-
-function removeMidnight(dateText: string): string {
-  return dateText.replace(/[ T]00?:00(:00)?$/, "")
-}
-
-function isMajority(texts: string[] = [], predicate: (text: string) => boolean): boolean {
-  return texts.filter(predicate).length > texts.length / 2
 }

@@ -1,4 +1,4 @@
-import { type Metric, roundReading } from "@acrewatt/domain/operation/metric"
+import type { Metric } from "@acrewatt/domain/operation/metric"
 import type { Reading } from "@acrewatt/domain/operation/reading"
 import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
@@ -19,8 +19,6 @@ interface ReadingSeries {
   readings: Reading[]
   /** Later rows for a time that an earlier row already has. They are left out. */
   duplicates: RowValue[]
-  /** True when the column was a running total, whose differences are the readings. */
-  isMeterTotal: boolean
 }
 
 /** Turns the values of one asset and metric into readings that each have a duration. */
@@ -37,9 +35,7 @@ export function buildReadingSeries(
     else points.push(rowValue)
   }
 
-  const readings = assignDurations(points, metric, projectTimeZone)
-  const isMeterTotal = metric === "energy" && isRunningTotal(readings)
-  return { readings: isMeterTotal ? toDifferences(readings) : readings, duplicates, isMeterTotal }
+  return { readings: assignDurations(points, metric, projectTimeZone), duplicates }
 }
 
 function compareRowValues({ timedRow: first }: RowValue, { timedRow: second }: RowValue): number {
@@ -81,22 +77,5 @@ function toDailyReadings(points: RowValue[], projectTimeZone: string): Reading[]
   return uniqBy(points, ({ timedRow }) => timedRow.writtenDateMs).map(({ timedRow, value }) => {
     const date = getZoneClock("UTC").getDate(timedRow.writtenDateMs)
     return { at: clock.getDayStart(date), durationMs: clock.getDayDurationMs(date), value }
-  })
-}
-
-/** Energy per interval falls about as often as it rises. A meter's total falls only at a reset. */
-function isRunningTotal(readings: Reading[]): boolean {
-  const changes = readings.slice(1).map(({ value }, index) => value - (readings[index]?.value ?? 0))
-  const riseCount = changes.filter((change) => change > 0).length
-  const fallCount = changes.filter((change) => change < 0).length
-  return riseCount >= 6 && riseCount >= 6 * fallCount
-}
-
-/** The interval at a reset of the meter, or before a gap, has no known energy. */
-function toDifferences(totals: Reading[]): Reading[] {
-  return totals.flatMap(({ at, durationMs, value }, index) => {
-    const next = totals[index + 1]
-    const isKnown = next?.at === at + durationMs && next.value >= value
-    return isKnown ? [{ at, durationMs, value: roundReading(next.value - value) }] : []
   })
 }

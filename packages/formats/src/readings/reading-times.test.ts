@@ -25,7 +25,9 @@ test.each([
   "2024-03-24T15:10:00+01:00",
   "2024-03-24 08:10:00 -0600",
   "2024-03-24 14:10:00 UTC",
+  "2024-03-24 14:10:00 DST",
   "2024/3/24 14:10",
+  "03.24.2024 14:10",
   "24/03/2024 14:10",
   "24.03.24 14:10",
   "3/24/2024 2:10:00 PM",
@@ -51,8 +53,39 @@ test.each([
 test.each([
   ["date and time", ["Date,Time,Power", "2024-03-24,14:10,1"]],
   ["year to minute", ["Year,Month,Day,Hour,Minute,GHI", "2024,3,24,14,10,1"]],
+  ["a date and a time that are apart", ["Date,Turbine,Time,Power", "2024-03-24,T01,14:10,1"]],
+  ["a date and a time range", ["Date,Time,Power", "2024-03-24,14:10-14:20,1"]],
+  ["a date and a time with no colon", ["Date,Time,Power", "20240324,1410,1"]],
+  ["year, day of the year and time", ["Year,DOY,MST,GHI", "2024,84,1410,1"]],
 ])("joins the columns for %s", async (_, lines) => {
   expect(await readIsoTimes(lines, { timeZone: "UTC" })).toEqual(["2024-03-24T14:10"])
+})
+
+test.each([
+  ["Hour", "2024-03-24T14:00"],
+  ["Hour ending", "2024-03-24T13:00"],
+])("reads 14 in the column %s as %s", async (heading, expected) => {
+  const lines = [`Date,${heading},Power`, "2024-03-24,14,1"]
+
+  expect(await readIsoTimes(lines, { timeZone: "UTC" })).toEqual([expected])
+})
+
+test.each([
+  ["Commissioned", "2016-04-15 09:00"],
+  ["Date", "2024-03-24"],
+  ["Operating time", "45000.5"],
+])("prefers the timestamp to an earlier column %s", async (heading, text) => {
+  const lines = [`${heading},Timestamp,Power`, `${text},2024-03-24 14:10,1`]
+
+  expect(await readIsoTimes(lines, { timeZone: "UTC" })).toEqual(["2024-03-24T14:10"])
+})
+
+test("uses the date order stated in the heading", async () => {
+  expect(await readIsoTimes(["DATE (MM/DD/YYYY),GHI", "1/2/2022,1"])).toEqual(["2022-01-02T00:00"])
+})
+
+test("reads an ambiguous date with dots as day first", async () => {
+  expect(await readIsoTimes(buildLines("01.02.2022"))).toEqual(["2022-02-01T00:00"])
 })
 
 test("asks for the date order when no date shows it", async () => {

@@ -4,12 +4,7 @@ import { millisecondsInHour } from "date-fns/constants"
 import { chunk, groupBy, uniqBy } from "es-toolkit"
 import type { ReportProgress } from "../progress"
 import type { TableRow } from "../tables/table"
-import {
-  getAssetLabel,
-  getTimestampText,
-  type ReadingLayout,
-  type ReadingTable,
-} from "./reading-layout"
+import { getAssetLabel, type ReadingLayout, type ReadingTable } from "./reading-layout"
 import { createTimestampParser, type DateOrder, type ParsedTimestamp } from "./timestamp-text"
 
 export interface TimeOptions {
@@ -63,7 +58,7 @@ export async function readRowTimes(
   for (const rows of chunk(table.rows, ROWS_PER_STEP)) {
     await onProgress?.((parsedRows.length + undatedRows.length) / table.rows.length)
     for (const row of rows) {
-      const timestamp = parseTimestamp(getTimestampText(row, layout))
+      const timestamp = parseTimestamp(layout.getTimestampText(row))
       if (timestamp) parsedRows.push({ row, assetLabel: getAssetLabel(row, layout), timestamp })
       else undatedRows.push(row)
     }
@@ -123,13 +118,14 @@ function resolveDateOrder(
   const ambiguousRow = parsedRows.find(
     ({ timestamp }) => timestamp.dateMs.dmy !== timestamp.dateMs.mdy,
   )
-  if (ambiguousRow && !chosenOrder) {
-    throw new AmbiguousTimeError(
-      "dateOrder",
-      `The date order is ambiguous: ${describeRow(ambiguousRow, layout)} could have the day or the month first.`,
-    )
-  }
-  return chosenOrder ?? "dmy"
+  const knownOrder = chosenOrder ?? layout.statedDateOrder
+  if (knownOrder) return knownOrder
+  // Every locale that writes dates with dots puts the day first.
+  if (!ambiguousRow || /^\d+\./.test(layout.getTimestampText(ambiguousRow.row))) return "dmy"
+  throw new AmbiguousTimeError(
+    "dateOrder",
+    `The date order is ambiguous: ${describeRow(ambiguousRow, layout)} could have the day or the month first.`,
+  )
 }
 
 function resolveTimeZone(
@@ -192,5 +188,5 @@ function resolveInstants(
 }
 
 function describeRow({ row }: ParsedRow, layout: ReadingLayout): string {
-  return `“${getTimestampText(row, layout)}” in row ${row.rowNumber}`
+  return `“${layout.getTimestampText(row)}” in row ${row.rowNumber}`
 }

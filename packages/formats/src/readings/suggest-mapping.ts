@@ -17,16 +17,16 @@ export interface ColumnMapping {
 /** Headings as `toWords` returns them, in order of precedence. */
 const METRIC_PATTERNS: [Metric, RegExp][] = [
   ["wind_speed", /wind ?(speed|spd|geschw)|\b(ws|spd|anem|wmet hor ?wd ?spd)\b|\bm s\b/],
-  ["irradiance", /irradian|\b(poa|ghi)\b|\bw m 2\b/],
+  ["irradiance", /irradian|\b(poa|ghi)\b|\bk?w m 2\b/],
   ["availability", /availab/],
   ["temperature", /\btemp|\bot\b/],
   ["energy", /energ|yield|\b[km]?wh\b/],
   ["power", /power|leistung|\b(p|pac|patv|pwr|[km]w)\b/],
 ]
 
-/** Statistics and related quantities that share a word with a metric. */
+/** Statistics, and quantities that resemble a metric, such as insolation and pressure (`P2m`). */
 const SECONDARY_COLUMN_PATTERN =
-  /\b(min(imum)?|max(imum)?|std(ev|dev)?|sd|standard|gust|dc|reactive|apparent|factor|theoretical|potential|expected|lost|setpoint|limit|rated|curve)\b/
+  /\b(min(imum)?|max(imum)?|std(ev|dev)?|sd|standard|gust|dc|reactive|apparent|factor|theoretical|potential|expected|lost|setpoint|limit|rated|curve|k?whr? m 2|p \d+ m)\b/
 
 /** Lower-case words and numbers, so that `WTG-07` and `wtg 7` compare equal. */
 const toWords = memoize((text: string): string => {

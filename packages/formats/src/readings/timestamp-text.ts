@@ -28,11 +28,13 @@ const MONTH_NAMES = [
   "dec",
 ]
 
+/** A zone abbreviation is accepted but gives no offset: `CST` and `IST` each name several zones. */
 const TIME_PATTERN =
-  /[\sT_,]+(\d{1,2}):(\d\d?)(?::(\d\d?(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?\s*(?:([-+])(\d\d?):?(\d\d)?)?$/i
+  /[\sT_,]+(\d{1,2}):(\d\d?)(?::(\d\d?(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(?:(Z|UTC|GMT)|[a-z]{1,3}[sd]t|[cew]et)?\s*(?:([-+])(\d\d?):?(\d\d)?)?$/i
 const COMPACT_PATTERN =
   /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T\s_:]?(\d\d):?(\d\d):?(\d\d)?(Z|[-+][\d:]+)?)?$/
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/
+const DAY_OF_YEAR_PATTERN = /^((?:19|20)\d\d)-(\d{3})$/
 const YEAR_LAST_PATTERN = /^(\d\d?)([-/. ])(\d\d?)\2(\d{4}|\d\d)$/
 const DAY_MONTH_NAME_PATTERN = /^(?:[a-z]+,? )?(\d\d?)[-/. ]*([a-z]{3})[a-z]*[-/., ]*(\d{4}|\d\d)$/i
 const MONTH_NAME_DAY_PATTERN = /^(?:[a-z]+,? )?([a-z]{3})[a-z]*[-/. ]+(\d\d?)[-/, ]+(\d{4}|\d\d)$/i
@@ -89,16 +91,20 @@ function expandNumericTimestamp(text: string): string {
 }
 
 function parseDate(text: string): DateCandidates | null {
-  const [, first, separator, second, year] = YEAR_LAST_PATTERN.exec(text) ?? []
+  const [, first, , second, year] = YEAR_LAST_PATTERN.exec(text) ?? []
   const dmy = year ? getDateMs(year, Number(second), first) : parseUnambiguousDate(text)
-  // No locale writes the month first with dots.
-  const mdy = year && separator !== "." ? getDateMs(year, Number(first), second) : dmy
+  const mdy = year ? getDateMs(year, Number(first), second) : dmy
   return Number.isNaN(dmy) && Number.isNaN(mdy) ? null : { dmy, mdy }
 }
 
 function parseUnambiguousDate(text: string): number {
   const yearFirst = YEAR_FIRST_PATTERN.exec(text)
   if (yearFirst) return getDateMs(yearFirst[1], Number(yearFirst[2]), yearFirst[3])
+  const [, year, dayOfYear] = DAY_OF_YEAR_PATTERN.exec(text) ?? []
+  if (year) {
+    const date = new Date(Date.UTC(Number(year), 0, Number(dayOfYear)))
+    return date.getUTCFullYear() === Number(year) ? date.getTime() : NaN
+  }
   const dayFirst = DAY_MONTH_NAME_PATTERN.exec(text)
   if (dayFirst) return getDateMs(dayFirst[3], getMonthNumber(dayFirst[2]), dayFirst[1])
   const monthFirst = MONTH_NAME_DAY_PATTERN.exec(text)

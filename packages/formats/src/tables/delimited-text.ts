@@ -20,8 +20,10 @@ export async function readDelimitedText(
   bytes: Uint8Array,
   { encoding, onProgress }: ReadTableOptions,
 ): Promise<Sheet> {
-  const text = decodeText(bytes, encoding).replace(/\r\n?/g, "\n")
-  // UTF-16 with no byte-order mark is valid UTF-8, with a NUL beside each letter.
+  // SMA Sunny Explorer writes UTF-16 with no byte-order mark.
+  const isUtf16 = bytes[1] === 0 && bytes[3] === 0
+  const text = decodeText(bytes, isUtf16 ? "utf-16le" : encoding).replace(/\r\n?/g, "\n")
+  // Any other UTF-16 with no byte-order mark is valid UTF-8, with a NUL beside each letter.
   if (text.includes("\0")) throw new UnknownEncodingError()
   const delimiter = detectDelimiter(text)
   return { name: "", delimiter, cellRows: await parseRows(text, delimiter, onProgress) }

@@ -125,6 +125,12 @@ test("reads text in a named encoding", async () => {
   expect(table.rows[0].cells[0]).toBe("Mühle")
 })
 
+test("reads UTF-16 text with no byte-order mark", async () => {
+  const [table] = await readTables(strToU8("Name;Power\nT01;1".replace(/./gs, "$&\0")))
+
+  expect(getContent(table)).toEqual(["Name,Power", "T01,1"])
+})
+
 test("refuses a file with only a header", async () => {
   await expect(readTextTable(HEADER)).rejects.toThrow("no rows of data")
 })

@@ -10,7 +10,7 @@ const SAMPLE_ROW_COUNT = 50
 const VALUE_PATTERN = /^[-+−(]?[.,]?\d[\d\s.,:/+\-TZEAPM]*\)?$|\d:\d\d(:\d\d)?( ?[a-z]{2,3})?$/i
 
 const UNIT_PATTERN =
-  /^([[(].*[\])]|[kmg]?wh?|kvar?|m\/s|km\/h|mph|k?wh?\/m\^?[2²]|[°º][cf]?|deg(rees)? ?[cfne]?|%|m|ft|ha|acres|hpa|rpm|hz|utc|ts|avg|smp)$/i
+  /^([[(].*[\])]|[kmg]?wh?|kvar?|m\/s|met(er|re)s\/second|km\/h|mph|k?wh?\/m\^?[2²]|[°º][cf]?|deg(rees)? ?[cfne]?|%|m|ft|ha|acres|hpa|rpm|hz|utc|ts|avg|smp|std|wvc)$/i
 
 /** Returns the number of cells up to the last one that is not empty. */
 export function getRowWidth({ cells }: TableRow): number {
