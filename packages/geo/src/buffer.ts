@@ -25,9 +25,15 @@ export function bufferLine(line: Path64, distanceCm: number): Path64 {
 /** Offsets `ring` to its right, so that an exterior grows and a hole shrinks. */
 export function bufferRing(ring: Path64, distanceCm: number): Path64 {
   const edges = listEdges(ring)
-  const lastEdge = edges.at(-1)
-  if (!lastEdge) return ring[0] ? traceArc(ring[0], distanceCm, 0, FULL_TURN) : []
-  return edges.flatMap((edge, index) => traceJoin(edges[index - 1] ?? lastEdge, edge, distanceCm))
+  let incoming = edges.at(-1)
+  if (!incoming) return ring[0] ? traceArc(ring[0], distanceCm, 0, FULL_TURN) : []
+
+  const offsetRing: Path64 = []
+  for (const outgoing of edges) {
+    offsetRing.push(...traceJoin(incoming, outgoing, distanceCm))
+    incoming = outgoing
+  }
+  return offsetRing
 }
 
 function listEdges(ring: Path64): Edge[] {
