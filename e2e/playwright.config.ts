@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "flows" },
+    { name: "benchmarks", testDir: "benchmarks", timeout: 600_000 },
     {
       name: "screenshots",
       testDir: "screenshots",
