@@ -4,7 +4,7 @@ import type { ShapefileParts } from "./shapefile"
 
 /** In order of precedence: beside map data, a table or a JSON file is usually its documentation. */
 const MEMBER_PATTERNS = [
-  /\.(shp|kml|geojson|gpx)$/i,
+  /\.(shp|kml|geojsonl?|gpx)$/i,
   /\.(kmz|zip)$/i,
   /\.(csv|tsv|xlsx)$/i,
   /\.json$/i,

@@ -20,6 +20,9 @@ export function detectFormat(bytes: Uint8Array, path: string): FileFormat {
       "A shapefile is several files. Zip the .shp, .dbf and .prj files together and choose the zip file.",
     )
   }
+  if (/\.(dxf|dwg)$/i.test(path)) {
+    throw new UserFacingError("CAD drawings are not supported. Export a shapefile or KML.")
+  }
   const sample = legacyHookDecode(bytes.subarray(0, SAMPLE_BYTE_COUNT), "utf-8").trimStart()
   if (/^(\[\s*)?\{\s*["}]/.test(sample) || /json$/i.test(path)) return "geojson"
   if (/^<[?!\w]/.test(sample)) {

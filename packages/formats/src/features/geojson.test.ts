@@ -27,6 +27,14 @@ test.each([
   expect((await readJson(value)).features).toMatchObject([{ geometry: POINT }])
 })
 
+test("reads one feature a line", async () => {
+  const text = `${JSON.stringify(buildFeature(POINT))}\r\n`.repeat(2)
+
+  const [layer] = await readFeatures(buildTextFile("a.geojsonl", text))
+
+  expect(layer.features).toMatchObject([{ geometry: POINT }, { geometry: POINT }])
+})
+
 test("applies a legacy crs member", async () => {
   const crs = { type: "name", properties: { name: "urn:ogc:def:crs:EPSG::32614" } }
 

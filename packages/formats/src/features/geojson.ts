@@ -3,7 +3,7 @@ import { isPlainObject, mapValues } from "es-toolkit"
 import { findTransform, type Transform } from "../crs/transform"
 import { decodeText } from "../decode-text"
 import { checkFeatureCount } from "../limits"
-import { scaleProgress } from "../progress"
+import { mapInSteps, scaleProgress } from "../progress"
 import type { FeatureLayer, PropertyValue, ReadOptions } from "./feature-layer"
 import {
   addFeature,
@@ -14,9 +14,12 @@ import {
 } from "./layer-builder"
 import { parseJsonInSteps } from "./parse-json"
 
+/** No single JSON value holds this. Building footprints are often published one feature a line. */
+const LINE_SEPARATOR_PATTERN = /\}\r?\n\{/
+
 type JsonObject = Record<string, unknown>
 
-/** Reads a FeatureCollection, a Feature, a bare geometry or an array of features as one layer. */
+/** Reads a FeatureCollection, a Feature, a bare geometry, or an array or lines of features. */
 export async function readGeoJson(
   bytes: Uint8Array,
   layerName: string,
@@ -37,8 +40,11 @@ export async function readGeoJson(
 }
 
 async function parseRoot(text: string, options: ReadOptions): Promise<unknown> {
+  const onProgress = scaleProgress(options.onProgress, 0, 0.5)
   try {
-    return await parseJsonInSteps(text, scaleProgress(options.onProgress, 0, 0.5))
+    if (!LINE_SEPARATOR_PATTERN.test(text)) return await parseJsonInSteps(text, onProgress)
+    const lines = text.trim().split(/[\r\n]+/)
+    return await mapInSteps(lines, onProgress, (line): unknown => JSON.parse(line))
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error
     throw new UserFacingError("This GeoJSON file is incomplete or not valid JSON. Export it again.")

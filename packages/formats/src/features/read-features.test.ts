@@ -66,6 +66,7 @@ test("refuses more features than the limit", async () => {
 test.each([
   ["This file is empty.", buildTextFile("a.csv", "")],
   ["Zip the .shp, .dbf and .prj", buildTextFile("a.shp", "\0\0")],
+  ["CAD drawings", buildTextFile("a.dxf", "  0\nSECTION\n  2\nHEADER")],
   ["not supported", buildTextFile("a.pdf", "%PDF-1.7")],
   ["has no map data", buildZipFile("a.zip", { "readme.txt": "Notes" })],
   ["damaged or incomplete", { name: "a.kmz", bytes: buildKmz(9).bytes.subarray(0, 60) }],

@@ -25,6 +25,8 @@ async function readPoints(file, options) {
 test.each([
   ["a clean table", "Name,Latitude,Longitude\nT1,41.125,-98.375\nT2,41.875,-98.625"],
   ["semicolons and decimal commas", "Name;Lat;Lon\r\nT1;41,125;-98,375\r\nT2;41,875;-98,625\r\n"],
+  ["accounting negatives", "Name,Lat,Lon\nT1,41.125,(98.375)\nT2,41.875,98.625-"],
+  ["exponents", "Name,Lat,Lon\nT1,4.1125E+01,-9.8375E+01\nT2,4.1875E+01,-9.8625E+01"],
   [
     "a byte-order mark and upper case",
     "\uFEFFXLONG,YLAT,NAME\n-98.375,41.125,T1\n-98.625,41.875,T2",

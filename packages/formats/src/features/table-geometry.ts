@@ -2,7 +2,7 @@ import { parseDegrees } from "@acrewatt/domain/maps/coordinate-text"
 import { wktToGeoJSON } from "betterknown"
 import { type Transform, WGS84_CRS } from "../crs/transform"
 import { getCellText, isMissingValue, type Table, type TableRow } from "../tables/table"
-import { createNumberReader } from "../tables/table-numbers"
+import { createNumberReader, normalizeMinusSign } from "../tables/table-numbers"
 import {
   type AxisColumns,
   findAxisColumns,
@@ -12,7 +12,7 @@ import {
 import type { ReadOptions } from "./feature-layer"
 import { createTransformReader } from "./table-crs"
 
-const DECIMAL_PATTERN = /^-?(\d+(\.\d+)?|\.\d+)(e-?\d+)?$/i
+const DECIMAL_PATTERN = /^-?(\d+(\.\d+)?|\.\d+)(e[-+]?\d+)?$/i
 const UNREADABLE_GEOMETRY = { type: "Point", coordinates: [NaN, NaN] }
 
 interface GeometryReader {
@@ -73,7 +73,7 @@ function createDegreeReader(table: Table, columnIndex: number): (row: TableRow) 
   // "Longitude (°W)" holds western longitudes without their sign.
   const isNegative = hemisphereWords.length === 1 && /^[sw]/.test(hemisphereWords.join())
   return (row) => {
-    const text = getCellText(row, columnIndex)
+    const text = normalizeMinusSign(getCellText(row, columnIndex))
     const degrees = DECIMAL_PATTERN.test(text) ? Number(text) : parseDegrees(text)
     return degrees !== null && isNegative ? -Math.abs(degrees) : degrees
   }

@@ -36,7 +36,7 @@ export function createNumberReader(
   return (row) => {
     const cell = row.cells[columnIndex] ?? ""
     if (typeof cell === "number") return cell
-    const text = cell.replace(NEGATIVE_PATTERN, "-$1$2$3")
+    const text = normalizeMinusSign(cell)
     if (!AMBIGUOUS_PATTERN.test(text)) return parseNumber(text, ".") ?? parseNumber(text, ",")
 
     const separator = getSeparator()
@@ -47,6 +47,10 @@ export function createNumberReader(
     }
     return parseNumber(text, separator ?? expectedSeparator)
   }
+}
+
+export function normalizeMinusSign(text: string): string {
+  return text.replace(NEGATIVE_PATTERN, "-$1$2$3")
 }
 
 function parseNumber(text: string, separator: DecimalSeparator): number | null {
