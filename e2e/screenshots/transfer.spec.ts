@@ -4,6 +4,21 @@ import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/screenshot-fixtures"
 import { buildLandKmz, chooseFile, chooseLayer } from "../support/transfer-page"
 
+const OTHER_VIEWPORTS = {
+  narrow: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+  desktop: { width: 1280, height: 800 },
+}
+
+async function captureOtherViewports({ page }, captureScreen, name) {
+  const phoneViewport = page.viewportSize()
+  for (const [viewportName, viewport] of Object.entries(OTHER_VIEWPORTS)) {
+    await page.setViewportSize(viewport)
+    await captureScreen(`${name}-${viewportName}`)
+  }
+  await page.setViewportSize(phoneViewport)
+}
+
 test("import and export of parcels", async ({ app, organization, captureScreen }) => {
   const { projectId } = await seedProject(organization)
   await app.signIn(organization.members.landman)
@@ -26,6 +41,7 @@ test("import and export of parcels", async ({ app, organization, captureScreen }
   await app.pressButton("Preview")
   await expect(app.getButton("Import 28 parcels")).toBeVisible()
   await captureScreen("import-preview")
+  await captureOtherViewports(app, captureScreen, "import-preview")
   await app.pressButton("Import 28 parcels")
   await expect(app.getText("28 parcels imported")).toBeVisible()
   await expect(app.getText("28 parcels imported")).toBeHidden()
@@ -33,6 +49,7 @@ test("import and export of parcels", async ({ app, organization, captureScreen }
   await app.openPath(`/projects/${projectId}/export`)
   await expect(app.getButton("Export project")).toBeVisible()
   await captureScreen("export-project")
+  await captureOtherViewports(app, captureScreen, "export-project")
   await app.chooseOption(/^Parcels/)
   await captureScreen("export-parcels")
   await app.openPath("/sync/export")
