@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs"
 import { act, screen, waitFor } from "@testing-library/react-native"
+import { Platform } from "react-native"
 import { nativePickers } from "@/test-support/native-modules/pickers"
 import { postMessage } from "@/test-support/native-modules/webview"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
@@ -50,19 +51,31 @@ test("passes a local model to the viewer page by message", async () => {
   )
 })
 
-test("draws a PDF document with the native renderer from a local file", async () => {
+async function openPdfDocument(content) {
   await openProjectPath("documents")
-  nativePickers.nextFiles = [
-    { name: "Grading_plan.pdf", mimeType: "application/pdf", content: "%PDF-1.7" },
-  ]
+  nativePickers.nextFiles = [{ name: "Grading_plan.pdf", mimeType: "application/pdf", content }]
   await pressButton("Upload")
   await pressButton(/^Choose a file/)
   await pressControl("radio", "Civil")
   await pressButton("Add document")
-
   await pressButton(/^Grading plan/)
+}
+
+test("draws a PDF document with the native renderer from a local file", async () => {
+  await openPdfDocument("%PDF-1.7")
 
   await waitFor(() =>
     expect(screen.UNSAFE_getByType("PdfRendererView").props.source).toMatch(/^file:.*\.pdf$/),
   )
+})
+
+test("passes an encrypted PDF to the native renderer only on iOS", async () => {
+  const isIos = Platform.OS === "ios"
+
+  await openPdfDocument("%PDF-1.7 trailer << /Encrypt 9 0 R >>")
+
+  await waitFor(() => {
+    expect(screen.UNSAFE_queryAllByType("PdfRendererView")).toHaveLength(isIos ? 1 : 0)
+    expect(screen.queryAllByText(/may be protected/)).toHaveLength(isIos ? 0 : 1)
+  })
 })

@@ -14,20 +14,21 @@ function findEntry(path: string): File | Directory | undefined {
   return [getFile(path), new Directory(Paths.document, path)].find((entry) => entry.exists)
 }
 
+export function readFileRange(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open()
+  try {
+    handle.offset = offset
+    return handle.readBytes(length)
+  } finally {
+    handle.close()
+  }
+}
+
 export const deviceFileSystem: FileSystem = {
   readText: async (path) => getFile(path).text(),
   readBase64: async (path) => getFile(path).base64(),
   readBytes: async (path) => getFile(path).bytes(),
-
-  async readByteRange(path, offset, length) {
-    const handle = getFile(path).open()
-    try {
-      handle.offset = offset
-      return handle.readBytes(length)
-    } finally {
-      handle.close()
-    }
-  },
+  readByteRange: async (path, offset, length) => readFileRange(getFile(path), offset, length),
 
   async writeFile(path, content) {
     const file = getFile(path)

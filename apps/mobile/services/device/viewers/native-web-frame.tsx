@@ -16,7 +16,7 @@ export function NativeWebFrame({
 }: WebFrameProps): ReactNode {
   const webView = useRef<WebView>(null)
 
-  /** Only iOS reports the requests of frames within the page, and sets `isTopFrame`. */
+  /** Only iOS reports the requests of frames within the page. */
   function isAllowedRequest(request: { url: string; isTopFrame?: boolean }): boolean {
     const isSubframe = request.isTopFrame === false
     return hasSameOrigin(request.url, url) || (isSubframe && /^(https|about):/.test(request.url))
