@@ -2,12 +2,16 @@ import {
   checklistLabelSchema,
   type PhaseChecklistItem,
 } from "@acrewatt/domain/lifecycle/checklist-item"
-import { saveChecklistItem } from "@acrewatt/domain/lifecycle/checklist-transitions"
+import {
+  type ChecklistItemDetails,
+  saveChecklistItem,
+} from "@acrewatt/domain/lifecycle/checklist-transitions"
 import { type Phase, PHASE_LABELS } from "@acrewatt/domain/projects/project"
+import { pickChangedFields } from "@acrewatt/domain/sync/changed-fields"
 import { joiResolver } from "@hookform/resolvers/joi"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Joi from "joi"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
 import { useController, useForm } from "react-hook-form"
 import { MissingItemScreen } from "@/components/load-states"
 import { NoAccessScreen } from "@/components/no-access-screen"
@@ -22,9 +26,10 @@ import { useDocument } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { DocumentChoice } from "./document-choice"
 
-type ItemValues = Pick<PhaseChecklistItem, "label" | "documentId">
-
-const itemSchema = Joi.object<ItemValues>({ label: checklistLabelSchema, documentId: Joi.any() })
+const itemSchema = Joi.object<ChecklistItemDetails>({
+  label: checklistLabelSchema,
+  documentId: Joi.any(),
+})
 
 interface ItemFormProps {
   projectId: string
@@ -35,9 +40,13 @@ interface ItemFormProps {
 function ItemForm({ projectId, phase, item }: ItemFormProps): ReactNode {
   const navigation = useNavigation()
   const { writer, services } = useWorkspace()
-  const { control, handleSubmit, formState } = useForm<ItemValues>({
+  const [defaultValues] = useState({
+    label: item?.label ?? "",
+    documentId: item?.documentId ?? null,
+  })
+  const { control, handleSubmit, formState } = useForm<ChecklistItemDetails>({
     resolver: joiResolver(itemSchema),
-    defaultValues: { label: item?.label ?? "", documentId: item?.documentId ?? null },
+    defaultValues,
   })
   const { value: documentId, onChange: setDocumentId } = useController({
     control,
@@ -47,7 +56,14 @@ function ItemForm({ projectId, phase, item }: ItemFormProps): ReactNode {
 
   const save = useAction(
     handleSubmit(async (values) => {
-      const input = { ...values, phase, itemId: item?.id ?? services.createId(), isNew: !item }
+      const input = item
+        ? {
+            ...pickChangedFields(defaultValues, values),
+            phase,
+            itemId: item.id,
+            isNew: false as const,
+          }
+        : { ...values, phase, itemId: services.createId(), isNew: true as const }
       if (formState.isDirty) await writer.saveTransition(saveChecklistItem, projectId, input)
       markSaved()
       navigation.goBack()

@@ -1,20 +1,32 @@
+import { pick } from "es-toolkit"
 import Joi from "joi"
 import { PHASE_LABELS, PHASES } from "../projects/project"
 import { buildCreate, buildDelete, buildUpdate } from "../sync/document-write"
 import { buildFieldEdit, isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
+import { mergeEdits } from "../sync/merge-edits"
 import type { Transition, TransitionContext, TransitionResult } from "../sync/transition"
 import { UserFacingError } from "../user-facing-error"
 import { checklistLabelSchema, OPEN_ITEM_STATE, type PhaseChecklistItem } from "./checklist-item"
 
-interface SaveItemInput extends Pick<PhaseChecklistItem, "phase" | "label" | "documentId"> {
+export type ChecklistItemDetails = Pick<PhaseChecklistItem, "label" | "documentId">
+
+interface ItemReference extends Pick<PhaseChecklistItem, "phase"> {
   itemId: string
+}
+
+interface CreateItemInput extends ItemReference, ChecklistItemDetails {
   /** Distinguishes a new item from an edit of one that a colleague has removed. */
-  isNew: boolean
+  isNew: true
+}
+
+/** Holds only the changed details, so that a colleague's edit of the other one is kept. */
+interface EditItemInput extends ItemReference, Partial<ChecklistItemDetails> {
+  isNew: false
 }
 
 function createItem(
-  { itemId, phase, label, documentId }: SaveItemInput,
+  { itemId, phase, label, documentId }: CreateItemInput,
   { project, listDocuments }: TransitionContext,
 ): TransitionResult {
   const items = listDocuments("checklistItems")
@@ -30,35 +42,39 @@ function createItem(
   }
 }
 
-function describeItemEdit(item: PhaseChecklistItem, { label, documentId }: SaveItemInput): string {
+function describeItemEdit(
+  item: PhaseChecklistItem,
+  changes: Partial<ChecklistItemDetails>,
+): string {
+  const { label, documentId } = { ...item, ...changes }
   if (label !== item.label) return `Renamed “${item.label}” to “${label}”`
   if (documentId === item.documentId) return `Edited “${label}”`
   return documentId ? `Linked a document to “${label}”` : `Unlinked the document from “${label}”`
 }
 
-function editItem(input: SaveItemInput, context: TransitionContext): TransitionResult {
-  const { itemId, label, documentId } = input
-  const item = context.getDocument("checklistItems", itemId)
-  const result = { subjectIds: [itemId], summary: describeItemEdit(item, input) }
-  if (isEditSuperseded(item.fieldEdits.details, context)) {
-    return { ...result, writes: [], isSuperseded: true }
-  }
-  const fieldEdits = { ...item.fieldEdits, details: buildFieldEdit(context) }
+function editItem(input: EditItemInput, context: TransitionContext): TransitionResult {
+  const item = context.getDocument("checklistItems", input.itemId)
+  const changes = pick(input, ["label", "documentId"])
+  const { update, isSuperseded } = mergeEdits<ChecklistItemDetails>(item, changes, context)
   return {
-    ...result,
-    writes: [buildUpdate("checklistItems", itemId, { label, documentId, fieldEdits })],
+    writes: [buildUpdate("checklistItems", item.id, update)],
+    subjectIds: [item.id],
+    summary: describeItemEdit(item, changes),
+    isSuperseded,
   }
 }
 
-export const saveChecklistItem: Transition<SaveItemInput> = {
+const OPTIONAL_IN_EDIT = { is: true, otherwise: Joi.optional() }
+
+export const saveChecklistItem: Transition<CreateItemInput | EditItemInput> = {
   name: "saveChecklistItem",
   action: "manageChecklists",
   inputSchema: Joi.object({
     itemId: idSchema,
     isNew: Joi.boolean(),
     phase: Joi.valid(...PHASES),
-    label: checklistLabelSchema,
-    documentId: idSchema.allow(null),
+    label: checklistLabelSchema.when("isNew", OPTIONAL_IN_EDIT),
+    documentId: idSchema.allow(null).when("isNew", OPTIONAL_IN_EDIT),
   }),
   listQueries: ({ itemId, phase }) => [
     { collection: "checklistItems", id: itemId },
