@@ -4,9 +4,10 @@ import ImageOff from "lucide-react-native/icons/image-off"
 import { type ReactNode, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { Chip } from "@/components/ui/chip"
-import { useOriginalUri } from "@/hooks/use-original-uri"
+import { useAsyncValue } from "@/hooks/use-async-value"
 import { usePreviewUri } from "@/hooks/use-preview-uri"
-import { useIsOffline } from "@/hooks/use-workspace"
+import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
+import { getOriginalUri } from "@/sync/original-files"
 
 function OriginalImage({
   media,
@@ -15,7 +16,11 @@ function OriginalImage({
   media: MediaItem
   hasPreview: boolean
 }): ReactNode {
-  const { uri, errorMessage } = useOriginalUri(media)
+  const workspace = useWorkspace()
+  const { value: uri, errorMessage } = useAsyncValue(
+    () => getOriginalUri(workspace, media),
+    media.uploadState,
+  )
   const [hasFailed, setHasFailed] = useState(false)
 
   if (hasFailed || errorMessage) {
@@ -54,7 +59,11 @@ export function MediaImage({ media }: { media: MediaItem }): ReactNode {
         />
       ) : null}
       {/* The key makes it try again when the connection returns. */}
-      <OriginalImage key={String(isOffline)} media={media} hasPreview={previewUri !== null} />
+      <OriginalImage
+        key={`${media.id}/${isOffline}`}
+        media={media}
+        hasPreview={previewUri !== null}
+      />
     </View>
   )
 }

@@ -3,20 +3,10 @@ import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
 import { ActivityIndicator } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
-import { useAction } from "@/hooks/use-action"
-import { useServices } from "@/hooks/use-services"
-import { useWorkspace } from "@/hooks/use-workspace"
-import { downloadOriginal } from "@/sync/original-files"
+import { useShareMedia } from "@/hooks/use-share-media"
 
-/** Opens the share sheet for an original file, downloading it first if needed. */
 export function ShareMediaButton({ media }: { media: MediaItem }): ReactNode {
-  const workspace = useWorkspace()
-  const { fileSharing } = useServices()
-
-  const share = useAction(async () => {
-    const uri = await downloadOriginal(workspace, media)
-    await fileSharing.shareFile({ uri, fileName: media.fileName, mimeType: media.mimeType })
-  })
+  const share = useShareMedia(media)
 
   if (share.isPending) {
     return (

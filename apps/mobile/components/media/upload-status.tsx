@@ -84,8 +84,10 @@ export function UploadPanel({ mediaItems }: { mediaItems: readonly MediaItem[] }
       onPress={retry}
     />
   )
-  const subtitle =
-    status === "localOnly" ? "Colleagues see previews. Share an original to send it." : count
+  const localOnlyHint = mediaItems.some((media) => media.hasPreview)
+    ? "Colleagues see previews. Share an original to send it."
+    : "Colleagues cannot open it. Share it to send it."
+  const subtitle = status === "localOnly" ? localOnlyHint : count
   return (
     <Panel>
       <ListRow

@@ -1,6 +1,6 @@
 import { getDisplayType } from "@acrewatt/domain/documents/display-type"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
-import { useNavigation } from "@react-navigation/native"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
 import FileText from "lucide-react-native/icons/file-text"
 import Maximize2 from "lucide-react-native/icons/maximize-2"
 import { type ReactNode, useState } from "react"
@@ -8,8 +8,9 @@ import { Pressable, View } from "react-native"
 import { MediaImage } from "@/components/media-image"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
-import { useOriginalUri } from "@/hooks/use-original-uri"
+import { useAsyncValue } from "@/hooks/use-async-value"
 import { useServices } from "@/hooks/use-services"
+import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 import { downloadOriginal } from "@/sync/original-files"
 
 /** A larger file is downloaded only when the user opens it. */
@@ -28,14 +29,19 @@ function PreviewMessage({ message }: { message: string }): ReactNode {
 
 function PdfPreview({ media }: { media: MediaItem }): ReactNode {
   const { PdfView } = useServices().viewers
-  const { uri, errorMessage } = useOriginalUri(media, downloadOriginal)
+  const workspace = useWorkspace()
+  const isFocused = useIsFocused()
+  const isDownloadable = !useIsOffline() && media.uploadState === "done"
+  const { value: uri, errorMessage } = useAsyncValue(
+    () => downloadOriginal(workspace, media),
+    isDownloadable,
+  )
   const [hasFailed, setHasFailed] = useState(false)
 
-  if (hasFailed)
-    return (
-      <PreviewMessage message="This PDF has no preview. It may be damaged or need a password." />
-    )
+  if (hasFailed) return <PreviewMessage message="This PDF may be protected or damaged." />
   if (!uri) return <PreviewMessage message={errorMessage ?? "Loading the preview"} />
+  // On iOS only the first mounted PDF view gets events, and the full-screen viewer needs them.
+  if (!isFocused) return null
   return (
     <View className="m-3 flex-1">
       <PdfView uri={uri} isThumbnail onError={() => setHasFailed(true)} />

@@ -40,7 +40,8 @@ function DocumentDetail({
   const mediaItems = useDocuments(project.id, "media").filter(
     (media) => media.ownerType === "document" && media.ownerId === document.id,
   )
-  const [openedAt] = useState(useWorkspace().clock.getTimeMs)
+  const { clock, services } = useWorkspace()
+  const [openedAt] = useState(clock.getTimeMs)
   const [selectedId, setSelectedId] = useState<string>()
 
   const defaultVersion = getDefaultVersion(versions)
@@ -103,9 +104,11 @@ function DocumentDetail({
                 />
               ))}
             </Panel>
-            <Panel>
-              <KeepOfflineRow version={defaultVersion} />
-            </Panel>
+            {services.mediaStore && (
+              <Panel>
+                <KeepOfflineRow version={defaultVersion} />
+              </Panel>
+            )}
           </Section>
         )}
         <LinkedRecords document={document} isEditable={isEditable} />

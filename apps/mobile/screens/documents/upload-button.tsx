@@ -12,8 +12,9 @@ import { useAction } from "@/hooks/use-action"
 import { useAttachFiles } from "@/hooks/use-attach-files"
 import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { requestConfirmation } from "@/lib/confirmation"
 import { suggestTitle } from "@/lib/document-entries"
-import { formatBytes } from "@/lib/format-number"
+import { formatBytes, formatCount } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showErrorToast } from "@/lib/toast"
 import type { PickedFile } from "@/services/file-picker"
@@ -48,6 +49,14 @@ export function UploadButton({
   })
 
   const cancel = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: "Discard this upload?",
+      message: `${formatCount(attachments.length, "file")} will not be added. A photo that you have just taken is not saved anywhere else.`,
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
     setAttachments([])
     // A save that failed halfway has already queued its MediaItem, which needs the file.
     const unqueued = attachments.filter(

@@ -1,21 +1,17 @@
+import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { Chip } from "@/components/ui/chip"
 import { useServices } from "@/hooks/use-services"
-import { ViewerError } from "./viewer-states"
+import { UnsupportedFile } from "./unsupported-file"
 
-export function PdfViewer({ uri, onRetry }: { uri: string; onRetry: () => void }): ReactNode {
+export function PdfViewer({ media, uri }: { media: MediaItem; uri: string }): ReactNode {
   const { PdfView } = useServices().viewers
   const [pageLabel, setPageLabel] = useState<string>()
   const [hasFailed, setHasFailed] = useState(false)
 
   if (hasFailed) {
-    return (
-      <ViewerError
-        message="The PDF may be damaged or need a password. Share it to open it in another app."
-        onRetry={onRetry}
-      />
-    )
+    return <UnsupportedFile media={media} message="This PDF may be protected or damaged." />
   }
   return (
     <View className="flex-1 bg-muted">
