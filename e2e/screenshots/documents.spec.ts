@@ -1,4 +1,7 @@
+import { buildDelete } from "@acrewatt/domain/sync/document-write"
+import { seedVersionedDocument } from "../../dev/seed/documents/seed-document"
 import { SAMPLE_MEDIA_DIRECTORY } from "../../dev/seed/lifecycle/demo-project-media"
+import { seedDocuments } from "../../dev/seed/seed-documents"
 import { seedProject } from "../../dev/seed/seed-project"
 import { MediaPage } from "../support/media-page"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -56,6 +59,38 @@ test("first document", async ({ app, organization, captureScreen }) => {
   await app.pressButton("Add document")
   await app.pressButton(/^solar-layout/)
   await captureScreen("document-offline")
+
+  await app.toggleDevSwitch("Uploads fail")
+  await app.goOnline()
+  await expect(app.getText("Upload failed")).toBeVisible()
+  await captureScreen("document-upload-failed")
+  await app.toggleDevSwitch("Uploads fail")
+  await app.pressButton("Retry upload")
+  await expect(app.getText("0 of 1 file uploaded")).toBeHidden()
+})
+
+test("documents of a viewer at other sizes", async ({ app, organization, captureScreen }) => {
+  const title = "Collector system single-line diagram and cable schedule, issued for construction"
+  const { projectId } = await seedProject(organization)
+  await seedVersionedDocument(organization, projectId, { id: "diagram", title })
+  await app.page.setViewportSize({ width: 320, height: 692 })
+  await app.signIn(organization.members.viewer)
+  await app.pressButton(/Cedar Ridge/)
+  await app.openTab("Documents")
+  await expect(app.getButton(/^Collector system/)).toBeVisible()
+  await captureScreen("documents-viewer-small")
+  await app.page.setViewportSize({ width: 1280, height: 800 })
+  await captureScreen("documents-desktop")
+  await app.page.setViewportSize({ width: 820, height: 1180 })
+  await app.pressButton(/^Collector system/)
+  await expect(app.page.getByRole("img", { name: "Page 1" })).toBeVisible()
+  await captureScreen("document-viewer-tablet")
+
+  await seedDocuments({ orgId: organization.orgId, projectId }, [
+    buildDelete("documents", "diagram"),
+  ])
+  await expect(app.getButton("Go back")).toBeVisible()
+  await captureScreen("document-deleted")
 })
 
 test("gallery and viewers", async ({ app, demo, captureScreen }) => {

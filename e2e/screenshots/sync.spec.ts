@@ -2,15 +2,8 @@ import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { seedParcel } from "../../dev/seed/land/seed-parcel"
 import { seedDocuments } from "../../dev/seed/seed-documents"
 import { seedProject } from "../../dev/seed/seed-project"
-import type { AppPage } from "../support/app-page"
 import { FormPage } from "../support/form-page"
 import { expect, test } from "../support/screenshot-fixtures"
-
-async function toggleDevSwitch(app: AppPage, name: string) {
-  await app.pressButton("Developer menu")
-  await app.page.getByRole("switch", { name }).click()
-  await app.pressButton("Done")
-}
 
 async function fileVisit(form: FormPage, projectId: string, parcelId: string) {
   const query = `templateId=landowner-visit&parcelId=${parcelId}&latitude=41.2&longitude=-98.3`
@@ -27,7 +20,7 @@ test("uploads", async ({ app, organization, captureScreen }) => {
   await app.signIn(organization.members.surveyor)
   await form.openFieldTab()
   await expect(app.getText("No field records yet")).toBeVisible()
-  await toggleDevSwitch(app, "Offline")
+  await app.toggleDevSwitch("Offline")
   await form.answerSurvey()
   await form.addPhotos("Site photos", 20)
   await form.submit()
@@ -35,13 +28,13 @@ test("uploads", async ({ app, organization, captureScreen }) => {
   await expect(app.getText(/^Saved\./)).toBeHidden()
   await captureScreen("sync-waiting")
 
-  await toggleDevSwitch(app, "Uploads are slow")
-  await toggleDevSwitch(app, "Offline")
+  await app.toggleDevSwitch("Uploads are slow")
+  await app.toggleDevSwitch("Offline")
   await expect(app.getText(/^[3-9] of 20 files uploaded/)).toBeVisible()
   await captureScreen("sync-sending")
 
-  await toggleDevSwitch(app, "Uploads fail")
-  await toggleDevSwitch(app, "Uploads are slow")
+  await app.toggleDevSwitch("Uploads fail")
+  await app.toggleDevSwitch("Uploads are slow")
   await expect(app.getButton("Retry: Site survey")).toBeVisible()
   await captureScreen("sync-failed")
   await app.pressButton("Back")

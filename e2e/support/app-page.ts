@@ -63,6 +63,12 @@ export class AppPage {
     await this.page.unrouteAll({ behavior: "ignoreErrors" })
   }
 
+  async toggleDevSwitch(name: string) {
+    await this.pressButton("Developer menu")
+    await this.page.getByRole("switch", { name }).click()
+    await this.pressButton("Done")
+  }
+
   async restartApp() {
     await this.page.goto("/")
   }
