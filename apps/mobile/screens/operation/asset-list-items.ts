@@ -4,6 +4,7 @@ import {
   type AssetHealth,
   type AssetType,
   getLabelSortKey,
+  matchesHealthOrType,
 } from "@acrewatt/domain/operation/asset"
 import type { Production } from "@acrewatt/domain/operation/energy"
 import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
@@ -62,5 +63,5 @@ export function matchesFilter(
 ): boolean {
   if (filter === "low_output") return shortfallRatio !== null
   if (filter === "flight_due") return isFlightDue
-  return filter === "all" || filter === asset.health || filter === asset.type
+  return matchesHealthOrType(asset, filter)
 }

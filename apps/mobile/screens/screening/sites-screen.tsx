@@ -1,4 +1,8 @@
-import { SITE_STATUS_LABELS, type SiteStatus } from "@acrewatt/domain/screening/candidate-site"
+import {
+  matchesSiteStatus,
+  SITE_STATUS_LABELS,
+  type SiteStatus,
+} from "@acrewatt/domain/screening/candidate-site"
 import { getRankGroup, type RankGroup } from "@acrewatt/domain/screening/site-assessment"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
@@ -60,8 +64,7 @@ export function SitesScreen({
         }))
   const matchesQuery = createSearchMatcher(query)
   const visibleRows = rows.filter(
-    ({ site }) =>
-      (status === "all" || site.status === status) && matchesQuery(normalizeSearchText(site.name)),
+    ({ site }) => matchesSiteStatus(site, status) && matchesQuery(normalizeSearchText(site.name)),
   )
   const drawAction = {
     label: "Draw a site",

@@ -50,3 +50,7 @@ export const NEW_PARCEL_STATE = {
   assigneeId: null,
   fieldEdits: {},
 } satisfies Partial<Parcel>
+
+export function matchesLeaseStatus(parcel: Parcel, filter: LeaseStatus | "all"): boolean {
+  return filter === "all" || parcel.leaseStatus === filter
+}

@@ -60,6 +60,13 @@ export function isAssetPhase(phase: Phase): boolean {
   return PHASES.indexOf(phase) >= PHASES.indexOf("construction")
 }
 
+export function matchesHealthOrType(
+  asset: Asset,
+  filter: AssetHealth | AssetType | "all",
+): boolean {
+  return filter === "all" || asset.health === filter || asset.type === filter
+}
+
 /** A substation meters the energy of other assets, so totals leave it out. */
 export function isGenerator({ type }: Pick<Asset, "type">): boolean {
   return type === "turbine" || type === "inverter_block"

@@ -44,3 +44,7 @@ export function getFleetOutput(assets: readonly Asset[], timeZone: string): Flee
     underperformanceByAssetId: findUnderperformance(generators, dailyEnergyByAssetId, dateRange),
   }
 }
+
+export function sumEnergyKwh({ dailyTotals }: FleetOutput): number {
+  return sumBy(dailyTotals, ({ energyKwh }) => energyKwh ?? 0)
+}

@@ -88,3 +88,7 @@ export const NEW_SITE_STATE = {
   constraintsFetchedAt: null,
   screenedGeometryHash: null,
 } satisfies Partial<CandidateSite>
+
+export function matchesSiteStatus(site: CandidateSite, filter: SiteStatus | "all"): boolean {
+  return filter === "all" || site.status === filter
+}

@@ -3,8 +3,9 @@ import {
   ASSET_HEALTH_LABELS,
   ASSET_HEALTH_STATES,
   type AssetHealth,
+  matchesHealthOrType,
 } from "@acrewatt/domain/operation/asset"
-import { sumBy } from "es-toolkit"
+import { sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
 import { formatDate } from "@/lib/format-date"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import { getEnergyQuantity } from "@/lib/units"
@@ -28,7 +29,7 @@ const ASSET_SCHEME: StatusScheme<AssetHealth> = {
 }
 
 function countAssets(assets: readonly Asset[], health: AssetHealth): number {
-  return assets.filter((asset) => asset.health === health).length
+  return assets.filter((asset) => matchesHealthOrType(asset, health)).length
 }
 
 export const ASSET_WIDGETS = [
@@ -71,7 +72,7 @@ export const ASSET_WIDGETS = [
       const { dailyTotals, dateRange } = fleetOutput
       return {
         type: "counter",
-        ...getEnergyQuantity(sumBy(dailyTotals, ({ energyKwh }) => energyKwh ?? 0)),
+        ...getEnergyQuantity(sumEnergyKwh(fleetOutput)),
         caption: `${dailyTotals.length} days to ${formatDate(dateRange.endDate)}`,
         link,
       }

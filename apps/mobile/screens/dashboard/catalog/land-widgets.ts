@@ -1,6 +1,12 @@
-import { LEASE_STATUS_LABELS, type LeaseStatus, type Parcel } from "@acrewatt/domain/land/parcel"
+import {
+  LEASE_STATUS_LABELS,
+  type LeaseStatus,
+  matchesLeaseStatus,
+  type Parcel,
+} from "@acrewatt/domain/land/parcel"
 import {
   type CandidateSite,
+  matchesSiteStatus,
   SITE_STATUS_LABELS,
   type SiteStatus,
 } from "@acrewatt/domain/screening/candidate-site"
@@ -27,11 +33,11 @@ const SITE_SCHEME: StatusScheme<SiteStatus> = {
 }
 
 function countParcels(parcels: readonly Parcel[], leaseStatus: LeaseStatus): number {
-  return parcels.filter((parcel) => parcel.leaseStatus === leaseStatus).length
+  return parcels.filter((parcel) => matchesLeaseStatus(parcel, leaseStatus)).length
 }
 
 function countSites(sites: readonly CandidateSite[], status: SiteStatus): number {
-  return sites.filter((site) => site.status === status).length
+  return sites.filter((site) => matchesSiteStatus(site, status)).length
 }
 
 export const LAND_WIDGETS = [

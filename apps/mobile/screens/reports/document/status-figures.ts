@@ -1,6 +1,6 @@
 import { listPhaseItems } from "@acrewatt/domain/lifecycle/checklist-item"
 import { isGenerator } from "@acrewatt/domain/operation/asset"
-import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
+import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { sumBy } from "es-toolkit"
 import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
@@ -56,7 +56,7 @@ function getEnergyFigure(output: FleetOutput | null): Figure {
   const { dailyTotals, dateRange } = output
   return {
     label: "Energy",
-    ...getEnergyQuantity(sumBy(dailyTotals, ({ energyKwh }) => energyKwh ?? 0)),
+    ...getEnergyQuantity(sumEnergyKwh(output)),
     note: `${dailyTotals.length} days to ${formatCalendarDate(dateRange.endDate)}`,
   }
 }
