@@ -70,7 +70,7 @@ export function buildReportData(fields: Partial<ReportData> = {}): ReportData {
     records: [],
     assets: [],
     checklistItems: [],
-    documents: [],
+    documentEntries: [],
     issues: [],
     media: [],
     parcels: [],

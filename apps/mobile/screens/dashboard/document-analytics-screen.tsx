@@ -15,12 +15,11 @@ import { Card, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useProject } from "@/hooks/use-documents"
 import { useToday } from "@/hooks/use-today"
+import { countDocuments, describeStatusOverlap } from "@/lib/document-counts"
 import type { DocumentEntry } from "@/lib/document-entries"
 import { BarRows, getMaxBarValue } from "./bar-rows"
 import {
   buildReviewRow,
-  countDocuments,
-  describeStatusOverlap,
   DOCUMENT_SCHEME,
   listDisciplineRows,
   listPendingReviews,

@@ -3,7 +3,8 @@ import { DOCUMENT_STATUS_LABELS, type DocumentStatus } from "@acrewatt/domain/do
 import { DISCIPLINE_LABELS, DISCIPLINES } from "@acrewatt/domain/forms/template"
 import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
 import { millisecondsInDay } from "date-fns/constants"
-import { sortBy, sumBy } from "es-toolkit"
+import { sortBy } from "es-toolkit"
+import { countDocuments, DOCUMENT_STATUS_ORDER, filterByStatus } from "@/lib/document-counts"
 import { type DocumentEntry, filterDocumentEntries } from "@/lib/document-entries"
 import { formatDate } from "@/lib/format-date"
 import { formatCount, formatNumber } from "@/lib/format-number"
@@ -13,7 +14,7 @@ import { type BarRow, listStatusCounts, type StatusScheme } from "./widget-conte
 export const NO_REVIEWS_MESSAGE = "Nothing is waiting for review."
 
 export const DOCUMENT_SCHEME: StatusScheme<DocumentStatus> = {
-  statuses: ["approved", "in_review", "draft", "superseded"],
+  statuses: DOCUMENT_STATUS_ORDER,
   labels: DOCUMENT_STATUS_LABELS,
   tones: DOCUMENT_STATUS_TONES,
   getLink: (status) => ({ route: "Documents", status }),
@@ -23,25 +24,6 @@ export const DOCUMENT_SCHEME: StatusScheme<DocumentStatus> = {
 interface PendingReview {
   entry: DocumentEntry
   startedAt: number
-}
-
-function filterByStatus(
-  entries: readonly DocumentEntry[],
-  status: DocumentStatus,
-): DocumentEntry[] {
-  return filterDocumentEntries(entries, { query: "", status, discipline: null })
-}
-
-export function countDocuments(entries: readonly DocumentEntry[], status: DocumentStatus): number {
-  return filterByStatus(entries, status).length
-}
-
-/** Explains why the status counts exceed the document count, if they do. */
-export function describeStatusOverlap(entries: readonly DocumentEntry[]): string | undefined {
-  const overlapCount =
-    sumBy(DOCUMENT_SCHEME.statuses, (status) => countDocuments(entries, status)) - entries.length
-  if (overlapCount === 0) return undefined
-  return `${formatCount(overlapCount, "approved document is", "approved documents are")} also counted under the status of a newer version.`
 }
 
 /** Returns one row for each discipline that has documents. */

@@ -1,8 +1,7 @@
+import { countDocuments, describeStatusOverlap } from "@/lib/document-counts"
 import { formatNumber } from "@/lib/format-number"
 import {
   buildReviewRow,
-  countDocuments,
-  describeStatusOverlap,
   DOCUMENT_SCHEME,
   listDisciplineRows,
   listPendingReviews,

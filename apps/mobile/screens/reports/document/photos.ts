@@ -5,7 +5,7 @@ import { renderCaption } from "./blocks"
 import { html, type Markup, renderUserText } from "./html"
 import { formatSiteDateTime } from "./report-dates"
 
-/** Base64 JPEGs by media id. A preview that cannot be had is absent. */
+/** Base64 JPEGs by media id. An unavailable preview is absent. */
 export type Previews = ReadonlyMap<string, string>
 
 export type LoadPreviews = (photos: readonly MediaItem[]) => Promise<Previews>

@@ -1,5 +1,4 @@
 import { type CalendarDate, toCalendarDate } from "@acrewatt/domain/calendar-date"
-import type { ProjectDocument } from "@acrewatt/domain/documents/document"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import type { Template } from "@acrewatt/domain/forms/template"
 import type { Issue } from "@acrewatt/domain/issues/issue"
@@ -10,6 +9,7 @@ import type { Asset } from "@acrewatt/domain/operation/asset"
 import { applyInspections } from "@acrewatt/domain/operation/asset-health"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type CollectionName, ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { buildDocumentEntries, type DocumentEntry } from "@/lib/document-entries"
 import { getRecordSources, listRecordEntries } from "@/lib/record-entries"
 import type { UnitSystem } from "@/lib/units"
 import type { Workspace } from "@/sync/workspace"
@@ -31,7 +31,7 @@ export interface ReportData {
   records: readonly RecordEntry[]
   assets: readonly Asset[]
   checklistItems: readonly PhaseChecklistItem[]
-  documents: readonly ProjectDocument[]
+  documentEntries: readonly DocumentEntry[]
   issues: readonly Issue[]
   media: readonly MediaItem[]
   parcels: readonly Parcel[]
@@ -78,7 +78,10 @@ export function getReportData(workspace: Workspace, project: Project): ReportDat
     ),
     assets: applyInspections(view.listDocuments(id, "assets"), view.listDocuments(id, "records")),
     checklistItems: view.listDocuments(id, "checklistItems"),
-    documents: view.listDocuments(id, "documents"),
+    documentEntries: buildDocumentEntries(
+      view.listDocuments(id, "documents"),
+      view.listDocuments(id, "documentVersions"),
+    ),
     issues: view.listDocuments(id, "issues"),
     media: view.listDocuments(id, "media"),
     parcels: view.listDocuments(id, "parcels"),

@@ -1,5 +1,6 @@
 import { NEW_ASSET_STATE } from "@acrewatt/domain/operation/asset"
 import { expect, test } from "vitest"
+import { buildDocumentEntries } from "@/lib/document-entries"
 import {
   buildIssue,
   buildParcel,
@@ -73,6 +74,18 @@ test("an issue that is ready for review counts as open", async () => {
   const issues = ["open", "ready_for_review", "closed"].map((status) => buildIssue({ status }))
 
   expect(await renderText({ issues })).toContain("2 open · 1 closed")
+})
+
+test("an approved document with a newer draft counts as approved, as on the dashboard", async () => {
+  const documentEntries = buildDocumentEntries(
+    [{ id: "permit", title: "Permit", discipline: "civil", status: "draft" }],
+    [
+      { documentId: "permit", version: 1, status: "approved" },
+      { documentId: "permit", version: 2, status: "draft" },
+    ],
+  )
+
+  expect(await renderText({ documentEntries })).toContain("Approved In all Civil 1 1")
 })
 
 test("a rejected site is left out", async () => {

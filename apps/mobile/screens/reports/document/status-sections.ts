@@ -9,6 +9,12 @@ import { getRangeEndingOn } from "@acrewatt/domain/operation/date-range"
 import { PHASE_LABELS } from "@acrewatt/domain/projects/project"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import { groupBy, orderBy, sumBy } from "es-toolkit"
+import {
+  countDocuments,
+  describeStatusOverlap,
+  DOCUMENT_STATUS_ORDER,
+  filterByStatus,
+} from "@/lib/document-counts"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import { DOCUMENT_STATUS_TONES, LEASE_STATUS_TONES, RECORD_STATUS_TONES } from "@/lib/tones"
 import { formatArea } from "@/lib/units"
@@ -16,6 +22,7 @@ import {
   type Column,
   renderBar,
   renderBreakdown,
+  renderCaption,
   renderChip,
   renderOmission,
   renderSection,
@@ -114,23 +121,24 @@ export function renderIssues({ issues, today }: ReportData): Markup | null {
   ])
 }
 
-export function renderDocuments({ documents }: ReportData): Markup | null {
-  if (documents.length === 0) return null
+export function renderDocuments({ documentEntries: entries }: ReportData): Markup | null {
+  if (entries.length === 0) return null
   const rows = DISCIPLINES.map((discipline) => ({
     label: DISCIPLINE_LABELS[discipline],
-    matches: documents.filter((document) => document.discipline === discipline),
+    matches: entries.filter(({ document }) => document.discipline === discipline),
   })).filter(({ matches }) => matches.length > 0)
-  const statuses = documents.map(({ status }) => status)
-  return renderSection("Documents", formatCount(documents.length, "document"), [
+  const statuses = DOCUMENT_STATUS_ORDER.flatMap((status) =>
+    filterByStatus(entries, status).map(() => status),
+  )
+  const overlapNote = describeStatusOverlap(entries)
+  return renderSection("Documents", formatCount(entries.length, "document"), [
     renderBreakdown(statuses, DOCUMENT_STATUS_LABELS, DOCUMENT_STATUS_TONES),
     renderTable(rows, [
       { title: "Discipline", renderCell: ({ label }) => label },
-      createCountColumn(
-        "Approved",
-        ({ matches }) => matches.filter(({ status }) => status === "approved").length,
-      ),
+      createCountColumn("Approved", ({ matches }) => countDocuments(matches, "approved")),
       createCountColumn("In all", ({ matches }) => matches.length),
     ]),
+    overlapNote && renderCaption(overlapNote),
   ])
 }
 
