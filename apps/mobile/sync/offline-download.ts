@@ -7,7 +7,7 @@ import { isEqual, omit } from "es-toolkit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { OfflineMapStatus } from "@/services/map-services"
 import { getCacheDirectory, getDownloadDirectory } from "@/stores/local-paths"
-import { downloadDronePreviews } from "./preview-downloads"
+import { downloadOfflinePreviews } from "./preview-downloads"
 import { downloadRecentReadings } from "./reading-downloads"
 import { downloadRegionData } from "./region-data"
 import type { Workspace } from "./workspace"
@@ -89,7 +89,7 @@ async function runSteps(
   reportProgress("constraints", null)
   await downloadRegionData(workspace, project)
   await downloadRecentReadings(workspace, project.id, signal)
-  await downloadDronePreviews(workspace, project.id, signal)
+  await downloadOfflinePreviews(workspace, project.id, signal)
   if (signal.aborted) return
 
   const boundaryBounds = getBoundingBox(project.boundary)

@@ -1,16 +1,27 @@
 import type { MediaPreview } from "@acrewatt/domain/media/media-item"
+import { listOfflineImages } from "@acrewatt/domain/media/offline-images"
 import { getCollectionPath } from "@acrewatt/domain/sync/collections"
-import { millisecondsInDay } from "date-fns/constants"
 import pLimit from "p-limit"
+import { getPreviewPath } from "@/stores/local-paths"
 import type { SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
 const CONCURRENT_REQUEST_COUNT = 6
-const MAX_IMAGE_AGE_MS = 365 * millisecondsInDay
 
 /** Returns the key of a preview's base64 text in `workspace.downloads`. */
 export function getPreviewKey(mediaId: string): string {
   return `preview-${mediaId}`
+}
+
+/** Returns the base64 text of a preview that was created on this phone or downloaded to it. */
+export async function readStoredPreview(
+  { files, downloads }: SyncContext,
+  projectId: string,
+  mediaId: string,
+): Promise<string | undefined> {
+  const path = getPreviewPath(projectId, mediaId)
+  if (await files.getSizeBytes(path)) return files.readBase64(path)
+  return downloads.readValue<string>(projectId, getPreviewKey(mediaId))
 }
 
 /** Stores a preview on the phone and returns its base64 text, or undefined if it has not synced. */
@@ -28,23 +39,27 @@ export async function downloadPreview(
   return preview?.jpegBase64
 }
 
-/** Stores the previews of the last year's drone images on the phone. */
-export async function downloadDronePreviews(
+/** Downloads the previews of `listOfflineImages` that are not on the phone yet. */
+export async function downloadOfflinePreviews(
   context: SyncContext,
   projectId: string,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { view, downloads, clock } = context
-  const earliestTime = clock.getTimeMs() - MAX_IMAGE_AGE_MS
-  const images = view
-    .listDocuments(projectId, "media")
-    .filter(
-      ({ kind, hasPreview, capturedAt }) =>
-        kind === "drone" && hasPreview && capturedAt >= earliestTime,
-    )
+  const { view, clock } = context
+  const images = listOfflineImages(
+    view.listDocuments(projectId, "media"),
+    view.listDocuments(projectId, "issues"),
+    clock.getTimeMs(),
+  )
 
-  await pLimit(CONCURRENT_REQUEST_COUNT).map(images, async ({ id }) => {
-    if (signal?.aborted || (await downloads.readValue(projectId, getPreviewKey(id)))) return
-    await downloadPreview(context, projectId, id)
-  })
+  const limit = pLimit(CONCURRENT_REQUEST_COUNT)
+  try {
+    await limit.map(images, async ({ id }) => {
+      if (signal?.aborted || (await readStoredPreview(context, projectId, id))) return
+      await downloadPreview(context, projectId, id)
+    })
+  } finally {
+    // After a failure, each queued request would otherwise wait for its own timeout.
+    limit.clearQueue()
+  }
 }

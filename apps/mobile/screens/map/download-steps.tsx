@@ -35,8 +35,8 @@ export function DownloadSteps({
     },
     constraints: {
       icon: Layers,
-      title: "Constraints and readings",
-      subtitle: "For screening, buildable area and charts",
+      title: "Constraints and photos",
+      subtitle: "With readings, for screening and reports",
     },
     map: { icon: MapIcon, title: "Base map", subtitle: `The boundary and ${margin} around it` },
   }

@@ -1,8 +1,7 @@
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import pLimit from "p-limit"
 import { RemoteError } from "@/services/remote-error"
-import { getPreviewPath } from "@/stores/local-paths"
-import { downloadPreview, getPreviewKey } from "@/sync/preview-downloads"
+import { downloadPreview, readStoredPreview } from "@/sync/preview-downloads"
 import type { Workspace } from "@/sync/workspace"
 import type { Previews } from "./document/photos"
 
@@ -13,18 +12,15 @@ export async function readPreviews(
   workspace: Workspace,
   photos: readonly MediaItem[],
 ): Promise<Previews> {
-  const { files, downloads, connection } = workspace
   const previews = new Map<string, string>()
-  let isReachable = connection.getState().status === "online"
+  let isReachable = workspace.connection.getState().status === "online"
 
   async function readPreview({
     id,
     projectId,
     hasPreview,
   }: MediaItem): Promise<string | undefined> {
-    const path = getPreviewPath(projectId, id)
-    if (await files.getSizeBytes(path)) return files.readBase64(path)
-    const storedPreview = await downloads.readValue<string>(projectId, getPreviewKey(id))
+    const storedPreview = await readStoredPreview(workspace, projectId, id)
     if (storedPreview || !hasPreview || !isReachable) return storedPreview
     try {
       return await downloadPreview(workspace, projectId, id)
