@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native"
 import Pencil from "lucide-react-native/icons/pencil"
+import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useState } from "react"
 import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
@@ -12,6 +14,7 @@ import { useDashboard } from "./use-dashboard"
 import { WidgetGrid, WidgetGridSkeleton } from "./widget-grid"
 
 export function DashboardTab({ project }: ProjectTabProps): ReactNode {
+  const navigation = useNavigation()
   const { widgets } = useDashboard(project.id)
   const loadStatus = useLoadStatus(project.id)
   const access = useAccess("editOwnViews")
@@ -23,8 +26,17 @@ export function DashboardTab({ project }: ProjectTabProps): ReactNode {
     return <DashboardEditor project={project} onDone={() => setIsEditing(false)} />
   }
 
-  const editButton = canEdit && (
-    <IconButton icon={Pencil} label="Edit dashboard" onPress={() => setIsEditing(true)} />
+  const headerButtons = (
+    <>
+      <IconButton
+        icon={Share}
+        label="Share status report"
+        onPress={() => navigation.navigate("Report", { projectId: project.id, kind: "status" })}
+      />
+      {canEdit && (
+        <IconButton icon={Pencil} label="Edit dashboard" onPress={() => setIsEditing(true)} />
+      )}
+    </>
   )
   const content =
     widgets.length > 0 ? (
@@ -36,7 +48,7 @@ export function DashboardTab({ project }: ProjectTabProps): ReactNode {
   // Figures from a partial download would be too low, so none is shown before it is complete.
   return (
     <Screen>
-      <ProjectTabHeader project={project} trailing={editButton} />
+      <ProjectTabHeader project={project} trailing={headerButtons} />
       {loadStatus === "loading" ? (
         <WidgetGridSkeleton />
       ) : (
