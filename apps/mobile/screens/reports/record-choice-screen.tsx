@@ -13,12 +13,12 @@ import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
 import { Text } from "@/components/ui/text"
-import { useDocuments, useMemberName, useMembers } from "@/hooks/use-documents"
+import { useMemberName } from "@/hooks/use-documents"
+import { useRecordSearch } from "@/hooks/use-record-search"
 import { useRecordEntries } from "@/hooks/use-records"
-import { useOrgTemplates, useTemplate } from "@/hooks/use-templates"
+import { useTemplate } from "@/hooks/use-templates"
 import { summarizeAnswers } from "@/lib/format-answer"
 import { formatDate } from "@/lib/format-date"
-import { createRecordSearch } from "@/lib/record-search"
 
 function RecordChoiceRow({ record }: { record: RecordEntry }): ReactNode {
   const { id: recordId, projectId } = record
@@ -48,14 +48,7 @@ export function RecordChoiceScreen({ route }: StaticScreenProps<{ projectId: str
   const [query, setQuery] = useState("")
   const deferredQuery = useDeferredValue(query)
   const entries = useRecordEntries(projectId)
-  const templates = useOrgTemplates()
-  const members = useMembers()
-  const parcels = useDocuments(projectId, "parcels")
-  const assets = useDocuments(projectId, "assets")
-  const searchRecords = useMemo(
-    () => createRecordSearch({ templates, members, parcels, assets }),
-    [templates, members, parcels, assets],
-  )
+  const searchRecords = useRecordSearch(projectId)
   const records = useMemo(() => entries.filter(({ status }) => status !== "draft"), [entries])
   const matches = useMemo(
     () => searchRecords(records, deferredQuery),

@@ -4,9 +4,9 @@ import ImageOff from "lucide-react-native/icons/image-off"
 import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
+import { PagedPdfView } from "@/components/media/paged-pdf-view"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
-import { Chip } from "@/components/ui/chip"
 import { EmptyState } from "@/components/ui/empty-state"
 import { BottomBar } from "@/components/ui/screen"
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
@@ -43,7 +43,6 @@ interface ReportPreviewProps {
 export function ReportPreview({ project, request, onRetry }: ReportPreviewProps): ReactNode {
   const { Preview, shareDocument, shareLabel } = useServices().printing
   const { file, errorMessage } = useReportFile(project, request)
-  const [pageLabel, setPageLabel] = useState<string>()
   const [isUnreadable, setIsUnreadable] = useState(false)
   const share = useAction(shareDocument)
 
@@ -73,19 +72,7 @@ export function ReportPreview({ project, request, onRetry }: ReportPreviewProps)
         />
       )}
       <View className="mt-2 flex-1 border-t border-border bg-muted px-3 pt-3">
-        <Preview
-          uri={file.uri}
-          onPageChange={(pageIndex, pageCount) =>
-            setPageLabel(`Page ${pageIndex + 1} of ${pageCount}`)
-          }
-          onError={() => setIsUnreadable(true)}
-        />
-        {pageLabel ? (
-          <Chip
-            label={pageLabel}
-            className="pointer-events-none absolute bottom-3 self-center bg-card shadow-md"
-          />
-        ) : null}
+        <PagedPdfView PdfView={Preview} uri={file.uri} onError={() => setIsUnreadable(true)} />
       </View>
       <BottomBar>
         <Button
