@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native"
-import { File, Paths } from "expo-file-system"
+import { File } from "expo-file-system"
 import { printToFileAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { Platform } from "react-native"
@@ -8,17 +8,7 @@ import { openPath, pressButton, renderApp } from "@/test-support/render-app"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }))
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }))
-
-const printedFiles = []
-
-async function writePrintedFile() {
-  const file = new File(Paths.cache, `print-${printedFiles.length}.pdf`)
-  file.write("%PDF")
-  printedFiles.push(file)
-  return { uri: file.uri, numberOfPages: 1 }
-}
 
 async function openStatusReport() {
   const organization = await seedOrganization()
@@ -27,10 +17,6 @@ async function openStatusReport() {
   await openPath(`/projects/${projectId}/reports`)
   await pressButton(/^Project status/)
 }
-
-beforeEach(() => {
-  printToFileAsync.mockImplementation(writePrintedFile)
-})
 
 test("the margins are passed in the one form that the platform supports", async () => {
   const html = "<head></head>"
@@ -58,14 +44,16 @@ test("a viewer shares the status report as a PDF that is named after the project
 test("leaving the preview removes its temporary PDF", async () => {
   await openStatusReport()
   await screen.findByRole("button", { name: "Share PDF" })
+  const { uri } = await printToFileAsync.mock.results.at(-1).value
 
   await pressButton("Back")
 
-  await waitFor(() => expect(printedFiles.filter((file) => file.exists).length).toBe(0))
+  await waitFor(() => expect(new File(uri).exists).toBe(false))
 })
 
 test("a report that failed to print can be retried", async () => {
   const logError = jest.spyOn(console, "error").mockImplementation(() => {})
+  const writePrintedFile = printToFileAsync.getMockImplementation()
   printToFileAsync.mockRejectedValue(new Error("The PDF could not be written"))
   await openStatusReport()
   await screen.findByText("The report could not be made")

@@ -1,0 +1,1 @@
+jest.mock("expo-print", () => require("../expo-print"))
