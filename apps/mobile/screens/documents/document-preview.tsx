@@ -3,6 +3,7 @@ import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import { useIsFocused, useNavigation } from "@react-navigation/native"
 import FileText from "lucide-react-native/icons/file-text"
 import Maximize2 from "lucide-react-native/icons/maximize-2"
+import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useState } from "react"
 import { Pressable, View } from "react-native"
 import { MediaImage } from "@/components/media-image"
@@ -10,6 +11,7 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useAsyncValue } from "@/hooks/use-async-value"
 import { useServices } from "@/hooks/use-services"
+import { useShareMedia } from "@/hooks/use-share-media"
 import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 import { downloadOriginal } from "@/sync/original-files"
 
@@ -59,19 +61,28 @@ function PreviewContent({ media }: { media: MediaItem }): ReactNode {
 
 export function DocumentPreview({ media }: { media: MediaItem }): ReactNode {
   const navigation = useNavigation()
+  const share = useShareMedia(media)
+  const hasViewer = getDisplayType(media) !== "other"
+
+  function openViewer(): void {
+    navigation.navigate("MediaViewer", { projectId: media.projectId, mediaId: media.id })
+  }
+
   return (
-    <View className="h-64 overflow-hidden rounded-xl bg-muted">
-      <PreviewContent key={media.id} media={media} />
+    <View className="h-64 overflow-hidden rounded-xl bg-muted md:h-96">
+      {share.isPending ? (
+        <PreviewMessage message="Preparing the file" />
+      ) : (
+        <PreviewContent key={media.id} media={media} />
+      )}
       <Pressable
         role="button"
-        aria-label="Open full screen"
-        onPress={() =>
-          navigation.navigate("MediaViewer", { projectId: media.projectId, mediaId: media.id })
-        }
+        aria-label={hasViewer ? "Open full screen" : "Open in another app"}
+        onPress={hasViewer ? openViewer : share.run}
         className="absolute inset-0 items-end p-2 active:bg-black/10"
       >
         <View className="size-9 items-center justify-center rounded-full bg-card shadow-md">
-          <Icon as={Maximize2} size={16} />
+          <Icon as={hasViewer ? Maximize2 : Share} size={16} />
         </View>
       </Pressable>
     </View>

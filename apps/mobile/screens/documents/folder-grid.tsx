@@ -3,13 +3,16 @@ import { countBy } from "es-toolkit"
 import Folder from "lucide-react-native/icons/folder"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import type { ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { Pressable, useWindowDimensions, View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
 import type { DocumentEntry } from "@/lib/document-entries"
 import { formatCount } from "@/lib/format-number"
 import { playSelectionHaptic } from "@/lib/haptics"
+
+/** In a narrower window, or with larger text, the longest name needs the width of the icon. */
+const ICON_MIN_WINDOW_WIDTH = 360
 
 interface FolderGridProps {
   entries: readonly DocumentEntry[]
@@ -19,6 +22,8 @@ interface FolderGridProps {
 
 /** One folder for each discipline. Pressing the open one closes it. */
 export function FolderGrid({ entries, openDiscipline, onChange }: FolderGridProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions()
+  const hasIcons = width / fontScale >= ICON_MIN_WINDOW_WIDTH
   const counts: Partial<Record<Discipline, number>> = countBy(
     entries,
     (entry) => entry.document.discipline,
@@ -45,13 +50,20 @@ export function FolderGrid({ entries, openDiscipline, onChange }: FolderGridProp
               isOpen ? "border-foreground bg-foreground" : "border-border bg-card",
             )}
           >
-            <Icon
-              as={isOpen ? FolderOpen : Folder}
-              size={22}
-              className={isOpen ? "text-background" : "text-foreground"}
-            />
+            {hasIcons && (
+              <Icon
+                as={isOpen ? FolderOpen : Folder}
+                size={22}
+                className={isOpen ? "text-background" : "text-foreground"}
+              />
+            )}
             <View className="flex-1">
-              <Text variant="label" numberOfLines={1} className={cn(isOpen && "text-background")}>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className={cn(isOpen && "text-background")}
+              >
                 {DISCIPLINE_LABELS[discipline]}
               </Text>
               <Text variant="caption" className={cn(isOpen && "text-background")}>

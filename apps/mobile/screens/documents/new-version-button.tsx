@@ -1,7 +1,6 @@
 import type { ProjectDocument } from "@acrewatt/domain/documents/document"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import Upload from "lucide-react-native/icons/upload"
 import { type ReactNode, useState } from "react"
 import { Button } from "@/components/ui/button"
 import { useAccess } from "@/hooks/use-access"
@@ -58,11 +57,10 @@ export function NewVersionButton({
     <>
       <Button
         label="New version"
-        icon={Upload}
         variant={canApprove ? "secondary" : "primary"}
         isLoading={upload.isPending}
         onPress={() => setIsOpen(true)}
-        className="flex-1"
+        className="flex-1 px-2"
       />
       <FileSourceSheet
         title="Upload a new version"

@@ -68,7 +68,7 @@ export function StatusButton({ version, approvedVersion }: StatusButtonProps): R
         label="Change status"
         variant={canApprove ? "primary" : "secondary"}
         onPress={() => setIsOpen(true)}
-        className="flex-1"
+        className="flex-1 px-2"
       />
       <ActionSheet
         title={`Version ${version.version}`}

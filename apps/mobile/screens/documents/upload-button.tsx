@@ -49,9 +49,11 @@ export function UploadButton({
   })
 
   const cancel = useAction(async () => {
+    const hasPhoto = attachments.some(({ mimeType }) => mimeType.startsWith("image/"))
+    const photoWarning = hasPhoto ? " A photo taken here is not saved anywhere else." : ""
     const isConfirmed = await requestConfirmation({
       title: "Discard this upload?",
-      message: `${formatCount(attachments.length, "file")} will not be added. A photo that you have just taken is not saved anywhere else.`,
+      message: `${formatCount(attachments.length, "file")} will not be added.${photoWarning}`,
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
       isDestructive: true,

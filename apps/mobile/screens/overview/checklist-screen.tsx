@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react"
 import { MissingItemScreen } from "@/components/load-states"
 import { Banner } from "@/components/ui/banner"
 import { FloatingButton } from "@/components/ui/floating-button"
-import { ChoicePills, toPillOptions } from "@/components/ui/pills"
+import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAccess } from "@/hooks/use-access"
@@ -32,8 +32,8 @@ function PhaseChecklists({
   return (
     <Screen>
       <ScreenHeader title="Checklists" subtitle={project.name} />
-      <ScreenScrollView className="gap-4 pb-24">
-        <ChoicePills label="Phase" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
+      <FilterPills label="Phase" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
+      <ScreenScrollView className="gap-4 pt-3 pb-24">
         <ChecklistPanel project={project} checklist={checklist} />
         {!access.isAllowed && (
           <Banner icon={Lock} message={`You cannot change the checklists. ${access.reason}`} />
