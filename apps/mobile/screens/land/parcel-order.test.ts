@@ -35,6 +35,15 @@ test("ranks by added MW, then by buildable area, with signed parcels last", () =
   ).toEqual(["D", "C", "B", "A"])
 })
 
+test("ranks parcels whose figures differ only by geometric error by their number", () => {
+  const capacities = new Map([
+    ["A", { addedMw: 5, buildableHa: 64.0001 }],
+    ["B", { addedMw: 5, buildableHa: 64.0002 }],
+  ])
+
+  expect(listNumbers({ B: {}, A: {} }, "addedMw", { capacities })).toEqual(["A", "B"])
+})
+
 test("puts the earliest follow-up first and parcels without one last", () => {
   const parcels = {
     A: { followUpDate: null },

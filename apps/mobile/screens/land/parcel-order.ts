@@ -4,7 +4,7 @@ import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import type { ParcelCapacity } from "@acrewatt/geo/lease/lease-capacity"
 import { getDistanceM } from "@acrewatt/geo/measurement"
 import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
-import { sortBy } from "es-toolkit"
+import { round, sortBy } from "es-toolkit"
 import { getParcelSearchText } from "@/lib/search-texts"
 
 export const PARCEL_ORDER_LABELS = {
@@ -38,7 +38,7 @@ function getSortKeys(
     case "addedMw":
       return parcel.leaseStatus === "signed"
         ? [Infinity, 0]
-        : [-(capacity?.addedMw ?? 0), -(capacity?.buildableHa ?? 0)]
+        : [-(capacity?.addedMw ?? 0), -round(capacity?.buildableHa ?? 0, 1)]
     case "distance":
       return [distanceM ?? Infinity, 0]
     case "followUp":
