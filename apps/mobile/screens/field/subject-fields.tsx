@@ -1,5 +1,6 @@
 import { LEASE_STATUS_LABELS } from "@acrewatt/domain/land/parcel"
 import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
+import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
 import { ASSET_TYPE_LABELS, getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { sortBy } from "es-toolkit"
 import LandPlot from "lucide-react-native/icons/land-plot"
@@ -22,7 +23,7 @@ export function ParcelField({ form }: { form: DraftForm }): ReactNode {
   const access = useAccess("updateLeases")
   const options = useMemo(
     () =>
-      sortBy(parcels, [({ parcelNumber }) => getLabelSortKey({ label: parcelNumber })]).map(
+      sortBy(parcels, [({ parcelNumber }) => getNaturalSortKey(parcelNumber)]).map(
         ({ id, parcelNumber, ownerRef, leaseStatus }) => ({
           id,
           title: `Parcel ${parcelNumber}`,

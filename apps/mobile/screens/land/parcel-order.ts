@@ -1,6 +1,6 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
-import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
+import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
 import type { ParcelCapacity } from "@acrewatt/geo/lease/lease-capacity"
 import { getDistanceM } from "@acrewatt/geo/measurement"
 import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
@@ -63,7 +63,7 @@ export function listParcelItems(
       distanceM: position ? getParcelDistanceM(parcel, position) : undefined,
     }
     const [primaryKey, secondaryKey] = getSortKeys(item, order)
-    const numberKey = getLabelSortKey({ label: parcel.parcelNumber })
+    const numberKey = getNaturalSortKey(parcel.parcelNumber)
     return { item, primaryKey, secondaryKey, numberKey }
   })
   return sortBy(entries, ["primaryKey", "secondaryKey", "numberKey"]).map(({ item }) => item)

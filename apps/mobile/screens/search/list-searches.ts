@@ -2,7 +2,8 @@ import type { DocumentVersion, ProjectDocument } from "@acrewatt/domain/document
 import type { Issue } from "@acrewatt/domain/issues/issue"
 import { sortIssues } from "@acrewatt/domain/issues/issue-order"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
-import { type Asset, getLabelSortKey } from "@acrewatt/domain/operation/asset"
+import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
+import type { Asset } from "@acrewatt/domain/operation/asset"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import { once, sortBy } from "es-toolkit"
 import { buildDocumentEntries, type DocumentEntry } from "@/lib/document-entries"
@@ -29,7 +30,7 @@ function createListSearch<Item>(
 function sortByLabel<Item>(items: readonly Item[], getLabel: (item: Item) => string): Item[] {
   const keyedItems = items.map((item) => ({
     item,
-    key: getLabelSortKey({ label: getLabel(item) }),
+    key: getNaturalSortKey(getLabel(item)),
   }))
   return sortBy(keyedItems, ["key"]).map(({ item }) => item)
 }

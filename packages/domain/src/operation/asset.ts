@@ -1,4 +1,5 @@
 import type { GeoPoint } from "../geometry"
+import { getNaturalSortKey } from "../natural-sort-key"
 import { type Phase, PHASES } from "../projects/project"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 import type { ReadingSummary } from "./reading-summary"
@@ -72,7 +73,6 @@ export function isGenerator({ type }: Pick<Asset, "type">): boolean {
   return type === "turbine" || type === "inverter_block"
 }
 
-/** Returns a key that sorts T2 before T10. */
 export function getLabelSortKey({ label }: Pick<Asset, "label">): string {
-  return label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, "0"))
+  return getNaturalSortKey(label)
 }

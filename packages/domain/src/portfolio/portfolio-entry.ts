@@ -2,7 +2,8 @@ import { differenceInCalendarDays } from "date-fns"
 import { deburr, sortBy } from "es-toolkit"
 import { type ChecklistProgress, getProjectSummary } from "../dashboard/project-summary"
 import { getPhaseStartTime } from "../lifecycle/phase-change"
-import { getLabelSortKey, isAssetPhase } from "../operation/asset"
+import { getNaturalSortKey } from "../natural-sort-key"
+import { isAssetPhase } from "../operation/asset"
 import { type Phase, PHASES, type Project, type Technology } from "../projects/project"
 
 /** The figures of one project. All of them come from the project document. */
@@ -92,7 +93,7 @@ export function sortEntries(
   const keyedEntries = entries.map((entry) => ({
     entry,
     orderKey: SORT_KEYS[order](entry),
-    nameKey: getLabelSortKey({ label: deburr(entry.project.name) }),
+    nameKey: getNaturalSortKey(deburr(entry.project.name)),
   }))
   return sortBy(keyedEntries, ["orderKey", "nameKey"]).map(({ entry }) => entry)
 }
