@@ -4,6 +4,7 @@ import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import {
   type MyWork,
   PARCEL_SUMMARY_FIELDS,
+  type ParcelSummary,
   type ProjectWork,
   selectProjectWork,
 } from "@acrewatt/domain/my-work/project-work"
@@ -27,6 +28,22 @@ async function readLiveDocuments<Collection extends CollectionName>(
 ): Promise<DocumentTypes[Collection][]> {
   const { docs } = await query.where("deletedAt", "==", null).get()
   return docs.map((snapshot) => decodeDocument<Collection>(snapshot.id, snapshot.data()))
+}
+
+/** Returns the member's assigned parcels, and the unassigned ones with a follow-up that they created. */
+async function readParcelSummaries(scope: Scope, member: User): Promise<ParcelSummary[]> {
+  const parcels = getCollection(scope, "parcels").select("syncedAt", ...PARCEL_SUMMARY_FIELDS)
+  const results = await Promise.all([
+    readLiveDocuments<"parcels">(parcels.where("assigneeId", "==", member.id)),
+    // firestore.indexes.json declares the composite index for this query.
+    readLiveDocuments<"parcels">(
+      parcels
+        .where("assigneeId", "==", null)
+        .where("createdBy", "==", member.id)
+        .where("followUpDate", "!=", null),
+    ),
+  ])
+  return results.flat()
 }
 
 /** Returns the member's records for which a correction was requested, and those corrections. */
@@ -55,16 +72,11 @@ async function countSubmittedRecords(scope: Scope): Promise<number> {
   return snapshot.data().count
 }
 
-/** Every filter is an equality, so the queries need no composite index. */
 async function readProjectWork(member: User, projectId: string): Promise<ProjectWork> {
   const scope = { orgId: member.orgId, projectId }
   const issues = getCollection(scope, "issues")
   const [parcels, assignedIssues, readyIssues, records, submittedRecordCount] = await Promise.all([
-    readLiveDocuments<"parcels">(
-      getCollection(scope, "parcels")
-        .where("assigneeId", "==", member.id)
-        .select("syncedAt", ...PARCEL_SUMMARY_FIELDS),
-    ),
+    readParcelSummaries(scope, member),
     readLiveDocuments<"issues">(
       issues.where("status", "==", "open").where("assigneeId", "==", member.id),
     ),

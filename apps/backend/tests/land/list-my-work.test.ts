@@ -24,6 +24,10 @@ async function getWork(member) {
   return projects.find((work) => work.projectId === scope.projectId)
 }
 
+function seedFollowUp(fields) {
+  return seedParcel(scope, { ...fields, followUpDate: "2027-01-12" })
+}
+
 function seedRecords(fieldsById) {
   const defaults = {
     authorId: organization.members.contractor.id,
@@ -57,18 +61,40 @@ test("returns no project of another organisation", async () => {
   expect(await getWork(members.owner)).toBeUndefined()
 })
 
-test("counts the caller's parcels and lists those with a follow-up, without outlines", async () => {
+test("counts the live parcels that are assigned to the caller", async () => {
   const { admin, landman } = organization.members
   const fields = { createdBy: admin.id, assigneeId: landman.id }
-  const id = await seedParcel(scope, { ...fields, followUpDate: "2027-01-12" })
+  await seedParcel(scope, fields)
   await seedParcel(scope, { ...fields, leaseStatus: "signed" })
   await seedParcel(scope, { ...fields, assigneeId: admin.id })
   await seedDocuments(scope, [buildDelete("parcels", await seedParcel(scope, fields))])
 
-  const work = await getWork(landman)
+  expect(await getWork(landman)).toMatchObject({ parcelCount: 2, signedParcelCount: 1 })
+})
 
-  expect(work).toMatchObject({ parcelCount: 2, signedParcelCount: 1, followUps: [{ id }] })
-  expect(work.followUps[0]).not.toHaveProperty("geometry")
+test("lists the follow-up of an assigned parcel for its assignee only", async () => {
+  const { admin, landman } = organization.members
+  const id = await seedFollowUp({ createdBy: admin.id, assigneeId: landman.id })
+
+  expect(await getWork(landman)).toMatchObject({ followUps: [{ id }] })
+  expect(await getWork(admin)).toMatchObject({ followUps: [] })
+})
+
+test("lists the follow-up of an unassigned parcel for its creator", async () => {
+  const { admin, landman } = organization.members
+  const id = await seedFollowUp({ createdBy: landman.id })
+  await seedFollowUp({ createdBy: admin.id })
+
+  expect(await getWork(landman)).toMatchObject({ followUps: [{ id }] })
+})
+
+test("omits the outline of a parcel", async () => {
+  const { landman } = organization.members
+  await seedFollowUp({ createdBy: landman.id })
+
+  const { followUps } = await getWork(landman)
+
+  expect(followUps[0]).not.toHaveProperty("geometry")
 })
 
 test("moves a finished issue from its assignee to its reporter", async () => {

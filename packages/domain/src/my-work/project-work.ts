@@ -11,6 +11,7 @@ export const PARCEL_SUMMARY_FIELDS = [
   "projectId",
   "parcelNumber",
   "ownerRef",
+  "createdBy",
   "assigneeId",
   "leaseStatus",
   "followUpDate",
@@ -24,6 +25,7 @@ export interface ProjectWork {
   projectId: string
   parcelCount: number
   signedParcelCount: number
+  /** The follow-up of a parcel without an assignee belongs to its creator. */
   followUps: ParcelSummary[]
   assignedIssues: Issue[]
   issuesToSignOff: Issue[]
@@ -56,8 +58,9 @@ export function selectProjectWork(
     projectId,
     parcelCount: assignedParcels.length,
     signedParcelCount: assignedParcels.filter((parcel) => parcel.leaseStatus === "signed").length,
-    followUps: assignedParcels
+    followUps: parcels
       .filter((parcel) => parcel.followUpDate !== null)
+      .filter((parcel) => (parcel.assigneeId ?? parcel.createdBy) === actor.id)
       .map((parcel) => pick(parcel, ["id", ...PARCEL_SUMMARY_FIELDS])),
     assignedIssues: issues.filter(
       (issue) => issue.status === "open" && issue.assigneeId === actor.id,
