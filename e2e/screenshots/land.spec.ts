@@ -1,8 +1,14 @@
+import { subDays } from "date-fns"
+import { seedIssue } from "../../dev/seed/issues/seed-issue"
 import { listDemoParcels } from "../../dev/seed/land/demo-parcels"
+import { seedParcel } from "../../dev/seed/land/seed-parcel"
+import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/screenshot-fixtures"
 
 const PARCELS_PATH = "/projects/cedar-ridge/parcels"
+const LONG_NAME =
+  "Estate of Wilhelmina Vandersteen-Kowalczyk and the Heirs of Bartholomew Kowalczyk"
 
 function getNegotiatedParcelPath(demo) {
   const parcel = listDemoParcels(demo).find(
@@ -132,4 +138,75 @@ test("land and issues for a viewer on a narrow phone", async ({ app, demo, captu
   await app.openPath("/projects/willow-flats/issues/issue-drain-tile")
   await expect(app.getText("Drain tile cut by the trencher")).toBeVisible()
   await captureScreen("issue-read-only")
+})
+
+test("land and issues on large displays", async ({ app, demo, captureScreen }) => {
+  await app.signIn(demo.members.landman)
+
+  await app.page.setViewportSize({ width: 820, height: 1180 })
+  await app.pressButton("My work")
+  await expect(app.getText("Follow-ups")).toBeVisible()
+  await captureScreen("my-work-tablet")
+  await app.openPath(getNegotiatedParcelPath(demo))
+  await expect(app.getText("Buildable")).toBeVisible()
+  await captureScreen("parcel-tablet")
+
+  await app.page.setViewportSize({ width: 1280, height: 800 })
+  await app.openPath(`${PARCELS_PATH}?assignee=me`)
+  await expect(app.getText(/^\d+ of \d+ parcels$/)).toBeVisible()
+  await captureScreen("parcels-desktop")
+  await app.openPath("/projects/willow-flats/issues")
+  await app.pressButton(/Silt fence/)
+  await captureScreen("issue-desktop")
+})
+
+test("long names offline on a narrow phone", async ({ app, organization, captureScreen }) => {
+  const { landman } = organization.members
+  const scope = await seedProject(organization)
+  const fields = { createdBy: landman.id }
+  await seedParcel(scope, { ...fields, parcelNumber: "14-220-0".repeat(10), ownerRef: LONG_NAME })
+  await seedIssue(scope, { ...fields, assigneeId: landman.id, title: LONG_NAME })
+  await app.page.setViewportSize({ width: 320, height: 692 })
+  await app.signIn(landman)
+  await app.openPath(`/projects/${scope.projectId}/parcels`)
+  await expect(app.getText("Capacity under signed lease")).toBeVisible()
+  await app.pressButton(/14-220/)
+  await expect(app.getText("Area")).toBeVisible()
+  await app.goOffline()
+
+  await app.pressButton(/^Follow-up date/)
+  await app.chooseOption("In a week")
+  await captureScreen("parcel-offline")
+  await app.pressButton("Back")
+  await captureScreen("parcels-offline")
+
+  await app.openPath("/my-work")
+  await expect(app.getText("Follow-ups")).toBeVisible()
+  await captureScreen("my-work-offline")
+  await app.pressButton(/^Estate of/)
+  await app.pressButton("Ready for review")
+  await expect(app.getButton("Send back")).toBeEnabled()
+  await captureScreen("issue-offline")
+})
+
+test("land and issues on an expired plan", async ({ app, captureScreen }) => {
+  const organization = await seedOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
+  const { owner } = organization.members
+  const scope = await seedProject(organization)
+  const projectPath = `/projects/${scope.projectId}`
+  const parcelId = await seedParcel(scope, { createdBy: owner.id })
+  const issueId = await seedIssue(scope, { createdBy: owner.id })
+  await app.signIn(owner)
+
+  await app.openPath(`${projectPath}/parcels/${parcelId}`)
+  await expect(app.getText("Area")).toBeVisible()
+  await captureScreen("parcel-expired")
+
+  await app.openPath(`${projectPath}/issues/${issueId}`)
+  await expect(app.getText("Silt fence down")).toBeVisible()
+  await captureScreen("issue-expired")
+
+  await app.openPath(`${projectPath}/parcels/deleted`)
+  await expect(app.getButton("Go back")).toBeVisible()
+  await captureScreen("parcel-deleted")
 })

@@ -33,7 +33,7 @@ function DateForm({ value, today, onSave, onClose }: DateSheetProps): ReactNode 
 
   return (
     <>
-      <ChoicePills label="Shortcuts" options={options} value={date} onChange={setDate} />
+      <ChoicePills label="Shortcuts" options={options} value={date} onChange={saveDate} />
       <DateField label="Date" value={date} onChange={setDate} />
       <View className="flex-row gap-3 pt-2">
         {value !== null && (

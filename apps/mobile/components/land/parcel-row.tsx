@@ -33,12 +33,7 @@ interface ParcelRowProps extends Pick<ListRowProps, "subtitle" | "trailing"> {
   today: CalendarDate
 }
 
-export function ParcelRow({
-  parcel,
-  today,
-  subtitle = parcel.ownerRef,
-  trailing,
-}: ParcelRowProps): ReactNode {
+export function ParcelRow({ parcel, today, subtitle, trailing }: ParcelRowProps): ReactNode {
   const navigation = useNavigation()
   return (
     <ListRow

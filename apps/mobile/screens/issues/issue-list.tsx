@@ -85,7 +85,7 @@ export function IssueList({ issues, timeZone, initialStatus }: IssueListProps): 
       </View>
       {visibleItems.length > 0 ? (
         <List
-          key={`${status}/${isMineOnly}`}
+          scrollResetKey={`${status}/${isMineOnly}/${query}`}
           data={visibleItems}
           keyExtractor={({ issue }) => issue.id}
           renderItem={({ item }) => <IssueListRow issue={item.issue} today={today} />}

@@ -2,7 +2,7 @@ import type { Issue, IssueStatus } from "@acrewatt/domain/issues/issue"
 import { canCloseIssue, setIssueStatus } from "@acrewatt/domain/issues/set-issue-status"
 import { delay } from "es-toolkit"
 import type { ReactNode } from "react"
-import { Button, type ButtonProps } from "@/components/ui/button"
+import { Button } from "@/components/ui/button"
 import { BottomBar } from "@/components/ui/screen"
 import { useActor } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
@@ -10,64 +10,60 @@ import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
 
-interface StatusAction extends Pick<ButtonProps, "label" | "variant"> {
+interface StatusAction {
   status: IssueStatus
+  label: string
+  toast: string
 }
 
 /** The opposite action replaces a pressed button, so the second tap of a double tap would undo it. */
 const DOUBLE_TAP_INTERVAL_MS = 500
 
-const CONFIRMATIONS: Record<IssueStatus, string> = {
-  open: "Issue reopened",
-  ready_for_review: "Sent for review",
-  closed: "Issue closed",
-}
+const STATUS_ACTIONS = {
+  requestReview: {
+    status: "ready_for_review",
+    label: "Ready for review",
+    toast: "Sent for review",
+  },
+  withdraw: { status: "open", label: "Withdraw from review", toast: "Withdrawn from review" },
+  sendBack: { status: "open", label: "Send back", toast: "Sent back. Add a comment to say why." },
+  close: { status: "closed", label: "Close issue", toast: "Issue closed" },
+  reopen: { status: "open", label: "Reopen issue", toast: "Issue reopened" },
+} satisfies Record<string, StatusAction>
 
 function listStatusActions(currentStatus: IssueStatus, canClose: boolean): StatusAction[] {
-  const closeActions: StatusAction[] = canClose ? [{ status: "closed", label: "Close issue" }] : []
+  const { requestReview, withdraw, sendBack, close, reopen } = STATUS_ACTIONS
   switch (currentStatus) {
     case "open":
-      return [
-        {
-          status: "ready_for_review",
-          label: "Ready for review",
-          variant: canClose ? "secondary" : "primary",
-        },
-        ...closeActions,
-      ]
+      return canClose ? [requestReview, close] : [requestReview]
     case "ready_for_review":
-      return [
-        {
-          status: "open",
-          label: canClose ? "Send back" : "Withdraw from review",
-          variant: "secondary",
-        },
-        ...closeActions,
-      ]
+      return canClose ? [sendBack, close] : [withdraw]
     case "closed":
-      return [{ status: "open", label: "Reopen issue", variant: "secondary" }]
+      return [reopen]
   }
 }
 
 export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
   const { writer } = useWorkspace()
-  const actions = listStatusActions(issue.status, canCloseIssue(useActor(), issue))
+  const canClose = canCloseIssue(useActor(), issue)
+  const primaryStatus = canClose ? "closed" : "ready_for_review"
 
-  const saveStatus = useAction(async (status: IssueStatus) => {
+  const saveStatus = useAction(async ({ status, toast }: StatusAction) => {
     await writer.saveTransition(setIssueStatus, issue.projectId, { issueId: issue.id, status })
     playSuccessHaptic()
-    showToast(CONFIRMATIONS[status])
+    showToast(toast)
     await delay(DOUBLE_TAP_INTERVAL_MS)
   })
 
   return (
     <BottomBar>
-      {actions.map(({ status, ...buttonProps }) => (
+      {listStatusActions(issue.status, canClose).map((action) => (
         <Button
-          key={status}
-          {...buttonProps}
+          key={action.status}
+          label={action.label}
+          variant={action.status === primaryStatus ? "primary" : "secondary"}
           isDisabled={saveStatus.isPending}
-          onPress={() => saveStatus.run(status)}
+          onPress={() => saveStatus.run(action)}
           className="flex-1"
         />
       ))}

@@ -57,7 +57,9 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
           onPress={() => setOpenSheet("assignee")}
         />
       </Panel>
-      {!access.isAllowed && <Text variant="secondary">{access.reason}</Text>}
+      {!access.isAllowed && (
+        <Text variant="secondary">{`You cannot change this lease. ${access.reason}`}</Text>
+      )}
 
       <Sheet
         title="Lease status"

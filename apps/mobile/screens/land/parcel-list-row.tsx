@@ -20,6 +20,7 @@ import type { ParcelSelection } from "./use-parcel-selection"
 const MAX_OWNER_LABEL_LENGTH = 48
 
 function getFigure({ capacity, distanceM }: ParcelItem, unitSystem: UnitSystem): Quantity | null {
+  if (distanceM === 0) return { value: "Here", unit: "" }
   if (distanceM !== undefined) return getDistanceQuantity(distanceM, unitSystem)
   return capacity?.addedMw
     ? { value: `+${getCapacityQuantity(capacity.addedMw).value}`, unit: "MW" }

@@ -1,4 +1,8 @@
-import { LEASE_STATUS_LABELS, type LeaseStatus } from "@acrewatt/domain/land/parcel"
+import {
+  LEASE_STATUS_LABELS,
+  type LeaseStatus,
+  matchesLeaseStatus,
+} from "@acrewatt/domain/land/parcel"
 import type { Project } from "@acrewatt/domain/projects/project"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useState } from "react"
@@ -14,7 +18,7 @@ import { SearchField } from "@/components/ui/search-field"
 import { Text } from "@/components/ui/text"
 import { useActor } from "@/hooks/use-access"
 import { useToday } from "@/hooks/use-today"
-import { formatCount } from "@/lib/format-number"
+import { formatCount, formatNumber } from "@/lib/format-number"
 import { createSearchMatcher } from "@/lib/search"
 import { AssignmentBar } from "./assignment-bar"
 import { ParcelListHeader } from "./parcel-list-header"
@@ -51,7 +55,7 @@ export function ParcelList({
   const matchesQuery = createSearchMatcher(query)
   const visibleItems = items.filter(
     ({ parcel, searchText }) =>
-      (status === "all" || parcel.leaseStatus === status) &&
+      matchesLeaseStatus(parcel, status) &&
       (!isMineOnly || parcel.assigneeId === actor.id) &&
       matchesQuery(searchText),
   )
@@ -67,7 +71,8 @@ export function ParcelList({
       {query === "" && !selection.ids && <LeaseCapacityCard project={project} />}
       <View className="flex-row items-center justify-between gap-2">
         <Text variant="secondary" className="shrink">
-          {formatCount(visibleItems.length, "parcel")}
+          {visibleItems.length < items.length ? `${formatNumber(visibleItems.length)} of ` : ""}
+          {formatCount(items.length, "parcel")}
           {isRanking && order === "addedMw" ? " · ranking…" : ""}
         </Text>
         <SortButton
@@ -105,11 +110,11 @@ export function ParcelList({
             />
           }
         />
-        <StatusBanners className="mx-4" />
+        <StatusBanners className="mx-4 mb-1" />
       </View>
       {visibleItems.length > 0 ? (
         <List
-          key={`${status}/${isMineOnly}`}
+          scrollResetKey={`${status}/${isMineOnly}/${query}`}
           data={visibleItems}
           keyExtractor={({ parcel }) => parcel.id}
           ListHeaderComponent={listHeader}

@@ -44,7 +44,7 @@ export function ParcelMenu({ parcel }: { parcel: Parcel }): ReactNode {
       note={editAccess.isAllowed ? undefined : editAccess.reason}
       actions={[
         canAddRecords && {
-          label: "Add another record",
+          label: "New record",
           icon: ClipboardList,
           onPress: () => navigation.navigate("TemplatePicker", { projectId, parcelId }),
         },

@@ -1,7 +1,6 @@
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { ParcelChips } from "@/components/land/parcel-row"
@@ -63,7 +62,6 @@ function ParcelDetail({ project, parcel }: { project: Project; parcel: Parcel })
           )}
           <Button
             label="Log a visit"
-            icon={Plus}
             onPress={() => openForm("landowner-visit")}
             className="flex-1"
           />
