@@ -1,6 +1,6 @@
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { addDays } from "date-fns"
-import { millisecondsInYear } from "date-fns/constants"
+import { millisecondsInDay } from "date-fns/constants"
 import { delay } from "es-toolkit"
 import { getAuth } from "firebase-admin/auth"
 import { expect } from "vitest"
@@ -79,7 +79,7 @@ export const FAULT_STEPS: Record<string, ModelStep> = {
   setClockTo1970: { weight: 1, run: (world, phone) => setClockError(world, phone, -Date.now()) },
   setClockToNextYear: {
     weight: 1,
-    run: (world, phone) => setClockError(world, phone, millisecondsInYear),
+    run: (world, phone) => setClockError(world, phone, 365 * millisecondsInDay),
   },
   correctClock: { weight: 18, run: (world, phone) => setClockError(world, phone, 0) },
 
