@@ -18,6 +18,7 @@ interface ListProps<Item> extends FlashListProps<Item> {
 /** A list that fills the rest of the screen and mounts only the rows near it. */
 export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null)
+  const firstVisibleIndex = useRef(0)
   const isFocused = useIsFocused()
   const [reachedRowCount, setReachedRowCount] = useState(ROW_COUNT_STEP)
   // The rows of a hidden screen measure 0 points in a browser, and FlashList then mounts them all.
@@ -27,12 +28,26 @@ export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>):
   )
 
   useEffect(() => {
-    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false })
+    if (scrollResetKey === undefined) return
+    firstVisibleIndex.current = 0
+    listRef.current?.scrollToTop({ animated: false })
   }, [scrollResetKey])
 
-  function updateReachedRowCount(): void {
+  // Rows that measured 0 points while hidden have shifted the scroll position.
+  useEffect(() => {
+    const index = firstVisibleIndex.current
+    if (!isFocused || index <= 0) return undefined
+    const frameId = requestAnimationFrame(() => {
+      if (listRef.current?.getFirstVisibleIndex() !== index)
+        void listRef.current?.scrollToIndex({ index, animated: false })
+    })
+    return () => cancelAnimationFrame(frameId)
+  }, [isFocused])
+
+  function trackVisibleRows(): void {
     if (!isFocused || !listRef.current) return
-    const { endIndex } = listRef.current.computeVisibleIndices()
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices()
+    firstVisibleIndex.current = startIndex
     setReachedRowCount((Math.ceil(endIndex / ROW_COUNT_STEP) + 1) * ROW_COUNT_STEP)
   }
 
@@ -41,7 +56,7 @@ export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>):
       <FlashList
         ref={listRef}
         data={rows}
-        onScroll={updateReachedRowCount}
+        onScroll={trackVisibleRows}
         ItemSeparatorComponent={Separator}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
