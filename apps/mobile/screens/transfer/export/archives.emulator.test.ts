@@ -11,7 +11,9 @@ import { listQueueItems } from "@/sync/queue-items"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { waitUntil } from "@/test-support/test-client"
+import { seedSite } from "../../../../../dev/seed/screening/seed-site"
 import { seedDocuments } from "../../../../../dev/seed/seed-documents"
+import { buildExportLayer } from "./export-subjects"
 import { createProjectArchive } from "./project-archive"
 import { createUnsentArchive } from "./unsent-archive"
 
@@ -119,4 +121,15 @@ test("a project archive has a table of each asset's readings", async () => {
   expect(files["Readings/T01 t01.csv"]).toContain(
     '"Power (kW)"\r\n"T01","2026-06-01T12:00:00Z",1840',
   )
+})
+
+test("exported sites use the region data although no screen has downloaded it", async () => {
+  const { client, scope, projectId } = await startProjectClient("viewer")
+  const { workspace } = client
+  await seedSite(scope, workspace.userId)
+  await waitUntil(() => workspace.view.listDocuments(projectId, "sites").length === 1)
+
+  const layer = await buildExportLayer({ workspace, projectId, getColor }, "sites")
+
+  expect(layer.features[0].properties["Estimate has no data for"]).toBe("")
 })

@@ -2,8 +2,10 @@ import { applyInspections } from "@acrewatt/domain/operation/asset-health"
 import type { DocumentTypes } from "@acrewatt/domain/sync/collections"
 import { mapInSteps, type ReportProgress } from "@acrewatt/formats/progress"
 import type { ExportFeature, ExportLayer } from "@acrewatt/formats/writers/export-layer"
-import { sortBy } from "es-toolkit"
+import { getBoundingBox } from "@acrewatt/geo/bounding-box"
+import { noop, sortBy } from "es-toolkit"
 import { getRecordSources, listRecordEntries } from "@/lib/record-entries"
+import { getRegionDataStore } from "@/sync/region-data"
 import { readSiteAssessments } from "@/sync/site-assessments"
 import type { ExportContext } from "./export-context"
 import {
@@ -49,8 +51,14 @@ async function buildFeatures(
   switch (subject) {
     case "sites": {
       const project = view.getDocument(projectId, "projects", projectId)
-      if (isUnsentOnly || !project)
-        return listDocuments(subject).map((site) => buildSiteFeature(context, site))
+      const sites = listDocuments(subject)
+      if (isUnsentOnly || !project || sites.length === 0)
+        return sites.map((site) => buildSiteFeature(context, site))
+      if (workspace.connection.getState().status === "online") {
+        // After a failed download, each row names the data that its estimate lacks.
+        const regionData = getRegionDataStore(workspace, projectId)
+        await regionData.refreshData(getBoundingBox(project.boundary)).catch(noop)
+      }
       const assessments = await readSiteAssessments(workspace, project)
       return assessments.map((assessment) => buildSiteFeature(context, assessment.site, assessment))
     }
