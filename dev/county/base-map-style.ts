@@ -1,4 +1,4 @@
-import type { LineLayerSpecification, StyleSpecification } from "@maplibre/maplibre-react-native"
+import type { LineLayerSpecification, StyleSpecification } from "@maplibre/maplibre-gl-style-spec"
 import { MAX_OUTLINE_ZOOM } from "../../apps/mobile/components/map/country-outlines"
 import { COUNTY_ATTRIBUTION } from "./county-geometry"
 

@@ -16,10 +16,10 @@ import type { Connection } from "./connection"
 import type { SyncContext } from "./sync-context"
 
 /** Below Firestore's 1 MiB, to leave room for the fields that the server adds. */
-export const MAX_DOCUMENT_BYTES = 900_000
+const MAX_DOCUMENT_BYTES = 900_000
 /** Keeps a request far below Firestore's 10 MiB. */
-export const MAX_MUTATION_BYTES = 2_000_000
-export const MAX_WRITES_PER_MUTATION = 500
+const MAX_MUTATION_BYTES = 2_000_000
+const MAX_WRITES_PER_MUTATION = 500
 
 interface QueueOptions {
   /** Pass a fixed id to make a repeat, such as a second tap, a no-op. */

@@ -34,7 +34,7 @@ function watchLocation(listener: LocationListener): () => void {
       listener.onFix({ latitude, longitude, accuracyM: accuracy, measuredAt: timestamp })
   }
 
-  async function subscribe(readPermission: () => Promise<{ granted: boolean }>): Promise<void> {
+  async function startWatching(readPermission: () => Promise<{ granted: boolean }>): Promise<void> {
     removeSubscription()
     // iOS reports the permission as denied while location services are off.
     const isEnabled = await Location.hasServicesEnabledAsync()
