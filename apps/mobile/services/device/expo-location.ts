@@ -46,7 +46,7 @@ function watchLocation(listener: LocationListener): () => void {
   }
 
   function restartWatch(readPermission: () => Promise<{ granted: boolean }>): void {
-    runSerially(subscribe, readPermission).catch(() => {
+    runSerially(startWatching, readPermission).catch(() => {
       if (!isStopped) listener.onUnavailable("disabled")
     })
   }
