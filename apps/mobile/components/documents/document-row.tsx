@@ -1,3 +1,4 @@
+import { getDisplayType } from "@acrewatt/domain/documents/display-type"
 import { DISCIPLINE_LABELS } from "@acrewatt/domain/forms/template"
 import { useNavigation } from "@react-navigation/native"
 import FileImage from "lucide-react-native/icons/file-image"
@@ -19,13 +20,14 @@ export function DocumentRow({ entry }: { entry: DocumentEntry }): ReactNode {
   const { id, projectId } = document
   const navigation = useNavigation()
   const media = useDocument(projectId, "media", latestVersion?.mediaId)
+  const isImage = media !== undefined && getDisplayType(media) === "image"
   const versionLabel = latestVersion ? `Version ${latestVersion.version}` : "No file yet"
 
   return (
     <ListRow
       title={document.title}
       subtitle={`${DISCIPLINE_LABELS[document.discipline]} · ${versionLabel} · ${formatDate(changedAt)}`}
-      leading={<IconTile icon={media?.mimeType.startsWith("image/") ? FileImage : FileText} />}
+      leading={<IconTile icon={isImage ? FileImage : FileText} />}
       onPress={() => navigation.navigate("Document", { projectId, documentId: id })}
     >
       <View className="mt-1 flex-row flex-wrap gap-1.5">

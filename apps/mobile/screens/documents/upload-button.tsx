@@ -1,3 +1,4 @@
+import { getDisplayType } from "@acrewatt/domain/documents/display-type"
 import type { DocumentDetails, ProjectDocument } from "@acrewatt/domain/documents/document"
 import type { Discipline } from "@acrewatt/domain/forms/template"
 import { isSameName } from "@acrewatt/domain/lifecycle/typed-name"
@@ -49,7 +50,9 @@ export function UploadButton({
   })
 
   const cancel = useAction(async () => {
-    const hasPhoto = attachments.some(({ mimeType }) => mimeType.startsWith("image/"))
+    const hasPhoto = attachments.some(
+      (file) => getDisplayType({ ...file, viewerUrl: null }) === "image",
+    )
     const photoWarning = hasPhoto ? " A photo taken here is not saved anywhere else." : ""
     const isConfirmed = await requestConfirmation({
       title: "Discard this upload?",
