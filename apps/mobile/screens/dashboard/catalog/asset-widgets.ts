@@ -25,7 +25,7 @@ const ASSET_SCHEME: StatusScheme<AssetHealth> = {
   labels: ASSET_HEALTH_LABELS,
   tones: ASSET_HEALTH_TONES,
   getLink: (health) => ({ route: "Assets", health }),
-  emptyMessage: "No assets yet. Add them to follow their health.",
+  emptyMessage: "Health is shown here once assets are added.",
 }
 
 function countAssets(assets: readonly Asset[], health: AssetHealth): number {
@@ -87,7 +87,11 @@ export const ASSET_WIDGETS = [
     computeContent({ fleetOutput }) {
       const link = ASSET_SCHEME.getLink()
       if (!fleetOutput) {
-        return { type: "empty", message: "No readings yet. Import them from Assets.", link }
+        return {
+          type: "empty",
+          message: "Energy is shown here once readings are imported in Assets.",
+          link,
+        }
       }
       const days = fleetOutput.dailyTotals.map(({ date, energyKwh }) => ({
         date,

@@ -18,7 +18,7 @@ export const DOCUMENT_SCHEME: StatusScheme<DocumentStatus> = {
   labels: DOCUMENT_STATUS_LABELS,
   tones: DOCUMENT_STATUS_TONES,
   getLink: (status) => ({ route: "Documents", status }),
-  emptyMessage: "No documents yet. Upload one from the Documents tab.",
+  emptyMessage: "Documents are counted here once the team uploads them.",
 }
 
 interface PendingReview {

@@ -21,7 +21,7 @@ const PARCEL_SCHEME: StatusScheme<LeaseStatus> = {
   labels: LEASE_STATUS_LABELS,
   tones: LEASE_STATUS_TONES,
   getLink: (leaseStatus) => ({ route: "Parcels", leaseStatus }),
-  emptyMessage: "No parcels yet. Import or draw them to follow their leases.",
+  emptyMessage: "Leases are counted here once parcels are imported or drawn.",
 }
 
 const SITE_SCHEME: StatusScheme<SiteStatus> = {
@@ -29,7 +29,7 @@ const SITE_SCHEME: StatusScheme<SiteStatus> = {
   labels: SITE_STATUS_LABELS,
   tones: SITE_STATUS_TONES,
   getLink: (status) => ({ route: "Sites", status }),
-  emptyMessage: "No candidate sites yet. Draw one to screen it.",
+  emptyMessage: "Candidate sites are counted here once they are imported or drawn.",
 }
 
 function countParcels(parcels: readonly Parcel[], leaseStatus: LeaseStatus): number {

@@ -17,7 +17,7 @@ const RECORD_SCHEME: StatusScheme<RecordStatus> = {
   labels: RECORD_STATUS_LABELS,
   tones: RECORD_STATUS_TONES,
   getLink: (status) => ({ route: "Field", status }),
-  emptyMessage: "No field records yet. File one from the Field tab.",
+  emptyMessage: "No field records yet. They are counted here as the team files them.",
 }
 
 export const RECORD_WIDGETS = [
