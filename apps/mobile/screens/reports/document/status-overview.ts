@@ -42,7 +42,7 @@ export function renderProjectPlan(
       .map(({ geometry }) => geometry),
   }))
   const assetLayers = ASSET_HEALTH_STATES.map((state): PlanLayer => ({
-    label: ASSET_HEALTH_LABELS[state],
+    label: `Asset: ${ASSET_HEALTH_LABELS[state]}`,
     className: `point ${ASSET_HEALTH_TONES[state]}`,
     symbol: "point",
     points: assets.filter(({ health }) => health === state).map(({ location }) => location),

@@ -97,6 +97,7 @@ svg text { font-size: 10px; fill: var(--foreground) }
 .boundary { stroke: var(--foreground); stroke-width: 1.6 }
 .site { stroke: var(--foreground); stroke-dasharray: 4 2.5 }
 .area { fill: var(--tone); fill-opacity: .5; stroke: var(--background); stroke-width: .6 }
+.area.neutral { fill: var(--muted-foreground); fill-opacity: .3 }
 .road { stroke: var(--muted-foreground); stroke-opacity: .35 }
 .power-line { stroke: var(--map-power); stroke-width: 1.2 }
 .point { fill: var(--tone, var(--foreground)); stroke: var(--foreground); stroke-width: .8 }
