@@ -92,3 +92,32 @@ test("a flight's images are saved with their EXIF time and the reviewed assets",
       t03: Date.parse("2025-06-03T10:11-05:00"),
     })
 })
+
+test("editing a flight deletes the removed image and moves the reassigned one", async ({
+  app,
+  organization,
+}) => {
+  const scope = await seedPlant(organization)
+  await app.signIn(organization.members.operator)
+  await app.openPath(`/projects/${scope.projectId}/flights`)
+  await app.pressButton("New flight")
+  await addDroneImages(app, [PRAIRIE_GATE_TURBINES[1].location, COUNTY_CENTER, COUNTY_CENTER])
+  await expect(app.getText(/of 3 images/)).toBeVisible()
+  await app.pressButton("Save flight")
+
+  await app.pressButton(/3 Jun 2025.*3 images/)
+  await app.pressButton("More actions")
+  await app.pressButton(/^Edit flight/)
+  await app.pressButton("Remove DJI_0003.JPG")
+  await app.pressButton("Asset in DJI_0002.JPG: No asset")
+  await app.chooseOption(/^T03/)
+  await app.pressButton("Save flight")
+
+  await expect
+    .poll(async () => {
+      const images = await queryDocuments(scope, "media", { field: "kind", value: "drone" })
+      const liveImages = images.filter(({ deletedAt }) => !deletedAt)
+      return liveImages.map(({ ownerId }) => ownerId).sort()
+    })
+    .toEqual(["t02", "t03"])
+})

@@ -1,4 +1,4 @@
-import { buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
 import { PRAIRIE_GATE_TURBINES } from "../../dev/seed/operation/demo-assets"
 import { seedPlant } from "../../dev/seed/operation/seed-plant"
@@ -42,12 +42,28 @@ test("asset list and detail", async ({ app, demo, captureScreen }) => {
 
   await app.openPath(`${PLANT_PATH}/assets/t05`)
   await expect(app.getText(/^Readings cover/)).toBeVisible()
+  await app.page.setViewportSize({ width: 1280, height: 800 })
+  await captureScreen("asset-desktop")
+  await app.page.setViewportSize({ width: 820, height: 1180 })
+  await captureScreen("asset-tablet")
   await app.page.setViewportSize({ width: 320, height: 640 })
   await captureScreen("asset-gap-small-phone")
   await app.goOffline()
   await app.chooseOption("Day")
   await expect(app.getButton("Try again")).toBeVisible()
   await captureScreen("asset-offline-small-phone")
+})
+
+test("a viewer's asset, and its deletion", async ({ app, organization, captureScreen }) => {
+  const scope = await seedPlant(organization)
+  await app.signIn(organization.members.viewer)
+  await app.openPath(`/projects/${scope.projectId}/assets/t01`)
+  await expect(app.getText(/^You can’t log inspections/)).toBeVisible()
+  await captureScreen("asset-read-only")
+
+  await seedDocuments(scope, [buildDelete("assets", "t01")])
+  await expect(app.getText("No readings yet")).toBeHidden()
+  await captureScreen("asset-deleted")
 })
 
 test("adding assets", async ({ app, organization, captureScreen }) => {

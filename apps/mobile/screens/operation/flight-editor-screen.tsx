@@ -87,7 +87,9 @@ function FlightEditor({
   const flownAt =
     chosenDate ??
     toCalendarDate(Math.min(images[0]?.attachment.capturedAt ?? nowMs, nowMs), timeZone)
-  const markSaved = useDiscardPrompt(hasChanges || notes !== (flight?.notes ?? ""))
+  const markSaved = useDiscardPrompt(
+    hasChanges || notes !== (flight?.notes ?? "") || chosenDate !== (flight?.flownAt ?? null),
+  )
 
   const pickFromFiles = useAction(async () =>
     addFiles(await filePicker.pickFiles({ mimeTypes: ["image/*"], allowsMultiple: true })),

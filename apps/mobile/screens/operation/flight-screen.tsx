@@ -52,14 +52,16 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
   const navigation = useNavigation()
   const assets = useDocuments(projectId, "assets")
   const creatorName = useMemberName(flight.createdBy)
-  const [assetId, setAssetId] = useState(initialAssetId)
+  const [chosenAssetId, setChosenAssetId] = useState(initialAssetId)
   const [showsMap, setShowsMap] = useState(false)
+  const flownAssetIds = new Set(flight.images.map(getImageAssetId))
+  // An edit can move the chosen asset's last image to another asset.
+  const assetId = chosenAssetId && flownAssetIds.has(chosenAssetId) ? chosenAssetId : undefined
   const images = useMemo(
     () =>
       flight.images.filter((image) => assetId === undefined || getImageAssetId(image) === assetId),
     [flight.images, assetId],
   )
-  const flownAssetIds = new Set(flight.images.map(getImageAssetId))
   const assetOptions = sortBy(
     assets.filter(({ id }) => flownAssetIds.has(id)),
     [getLabelSortKey],
@@ -101,7 +103,7 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
             label="Asset"
             options={[{ value: undefined, label: "All" }, ...assetOptions]}
             value={assetId}
-            onChange={setAssetId}
+            onChange={setChosenAssetId}
           />
         </View>
       )}

@@ -3,11 +3,11 @@ import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import { sumBy } from "es-toolkit"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { SegmentedBar } from "@/components/charts/segmented-bar"
 import { Card } from "@/components/ui/section"
 import { Stat } from "@/components/ui/stat"
 import { Text } from "@/components/ui/text"
-import { TONE_FILL_CLASSES } from "@/components/ui/tone-classes"
-import { cn } from "@/lib/cn"
+import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
 import { formatDate } from "@/lib/format-date"
 import { formatNumber } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
@@ -20,18 +20,19 @@ interface HealthSummaryProps {
 }
 
 export function HealthSummary({ items, fleetOutput }: HealthSummaryProps): ReactNode {
+  const colors = useThemeColors()
   const attentionCount = items.filter(
     ({ asset, shortfallRatio }) => asset.health !== "ok" || shortfallRatio !== null,
   ).length
   const segments = WORST_FIRST.map((health) => ({
     health,
-    count: items.filter((item) => matchesFilter(item, health)).length,
-    fillClassName: TONE_FILL_CLASSES[ASSET_HEALTH_TONES[health]],
-  })).filter(({ count }) => count > 0)
+    value: items.filter((item) => matchesFilter(item, health)).length,
+    tone: ASSET_HEALTH_TONES[health],
+  })).filter(({ value }) => value > 0)
 
   return (
     <Card className="mx-4 my-2">
-      <View className="flex-row gap-4">
+      <View className="flex-row items-end gap-4">
         <Stat
           label="Need attention"
           value={formatNumber(attentionCount)}
@@ -48,16 +49,15 @@ export function HealthSummary({ items, fleetOutput }: HealthSummaryProps): React
           />
         )}
       </View>
-      <View className="h-2 flex-row gap-0.5 overflow-hidden rounded-full">
-        {segments.map(({ health, count, fillClassName }) => (
-          <View key={health} className={cn("min-w-1", fillClassName)} style={{ flex: count }} />
-        ))}
-      </View>
+      <SegmentedBar segments={segments} maxValue={items.length} />
       <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
-        {segments.map(({ health, count, fillClassName }) => (
+        {segments.map(({ health, value, tone }) => (
           <View key={health} className="flex-row items-center gap-1.5">
-            <View className={cn("size-2 rounded-full", fillClassName)} />
-            <Text className="text-sm">{`${formatNumber(count)} ${ASSET_HEALTH_LABELS[health]}`}</Text>
+            <View
+              className="size-2 rounded-full"
+              style={{ backgroundColor: getToneColor(colors, tone) }}
+            />
+            <Text className="text-sm">{`${formatNumber(value)} ${ASSET_HEALTH_LABELS[health]}`}</Text>
           </View>
         ))}
       </View>

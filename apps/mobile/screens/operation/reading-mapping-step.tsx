@@ -74,14 +74,14 @@ export function ReadingMappingStep({
       !columns.some(({ columnIndex }) => columnIndex === value),
   )
 
-  /** A file with a column for each asset has one unit, so a choice also fills the open ones. */
-  function changeColumn(changed: ColumnMapping): void {
+  /** A file with a column for each asset has one unit, so a chosen unit carries to the later ones. */
+  function changeColumn(column: ColumnMapping, changed: ColumnMapping): void {
+    const sharesUnit = ({ columnIndex, metric, unit }: ColumnMapping): boolean =>
+      columnIndex > column.columnIndex && metric === changed.metric && unit === column.unit
     setColumns(
       columns.map((other) => {
-        if (other.columnIndex === changed.columnIndex) return changed
-        return other.metric === changed.metric
-          ? { ...other, unit: other.unit ?? changed.unit }
-          : other
+        if (other === column) return changed
+        return sharesUnit(other) ? { ...other, unit: changed.unit } : other
       }),
     )
   }
@@ -119,7 +119,7 @@ export function ReadingMappingStep({
             column={column}
             assets={hasRowAssets ? null : assets}
             error={isSubmitted ? findColumnProblem(column) : undefined}
-            onChange={changeColumn}
+            onChange={(changed) => changeColumn(column, changed)}
             onRemove={() => setColumns(columns.filter((other) => other !== column))}
           />
         ))}

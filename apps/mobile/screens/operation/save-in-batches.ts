@@ -1,9 +1,7 @@
-import { chunk } from "es-toolkit"
+import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import { createBatchWriter } from "@acrewatt/formats/import/batch-writer"
 import type { Workspace } from "@/sync/workspace"
 import type { WriteRequest } from "@/sync/writer"
-
-/** Small enough for one request to finish on a weak signal. */
-const WRITES_PER_BATCH = 100
 
 /** Queues any number of writes as one row of the sync queue. */
 export async function saveInBatches(
@@ -11,7 +9,9 @@ export async function saveInBatches(
   request: WriteRequest,
 ): Promise<void> {
   const groupId = services.createId()
-  for (const writes of chunk(request.writes, WRITES_PER_BATCH)) {
+  const batches: DocumentWrite[][] = []
+  request.writes.forEach(createBatchWriter(batches))
+  for (const writes of batches) {
     await writer.saveWrites({ ...request, groupId, writes })
   }
 }
