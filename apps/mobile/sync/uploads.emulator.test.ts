@@ -1,3 +1,4 @@
+import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import { describe, expect, test, vi } from "vitest"
 import { getMediaDirectory } from "@/stores/local-paths"
 import { startProjectClient } from "@/test-support/project-client"
@@ -15,6 +16,25 @@ test("a failed upload is sent by a retry", async () => {
   await client.waitUntilSynced()
 
   expect(await listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
+})
+
+test("deleting a photo during its upload reports no conflict", async () => {
+  const { client, projectId } = await startProjectClient("surveyor")
+  const { workspace } = client
+  client.goOffline()
+  const { mediaIds } = await queueRecord(workspace, projectId, 1, {
+    ownerType: "project",
+    ownerId: projectId,
+  })
+  const writes = [buildDelete("media", mediaIds[0])]
+  vi.spyOn(client.services.mediaStore, "put").mockImplementation(() =>
+    workspace.writer.saveWrites({ projectId, label: "Deleted photo", writes }),
+  )
+
+  client.goOnline()
+  await client.waitUntilSynced()
+
+  expect(workspace.notices.listItems()).toEqual([])
 })
 
 test("a file that has become empty is reported and not uploaded", async () => {

@@ -83,6 +83,11 @@ export function startUploads(
     } else if (mediaStore) {
       await uploadOriginal(mediaStore, upload, onProgress)
       if (!uploads.getItem(id)) return
+      // An update behind a queued deletion would be reported as a conflict.
+      if (context.view.getDocument(projectId, "media", id)?.deletedAt) {
+        await uploads.removeItem(id)
+        return
+      }
       const writes = [buildUpdate("media", id, { uploadState: "done" })]
       await writer.saveWrites({ mutationId: `${id}-uploaded`, projectId, groupId, label, writes })
       await uploads.removeItem(id)

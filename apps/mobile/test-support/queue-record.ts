@@ -6,7 +6,12 @@ import type { Workspace } from "@/sync/workspace"
 import { buildSurveyRecord } from "../../../dev/seed/survey-record"
 
 /** Queues a site survey of the workspace's user, with `photoCount` photos and their previews. */
-export async function queueRecord(workspace: Workspace, projectId: string, photoCount = 0) {
+export async function queueRecord(
+  workspace: Workspace,
+  projectId: string,
+  photoCount = 0,
+  mediaFields = {},
+) {
   const { files, orgId, userId, writer } = workspace
   const recordId = randomUUID()
   const mediaIds = range(photoCount).map(() => randomUUID())
@@ -34,6 +39,7 @@ export async function queueRecord(workspace: Workspace, projectId: string, photo
         location: null,
         hasPreview: true,
         uploadState: "pending",
+        ...mediaFields,
       }),
     )
   }
