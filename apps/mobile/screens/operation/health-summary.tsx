@@ -1,6 +1,5 @@
 import { ASSET_HEALTH_LABELS } from "@acrewatt/domain/operation/asset"
-import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
-import { sumBy } from "es-toolkit"
+import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { SegmentedBar } from "@/components/charts/segmented-bar"
@@ -42,9 +41,7 @@ export function HealthSummary({ items, fleetOutput }: HealthSummaryProps): React
         {fleetOutput && (
           <Stat
             label={`${fleetOutput.dailyTotals.length} days to ${formatDate(fleetOutput.dateRange.endDate)}`}
-            {...getEnergyQuantity(
-              sumBy(fleetOutput.dailyTotals, ({ energyKwh }) => energyKwh ?? 0),
-            )}
+            {...getEnergyQuantity(sumEnergyKwh(fleetOutput))}
             className="flex-1"
           />
         )}
