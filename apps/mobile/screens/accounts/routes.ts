@@ -1,3 +1,4 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { InviteMemberScreen } from "./members/invite-member-screen"
 import { MemberScreen } from "./members/member-screen"
 import { MembersScreen } from "./members/members-screen"
@@ -35,7 +36,7 @@ export const SETTINGS_SCREENS = {
   InviteMember: {
     screen: InviteMemberScreen,
     linking: "invite",
-    options: { animation: "slide_from_bottom" as const },
+    options: FORM_OPTIONS,
   },
 }
 

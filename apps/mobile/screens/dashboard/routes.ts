@@ -1,3 +1,4 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { DocumentAnalyticsScreen } from "./document-analytics-screen"
 import { WidgetPickerScreen } from "./widget-picker-screen"
 import { WidgetPreviewScreen } from "./widget-preview-screen"
@@ -7,7 +8,7 @@ export const DASHBOARD_SCREENS = {
   WidgetPicker: {
     screen: WidgetPickerScreen,
     linking: "projects/:projectId/widgets/new",
-    options: { animation: "slide_from_bottom" as const },
+    options: FORM_OPTIONS,
   },
   WidgetPreview: { screen: WidgetPreviewScreen, linking: "projects/:projectId/widgets/preview" },
   WidgetRecords: { screen: WidgetRecordsScreen, linking: "projects/:projectId/widgets/records" },

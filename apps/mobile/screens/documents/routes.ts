@@ -1,3 +1,4 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { DocumentScreen } from "./document-screen"
 import { LinkRecordsScreen } from "./link-records-screen"
 
@@ -6,6 +7,6 @@ export const DOCUMENT_SCREENS = {
   LinkRecords: {
     screen: LinkRecordsScreen,
     linking: "projects/:projectId/documents/:documentId/records",
-    options: { animation: "slide_from_bottom" as const },
+    options: FORM_OPTIONS,
   },
 }

@@ -1,3 +1,4 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { IssueEditorScreen } from "./issue-editor-screen"
 import { IssueScreen } from "./issue-screen"
 import { IssuesScreen } from "./issues-screen"
@@ -8,6 +9,6 @@ export const ISSUE_SCREENS = {
   IssueEditor: {
     screen: IssueEditorScreen,
     linking: "projects/:projectId/issues/:issueId/edit",
-    options: { animation: "slide_from_bottom" as const },
+    options: FORM_OPTIONS,
   },
 }

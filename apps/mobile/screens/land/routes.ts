@@ -1,9 +1,8 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { ParcelContactScreen } from "./parcel-contact-screen"
 import { ParcelEditorScreen } from "./parcel-editor-screen"
 import { ParcelScreen } from "./parcel-screen"
 import { ParcelsScreen } from "./parcels-screen"
-
-const FORM_OPTIONS = { animation: "slide_from_bottom" as const }
 
 export const LAND_SCREENS = {
   Parcels: { screen: ParcelsScreen, linking: "projects/:projectId/parcels" },

@@ -1,3 +1,4 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { AssetEditorScreen } from "./asset-editor-screen"
 import { AssetListScreen } from "./asset-list-screen"
 import { AssetScreen } from "./asset-screen"
@@ -9,30 +10,36 @@ import { ReadingEditorScreen } from "./reading-editor-screen"
 import { ReadingImportScreen } from "./reading-import-screen"
 import { SiteTurbinesScreen } from "./site-turbines-screen"
 
-const options = { animation: "slide_from_bottom" as const }
-
 export const OPERATION_SCREENS = {
   Assets: { screen: AssetListScreen, linking: "projects/:projectId/assets" },
   Asset: { screen: AssetScreen, linking: "projects/:projectId/assets/:assetId" },
-  AssetEditor: { screen: AssetEditorScreen, linking: "projects/:projectId/edit-asset", options },
+  AssetEditor: {
+    screen: AssetEditorScreen,
+    linking: "projects/:projectId/edit-asset",
+    options: FORM_OPTIONS,
+  },
   SiteTurbines: {
     screen: SiteTurbinesScreen,
     linking: "projects/:projectId/site-turbines",
-    options,
+    options: FORM_OPTIONS,
   },
   ReadingEditor: {
     screen: ReadingEditorScreen,
     linking: "projects/:projectId/assets/:assetId/new-reading",
-    options,
+    options: FORM_OPTIONS,
   },
   ReadingImport: {
     screen: ReadingImportScreen,
     linking: "projects/:projectId/import-readings",
-    options,
+    options: FORM_OPTIONS,
   },
   DroneFlights: { screen: FlightListScreen, linking: "projects/:projectId/flights" },
   DroneFlight: { screen: FlightScreen, linking: "projects/:projectId/flights/:flightId" },
-  FlightEditor: { screen: FlightEditorScreen, linking: "projects/:projectId/edit-flight", options },
+  FlightEditor: {
+    screen: FlightEditorScreen,
+    linking: "projects/:projectId/edit-flight",
+    options: FORM_OPTIONS,
+  },
   FlightComparison: {
     screen: FlightComparisonScreen,
     linking: "projects/:projectId/assets/:assetId/compare",

@@ -1,10 +1,9 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { ActivityScreen } from "./activity-screen"
 import { ChecklistItemScreen } from "./checklist-item-screen"
 import { ChecklistScreen } from "./checklist-screen"
 import { DeleteProjectScreen } from "./delete-project-screen"
 import { RevertPhaseScreen } from "./revert-phase-screen"
-
-const FORM_OPTIONS = { animation: "slide_from_bottom" as const }
 
 export const OVERVIEW_SCREENS = {
   Activity: { screen: ActivityScreen, linking: "projects/:projectId/activity" },

@@ -1,9 +1,10 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { ProjectEditorScreen } from "./project-editor-screen"
 
 export const PROJECT_EDITOR_SCREENS = {
   ProjectEditor: {
     screen: ProjectEditorScreen,
     linking: "project-editor/:projectId?",
-    options: { animation: "slide_from_bottom" as const },
+    options: FORM_OPTIONS,
   },
 }

@@ -1,3 +1,4 @@
+import { DRAWING_OPTIONS, POSITION_PARSERS } from "@/lib/route-options"
 import { BuildableAreaScreen } from "./buildable-area-screen"
 import { ComparisonScreen } from "./comparison-screen"
 import { ConstraintLayersScreen } from "./constraint-layers-screen"
@@ -6,11 +7,6 @@ import { SiteEditorScreen } from "./site-editor-screen"
 import { SiteScreen } from "./site-screen"
 import { SitesScreen } from "./sites-screen"
 import { WeightsScreen } from "./weights-screen"
-
-const POSITION_PARSERS = { latitude: Number, longitude: Number }
-
-/** A swipe from the edge pans the map instead of closing the screen. */
-const DRAWING_OPTIONS = { animation: "slide_from_bottom", gestureEnabled: false } as const
 
 export const SCREENING_SCREENS = {
   Sites: { screen: SitesScreen, linking: "projects/:projectId/sites" },

@@ -1,3 +1,4 @@
+import { FORM_OPTIONS } from "@/lib/route-options"
 import { TemplateEditorScreen } from "./template-editor-screen"
 import { TemplateListScreen } from "./template-list-screen"
 import { TemplateScreen } from "./template-screen"
@@ -8,6 +9,6 @@ export const TEMPLATE_SCREENS = {
   TemplateEditor: {
     screen: TemplateEditorScreen,
     linking: "template-editor",
-    options: { animation: "slide_from_bottom" as const },
+    options: FORM_OPTIONS,
   },
 }
