@@ -1,6 +1,6 @@
 import type { TemplateDefinition, TemplatePurpose } from "@acrewatt/domain/forms/template"
 import { isBuiltInTemplate } from "@acrewatt/domain/forms/template-catalog"
-import { type AssetType, isAssetPhase } from "@acrewatt/domain/operation/asset"
+import { INSPECTION_TEMPLATE_IDS, isAssetPhase } from "@acrewatt/domain/operation/asset"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { compact, uniq } from "es-toolkit"
@@ -18,13 +18,6 @@ import { useActiveTemplates } from "@/hooks/use-templates"
 import type { NewRecordParams } from "./use-initial-draft"
 
 const RECENT_TEMPLATE_COUNT = 2
-
-const INSPECTION_TEMPLATE_IDS: Record<AssetType, string> = {
-  turbine: "turbine-inspection",
-  inverter_block: "solar-inspection",
-  substation: "equipment-inspection",
-  met_mast: "equipment-inspection",
-}
 
 export function TemplatePickerScreen({
   route,

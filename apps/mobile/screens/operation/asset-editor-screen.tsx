@@ -2,6 +2,7 @@ import type { GeoPoint } from "@acrewatt/domain/geometry"
 import {
   type Asset,
   ASSET_TYPE_LABELS,
+  getDefaultAssetType,
   isGenerator,
   MAX_ASSET_LABEL_LENGTH,
   NEW_ASSET_STATE,
@@ -72,7 +73,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
       buildAssetSchema(assets.filter(({ id }) => id !== asset?.id)),
     ) as Resolver<AssetFormValues, unknown, AssetFields>,
     defaultValues: {
-      type: asset?.type ?? (project.technology === "solar" ? "inverter_block" : "turbine"),
+      type: asset?.type ?? getDefaultAssetType(project.technology),
       label: asset?.label ?? "",
       ratedPowerKw: toNumberText(asset?.ratedPowerKw),
       location: asset?.location ?? null,

@@ -1,4 +1,4 @@
-import type { AssetType } from "@acrewatt/domain/operation/asset"
+import { type AssetType, getDefaultAssetType } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import {
   type ConstraintKind,
@@ -42,7 +42,7 @@ export function suggestSettings(
     ownerColumn: suggestColumn(columns, "owner"),
     isLimitedToBoundary: false,
     typeColumn: suggestAssetTypeColumn(columns),
-    defaultType: project.technology === "solar" ? "inverter_block" : "turbine",
+    defaultType: getDefaultAssetType(project.technology),
     powerColumn,
     powerUnit: suggestPowerUnit(columns.find((column) => column.name === powerColumn)),
     layerName: layerName.slice(0, MAX_LAYER_NAME_LENGTH),

@@ -1,6 +1,6 @@
 import type { GeoPoint } from "../geometry"
 import { getNaturalSortKey } from "../natural-sort-key"
-import { type Phase, PHASES } from "../projects/project"
+import { type Phase, PHASES, type Technology } from "../projects/project"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 import type { ReadingSummary } from "./reading-summary"
 
@@ -59,6 +59,10 @@ export const ASSETS_CLOSED_MESSAGE = "Assets open when the project reaches const
 
 export function isAssetPhase(phase: Phase): boolean {
   return PHASES.indexOf(phase) >= PHASES.indexOf("construction")
+}
+
+export function getDefaultAssetType(technology: Technology): AssetType {
+  return technology === "solar" ? "inverter_block" : "turbine"
 }
 
 export function matchesHealthOrType(
