@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import { tz } from "@date-fns/tz"
 import {
   differenceInCalendarDays,
   differenceInMinutes,
@@ -15,6 +16,11 @@ export function formatDate(date: number | CalendarDate): string {
 
 export function formatTime(epochMs: number): string {
   return format(epochMs, "HH:mm")
+}
+
+/** Returns the time in the project's `timeZone`, which is the same for every viewer. */
+export function formatSiteTime(epochMs: number, timeZone: string): string {
+  return format(epochMs, "HH:mm", { in: tz(timeZone) })
 }
 
 export function formatDateTime(epochMs: number): string {

@@ -29,8 +29,3 @@ export function formatDayTitle(date: CalendarDate, today: CalendarDate): string 
   const dayCount = differenceInCalendarDays(parseISO(today), parseISO(date))
   return ["Today", "Yesterday"][dayCount] ?? `${format(parseISO(date), "EEEE")} ${formatDate(date)}`
 }
-
-/** Returns the time on site, which agrees with the record's date wherever the viewer is. */
-export function formatSiteTime(epochMs: number, timeZone: string): string {
-  return format(epochMs, "HH:mm", { in: tz(timeZone) })
-}

@@ -6,8 +6,9 @@ import { List } from "@/components/ui/list"
 import { Separator } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { useToday } from "@/hooks/use-today"
+import { formatSiteTime } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
-import { type DayHeader, formatDayTitle, formatSiteTime, insertDayHeaders } from "./day-groups"
+import { type DayHeader, formatDayTitle, insertDayHeaders } from "./day-groups"
 
 type Row = DayHeader | RecordEntry
 

@@ -51,11 +51,6 @@ export const METRIC_OPTIONS = METRICS.map((value) => ({
   label: METRIC_DEFINITIONS[value].label,
 }))
 
-/** Readings and flights are shown on the plant's clock, wherever the viewer is. */
-export function formatPlantTime(epochMs: number, timeZone: string): string {
-  return format(epochMs, "HH:mm", { in: tz(timeZone) })
-}
-
 export function describeDateRange({ startDate, endDate }: DateRange): string {
   return startDate === endDate
     ? `on ${formatDate(endDate)}`

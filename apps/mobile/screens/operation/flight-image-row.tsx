@@ -8,8 +8,8 @@ import { MediaThumbnail } from "@/components/media/media-thumbnail"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
+import { formatSiteTime } from "@/lib/format-date"
 import { formatDistance } from "@/lib/units"
-import { formatPlantTime } from "./asset-display"
 import { AssetSelect } from "./asset-select"
 import type { FlightImage } from "./flight-writes"
 
@@ -37,7 +37,7 @@ export function FlightImageRow({
     const distance = asset
       ? `${formatDistance(getDistanceM(location, asset.location), unitSystem)} from the asset`
       : "Not matched"
-    return `${formatPlantTime(capturedAt, project.timeZone)} · ${distance}`
+    return `${formatSiteTime(capturedAt, project.timeZone)} · ${distance}`
   }
 
   return (

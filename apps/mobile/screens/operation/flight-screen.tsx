@@ -20,9 +20,8 @@ import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Text } from "@/components/ui/text"
 import { useDocument, useDocuments, useMemberName } from "@/hooks/use-documents"
-import { formatDate } from "@/lib/format-date"
+import { formatDate, formatSiteTime } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
-import { formatPlantTime } from "./asset-display"
 import { FlightMap } from "./flight-map"
 import { FlightMenu } from "./flight-menu"
 import { OperationGate } from "./operation-gate"
@@ -162,7 +161,7 @@ function ImageTile({
         <UploadBadge media={image} />
       </MediaThumbnail>
       <Text variant="caption" numberOfLines={1}>
-        {`${asset?.label ?? "No asset"} · ${formatPlantTime(image.capturedAt, timeZone)}`}
+        {`${asset?.label ?? "No asset"} · ${formatSiteTime(image.capturedAt, timeZone)}`}
       </Text>
     </View>
   )

@@ -10,8 +10,9 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAction } from "@/hooks/use-action"
 import { useUnitSystem, useWorkspace } from "@/hooks/use-workspace"
+import { formatSiteTime } from "@/lib/format-date"
 import { formatNumber } from "@/lib/format-number"
-import { describeDateRange, formatPlantTime, getDisplayUnit } from "./asset-display"
+import { describeDateRange, getDisplayUnit } from "./asset-display"
 import { buildDailySeries, buildIntradaySeries } from "./chart-series"
 import type { AssetReadings } from "./use-asset-readings"
 
@@ -89,7 +90,7 @@ export function MetricChart({
     <TimeSeriesChart
       title={`${unit.symbol} ${describeDateRange(dateRange)}`}
       points={points.map(convertPoint)}
-      formatX={(epochMs) => formatPlantTime(epochMs, timeZone)}
+      formatX={(epochMs) => formatSiteTime(epochMs, timeZone)}
       formatValue={formatValue}
     />
   ) : (

@@ -22,9 +22,10 @@ import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocument } from "@/hooks/use-documents"
 import { useNow } from "@/hooks/use-now"
 import { useUnitSystem, useWorkspace } from "@/hooks/use-workspace"
+import { formatSiteTime } from "@/lib/format-date"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
-import { formatPlantTime, getAssetTitle, getDisplayUnit, METRIC_OPTIONS } from "./asset-display"
+import { getAssetTitle, getDisplayUnit, METRIC_OPTIONS } from "./asset-display"
 import { OperationGate } from "./operation-gate"
 import { buildReadingSchema, type ReadingFormValues, toReading } from "./reading-form"
 import { UnitPills } from "./unit-pills"
@@ -66,7 +67,7 @@ function ReadingEditor({
       unit: getDisplayUnit(initialMetric, 0, unitSystem),
       value: "",
       date: today,
-      time: formatPlantTime(nowMs, timeZone),
+      time: formatSiteTime(nowMs, timeZone),
     },
   })
   const { value: metric, onChange: setMetric } = useController({ control, name: "metric" }).field
