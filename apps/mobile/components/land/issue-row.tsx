@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import {
+  isOpenIssue,
   type Issue,
   ISSUE_PRIORITY_LABELS,
   ISSUE_STATUS_LABELS,
@@ -31,7 +32,7 @@ export function IssueChips({ issue, today }: IssueChipsProps): ReactNode {
         icon={Flag}
         tone={issue.priority === "critical" ? "danger" : "neutral"}
       />
-      {issue.status !== "closed" && <DueChip prefix="Due" date={issue.dueDate} today={today} />}
+      {isOpenIssue(issue) && <DueChip prefix="Due" date={issue.dueDate} today={today} />}
       <SyncBadge projectId={issue.projectId} collection="issues" id={issue.id} />
     </View>
   )

@@ -1,3 +1,4 @@
+import { isOpenIssue } from "@acrewatt/domain/issues/issue"
 import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
 import { sortBy } from "es-toolkit"
 import Ban from "lucide-react-native/icons/ban"
@@ -26,7 +27,7 @@ export function useProjectPins({ records, issues }: MapData, settings: MapSettin
     const visibleRecords = records.filter(
       (record) => showsRecords && !(showsAssets && record.assetId),
     )
-    const visibleIssues = issues.filter((issue) => showsIssues && issue.status !== "closed")
+    const visibleIssues = issues.filter((issue) => showsIssues && isOpenIssue(issue))
     return [...createPins("record", visibleRecords), ...createPins("issue", visibleIssues)]
   }, [records, issues, showsRecords, showsIssues, showsAssets])
 }

@@ -1,5 +1,5 @@
 import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
-import type { Issue } from "@acrewatt/domain/issues/issue"
+import { isOpenIssue, type Issue } from "@acrewatt/domain/issues/issue"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import type { Technology } from "@acrewatt/domain/projects/project"
 import type {
@@ -88,7 +88,7 @@ export function getLeaseEvidence(
 
 export function getIssueEvidence(issues: readonly Pick<Issue, "status">[]): Evidence | null {
   if (issues.length === 0) return null
-  const count = issues.filter((issue) => issue.status !== "closed").length
+  const count = issues.filter(isOpenIssue).length
   return count > 0
     ? { label: `${formatCount(count, "issue")} open`, tone: "warning" }
     : { label: "All issues closed", tone: "success" }

@@ -1,3 +1,4 @@
+import { isOpenIssue } from "@acrewatt/domain/issues/issue"
 import { isAssetPhase } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { LucideIcon } from "lucide-react-native"
@@ -51,7 +52,7 @@ export function useProjectFigures(project: Project): ProjectFigures {
     name: "Issues",
     icon: TriangleAlert,
     status: "open",
-    ...countMatches(useDocuments(project.id, "issues"), (issue) => issue.status !== "closed"),
+    ...countMatches(useDocuments(project.id, "issues"), isOpenIssue),
   }
   const assets: ProjectFigure = {
     name: "Assets",

@@ -59,3 +59,8 @@ export interface Comment extends ProjectChild, CreatedByUser {
   issueId: string
   text: string
 }
+
+/** True until the issue is closed, so also while it is ready for review. */
+export function isOpenIssue({ status }: Pick<Issue, "status">): boolean {
+  return status !== "closed"
+}

@@ -1,6 +1,7 @@
 // The parts about issues that the status report and the punch list share.
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import {
+  isOpenIssue,
   type Issue,
   ISSUE_PRIORITY_LABELS,
   ISSUE_STATUS_LABELS,
@@ -10,16 +11,12 @@ import { renderChip } from "./blocks"
 import { type Content, html, type Markup } from "./html"
 import { formatCalendarDate } from "./report-dates"
 
-export function isOpen({ status }: Issue): boolean {
-  return status !== "closed"
-}
-
 export function isUrgent(issue: Issue): boolean {
-  return isOpen(issue) && (issue.priority === "high" || issue.priority === "critical")
+  return isOpenIssue(issue) && (issue.priority === "high" || issue.priority === "critical")
 }
 
 export function isOverdue(issue: Issue, today: CalendarDate): boolean {
-  return isOpen(issue) && issue.dueDate !== null && issue.dueDate < today
+  return isOpenIssue(issue) && issue.dueDate !== null && issue.dueDate < today
 }
 
 export function renderPriority({ priority }: Issue): Markup {

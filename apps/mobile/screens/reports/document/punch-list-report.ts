@@ -1,4 +1,4 @@
-import { type Issue, ISSUE_STATUS_LABELS } from "@acrewatt/domain/issues/issue"
+import { isOpenIssue, type Issue, ISSUE_STATUS_LABELS } from "@acrewatt/domain/issues/issue"
 import { sortIssues } from "@acrewatt/domain/issues/issue-order"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
@@ -10,7 +10,6 @@ import { formatCoordinates } from "@/lib/units"
 import { renderCaption, renderFigures, renderNotice, renderOmission, renderSection } from "./blocks"
 import { type Content, html, type Markup, renderUserText } from "./html"
 import {
-  isOpen,
   isOverdue,
   isUrgent,
   renderDueDate,
@@ -68,7 +67,7 @@ function renderDetails(data: ReportData, issue: Issue): Markup[] {
   const position = compact([asset?.label, location && formatCoordinates(location)]).join(" · ")
   return [
     renderDetail("Assigned to", assigneeId ? data.getMemberName(assigneeId) : "Unassigned"),
-    isOpen(issue) || closedAt === null
+    isOpenIssue(issue) || closedAt === null
       ? renderDetail("Due", renderDueDate(issue, data.today))
       : renderDetail("Closed", formatSiteDate(closedAt, timeZone)),
     renderDetail("Location", position || "Not recorded"),
@@ -120,7 +119,11 @@ function renderCounts({ today }: ReportData, issues: readonly Issue[]): Markup {
     formatNumber(issues.filter(isMatch).length)
   const reviewCount = countIssues(({ status }) => status === "ready_for_review")
   return renderFigures([
-    { label: "Open", value: countIssues(isOpen), note: `${reviewCount} of them ready for review` },
+    {
+      label: "Open",
+      value: countIssues(isOpenIssue),
+      note: `${reviewCount} of them ready for review`,
+    },
     { label: "High or critical", value: countIssues(isUrgent), note: "Of the open items" },
     {
       label: "Overdue",
@@ -129,7 +132,7 @@ function renderCounts({ today }: ReportData, issues: readonly Issue[]): Markup {
     },
     {
       label: ISSUE_STATUS_LABELS.closed,
-      value: countIssues((issue) => !isOpen(issue)),
+      value: countIssues((issue) => !isOpenIssue(issue)),
       note: `Of ${formatCount(issues.length, "item")} in all`,
     },
   ])
@@ -142,7 +145,7 @@ export async function renderPunchListReport(
   loadPreviews: LoadPreviews,
 ): Promise<string> {
   const issues = data.issues.filter((issue) => !assigneeId || issue.assigneeId === assigneeId)
-  const listedIssues = sortIssues(includesClosed ? issues : issues.filter(isOpen))
+  const listedIssues = sortIssues(includesClosed ? issues : issues.filter(isOpenIssue))
   const items = listItems(listedIssues.slice(0, MAX_ITEM_COUNT), data.media)
   const previews = await loadPreviews(items.flatMap((item) => item.photos))
   const scope = includesClosed ? "Open and closed items" : "Open items"

@@ -1,3 +1,4 @@
+import { isOpenIssue } from "@acrewatt/domain/issues/issue"
 import { listPhaseItems } from "@acrewatt/domain/lifecycle/checklist-item"
 import { isGenerator } from "@acrewatt/domain/operation/asset"
 import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
@@ -7,7 +8,7 @@ import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
 import { formatCapacity, getCapacityQuantity, getEnergyQuantity } from "@/lib/units"
 import type { LeaseEstimate } from "@/sync/lease-calculator"
 import type { Figure } from "./blocks"
-import { isOpen, isOverdue, isUrgent } from "./issue-parts"
+import { isOverdue, isUrgent } from "./issue-parts"
 import type { ReportData } from "./report-data"
 import { formatCalendarDate } from "./report-dates"
 
@@ -65,7 +66,7 @@ function getIssueFigure({ issues, today }: ReportData): Figure {
   const overdueCount = issues.filter((issue) => isOverdue(issue, today)).length
   return {
     label: "Open issues",
-    value: formatNumber(issues.filter(isOpen).length),
+    value: formatNumber(issues.filter(isOpenIssue).length),
     note: `${formatNumber(issues.filter(isUrgent).length)} high or critical, ${formatNumber(overdueCount)} overdue`,
   }
 }

@@ -2,6 +2,7 @@ import { DOCUMENT_STATUS_LABELS } from "@acrewatt/domain/documents/document"
 import { RECORD_STATUS_LABELS } from "@acrewatt/domain/forms/field-record"
 import { DISCIPLINE_LABELS, DISCIPLINES } from "@acrewatt/domain/forms/template"
 import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
+import { isOpenIssue } from "@acrewatt/domain/issues/issue"
 import { sortIssues } from "@acrewatt/domain/issues/issue-order"
 import { LEASE_STATUS_LABELS, type LeaseStatus } from "@acrewatt/domain/land/parcel"
 import { listPhaseItems } from "@acrewatt/domain/lifecycle/checklist-item"
@@ -30,7 +31,7 @@ import {
   renderTable,
 } from "./blocks"
 import { html, type Markup } from "./html"
-import { isOpen, renderDueDate, renderIssueStatus, renderPriority } from "./issue-parts"
+import { renderDueDate, renderIssueStatus, renderPriority } from "./issue-parts"
 import type { ReportData } from "./report-data"
 
 const MAX_ISSUE_COUNT = 8
@@ -101,7 +102,7 @@ export function renderChecklist({ project, checklistItems }: ReportData): Markup
 }
 
 export function renderIssues({ issues, today }: ReportData): Markup | null {
-  const openIssues = sortIssues(issues.filter(isOpen))
+  const openIssues = sortIssues(issues.filter(isOpenIssue))
   if (openIssues.length === 0) return null
   const table = renderTable(openIssues.slice(0, MAX_ISSUE_COUNT), [
     { title: "Issue", renderCell: ({ title }) => html`<b>${title}</b>` },
