@@ -1,8 +1,12 @@
 import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
-import type { Geometry, Position } from "geojson"
+import type { Geometry, Point, Position } from "geojson"
 
 export function toPosition(point: GeoPoint): [longitude: number, latitude: number] {
   return [point.longitude, point.latitude]
+}
+
+export function toPointGeometry(point: GeoPoint): Point {
+  return { type: "Point", coordinates: toPosition(point) }
 }
 
 export function toGeoPoint(position: Position): GeoPoint {

@@ -1,10 +1,10 @@
 import type { BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
 import { expandBoundingBox } from "@acrewatt/geo/bounding-box"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import { type ReactNode, useMemo } from "react"
 import { Pressable, View } from "react-native"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { cn } from "@/lib/cn"
-import { toPointGeometry } from "./overlays/overlay-data"
 import { createSelectionOverlay } from "./overlays/selection-overlay"
 import { ThemedMap, type ThemedMapProps } from "./themed-map"
 

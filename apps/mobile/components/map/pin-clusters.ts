@@ -1,5 +1,5 @@
 import type { BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
-import { toGeoPoint, toPosition } from "@acrewatt/geo/positions"
+import { toGeoPoint, toPointGeometry } from "@acrewatt/geo/positions"
 import Supercluster from "supercluster"
 
 export interface MapPin {
@@ -47,7 +47,7 @@ export function indexPins(
   }).load(
     pins.map((pin) => ({
       type: "Feature",
-      geometry: { type: "Point", coordinates: toPosition(pin.point) },
+      geometry: toPointGeometry(pin.point),
       properties: pin,
     })),
   )

@@ -2,6 +2,7 @@ import type { AreaGeometry, BoundingBox, GeoPoint } from "@acrewatt/domain/geome
 import type { MapCamera } from "@acrewatt/domain/maps/viewport"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { isPointInArea } from "@acrewatt/geo/point-in-area"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { type ReactNode, useMemo, useRef, useState } from "react"
 import { View } from "react-native"
@@ -13,7 +14,6 @@ import { formatCoordinates } from "@/lib/units"
 import type { MapOverlay } from "@/services/map-services"
 import { CrosshairScreen } from "./crosshair-screen"
 import { createBoundaryOverlay } from "./overlays/boundary-overlay"
-import { toPointGeometry } from "./overlays/overlay-data"
 import type { MapHandle } from "./themed-map"
 
 interface PinPickerProps {

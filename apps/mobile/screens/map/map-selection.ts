@@ -1,8 +1,8 @@
 import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
 import { getAreaHa, getDistanceM } from "@acrewatt/geo/measurement"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import { compact, sortBy } from "es-toolkit"
 import type { Point } from "geojson"
-import { toPointGeometry } from "@/components/map/overlays/overlay-data"
 import type { MapData } from "@/components/map/use-map-data"
 import type { MapPress } from "@/services/map-services"
 

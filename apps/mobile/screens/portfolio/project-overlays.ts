@@ -1,5 +1,6 @@
 import type { Project } from "@acrewatt/domain/projects/project"
-import { createOverlayData, toPointGeometry } from "@/components/map/overlays/overlay-data"
+import { toPointGeometry } from "@acrewatt/geo/positions"
+import { createOverlayData } from "@/components/map/overlays/overlay-data"
 import { getToneColor, type ThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay } from "@/services/map-services"
 import { TECHNOLOGY_TONES } from "./portfolio-display"

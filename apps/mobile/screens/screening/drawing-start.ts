@@ -1,6 +1,6 @@
 import type { AreaGeometry, BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
 import { expandBoundingBox, getBoundingBox } from "@acrewatt/geo/bounding-box"
-import { toPointGeometry } from "@/components/map/overlays/overlay-data"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 
 const START_RADIUS_M = 1200
 

@@ -8,7 +8,12 @@ import {
 } from "@acrewatt/domain/operation/asset"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
-import { getGeometryParts, toAreaGeometry, toGeoPoint, toPosition } from "@acrewatt/geo/positions"
+import {
+  getGeometryParts,
+  toAreaGeometry,
+  toGeoPoint,
+  toPointGeometry,
+} from "@acrewatt/geo/positions"
 import { compact } from "es-toolkit"
 import type { Geometry } from "geojson"
 import type { LayerFeature } from "../features/feature-layer"
@@ -52,7 +57,7 @@ export function planAssets(
       repeatedLabelPolicy: "number",
       defaultLabelPrefix: "Asset",
       getLabel: (asset) => asset.label,
-      getGeometry: (asset) => ({ type: "Point", coordinates: toPosition(asset.location) }),
+      getGeometry: (asset) => toPointGeometry(asset.location),
       readContent: ([feature]) => {
         const location = getLocation(feature.geometry)
         const type = parseAssetType(getColumnText(feature, settings.typeColumn))
@@ -61,7 +66,7 @@ export function planAssets(
           settings.powerUnit,
         )
         return {
-          geometry: { type: "Point", coordinates: toPosition(location) },
+          geometry: toPointGeometry(location),
           description: compact([
             type && ASSET_TYPE_LABELS[type],
             ratedPowerKw && `${ratedPowerKw} kW`,

@@ -1,8 +1,9 @@
 import type { Asset } from "@acrewatt/domain/operation/asset"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import { getToneColor, type ThemeColors } from "@/hooks/use-theme-colors"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import type { MapOverlay } from "@/services/map-services"
-import { createOverlayData, toPointGeometry } from "./overlay-data"
+import { createOverlayData } from "./overlay-data"
 
 export function createAssetOverlay(
   assets: readonly Pick<Asset, "id" | "location" | "health">[],

@@ -1,6 +1,6 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import { toPosition } from "@acrewatt/geo/positions"
-import type { FeatureCollection, GeoJsonProperties, Geometry, LineString, Point } from "geojson"
+import type { FeatureCollection, GeoJsonProperties, Geometry, LineString } from "geojson"
 
 export function createOverlayData(
   items: { geometry: Geometry; properties?: GeoJsonProperties }[],
@@ -13,10 +13,6 @@ export function createOverlayData(
       properties,
     })),
   }
-}
-
-export function toPointGeometry(point: GeoPoint): Point {
-  return { type: "Point", coordinates: toPosition(point) }
 }
 
 export function toLineGeometry(points: GeoPoint[]): LineString {

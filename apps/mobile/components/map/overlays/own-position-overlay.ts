@@ -1,8 +1,9 @@
 import { getMetresPerPoint } from "@acrewatt/domain/maps/viewport"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import type { ThemeColors } from "@/hooks/use-theme-colors"
 import type { LocationFix } from "@/services/location"
 import type { MapOverlay } from "@/services/map-services"
-import { createOverlayData, toPointGeometry } from "./overlay-data"
+import { createOverlayData } from "./overlay-data"
 
 const MAX_ZOOM = 22
 

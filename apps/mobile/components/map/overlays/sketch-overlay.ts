@@ -1,7 +1,8 @@
 import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import type { ThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay } from "@/services/map-services"
-import { createOverlayData, toLineGeometry, toPointGeometry } from "./overlay-data"
+import { createOverlayData, toLineGeometry } from "./overlay-data"
 
 interface Sketch {
   lines: GeoPoint[][]

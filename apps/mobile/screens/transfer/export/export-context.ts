@@ -1,5 +1,5 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
-import { toPosition } from "@acrewatt/geo/positions"
+import { toPointGeometry } from "@acrewatt/geo/positions"
 import type { Point } from "geojson"
 import type { Tone } from "@/lib/tones"
 import { getDisplayName } from "@/stores/member-name"
@@ -17,7 +17,7 @@ export function getMemberName({ workspace }: ExportContext, userId: string | nul
 }
 
 export function getLocationGeometry(location: GeoPoint | null): Point | null {
-  return location && { type: "Point", coordinates: toPosition(location) }
+  return location && toPointGeometry(location)
 }
 
 export function formatInstant(epochMs: number | null): string | null {
