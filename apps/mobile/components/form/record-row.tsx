@@ -1,4 +1,5 @@
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
+import { getParcelTitle } from "@acrewatt/domain/land/parcel"
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
@@ -41,7 +42,7 @@ export function RecordRow({
   const draft = useDraft(id)
 
   const cover = [...mediaItems, ...(draft?.attachments ?? [])].find((media) => media.hasPreview)
-  const subject = asset?.label ?? (parcel && `Parcel ${parcel.parcelNumber}`)
+  const subject = asset?.label ?? (parcel && getParcelTitle(parcel))
   const summary = excerpt ?? summarizeAnswers(template?.fields ?? [], entry.values)
 
   function openEntry(): void {

@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
-import { LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
+import { getParcelTitle, LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -37,7 +37,7 @@ export function ParcelRow({ parcel, today, subtitle, trailing }: ParcelRowProps)
   const navigation = useNavigation()
   return (
     <ListRow
-      title={`Parcel ${parcel.parcelNumber}`}
+      title={getParcelTitle(parcel)}
       subtitle={subtitle}
       leading={
         <OutlineThumbnail

@@ -1,5 +1,6 @@
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import { ISSUE_STATUS_LABELS } from "@acrewatt/domain/issues/issue"
+import { getParcelTitle } from "@acrewatt/domain/land/parcel"
 import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
 import { StackActions, useNavigation } from "@react-navigation/native"
 import FilePen from "lucide-react-native/icons/file-pen"
@@ -67,7 +68,7 @@ export function RecordLinks({
       )}
       {parcel && (
         <ListRow
-          title={`Parcel ${parcel.parcelNumber}`}
+          title={getParcelTitle(parcel)}
           subtitle={parcel.ownerRef}
           leading={<IconTile icon={LandPlot} />}
           onPress={() => navigation.navigate("Parcel", { projectId, parcelId: parcel.id })}

@@ -1,3 +1,4 @@
+import { getParcelTitle } from "@acrewatt/domain/land/parcel"
 import { isPointInArea } from "@acrewatt/geo/point-in-area"
 import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react"
 import { LocationField } from "@/components/form/location-field"
@@ -39,7 +40,7 @@ export function RecordLocationField({
 
   const hasSubjectField =
     form.template.purpose === "lease" || form.template.purpose === "inspection"
-  const subject = asset?.label ?? (parcel && `Parcel ${parcel.parcelNumber}`)
+  const subject = asset?.label ?? (parcel && getParcelTitle(parcel))
   return (
     <LocationField
       label="Location"

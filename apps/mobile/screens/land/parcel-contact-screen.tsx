@@ -1,4 +1,9 @@
-import type { LandownerContact, LeaseFields, Parcel } from "@acrewatt/domain/land/parcel"
+import {
+  getParcelTitle,
+  type LandownerContact,
+  type LeaseFields,
+  type Parcel,
+} from "@acrewatt/domain/land/parcel"
 import { contactSchema, MAX_ACCESS_NOTES_LENGTH } from "@acrewatt/domain/land/update-lease"
 import { joiResolver } from "@hookform/resolvers/joi"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
@@ -61,7 +66,7 @@ function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
     <Screen>
       <ScreenHeader
         title="Contact and access"
-        subtitle={`Parcel ${parcel.parcelNumber}`}
+        subtitle={getParcelTitle(parcel)}
         leading={<CloseButton />}
       />
       <ScreenScrollView>

@@ -1,5 +1,6 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import {
+  getParcelTitle,
   MAX_OWNER_REF_LENGTH,
   MAX_PARCEL_NUMBER_LENGTH,
   NEW_PARCEL_STATE,
@@ -75,7 +76,7 @@ function ParcelForm({
           })
       await writer.saveWrites({
         projectId,
-        label: `Parcel ${details.parcelNumber}`,
+        label: getParcelTitle(details),
         writes: [write],
       })
       playSuccessHaptic()

@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import { getParcelTitle } from "@acrewatt/domain/land/parcel"
 import { compact } from "es-toolkit"
 import truncate from "es-toolkit/compat/truncate"
 import type { ReactNode } from "react"
@@ -52,7 +53,7 @@ export function ParcelListRow({ item, today, selection }: ParcelListRowProps): R
     return <ParcelRow parcel={parcel} today={today} subtitle={subtitle} trailing={trailing} />
   return (
     <CheckRow
-      title={`Parcel ${parcel.parcelNumber}`}
+      title={getParcelTitle(parcel)}
       subtitle={subtitle}
       trailing={trailing}
       isChecked={selection.ids.has(parcel.id)}

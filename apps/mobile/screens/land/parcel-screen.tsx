@@ -1,4 +1,4 @@
-import type { Parcel } from "@acrewatt/domain/land/parcel"
+import { getParcelTitle, type Parcel } from "@acrewatt/domain/land/parcel"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
@@ -34,7 +34,7 @@ function ParcelDetail({ project, parcel }: { project: Project; parcel: Parcel })
   return (
     <Screen>
       <ScreenHeader
-        title={`Parcel ${parcel.parcelNumber}`}
+        title={getParcelTitle(parcel)}
         subtitle={project.name}
         trailing={<ParcelMenu parcel={parcel} />}
       />

@@ -1,4 +1,4 @@
-import { LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
+import { getParcelTitle, LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import Plus from "lucide-react-native/icons/plus"
@@ -33,7 +33,7 @@ export function ParcelPreview({
     <PreviewPanel
       collection="parcels"
       document={parcel}
-      title={`Parcel ${parcel.parcelNumber}`}
+      title={getParcelTitle(parcel)}
       subtitle={subtitle}
       status={
         <Chip

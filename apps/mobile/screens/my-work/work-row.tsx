@@ -1,4 +1,5 @@
 import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
+import { getParcelTitle } from "@acrewatt/domain/land/parcel"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
@@ -49,7 +50,7 @@ export function WorkRow({ item, project }: { item: WorkItem; project: Project })
     case "followUp":
       return (
         <ListRow
-          title={`Parcel ${item.parcel.parcelNumber}`}
+          title={getParcelTitle(item.parcel)}
           subtitle={compact([project.name, item.parcel.ownerRef]).join(" · ")}
           leading={<IconTile icon={CalendarClock} />}
           trailing={null}

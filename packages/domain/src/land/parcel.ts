@@ -54,3 +54,7 @@ export const NEW_PARCEL_STATE = {
 export function matchesLeaseStatus(parcel: Parcel, filter: LeaseStatus | "all"): boolean {
   return filter === "all" || parcel.leaseStatus === filter
 }
+
+export function getParcelTitle({ parcelNumber }: Pick<Parcel, "parcelNumber">): string {
+  return `Parcel ${parcelNumber}`
+}
