@@ -11,3 +11,5 @@ export interface GeoPoint {
   latitude: number
   longitude: number
 }
+
+export const RADIANS_PER_DEGREE = Math.PI / 180

@@ -1,8 +1,9 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
-import type {
-  ArrayType,
-  GenerationType,
-  ScreeningSettings,
+import {
+  type ArrayType,
+  type GenerationType,
+  getTurbineSpacingM,
+  type ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
 import type { CapacityEstimate } from "@acrewatt/domain/screening/site-analysis"
 import type { Computation } from "./computation"
@@ -24,7 +25,7 @@ export function* estimateCapacity(
     const capacityMw = getAreaHa(buildableLand) * SOLAR_DENSITY_MW_PER_HA[solar.arrayType]
     return { capacityMw, turbinePositions: [] }
   }
-  const spacingM = wind.rotorDiameterM * wind.spacingRotorDiameters
+  const spacingM = getTurbineSpacingM(wind)
   const turbinePositions = yield* computeTurbinePositions(buildableLand, spacingM)
   return { capacityMw: turbinePositions.length * wind.ratedPowerMw, turbinePositions }
 }

@@ -1,8 +1,8 @@
-import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
+import { type AreaGeometry, type GeoPoint, RADIANS_PER_DEGREE } from "@acrewatt/domain/geometry"
 import { sumBy } from "es-toolkit"
 import type { Position } from "geojson"
 import { forEachRingEdge, getPolygons, toGeoPoint } from "./positions"
-import { ECCENTRICITY_SQUARED, FLATTENING, RADIANS_PER_DEGREE, SEMI_MAJOR_AXIS_M } from "./wgs84"
+import { ECCENTRICITY_SQUARED, FLATTENING, SEMI_MAJOR_AXIS_M } from "./wgs84"
 
 export const SQUARE_METRES_PER_HECTARE = 10_000
 

@@ -1,7 +1,7 @@
-import type { GeoPoint } from "@acrewatt/domain/geometry"
+import { type GeoPoint, RADIANS_PER_DEGREE } from "@acrewatt/domain/geometry"
 import type { Point64 } from "clipper2-ts"
 import type { Position } from "geojson"
-import { getMetresPerDegree, RADIANS_PER_DEGREE } from "./wgs84"
+import { getMetresPerDegree } from "./wgs84"
 
 /** Maps WGS84 positions to the integer coordinates on which Clipper operates, and back. */
 export interface Projection {

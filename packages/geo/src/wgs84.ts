@@ -1,7 +1,8 @@
+import { RADIANS_PER_DEGREE } from "@acrewatt/domain/geometry"
+
 export const SEMI_MAJOR_AXIS_M = 6_378_137
 export const FLATTENING = 1 / 298.257223563
 export const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING)
-export const RADIANS_PER_DEGREE = Math.PI / 180
 
 /** Returns the length of one degree of longitude and of latitude at `latitude`, in metres. */
 export function getMetresPerDegree(latitude: number): { longitude: number; latitude: number } {

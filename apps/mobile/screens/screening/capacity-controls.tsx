@@ -1,6 +1,7 @@
 import { getTipHeightM } from "@acrewatt/domain/screening/default-settings"
 import {
   ARRAY_TYPE_LABELS,
+  getTurbineSpacingM,
   type SolarSettings,
   type WindSettings,
 } from "@acrewatt/domain/screening/screening-settings"
@@ -30,7 +31,7 @@ export function TurbineControls({ wind, onChange }: TurbineControlsProps): React
   const unitSystem = useUnitSystem()
   const descriptions: Partial<Record<keyof WindSettings, string>> = {
     hubHeightM: `Tip at ${formatDistance(getTipHeightM(wind), unitSystem)}`,
-    spacingRotorDiameters: `${formatDistance(wind.rotorDiameterM * wind.spacingRotorDiameters, unitSystem)} apart`,
+    spacingRotorDiameters: `${formatDistance(getTurbineSpacingM(wind), unitSystem)} apart`,
   }
   return (
     <Section title="Turbines" className="gap-0">

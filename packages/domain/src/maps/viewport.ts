@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit"
-import type { BoundingBox, GeoPoint } from "../geometry"
+import { type BoundingBox, type GeoPoint, RADIANS_PER_DEGREE } from "../geometry"
 
 /** The map is always north up and seen from above. `center` is the middle of the view. */
 export interface MapCamera {
@@ -29,7 +29,6 @@ interface Pixel {
 const TILE_SIZE = 512
 const EQUATOR_LENGTH_M = 40_075_017
 const MAX_MERCATOR_LATITUDE = 85.051
-const RADIANS_PER_DEGREE = Math.PI / 180
 
 /** Returns the Web Mercator pixel of `point`, from the north-west corner of the world. */
 export function projectPoint(point: GeoPoint, zoom: number): Pixel {

@@ -38,3 +38,10 @@ export interface ScreeningSettings {
   wind: WindSettings
   solar: SolarSettings
 }
+
+export function getTurbineSpacingM({
+  rotorDiameterM,
+  spacingRotorDiameters,
+}: WindSettings): number {
+  return rotorDiameterM * spacingRotorDiameters
+}

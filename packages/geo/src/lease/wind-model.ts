@@ -1,4 +1,7 @@
-import type { WindSettings } from "@acrewatt/domain/screening/screening-settings"
+import {
+  getTurbineSpacingM,
+  type WindSettings,
+} from "@acrewatt/domain/screening/screening-settings"
 import type { SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import { getBounds, type Paths64, type Point64, type Rect64 } from "clipper2-ts"
 import { orderBy } from "es-toolkit"
@@ -46,11 +49,11 @@ export function createWindModel(
   settings: WindSettings,
   projection: Projection,
 ): CapacityModel {
-  const { ratedPowerMw, rotorDiameterM, spacingRotorDiameters, setbacksM } = settings
+  const { ratedPowerMw, setbacksM } = settings
   const clearanceCm = Math.round(setbacksM.propertyLines * CENTIMETRES_PER_METRE) + GAP_MARGIN_CM
   const turbines = mergeLayouts(
     layouts,
-    rotorDiameterM * spacingRotorDiameters * CENTIMETRES_PER_METRE,
+    getTurbineSpacingM(settings) * CENTIMETRES_PER_METRE,
     projection,
   )
   const searchTurbines = createBoundsSearch(turbines)

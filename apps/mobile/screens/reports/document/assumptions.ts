@@ -9,6 +9,7 @@ import {
 import {
   ARRAY_TYPE_LABELS,
   type GenerationType,
+  getTurbineSpacingM,
   type LandUseLimits,
   type ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
@@ -37,7 +38,7 @@ function describeCapacity(
   unitSystem: UnitSystem,
 ): string {
   if (type === "wind") {
-    const spacing = formatDistance(wind.rotorDiameterM * wind.spacingRotorDiameters, unitSystem)
+    const spacing = formatDistance(getTurbineSpacingM(wind), unitSystem)
     const size = `${formatDistance(wind.rotorDiameterM, unitSystem)} rotor, ${formatDistance(wind.hubHeightM, unitSystem)} hub`
     return `The number of turbines (${size}) that fit on buildable land ${spacing} apart, times ${formatCapacity(wind.ratedPowerMw)}. The positions ignore wakes, noise and access.`
   }
