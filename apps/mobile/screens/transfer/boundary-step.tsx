@@ -3,6 +3,7 @@ import type { PlannedFeature } from "@acrewatt/formats/import/import-plan"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import { countVertices, getPolygons } from "@acrewatt/geo/positions"
 import { MAX_BOUNDARY_VERTEX_COUNT } from "@acrewatt/geo/validation"
+import { uniq } from "es-toolkit"
 import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 import { Banner } from "@/components/ui/banner"
@@ -40,7 +41,7 @@ export function BoundaryStep({ result, onConfirm }: BoundaryStepProps): ReactNod
     [original],
   )
   const isSimplified = boundary !== original
-  const skipReasons = [...new Set(skippedFeatures.map((feature) => feature.reason))]
+  const skipReasons = uniq(skippedFeatures.map((feature) => feature.reason))
 
   return (
     <>

@@ -1,4 +1,5 @@
 import type { Column } from "@acrewatt/formats/features/feature-layer"
+import { uniq } from "es-toolkit"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { type ReactNode, useState } from "react"
 import { Pressable, View } from "react-native"
@@ -22,10 +23,7 @@ interface ColumnFieldProps {
 }
 
 function formatSample({ sampleValues }: Column): string {
-  return [...new Set(sampleValues)]
-    .slice(0, SAMPLE_VALUE_COUNT)
-    .join(" · ")
-    .slice(0, MAX_SAMPLE_LENGTH)
+  return uniq(sampleValues).slice(0, SAMPLE_VALUE_COUNT).join(" · ").slice(0, MAX_SAMPLE_LENGTH)
 }
 
 /** Shows the chosen column with some of its values, and opens a sheet of all columns. */

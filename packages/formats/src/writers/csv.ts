@@ -1,6 +1,7 @@
 import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
 import { getGeometryParts, toAreaGeometry, toPosition } from "@acrewatt/geo/positions"
 import { geoJSONToWkt } from "betterknown"
+import { uniq } from "es-toolkit"
 import type { Geometry, Position } from "geojson"
 import Papa from "papaparse"
 import type { PropertyValue } from "../features/feature-layer"
@@ -16,7 +17,7 @@ export async function writeCsv(
   { features }: ExportLayer,
   onProgress?: ReportProgress,
 ): Promise<string> {
-  const propertyNames = [...new Set(features.flatMap(({ properties }) => Object.keys(properties)))]
+  const propertyNames = uniq(features.flatMap(({ properties }) => Object.keys(properties)))
   const hasPositions = features.some(({ geometry }) => geometry !== null)
   const hasShapes = features.some(({ geometry }) => geometry !== null && geometry.type !== "Point")
 
