@@ -1,8 +1,9 @@
-// Builds the dataset of a region.json into apps/backend/regions, which is deployed with the functions.
 import path from "node:path"
 import { parseArgs } from "node:util"
 import { buildRegion } from "../src/screening/region-builder/build-region"
 import { readManifest } from "../src/screening/region-builder/manifest"
+// Builds the dataset of a region.json into apps/backend/regions, which is deployed with the functions.
+import { reportFailure } from "./report-failure"
 
 const USAGE = "Usage: npm run build-region -- <region.json> [--output-directory <directory>]"
 const PROGRESS_STEP_PCT = 20
@@ -31,7 +32,4 @@ async function main(): Promise<void> {
   console.log(`Built ${dataset.name} in ${dataset.directory}`)
 }
 
-await main().catch((error: Error) => {
-  console.error(error.message)
-  process.exitCode = 1
-})
+await main().catch(reportFailure)

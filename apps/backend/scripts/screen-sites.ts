@@ -1,4 +1,3 @@
-// Screens each outline of a file against a region, with the code of the phone and the functions.
 import path from "node:path"
 import { parseArgs } from "node:util"
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
@@ -19,6 +18,8 @@ import { readManifest } from "../src/screening/region-builder/manifest"
 import { findFeatureName, readVectorFile } from "../src/screening/region-builder/vector-file"
 import type { RegionDataset } from "../src/screening/regions/dataset"
 import { readConstraints } from "../src/screening/regions/read-constraints"
+// Screens each outline of a file against a region, with the code of the phone and the functions.
+import { reportFailure } from "./report-failure"
 
 const USAGE =
   "Usage: npm run -s screen-sites -- <region.json> <sites file> " +
@@ -115,7 +116,4 @@ async function main(): Promise<void> {
   console.log(JSON.stringify(results, null, 2))
 }
 
-await main().catch((error: Error) => {
-  console.error(error.message)
-  process.exitCode = 1
-})
+await main().catch(reportFailure)

@@ -1,9 +1,10 @@
-// Sets an organisation's plan with Application Default Credentials.
 import { calendarDateSchema } from "@acrewatt/domain/calendar-date-schema"
 import { idSchema } from "@acrewatt/domain/sync/id-schema"
 import { initializeApp } from "firebase-admin/app"
 import { requireOrganization } from "../src/accounts/organization-writes"
 import { setPlan } from "../src/accounts/subscription/plan-writes"
+// Sets an organisation's plan with Application Default Credentials.
+import { reportFailure } from "./report-failure"
 
 const USAGE = "Usage: npm run set-plan -- <orgId> <expiry date as YYYY-MM-DD>"
 
@@ -24,7 +25,4 @@ async function main(): Promise<void> {
   console.log(`${name}: planStatus is ${planStatus}, with expiry at the end of ${expiryDate} UTC`)
 }
 
-await main().catch((error: Error) => {
-  console.error(error.message)
-  process.exitCode = 1
-})
+await main().catch(reportFailure)
