@@ -53,7 +53,7 @@ function toEntitlement(subscription: Subscription): Entitlement {
 export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
   const { fileSystem, createId, getStoreResponse } = options
 
-  async function contactStore(): Promise<PurchaseResult["outcome"]> {
+  async function requestStoreOutcome(): Promise<PurchaseResult["outcome"]> {
     const response = await getStoreResponse()
     if (response === "unreachable") throw new RemoteError("unavailable", "Simulated store outage")
     return response
@@ -79,21 +79,21 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
   }
 
   async function getEntitlement(): Promise<Entitlement | null> {
-    await contactStore()
+    await requestStoreOutcome()
     const subscription = await readSubscription()
     return subscription && toEntitlement(subscription)
   }
 
   return {
     async getPlans() {
-      await contactStore()
+      await requestStoreOutcome()
       return PLANS
     },
 
     async purchase(planId) {
       const plan = PLANS.find(({ id }) => id === planId)
       if (!plan) throw new RangeError(`planId must be a listed plan, received ${planId}`)
-      const outcome = await contactStore()
+      const outcome = await requestStoreOutcome()
       if (outcome !== "purchased") return { outcome }
       return { outcome, entitlement: await startSubscription(plan) }
     },

@@ -13,7 +13,7 @@ import { findOutlineProblem } from "@acrewatt/geo/validation"
 import { attempt, round } from "es-toolkit"
 import Joi from "joi"
 import { buildRegion, findCurrentDataset } from "../src/screening/region-builder/build-region"
-import { nameFileInErrors } from "../src/screening/region-builder/file-errors"
+import { addPathToErrors } from "../src/screening/region-builder/file-errors"
 import { readManifest } from "../src/screening/region-builder/manifest"
 import { findFeatureName, readVectorFile } from "../src/screening/region-builder/vector-file"
 import type { RegionDataset } from "../src/screening/regions/dataset"
@@ -109,7 +109,7 @@ async function main(): Promise<void> {
   if (!manifestPath || !sitesPath || positionals.length > 2) throw new Error(USAGE)
 
   const limits = await parseLimits(values.setbacks, values["max-slope"])
-  const sites = await nameFileInErrors(sitesPath, readSites(sitesPath))
+  const sites = await addPathToErrors(sitesPath, readSites(sitesPath))
   const dataset = await loadDataset(manifestPath)
   const results: SiteResult[] = []
   for (const site of sites) results.push(await screenSite(site, dataset, limits))

@@ -25,7 +25,7 @@ export function WhenLoaded({
   children: ReactNode
 }): ReactNode {
   const loadStatus = useLoadStatus(scopeId)
-  const retry = useAction(useWorkspace().connection.reconnect)
+  const retry = useAction(useWorkspace().connection.refreshConnection)
 
   if (loadStatus === "ready") return children
   if (loadStatus === "loading") return <ListSkeleton />

@@ -29,7 +29,7 @@ export function useUploadState(mediaItems: readonly MediaItem[]): UploadState {
   const creatorId =
     mediaItems.find((media) => media.uploadState !== "done")?.createdBy ?? workspace.userId
   const creatorName = useMemberName(creatorId)
-  const retry = useAction(workspace.connection.reconnect)
+  const retry = useAction(workspace.connection.refreshConnection)
 
   const subscribe = useCallback(
     (listener: () => void) => {

@@ -21,7 +21,7 @@ export function getMediaDirectory(projectId: string): string {
   return `${getScopeDirectory(projectId)}/media`
 }
 
-export function getMediaPath(projectId: string, storageKey: string): string {
+export function getOriginalPath(projectId: string, storageKey: string): string {
   return `${getMediaDirectory(projectId)}/${storageKey.split("/").at(-1)}`
 }
 

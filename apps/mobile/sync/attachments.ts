@@ -14,7 +14,7 @@ import type { PickedFile } from "@/services/file-picker"
 import type { FileSystem } from "@/services/file-system"
 import type { PreviewEncoder } from "@/services/preview-encoder"
 import type { VideoFrameExtractor } from "@/services/video-frames"
-import { getMediaPath, getPreviewPath } from "@/stores/local-paths"
+import { getOriginalPath, getPreviewPath } from "@/stores/local-paths"
 
 /** JPEG and HEIC files keep their EXIF data within this many bytes of the start. */
 const METADATA_BYTES = 256_000
@@ -71,7 +71,7 @@ async function savePreview(
 ): Promise<boolean> {
   const previewPath = getPreviewPath(project.id, id)
   try {
-    const fileUri = await files.getUri(getMediaPath(project.id, storageKey))
+    const fileUri = await files.getUri(getOriginalPath(project.id, storageKey))
     const imageUri = kind === "video" ? await extractVideoFrame(fileUri) : fileUri
     await files.writeFile(previewPath, await encodePreview(imageUri))
     return true
@@ -94,7 +94,7 @@ export async function createAttachment(
     id,
     file.fileName,
   )
-  const path = getMediaPath(project.id, storageKey)
+  const path = getOriginalPath(project.id, storageKey)
   const attachment: Attachment = {
     id,
     kind,
@@ -127,7 +127,7 @@ export async function removeAttachmentFiles(
   attachments: Attachment[],
 ): Promise<void> {
   for (const { id, storageKey } of attachments) {
-    await files.removePath(getMediaPath(projectId, storageKey))
+    await files.removePath(getOriginalPath(projectId, storageKey))
     await files.removePath(getPreviewPath(projectId, id))
   }
 }

@@ -22,7 +22,7 @@ export interface ConnectionState {
 
 export interface Connection extends StoreApi<ConnectionState> {
   /** Refreshes the token and ends every backoff. It never rejects. */
-  reconnect: () => Promise<void>
+  refreshConnection: () => Promise<void>
   /** Refreshes the token after a refusal, which outdated claims can cause. It never rejects. */
   checkMembership: () => Promise<void>
   /** Resolves once the clock agrees with the server's. */
@@ -91,7 +91,7 @@ export function openConnection(context: SyncContext, options: ConnectionOptions)
     store.setState({ status: "offline" })
     clearTimeout(retryTimer)
     if (isRemoteError(error, "unauthenticated")) options.onSessionExpired()
-    else retryTimer = setTimeout(reconnect, getRetryDelayMs(++failureCount))
+    else retryTimer = setTimeout(refreshConnection, getRetryDelayMs(++failureCount))
   }
 
   async function applyRefresh(shouldApply: (user: AuthUser) => boolean): Promise<void> {
@@ -119,19 +119,19 @@ export function openConnection(context: SyncContext, options: ConnectionOptions)
     store.setState({ isCellular })
     if (isConnected) return applyRefresh(() => true)
     store.setState({ status: "offline" })
-    retryTimer = setTimeout(reconnect, OFFLINE_POLL_INTERVAL_MS)
+    retryTimer = setTimeout(refreshConnection, OFFLINE_POLL_INTERVAL_MS)
   }
 
-  async function reconnect(): Promise<void> {
+  async function refreshConnection(): Promise<void> {
     await applyNetworkState(await services.network.getState())
   }
 
   const unsubscribe = services.network.subscribe(applyNetworkState)
-  void reconnect()
+  void refreshConnection()
 
   return {
     ...store,
-    reconnect,
+    refreshConnection,
     async checkMembership() {
       if (store.getState().status === "online") await applyRefresh(hasMembershipChanged)
     },

@@ -9,7 +9,7 @@ import type { SyncContext } from "./sync-context"
 export type PullStatus = "pulling" | "live" | "stalled"
 
 export interface ScopeFollower {
-  restart: () => void
+  restartPull: () => void
   stop: () => void
 }
 
@@ -62,15 +62,15 @@ export function followScope(
     }
   }
 
-  const restart = (): void => void startAttempt(0)
+  const restartPull = (): void => void startAttempt(0)
   const unsubscribe = connection.subscribe((state, previous) => {
     if (state.status !== previous.status || state.connectionCount !== previous.connectionCount)
-      restart()
+      restartPull()
   })
-  restart()
+  restartPull()
 
   return {
-    restart,
+    restartPull,
     stop() {
       unsubscribe()
       cancelAttempt?.()

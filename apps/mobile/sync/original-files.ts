@@ -1,6 +1,6 @@
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { getMediaPath } from "@/stores/local-paths"
+import { getOriginalPath } from "@/stores/local-paths"
 import type { SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
@@ -16,7 +16,8 @@ function rejectDownload(cause: unknown): never {
 /** An interrupted download leaves a shorter file. */
 async function hasLocalCopy({ files }: SyncContext, media: OriginalFile): Promise<boolean> {
   return (
-    (await files.getSizeBytes(getMediaPath(media.projectId, media.storageKey))) === media.sizeBytes
+    (await files.getSizeBytes(getOriginalPath(media.projectId, media.storageKey))) ===
+    media.sizeBytes
   )
 }
 
@@ -33,12 +34,12 @@ async function getRemoteUrl(
 /** Returns the URI of the local copy, or else a URL to stream from. Rejects with `UserFacingError`. */
 export async function getOriginalUri(context: SyncContext, media: OriginalFile): Promise<string> {
   return (await hasLocalCopy(context, media))
-    ? context.files.getUri(getMediaPath(media.projectId, media.storageKey))
+    ? context.files.getUri(getOriginalPath(media.projectId, media.storageKey))
     : getRemoteUrl(context, media)
 }
 
 async function ensureLocalCopy(context: SyncContext, media: OriginalFile): Promise<string> {
-  const path = getMediaPath(media.projectId, media.storageKey)
+  const path = getOriginalPath(media.projectId, media.storageKey)
   if (!(await hasLocalCopy(context, media))) {
     await context.files.copyFromUri(await getRemoteUrl(context, media), path).catch(rejectDownload)
   }

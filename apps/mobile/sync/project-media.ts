@@ -8,7 +8,7 @@ import { buildMediaCreate } from "@acrewatt/domain/media/media-writes"
 import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { upperFirst } from "es-toolkit"
-import { getMediaPath } from "@/stores/local-paths"
+import { getOriginalPath } from "@/stores/local-paths"
 import { removeAttachmentFiles } from "./attachments"
 import type { Workspace } from "./workspace"
 
@@ -37,7 +37,7 @@ async function assertValidModel(
   projectId: string,
   model: Attachment,
 ): Promise<void> {
-  const path = getMediaPath(projectId, model.storageKey)
+  const path = getOriginalPath(projectId, model.storageKey)
   const head = await files.readByteRange(path, 0, Math.min(model.sizeBytes, MODEL_HEAD_BYTES))
   const problem = findModelProblem(head, model.sizeBytes)
   if (problem === null) return

@@ -81,7 +81,7 @@ test("saves no cursor for a first download during which the project was cleared"
 test("listens again after a listener has failed", async () => {
   const { client, scope, projectId } = await startProjectClient("viewer")
   const subscribeToChanges = vi.spyOn(client.services.database, "subscribeToChanges")
-  await client.workspace.connection.reconnect()
+  await client.workspace.connection.refreshConnection()
   const [, , listener] = await waitUntil(() =>
     subscribeToChanges.mock.calls.find(([path]) => path.endsWith("comments")),
   )

@@ -106,7 +106,7 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
       const scope = retainedScopes.get(projectId)
       if (scope?.retainCount === 0) stopFollowing(scope, projectId)
       await cache.clearScope(projectId)
-      retainedScopes.get(projectId)?.follower.restart()
+      retainedScopes.get(projectId)?.follower.restartPull()
       await files.removePath(getDownloadDirectory(projectId))
       const unsentMediaIds = getUnsentMediaIds(context)
       await removeMediaFiles(files, projectId, (mediaId) => !unsentMediaIds.has(mediaId))

@@ -3,7 +3,7 @@ import { buildCreate, buildDelete, buildUpdate } from "@acrewatt/domain/sync/doc
 import { range } from "es-toolkit"
 import { describe, expect, test, vi } from "vitest"
 import { RemoteError } from "@/services/remote-error"
-import { getMediaPath } from "@/stores/local-paths"
+import { getOriginalPath } from "@/stores/local-paths"
 import { attachFile } from "@/test-support/attach-file"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
@@ -117,7 +117,7 @@ test("the retry of an edit that was dated by its arrival does not overwrite a la
   await waitUntil(() => listStatuses(phone).includes("retrying"))
   await seedLaterEdit(phone, "comments", "comment", { text: "Later" })
 
-  await client.workspace.connection.reconnect()
+  await client.workspace.connection.refreshConnection()
   await client.waitUntilSynced()
 
   expect(await phone.listServerDocuments("comments")).toMatchObject([{ text: "Later" }])
@@ -153,7 +153,7 @@ describe("a photo that the user's other phone edits before its upload has finish
 
     await syncAfterLaterEdit(phone)
 
-    const path = getMediaPath(projectId, photo.storageKey)
+    const path = getOriginalPath(projectId, photo.storageKey)
     expect(await client.workspace.files.getSizeBytes(path)).toBe(photo.sizeBytes)
   })
 

@@ -66,7 +66,7 @@ test("accepts the same user's sign-in after their refresh token was refused", as
   vi.spyOn(client.services.auth, "refreshUser").mockRejectedValueOnce(
     new RemoteError("unauthenticated", "auth/invalid-refresh-token"),
   )
-  await client.workspace.connection.reconnect()
+  await client.workspace.connection.refreshConnection()
   await waitUntil(() => client.session.getState().hasExpired)
 
   await client.signIn(members.surveyor)

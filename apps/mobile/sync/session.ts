@@ -109,7 +109,7 @@ export async function openSession(
     async refreshUser() {
       const { user } = await runWithTimeout(services.auth.refreshUser, requestTimeoutMs)
       await replaceUser(user.id, user)
-      await store.getState().workspace?.connection.reconnect()
+      await store.getState().workspace?.connection.refreshConnection()
     },
 
     leaveOrganization: () =>

@@ -229,7 +229,7 @@ test("shows 4 of 20 to author and reviewer when the link drops, and then sends e
   expect(getSummary(reviewer)).toMatchObject({ status: "onOtherDevice", fileCount: 20 })
 
   maxSentCount = Infinity
-  await client.workspace.connection.reconnect()
+  await client.workspace.connection.refreshConnection()
   await waitUntil(() => getSummary(reviewer).uploadedCount === 20)
 
   expect(sentKeys).toHaveLength(20)

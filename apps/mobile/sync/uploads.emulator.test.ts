@@ -12,7 +12,7 @@ test("a failed upload is sent by a retry", async () => {
   await queueRecord(client.workspace, projectId, 1)
   await waitUntil(() => listQueueItems(client.workspace)[0].state.status === "retrying")
 
-  await client.workspace.connection.reconnect()
+  await client.workspace.connection.refreshConnection()
   await client.waitUntilSynced()
 
   expect(await listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])

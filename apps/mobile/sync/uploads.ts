@@ -2,7 +2,7 @@ import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { sortBy } from "es-toolkit"
 import type { MediaStore } from "@/services/media-store"
-import { getMediaPath, getPreviewPath } from "@/stores/local-paths"
+import { getOriginalPath, getPreviewPath } from "@/stores/local-paths"
 import type { Upload } from "@/stores/upload-store"
 import type { Connection } from "./connection"
 import { sendDirectWrites } from "./send-mutation"
@@ -56,7 +56,7 @@ export function startUploads(
     onProgress: (fraction: number) => void,
   ): Promise<void> {
     const { kind, mimeType, sizeBytes, storageKey } = upload
-    const path = getMediaPath(upload.projectId, storageKey)
+    const path = getOriginalPath(upload.projectId, storageKey)
     if ((await files.getSizeBytes(path)) !== sizeBytes) {
       throw new UserFacingError(`${upload.fileName} is missing or damaged on this phone.`)
     }

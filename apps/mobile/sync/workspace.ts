@@ -47,7 +47,8 @@ function watchOrganization(context: SyncContext, connection: Connection, pull: P
     const current = state.scopes[ORG_SCOPE]
     const previous = previousState.scopes[ORG_SCOPE]
     if (!current || !previous) return
-    if (previous.orgs?.has(orgId) && current.orgs !== previous.orgs) void connection.reconnect()
+    if (previous.orgs?.has(orgId) && current.orgs !== previous.orgs)
+      void connection.refreshConnection()
     if (current.projects !== previous.projects) void clearDeletedProjects()
   })
   void clearDeletedProjects()

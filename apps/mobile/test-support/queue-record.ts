@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { range } from "es-toolkit"
-import { getMediaPath, getPreviewPath } from "@/stores/local-paths"
+import { getOriginalPath, getPreviewPath } from "@/stores/local-paths"
 import type { Workspace } from "@/sync/workspace"
 import { buildSurveyRecord } from "../../../dev/seed/survey-record"
 
@@ -19,7 +19,7 @@ export async function queueRecord(
 
   for (const mediaId of mediaIds) {
     const storageKey = `${orgId}/${projectId}/${mediaId}.jpg`
-    await files.writeFile(getMediaPath(projectId, storageKey), "original")
+    await files.writeFile(getOriginalPath(projectId, storageKey), "original")
     await files.writeFile(getPreviewPath(projectId, mediaId), "preview")
     writes.push(
       buildCreate("media", mediaId, {

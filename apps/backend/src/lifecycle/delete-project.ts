@@ -38,7 +38,7 @@ async function writeTombstone(actor: User, scope: Scope, typedName: string): Pro
   })
 }
 
-export function createDeleteProject(dependencies: PurgeDependencies): Callable {
+export function defineDeleteProject(dependencies: PurgeDependencies): Callable {
   return defineCallable(
     schema,
     async ({ projectId, typedName }, request) => {

@@ -4,7 +4,7 @@ import type { Scope } from "../core/documents"
 import { getPendingPurges, type PurgeDependencies, purgeProject } from "./purge-project"
 
 /** Completes interrupted deletions, which the owner cannot repeat once the project is off the list. */
-export function createFinishProjectDeletions(dependencies: PurgeDependencies): ScheduleFunction {
+export function defineFinishProjectDeletions(dependencies: PurgeDependencies): ScheduleFunction {
   return onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 540 }, async () => {
     const { docs } = await getPendingPurges().get()
     for (const pendingPurge of docs) {

@@ -7,8 +7,8 @@ import { defineTransitionFunction } from "../core/transition-function"
 import type { BackendDependencies } from "../dependencies"
 import { saveChecklistTotals } from "../summaries/count-checklist-progress"
 import { advancePhase } from "./advance-phase"
-import { createDeleteProject } from "./delete-project"
-import { createFinishProjectDeletions } from "./finish-project-deletions"
+import { defineDeleteProject } from "./delete-project"
+import { defineFinishProjectDeletions } from "./finish-project-deletions"
 import { revertPhase } from "./revert-phase"
 import { seedChecklist } from "./seed-checklist"
 
@@ -22,7 +22,7 @@ export function createLifecycleFunctions(dependencies: BackendDependencies): obj
     removeChecklistItem: defineTransitionFunction(removeChecklistItem),
     advancePhase,
     revertPhase,
-    deleteProject: createDeleteProject(dependencies),
-    finishProjectDeletions: createFinishProjectDeletions(dependencies),
+    deleteProject: defineDeleteProject(dependencies),
+    finishProjectDeletions: defineFinishProjectDeletions(dependencies),
   }
 }

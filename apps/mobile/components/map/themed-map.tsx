@@ -26,8 +26,8 @@ import { useThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay, MapPress, MapRendererHandle } from "@/services/map-services"
 import { createGridOverlay } from "./overlays/grid-overlay"
 import { ScaleBar } from "./scale-bar"
+import { type MarkerContent, useMapMarkers } from "./use-map-markers"
 import { useMapStyle } from "./use-map-style"
-import { type MarkerContent, useMarkers } from "./use-markers"
 
 const DEFAULT_PADDING: MapPadding = { top: 24, bottom: 24, horizontal: 24 }
 const MAX_INITIAL_ZOOM = 15
@@ -85,7 +85,7 @@ function MeasuredMap({
   )
   const [cameraStore] = useState(() => createStore(() => idleCamera))
   const viewport = useMemo(() => ({ ...idleCamera, ...size }), [idleCamera, size])
-  const markers = useMarkers(markerContent, viewport)
+  const markers = useMapMarkers(markerContent, viewport)
   const gridOverlay = useMemo(
     () => style.isFallback && createGridOverlay(viewport, colors),
     [style.isFallback, viewport, colors],

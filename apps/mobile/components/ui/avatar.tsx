@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { cn } from "@/lib/cn"
 import { Text } from "./text"
 
-function getInitials(name: string): string {
+function formatInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2)
   return words.map((word) => Array.from(word)[0]?.toUpperCase()).join("")
 }
@@ -18,7 +18,7 @@ export function Avatar({ name, isLarge = false }: { name: string; isLarge?: bool
       )}
     >
       <Text allowFontScaling={false} variant={isLarge ? "title" : "label"}>
-        {getInitials(name)}
+        {formatInitials(name)}
       </Text>
     </View>
   )

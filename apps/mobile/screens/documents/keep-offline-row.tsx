@@ -7,7 +7,7 @@ import { IconTile } from "@/components/ui/icon"
 import { SwitchRow } from "@/components/ui/toggle-rows"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { getMediaPath } from "@/stores/local-paths"
+import { getOriginalPath } from "@/stores/local-paths"
 
 /** `version` is the document's default version. */
 export function KeepOfflineRow({ version }: { version: DocumentVersion }): ReactNode {
@@ -20,7 +20,7 @@ export function KeepOfflineRow({ version }: { version: DocumentVersion }): React
   const isDownloading = useStore(runner, (state) => state.progress.has(mediaId))
   const hasFailed = useStore(runner, (state) => state.failures.has(mediaId))
   const [localSizeBytes, setLocalSizeBytes] = useState<number | null>(null)
-  const path = getMediaPath(projectId, version.storageKey)
+  const path = getOriginalPath(projectId, version.storageKey)
 
   useEffect(() => {
     const readSize = (): void => void files.getSizeBytes(path).then(setLocalSizeBytes, noop)

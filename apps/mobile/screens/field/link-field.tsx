@@ -11,7 +11,7 @@ import { CheckRow } from "@/components/ui/toggle-rows"
 import { formatCount } from "@/lib/format-number"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
 
-const MAX_VISIBLE_OPTIONS = 30
+const MAX_VISIBLE_OPTION_COUNT = 30
 
 interface LinkOption {
   id: string
@@ -32,7 +32,7 @@ function OptionList({ noun, options, value, onChange }: OptionListProps): ReactN
   const matches = options.filter(({ title, subtitle }) =>
     matchesQuery(normalizeSearchText(`${title} ${subtitle}`)),
   )
-  const hiddenCount = matches.length - MAX_VISIBLE_OPTIONS
+  const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT
 
   return (
     <>
@@ -42,7 +42,7 @@ function OptionList({ noun, options, value, onChange }: OptionListProps): ReactN
         onChangeText={setQuery}
         className="mx-4 mb-2"
       />
-      {matches.slice(0, MAX_VISIBLE_OPTIONS).map(({ id, title, subtitle }) => (
+      {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map(({ id, title, subtitle }) => (
         <CheckRow
           key={id}
           role="radio"

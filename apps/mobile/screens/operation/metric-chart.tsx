@@ -42,7 +42,7 @@ export function MetricChart({
 }: MetricChartProps): ReactNode {
   const unitSystem = useUnitSystem()
   const { connection } = useWorkspace()
-  const retry = useAction(() => connection.reconnect().then(readings.reload))
+  const retry = useAction(() => connection.refreshConnection().then(readings.reload))
 
   if (readings.status === "loading") {
     return (

@@ -46,7 +46,7 @@ const APPEARANCES: Record<
 export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
   const workspace = useWorkspace()
   const originText = useOriginText(item.projectId, item.editedAt)
-  const retry = useAction(workspace.connection.reconnect)
+  const retry = useAction(workspace.connection.refreshConnection)
   const discard = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: "Discard this work?",

@@ -27,7 +27,7 @@ export function SyncQueueScreen(): ReactNode {
   const { items, notices, orphanedDrafts, unreadablePaths } = useSyncQueue()
   const isOffline = useIsOffline()
   const syncNow = useAction(async () => {
-    await connection.reconnect()
+    await connection.refreshConnection()
     const { status, isRemoved } = connection.getState()
     if (status === "offline" && !isRemoved)
       showErrorToast("Still no connection. Your work is safe on this phone.")

@@ -69,7 +69,7 @@ async function drainQueue({ workspace }: ModelPhone) {
           label !== "forbidden" || !["refused", "blocked"].includes(state.status),
       )
       const isIdle = items.every(({ state }) => state.status !== "sending")
-      if (items.length > 0 && isIdle) await workspace.connection.reconnect()
+      if (items.length > 0 && isIdle) await workspace.connection.refreshConnection()
       return items
     }, POLL_OPTIONS)
     .toEqual([])

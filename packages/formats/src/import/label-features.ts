@@ -29,7 +29,7 @@ export async function labelFeatures(
   const groupsByKey = new Map<string, LabelledFeatures>()
   const lastNumbersByKey = new Map<string, number>()
 
-  function getFreeLabel(label: string): string {
+  function getUnusedLabel(label: string): string {
     const key = getMatchKey(label)
     let number = lastNumbersByKey.get(key) ?? 2
     while (groupsByKey.has(`${key} (${number})`)) number++
@@ -48,7 +48,7 @@ export async function labelFeatures(
       return
     }
     const group: LabelledFeatures = {
-      label: earlierGroup ? getFreeLabel(label) : label,
+      label: earlierGroup ? getUnusedLabel(label) : label,
       features: [feature],
     }
     groups.push(group)

@@ -35,9 +35,9 @@ import {
 } from "./import-plan"
 
 /** The grid distance scores 0 from here on. */
-const POWER_LINE_REACH_M = 30_000
+const POWER_LINE_MARGIN_M = 30_000
 /** Beyond any setback. */
-const SETBACK_REACH_M = 10_000
+const SETBACK_MARGIN_M = 10_000
 
 /** A piece with this many vertices fits one document at full precision. */
 const MAX_PIECE_VERTEX_COUNT = 15_000
@@ -65,7 +65,7 @@ export async function planConstraints(
       getMatchKey(layer.name) === getMatchKey(layerName),
   )
   const otherOwnerId = replacedLayers.find((layer) => layer.createdBy !== context.userId)?.createdBy
-  const reachM = kind === "powerLines" ? POWER_LINE_REACH_M : SETBACK_REACH_M
+  const reachM = kind === "powerLines" ? POWER_LINE_MARGIN_M : SETBACK_MARGIN_M
   const reachBox = expandBoundingBox(getBoundingBox(boundary), reachM)
 
   const features: PlannedFeature[] = []

@@ -11,7 +11,7 @@ import {
   INDEX_FILE_NAME,
   type RegionDataset,
 } from "../regions/dataset"
-import { nameFileInErrors } from "./file-errors"
+import { addPathToErrors } from "./file-errors"
 import type { RegionManifest } from "./manifest"
 import { readCoverage, readVectorFile } from "./vector-file"
 import { writeRasterTiles } from "./write-raster-tiles"
@@ -76,7 +76,7 @@ async function writeLayers(
   ): Promise<Result> {
     const directory = path.join(outputDirectory, directoryName)
     await mkdir(directory)
-    return nameFileInErrors(
+    return addPathToErrors(
       filePath,
       writeFiles(directory, (fraction) => listener.onProgress?.(filePath, fraction)),
     )
@@ -84,7 +84,7 @@ async function writeLayers(
 
   for (const [layerIndex, { kind, source, filePath, coveragePath }] of vectorSources.entries()) {
     const directoryName = `${kebabCase(kind)}-${layerIndex}`
-    const coverage = await nameFileInErrors(coveragePath, readCoverageOnce(coveragePath))
+    const coverage = await addPathToErrors(coveragePath, readCoverageOnce(coveragePath))
     const partitionBoxes = await writeLayer(
       filePath,
       directoryName,

@@ -1,5 +1,5 @@
 /** Prefixes the message of a rejection with the path of the file that caused it. */
-export function nameFileInErrors<Result>(
+export function addPathToErrors<Result>(
   filePath: string,
   operation: Promise<Result>,
 ): Promise<Result> {

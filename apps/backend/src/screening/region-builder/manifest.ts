@@ -7,7 +7,7 @@ import { RASTER_KINDS, type RasterKind } from "@acrewatt/domain/screening/constr
 import { decodeText } from "@acrewatt/formats/decode-text"
 import Joi from "joi"
 import { DATASET_FORMAT_VERSION } from "../regions/dataset"
-import { nameFileInErrors } from "./file-errors"
+import { addPathToErrors } from "./file-errors"
 import { normalizeUnit, UNIT_FACTORS } from "./raster-units"
 
 interface ManifestFileLayer {
@@ -70,7 +70,7 @@ export interface RegionManifest {
 
 export async function readManifest(manifestPath: string): Promise<RegionManifest> {
   const text = decodeText(await readFile(manifestPath))
-  const file = await nameFileInErrors(manifestPath, parseManifestFile(text))
+  const file = await addPathToErrors(manifestPath, parseManifestFile(text))
   const hash = createHash("sha256").update(`${DATASET_FORMAT_VERSION} ${text}`)
 
   async function resolveFile(

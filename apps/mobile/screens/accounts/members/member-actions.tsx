@@ -49,7 +49,7 @@ export function MemberActions({ member }: { member: User }): ReactNode {
   const [openSheet, setOpenSheet] = useState<"handover" | "removal" | null>(null)
   const [projectId, setProjectId] = useState<string | null>(null)
 
-  async function handOverWork(successor: User): Promise<void> {
+  async function reassignWork(successor: User): Promise<void> {
     const { changeCount } = await functions.call<{ changeCount: number }>("reassignDocuments", {
       userId: member.id,
       successorId: successor.id,
@@ -99,7 +99,7 @@ export function MemberActions({ member }: { member: User }): ReactNode {
           title={`Hand over the work of ${member.displayName}`}
           message={HANDOVER_NOTE}
           confirmLabel="Hand over"
-          onConfirm={handOverWork}
+          onConfirm={reassignWork}
         >
           <ProjectChoice projectId={projectId} onChange={setProjectId} />
         </MemberChoiceSheet>

@@ -36,7 +36,7 @@ export function SignInScreen({
     form.handleSubmit(({ email, password }) => auth.signInWithPassword(email, password)),
   )
 
-  function continueOnScreen(screen: "SignUp" | "ResetPassword" | "CodeSignIn"): void {
+  function navigateWithEmail(screen: "SignUp" | "ResetPassword" | "CodeSignIn"): void {
     navigation.navigate(screen, { email: form.getValues("email") })
   }
 
@@ -73,18 +73,18 @@ export function SignInScreen({
               label="Forgot password?"
               variant="ghost"
               size="small"
-              onPress={() => continueOnScreen("ResetPassword")}
+              onPress={() => navigateWithEmail("ResetPassword")}
               className="px-2"
             />
             <Button
               label="Create an account"
               variant="ghost"
               size="small"
-              onPress={() => continueOnScreen("SignUp")}
+              onPress={() => navigateWithEmail("SignUp")}
               className="px-2"
             />
           </View>
-          <OtherSignInMethods onChooseCode={() => continueOnScreen("CodeSignIn")} />
+          <OtherSignInMethods onChooseCode={() => navigateWithEmail("CodeSignIn")} />
         </View>
       </ScreenScrollView>
     </Screen>

@@ -50,7 +50,7 @@ export function usePurchase(billing: Billing): Purchase {
     })
     setIsAwaitingConfirmation(false)
     // Pulls the new plan at once, even if the listener is waiting to retry.
-    await connection.reconnect()
+    await connection.refreshConnection()
     if (planStatus !== "active") return setNotice(NOTICES.ended)
     playSuccessHaptic()
     showToast("Your subscription is active")

@@ -1,7 +1,7 @@
 import type { FeatureProperties } from "@acrewatt/formats/features/feature-layer"
 import { attemptAsync } from "es-toolkit"
 import { getErrorMessage } from "@/lib/error-message"
-import { getMediaPath } from "@/stores/local-paths"
+import { getOriginalPath } from "@/stores/local-paths"
 import { downloadOriginal } from "@/sync/original-files"
 import {
   type ArchiveStep,
@@ -27,7 +27,7 @@ export function createMediaStep(context: ExportContext, onMissing: () => void): 
         await createFileStep(
           path,
           workspace.files,
-          getMediaPath(projectId, media.storageKey),
+          getOriginalPath(projectId, media.storageKey),
         )(zip, onProgress)
       rows.push({
         "File name": media.fileName,

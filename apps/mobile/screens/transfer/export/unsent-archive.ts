@@ -2,7 +2,7 @@ import type { Attachment } from "@acrewatt/domain/media/media-item"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { uniq, uniqBy } from "es-toolkit"
 import { toSafeFileName } from "@/services/file-sharing"
-import { getMediaPath } from "@/stores/local-paths"
+import { getOriginalPath } from "@/stores/local-paths"
 import { listInQueueOrder } from "@/stores/mutation-store"
 import { listCreatedMediaIds } from "@/sync/local-media"
 import type { Workspace } from "@/sync/workspace"
@@ -71,7 +71,7 @@ function createProjectSteps(context: ExportContext, projectIndex: number): Archi
       createFileStep(
         directory + getAttachmentPath(file),
         workspace.files,
-        getMediaPath(projectId, file.storageKey),
+        getOriginalPath(projectId, file.storageKey),
       ),
     ),
   ]

@@ -17,7 +17,7 @@ export interface MarkerContent {
 /** Pins this far outside the view, in points, are already there when a pan reveals them. */
 const PIN_MARGIN = 120
 
-export function useMarkers(
+export function useMapMarkers(
   { labels, pins, onPinsPress }: MarkerContent,
   viewport: MapViewport,
 ): MapMarker[] {
