@@ -104,7 +104,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
 
   const save = useAction(() => handleSubmit(saveAsset)())
 
-  function placePin(point: GeoPoint): void {
+  function setAssetLocation(point: GeoPoint): void {
     setLocation(point)
     setIsPlacingPin(false)
   }
@@ -116,7 +116,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
         boundary={project.boundary}
         initialPoint={location}
         overlays={[assetOverlay]}
-        onConfirm={placePin}
+        onConfirm={setAssetLocation}
         onCancel={() => setIsPlacingPin(false)}
       />
     )

@@ -11,13 +11,13 @@ import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import { getShortfallRatio } from "@acrewatt/domain/operation/underperformance"
 import { pick, sortBy } from "es-toolkit"
 
-export const WORST_FIRST: readonly AssetHealth[] = ["fault", "offline", "watch", "ok"]
+export const HEALTH_STATES_BY_SEVERITY: readonly AssetHealth[] = ["fault", "offline", "watch", "ok"]
 
 export type AssetFilter = "all" | AssetHealth | "low_output" | "flight_due" | AssetType
 
 export const ASSET_FILTER_LABELS: Record<AssetFilter, string> = {
   all: "All",
-  ...pick(ASSET_HEALTH_LABELS, WORST_FIRST),
+  ...pick(ASSET_HEALTH_LABELS, HEALTH_STATES_BY_SEVERITY),
   low_output: "Low output",
   flight_due: "Flight due",
   turbine: "Turbines",
@@ -35,7 +35,7 @@ export interface AssetListItem {
 }
 
 /** Returns the assets by health, then by shortfall, then by label. */
-export function listWorstFirst(
+export function listAssetsBySeverity(
   assets: readonly Asset[],
   fleetOutput: FleetOutput | null,
   dueAssetIds: ReadonlySet<string>,
@@ -51,7 +51,7 @@ export function listWorstFirst(
     }
   })
   return sortBy(items, [
-    ({ asset }) => WORST_FIRST.indexOf(asset.health),
+    ({ asset }) => HEALTH_STATES_BY_SEVERITY.indexOf(asset.health),
     ({ shortfallRatio }) => -(shortfallRatio ?? 0),
     "sortKey",
   ])

@@ -31,7 +31,7 @@ import { AddAssetSheet } from "./add-asset-sheet"
 import {
   ASSET_FILTER_LABELS,
   type AssetFilter,
-  listWorstFirst,
+  listAssetsBySeverity,
   matchesFilter,
 } from "./asset-list-items"
 import { HealthSummary } from "./health-summary"
@@ -139,7 +139,7 @@ function AssetList({ project, initialFilter }: AssetListProps): ReactNode {
   const fleetOutput = useFleetOutput(project)
   const dueAssetIds = useDueAssetIds(project)
   const items = useMemo(
-    () => listWorstFirst(assets, fleetOutput, dueAssetIds),
+    () => listAssetsBySeverity(assets, fleetOutput, dueAssetIds),
     [assets, fleetOutput, dueAssetIds],
   )
   const [query, setQuery] = useState("")

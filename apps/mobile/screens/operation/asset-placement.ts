@@ -9,20 +9,20 @@ const MAX_IMAGE_DISTANCE_M = 250
 /** No two turbines stand this close, so a nearer one is the same turbine. */
 const SAME_TURBINE_DISTANCE_M = 100
 
-type PlacedAsset = Pick<Asset, "id" | "label" | "type" | "location">
+type LocatedAsset = Pick<Asset, "id" | "label" | "type" | "location">
 
 function findNearestAsset(
-  assets: readonly PlacedAsset[],
+  assets: readonly LocatedAsset[],
   point: GeoPoint,
   maxDistanceM: number,
-): PlacedAsset | undefined {
+): LocatedAsset | undefined {
   const nearest = minBy(assets, ({ location }) => getDistanceM(point, location))
   return nearest && getDistanceM(point, nearest.location) <= maxDistanceM ? nearest : undefined
 }
 
 /** Returns the id of the asset that an image taken at `point` most likely shows. */
 export function suggestImageAssetId(
-  assets: readonly PlacedAsset[],
+  assets: readonly LocatedAsset[],
   point: GeoPoint | null,
 ): string | null {
   return (point && findNearestAsset(assets, point, MAX_IMAGE_DISTANCE_M)?.id) ?? null
@@ -31,7 +31,7 @@ export function suggestImageAssetId(
 /** Labels the `positions` that have no turbine yet, continuing from the highest T number in use. */
 export function planNewTurbines(
   positions: GeoPoint[],
-  assets: readonly PlacedAsset[],
+  assets: readonly LocatedAsset[],
 ): Pick<Asset, "label" | "location">[] {
   const turbines = assets.filter(({ type }) => type === "turbine")
   const lastNumber = Math.max(

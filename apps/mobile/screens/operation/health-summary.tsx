@@ -11,7 +11,7 @@ import { formatDate } from "@/lib/format-date"
 import { formatNumber } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import { getEnergyQuantity } from "@/lib/units"
-import { type AssetListItem, matchesFilter, WORST_FIRST } from "./asset-list-items"
+import { type AssetListItem, matchesFilter, HEALTH_STATES_BY_SEVERITY } from "./asset-list-items"
 
 interface HealthSummaryProps {
   items: AssetListItem[]
@@ -23,7 +23,7 @@ export function HealthSummary({ items, fleetOutput }: HealthSummaryProps): React
   const attentionCount = items.filter(
     ({ asset, shortfallRatio }) => asset.health !== "ok" || shortfallRatio !== null,
   ).length
-  const segments = WORST_FIRST.map((health) => ({
+  const segments = HEALTH_STATES_BY_SEVERITY.map((health) => ({
     health,
     value: items.filter((item) => matchesFilter(item, health)).length,
     tone: ASSET_HEALTH_TONES[health],

@@ -19,7 +19,7 @@ import { readPreviews } from "./read-previews"
 /** Android's WebView loads the page as a base64 data URL of at most 20 MiB. */
 const MAX_HTML_LENGTH = 14_000_000
 /** Leaves room for the kind and the date in a file name. */
-const MAX_PROJECT_NAME_LENGTH = 32
+const MAX_FILE_PREFIX_LENGTH = 32
 
 export interface ReportOptions extends PunchListFilter {
   /** Applies to the status report. */
@@ -91,7 +91,7 @@ export async function buildReport(
     throw new UserFacingError("This report is too large for a PDF. Export the project instead.")
   }
 
-  const projectName = Array.from(project.name).slice(0, MAX_PROJECT_NAME_LENGTH).join("").trim()
+  const projectName = Array.from(project.name).slice(0, MAX_FILE_PREFIX_LENGTH).join("").trim()
   return {
     html,
     paper: data.unitSystem === "us" ? "letter" : "a4",

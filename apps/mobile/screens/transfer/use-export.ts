@@ -25,7 +25,7 @@ import { type ArchiveOptions, createProjectArchive } from "./export/project-arch
 import { createUnsentArchive } from "./export/unsent-archive"
 
 /** Leaves room for the subject and the date in a file name. */
-const MAX_PROJECT_NAME_LENGTH = 34
+const MAX_FILE_PREFIX_LENGTH = 34
 
 interface Exporter {
   task: ProgressTask
@@ -42,7 +42,7 @@ export function useExport(): Exporter {
   const context = { workspace, getColor: (tone: Tone) => getToneColor(colors, tone) }
 
   function getBaseName(project: Project, content: string): string {
-    const projectName = Array.from(project.name).slice(0, MAX_PROJECT_NAME_LENGTH).join("")
+    const projectName = Array.from(project.name).slice(0, MAX_FILE_PREFIX_LENGTH).join("")
     return `${projectName} ${content} ${toCalendarDate(workspace.clock.getTimeMs(), project.timeZone)}`
   }
 

@@ -21,7 +21,7 @@ export interface Screening {
 }
 
 /** Marks `text` as an upper bound where constraint data does not cover the site. */
-export function qualifyYield(assessment: SiteAssessment, text: string): string {
+export function addUpperBoundPrefix(assessment: SiteAssessment, text: string): string {
   return listDataGaps(assessment).length > 0 && assessment.capacityMw > 0 ? `Up to ${text}` : text
 }
 
@@ -67,12 +67,12 @@ export function renderSiteTable(assessments: SiteAssessment[], unitSystem: UnitS
       title: "Buildable",
       widthPct: 15,
       isNumeric: true,
-      renderCell: (row) => qualifyYield(row, formatArea(row.buildableHa, unitSystem)),
+      renderCell: (row) => addUpperBoundPrefix(row, formatArea(row.buildableHa, unitSystem)),
     },
     {
       title: "Estimated capacity",
       isNumeric: true,
-      renderCell: (row) => qualifyYield(row, formatCapacity(row.capacityMw)),
+      renderCell: (row) => addUpperBoundPrefix(row, formatCapacity(row.capacityMw)),
     },
   ])
 }

@@ -25,7 +25,7 @@ import type { ReportData } from "./report-data"
 import {
   createSiteLayer,
   listSiteMarkers,
-  qualifyYield,
+  addUpperBoundPrefix,
   renderScore,
   renderSiteStatus,
   renderSiteTable,
@@ -100,7 +100,7 @@ function renderLayout(
   const estimate = `${formatCapacity(capacityMw)} on ${formatArea(buildableArea.areaHa, unitSystem)}${turbines}`
   return html`<div class="split">
     <span class="fixed secondary">${GENERATION_LABELS[type]} estimate</span>
-    <b class="numeric">${qualifyYield(assessment, estimate)}</b>
+    <b class="numeric">${addUpperBoundPrefix(assessment, estimate)}</b>
   </div>`
 }
 
