@@ -5,7 +5,7 @@ import { seedProject } from "../../dev/seed/seed-project"
 import { FormPage } from "../support/form-page"
 import { expect, test } from "../support/screenshot-fixtures"
 
-async function fileVisit(form: FormPage, projectId: string, parcelId: string) {
+async function submitVisit(form: FormPage, projectId: string, parcelId: string) {
   const query = `templateId=landowner-visit&parcelId=${parcelId}&latitude=41.2&longitude=-98.3`
   await form.app.openPath(`/projects/${projectId}/form?${query}`)
   await expect(form.app.getButton(/^Parcel 14-/)).toBeVisible()
@@ -58,8 +58,8 @@ test("refusals and notices", async ({ app, organization, captureScreen }) => {
   await expect(app.getButton(/^Issue report/)).toBeVisible()
 
   await app.goOffline()
-  await fileVisit(form, scope.projectId, reassignedId)
-  await fileVisit(form, scope.projectId, deletedId)
+  await submitVisit(form, scope.projectId, reassignedId)
+  await submitVisit(form, scope.projectId, deletedId)
   await seedDocuments(scope, [
     buildUpdate("parcels", reassignedId, { assigneeId: admin.id }),
     buildDelete("parcels", deletedId),

@@ -51,7 +51,7 @@ async function saveDraft(
   return { draft, submit: () => submitDraft(client.workspace, draft, template) }
 }
 
-async function fileRecord(client, projectId, templateId, fields) {
+async function submitRecord(client, projectId, templateId, fields) {
   const { draft, submit } = await saveDraft(client, projectId, templateId, fields)
   await submit()
   await client.waitUntilSynced()
@@ -68,8 +68,8 @@ test("raises one issue from an issue report and its correction", async () => {
   const { client, projectId, listServerDocuments } = await startProjectClient("contractor")
   const answers = { title: "Loose bolt", priority: "High" }
 
-  const recordId = await fileRecord(client, projectId, "issue-report", { answers })
-  await fileRecord(client, projectId, "issue-report", { answers, correctsRecordId: recordId })
+  const recordId = await submitRecord(client, projectId, "issue-report", { answers })
+  await submitRecord(client, projectId, "issue-report", { answers, correctsRecordId: recordId })
 
   expect(await listServerDocuments("issues")).toMatchObject([
     { title: "Loose bolt", priority: "high", recordId },
@@ -81,7 +81,7 @@ test("files a lease form on a colleague's parcel without changing the parcel", a
     await startProjectClient("landman")
   const parcelId = await addParcel(client, scope, members.admin.id)
 
-  await fileRecord(client, projectId, "lease", { parcelId, answers: { leaseStatus: "Signed" } })
+  await submitRecord(client, projectId, "lease", { parcelId, answers: { leaseStatus: "Signed" } })
 
   expect(await listServerDocuments("records")).toHaveLength(1)
   expect(await listServerDocuments("parcels")).toMatchObject([{ leaseStatus: "unknown" }])
@@ -92,10 +92,10 @@ test("does not revert a signed lease when an earlier form is corrected", async (
     await startProjectClient("landman")
   const parcelId = await addParcel(client, scope, members.landman.id)
   const earlierForm = { parcelId, answers: { leaseStatus: "Negotiating" } }
-  const correctsRecordId = await fileRecord(client, projectId, "lease", earlierForm)
-  await fileRecord(client, projectId, "lease", { parcelId, answers: { leaseStatus: "Signed" } })
+  const correctsRecordId = await submitRecord(client, projectId, "lease", earlierForm)
+  await submitRecord(client, projectId, "lease", { parcelId, answers: { leaseStatus: "Signed" } })
 
-  await fileRecord(client, projectId, "lease", { ...earlierForm, correctsRecordId })
+  await submitRecord(client, projectId, "lease", { ...earlierForm, correctsRecordId })
 
   expect(await listServerDocuments("parcels")).toMatchObject([{ leaseStatus: "signed" }])
 })
@@ -105,12 +105,12 @@ test("sets the lease status of the parcel that a correction names instead", asyn
   const wrongParcelId = await addParcel(client, scope, members.landman.id)
   const parcelId = await addParcel(client, scope, members.landman.id)
   const answers = { leaseStatus: "Signed" }
-  const correctsRecordId = await fileRecord(client, projectId, "lease", {
+  const correctsRecordId = await submitRecord(client, projectId, "lease", {
     parcelId: wrongParcelId,
     answers,
   })
 
-  await fileRecord(client, projectId, "lease", { parcelId, answers, correctsRecordId })
+  await submitRecord(client, projectId, "lease", { parcelId, answers, correctsRecordId })
 
   const parcel = client.workspace.view.getDocument(projectId, "parcels", parcelId)
   expect(parcel.leaseStatus).toBe("signed")
@@ -186,7 +186,7 @@ test.each([1, 2, 3, 4])(
   },
 )
 
-test("queues nothing again for a draft that outlived the upload of its record", async () => {
+test("queues nothing again for a draft that remains after the upload of its record", async () => {
   const { client, projectId } = await startProjectClient("surveyor")
   const { draft, submit } = await saveDraft(client, projectId, "site-survey", { photoCount: 1 })
   await submit()
@@ -240,7 +240,7 @@ test("marks an original as on this phone only in a build without a MediaStore", 
     overrideServices: () => ({ mediaStore: null }),
   })
 
-  await fileRecord(client, projectId, "site-survey", { photoCount: 1 })
+  await submitRecord(client, projectId, "site-survey", { photoCount: 1 })
 
   const mediaItems = client.workspace.view.listDocuments(projectId, "media")
   expect(getUploadSummary(client.workspace, mediaItems).status).toBe("localOnly")

@@ -88,7 +88,7 @@ test("refuses the surveyor who filed the record", async () => {
 })
 
 test("refuses an admin of another organisation", async () => {
-  const outsider = (await seedOrganization()).members.admin
+  const otherOrgMember = (await seedOrganization()).members.admin
 
-  await expect(reviewAs(outsider)).rejects.toMatchObject({ code: "not-found" })
+  await expect(reviewAs(otherOrgMember)).rejects.toMatchObject({ code: "not-found" })
 })

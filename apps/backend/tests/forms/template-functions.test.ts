@@ -11,11 +11,11 @@ const DEPTH = { key: "depth", label: "Depth", type: "number", required: true }
 const CONTENT = { name: "Pile log", discipline: "civil", purpose: "general", fields: [DEPTH] }
 
 let members
-let outsider
+let otherOrgMember
 
 beforeAll(async () => {
   members = (await seedOrganization()).members
-  outsider = (await seedOrganization()).members.admin
+  otherOrgMember = (await seedOrganization()).members.admin
 })
 
 function buildRequest(overrides) {
@@ -115,7 +115,7 @@ describe("publishTemplate", () => {
 
     await callFunction(
       publishTemplate,
-      outsider,
+      otherOrgMember,
       buildRequest({ templateId, content: { ...CONTENT, name: "Piles" } }),
     )
 
@@ -151,7 +151,7 @@ describe("setTemplateArchived", () => {
   })
 
   test("refuses an admin of another organisation", async () => {
-    await expect(archiveAs(outsider)).rejects.toMatchObject({ code: "not-found" })
+    await expect(archiveAs(otherOrgMember)).rejects.toMatchObject({ code: "not-found" })
   })
 
   test("refuses a malformed flag", async () => {

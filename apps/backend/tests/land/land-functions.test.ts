@@ -13,7 +13,7 @@ import { updateLease } from "../../src/land/update-lease"
 import { buildTransitionRequest, callFunction } from "../support/call-function"
 
 let members
-let outsiders
+let otherOrgMembers
 let scope
 let parcelId
 let issueId
@@ -24,7 +24,7 @@ beforeAll(async () => {
     seedOrganization(),
   ])
   members = organization.members
-  outsiders = otherOrganization.members
+  otherOrgMembers = otherOrganization.members
   scope = await seedProject(organization)
   parcelId = await seedParcel(scope, { createdBy: members.admin.id })
   issueId = await seedIssue(scope, { createdBy: members.admin.id })
@@ -83,7 +83,7 @@ describe.each([
   })
 
   test("refuses an admin of another organisation", async () => {
-    await expect(callAs(outsiders.admin, callable, buildInput())).rejects.toMatchObject({
+    await expect(callAs(otherOrgMembers.admin, callable, buildInput())).rejects.toMatchObject({
       code: "not-found",
     })
   })
@@ -113,7 +113,7 @@ test("assigns the remaining parcels when one of them was deleted", async () => {
 test("refuses a landman of another organisation as the assignee", async () => {
   const call = callAs(members.admin, assignParcels, {
     parcelIds: [parcelId],
-    assigneeId: outsiders.landman.id,
+    assigneeId: otherOrgMembers.landman.id,
   })
 
   await expect(call).rejects.toThrow("not a member of this organisation")

@@ -70,7 +70,7 @@ test("refuses a signed-out caller", async () => {
 })
 
 test("refuses a caller who is not a member of the organisation in their token", async () => {
-  await expect(requestConstraints({ ...viewer, id: "outsider" })).rejects.toMatchObject({
+  await expect(requestConstraints({ ...viewer, id: "non-member" })).rejects.toMatchObject({
     code: "permission-denied",
   })
 })

@@ -17,12 +17,12 @@ const { weights } = DEFAULT_SCREENING_SETTINGS
 
 let organization
 let members
-let outsider
+let otherOrgMember
 
 beforeAll(async () => {
   organization = await seedOrganization()
   members = organization.members
-  outsider = (await seedOrganization()).members.owner
+  otherOrgMember = (await seedOrganization()).members.owner
 })
 
 async function createSite({ projectFields = {}, siteFields = {} } = {}) {
@@ -76,7 +76,9 @@ describe.each([
   test("refuses the owner of another organisation", async () => {
     const site = await createSite()
 
-    await expect(site.call(callable, outsider, input)).rejects.toMatchObject({ code: "not-found" })
+    await expect(site.call(callable, otherOrgMember, input)).rejects.toMatchObject({
+      code: "not-found",
+    })
   })
 })
 

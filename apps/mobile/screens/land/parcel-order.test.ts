@@ -54,7 +54,7 @@ test("puts the earliest follow-up first and parcels without one last", () => {
   expect(listNumbers(parcels, "followUp")).toEqual(["C", "B", "A"])
 })
 
-test("puts the parcel that the user stands in first, however far its middle is", () => {
+test("sorts the parcel that contains the user's position first, however far its centre is", () => {
   const parcels = {
     A: { geometry: buildRectangle(-900, 0, -800, 100) },
     B: { geometry: buildRectangle(-100, 0, 0, 100) },

@@ -16,7 +16,7 @@ test("drops the limits and unit of a number that becomes a date", () => {
   expect(toTemplateField({ ...settings, type: "date" })).toStrictEqual({ ...FIELD, type: "date" })
 })
 
-test("reads pasted options without blank lines and stray whitespace", () => {
+test("reads pasted options without blank lines and extra whitespace", () => {
   const settings = {
     ...toFieldSettings({ ...FIELD, type: "choice" }),
     options: " Clay\r\n\r\nSand \n",

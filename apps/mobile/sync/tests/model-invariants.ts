@@ -62,7 +62,7 @@ export async function listDuplicates(world: ModelWorld) {
 }
 
 /** Returns the documents whose value is not that of the last edit, as far as clocks decide that. */
-export async function listWrongWinners(world: ModelWorld) {
+export async function listLastWriteViolations(world: ModelWorld) {
   const comments = await readServerDocuments(world, "comments")
   const parcels = await readServerDocuments(world, "parcels")
   const edits = world.accepted.filter(({ kind }) => kind !== "record" && kind !== "forbidden")
@@ -70,15 +70,15 @@ export async function listWrongWinners(world: ModelWorld) {
   return Object.entries(groupBy(edits, (edit) => edit.documentId)).flatMap(
     ([documentId, documentEdits]) => {
       if (documentEdits.some((edit) => edit.kind === "deleteComment")) return []
-      const winnerId = comments[documentId]?.text ?? parcels[documentId].accessNotes
+      const storedEditId = comments[documentId]?.text ?? parcels[documentId].accessNotes
       const candidates = documentEdits.every((edit) => edit.hasReliableTime)
         ? documentEdits.slice(-1)
         : documentEdits
-      if (candidates.some((edit) => edit.id === winnerId)) return []
+      if (candidates.some((edit) => edit.id === storedEditId)) return []
       return [
         {
           documentId,
-          winnerId,
+          storedEditId,
           edits: documentEdits.map(
             ({ id, phone }) => `${id} on phone ${world.phones.indexOf(phone)}`,
           ),

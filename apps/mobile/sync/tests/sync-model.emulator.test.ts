@@ -8,7 +8,7 @@ import {
   listDivergentDocuments,
   listDuplicates,
   listLostMutations,
-  listWrongWinners,
+  listLastWriteViolations,
 } from "./model-invariants"
 import type { ModelPhone } from "./model-phone"
 import { createModelWorld, type ModelWorld } from "./model-world"
@@ -113,7 +113,7 @@ test.each(range(FIRST_SEED, FIRST_SEED + ROUND_COUNT))(
     totals.faultKinds.push(...world.faultKinds)
     expect.soft(await listLostMutations(world)).toEqual([])
     expect.soft(await listDuplicates(world)).toEqual([])
-    expect.soft(await listWrongWinners(world)).toEqual([])
+    expect.soft(await listLastWriteViolations(world)).toEqual([])
     await expect.poll(() => listDivergentDocuments(world), POLL_OPTIONS).toEqual([])
   },
 )

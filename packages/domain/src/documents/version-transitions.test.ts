@@ -60,7 +60,7 @@ test("approving a version supersedes the one approved before", () => {
   expect(listStatuses()).toEqual(["superseded", "approved"])
 })
 
-test("the later approval stands when an earlier one arrives after it", () => {
+test("keeps the later approval when an earlier one arrives after it", () => {
   const { setStatus, listStatuses } = createDocument(["in_review", "in_review"])
   setStatus("owner", "v2", "approved", 900)
 

@@ -9,7 +9,7 @@ function buildAsset(id, capacityFactors, overrides = {}) {
   return { id, type: "turbine", ratedPowerKw: 1000, capacityFactors, ...overrides }
 }
 
-function findInFleet(...assets) {
+function findUnderperformingAssets(...assets) {
   const dailyEnergyByAssetId = new Map(
     assets.map(({ id, ratedPowerKw, capacityFactors }) => {
       const entries = listDates(DATE_RANGE).flatMap((date, index) =>
@@ -27,18 +27,21 @@ const repeatValue = (value, count = 10) => Array(count).fill(value)
 const PEERS = [buildAsset("a", repeatValue(0.4)), buildAsset("b", repeatValue(0.4))]
 
 test("flags an asset well below its peers, with the figures", () => {
-  expect(findInFleet(...PEERS, buildAsset("low", repeatValue(0.3)))).toEqual({
+  expect(findUnderperformingAssets(...PEERS, buildAsset("low", repeatValue(0.3)))).toEqual({
     low: { energyKwh: 72_000, expectedEnergyKwh: 96_000, dayCount: 10, peerCount: 2 },
   })
 })
 
 test("does not flag an asset slightly below its peers", () => {
-  expect(findInFleet(...PEERS, buildAsset("waked", repeatValue(0.37)))).toEqual({})
+  expect(findUnderperformingAssets(...PEERS, buildAsset("waked", repeatValue(0.37)))).toEqual({})
 })
 
 test("does not flag a smaller machine with the same capacity factor", () => {
   expect(
-    findInFleet(...PEERS, buildAsset("small", repeatValue(0.4), { ratedPowerKw: 500 })),
+    findUnderperformingAssets(
+      ...PEERS,
+      buildAsset("small", repeatValue(0.4), { ratedPowerKw: 500 }),
+    ),
   ).toEqual({})
 })
 
@@ -46,7 +49,7 @@ test("does not flag an asset whose readings are missing on the windy days", () =
   const calmDays = repeatValue(0.1, 5)
   const allDays = [...calmDays, ...repeatValue(0.8, 5)]
 
-  const flagged = findInFleet(
+  const flagged = findUnderperformingAssets(
     buildAsset("a", allDays),
     buildAsset("b", allDays),
     buildAsset("gap", [...calmDays, ...repeatValue(null, 5)]),
@@ -57,10 +60,13 @@ test("does not flag an asset whose readings are missing on the windy days", () =
 
 test("does not compare an inverter block with turbines", () => {
   expect(
-    findInFleet(...PEERS, buildAsset("solar", repeatValue(0.2), { type: "inverter_block" })),
+    findUnderperformingAssets(
+      ...PEERS,
+      buildAsset("solar", repeatValue(0.2), { type: "inverter_block" }),
+    ),
   ).toEqual({})
 })
 
 test("does not flag an asset that has only one peer", () => {
-  expect(findInFleet(PEERS[0], buildAsset("low", repeatValue(0.1)))).toEqual({})
+  expect(findUnderperformingAssets(PEERS[0], buildAsset("low", repeatValue(0.1)))).toEqual({})
 })

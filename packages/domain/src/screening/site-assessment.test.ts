@@ -46,7 +46,7 @@ test("prefers a value entered by hand", () => {
   ).toBe(8.2)
 })
 
-test("states how many metrics a score rests on", () => {
+test("states the metric count of a score", () => {
   expect(describeMetricCount(buildAssessment({ metrics: { slopePct: 1 } }))).toBe("1 of 5 metrics")
 })
 

@@ -16,7 +16,7 @@ async function readPlacemark(content) {
   return layer.features[0]
 }
 
-test("reads a KMZ with nested folders, altitudes, stray whitespace, a hole and an empty placemark", async () => {
+test("reads a KMZ with nested folders, altitudes, extra whitespace, a hole and an empty placemark", async () => {
   const kml = buildKml(`
     <Folder><name>Land</name><Folder><name>Leases</name>
       <Placemark><name> North </name><Polygon>

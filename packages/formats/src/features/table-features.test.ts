@@ -115,7 +115,7 @@ test("reads a table with no header from the user's answers", async () => {
   ])
 })
 
-test("refuses text in an unknown encoding instead of garbling names", async () => {
+test("refuses text in an unknown encoding instead of corrupting names", async () => {
   const bytes = encodeBytes("Name,Lat,Lon\nM\xfchle,41,-98")
 
   await expect(readPoints({ name: "a.csv", bytes })).rejects.toThrow(UnknownEncodingError)

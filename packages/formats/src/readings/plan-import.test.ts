@@ -156,7 +156,7 @@ test("imports the differences of a meter's running total", async () => {
   expect(listValues(plan)).toEqual([["first", "energy", Array(7).fill(2.5)]])
 })
 
-test("gives no energy to an asset whose meter stands still", async () => {
+test("gives no energy to an asset whose meter total is constant", async () => {
   const lines = range(8).flatMap((hour) => [
     `T01,2024-03-24 0${hour}:00,${hour * 100}`,
     `T02,2024-03-24 0${hour}:00,5000`,

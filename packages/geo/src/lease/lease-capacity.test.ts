@@ -70,7 +70,7 @@ describe("solar", () => {
     })
   })
 
-  test("secures 460 m by 460 m of a lone signed parcel of 500 m by 500 m", () => {
+  test("secures 460 m by 460 m of a single signed parcel of 500 m by 500 m", () => {
     expect(createProject("solar", [site]).getCapacity([westHalf]).securedMw).toBeCloseTo(
       21.16 * MW_PER_HA,
       2,
