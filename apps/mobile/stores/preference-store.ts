@@ -9,6 +9,8 @@ export interface Preferences {
   isVideoWifiOnly: boolean
   /** Unreadable files that the user has been told about. */
   reportedPaths: string[]
+  /** The issue for which the camera or photo library is open. */
+  pickerIssueId: string | null
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -16,6 +18,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   theme: "system",
   isVideoWifiOnly: false,
   reportedPaths: [],
+  pickerIssueId: null,
 }
 
 const preferencesSchema = Joi.object<Preferences>({
@@ -23,6 +26,7 @@ const preferencesSchema = Joi.object<Preferences>({
   theme: Joi.valid("system", "light", "dark"),
   isVideoWifiOnly: Joi.boolean(),
   reportedPaths: Joi.array().items(Joi.string()),
+  pickerIssueId: Joi.string().allow(null).optional().default(null),
 })
 
 export function openPreferenceStore(files: FileSystem): Promise<ValueStore<Preferences>> {

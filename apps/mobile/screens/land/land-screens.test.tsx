@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
+import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
 import { createRectangle } from "../../../../dev/county/county-geometry"
 import { toCountyPosition } from "../../../../dev/seed/demo-projects"
@@ -110,6 +111,23 @@ test("lets the reporter change an issue's priority", async () => {
 
   await screen.findByRole("button", { name: "Close issue" })
   expect(screen.getByText("Critical")).toBeOnTheScreen()
+})
+
+test("adds to its issue a photo that was taken while the app was terminated", async () => {
+  const { contractor, scope, projectPath } = await seedEmptyProject()
+  const issuePath = `${projectPath}/issues/${await seedIssue(scope, { createdBy: contractor.id })}`
+  const app = await renderApp(contractor)
+  await openPath(issuePath)
+  nativePickers.isCameraSuspended = true
+  await pressButton("Add photos")
+  await pressButton("Take a photo")
+
+  nativePickers.pendingFiles = [buildTestPhoto("pending.jpg")]
+  await app.restartApp()
+  await screen.findByText("Cedar Ridge")
+  await openPath(issuePath)
+
+  expect(await screen.findByLabelText("Photo: pending.jpg")).toBeOnTheScreen()
 })
 
 test("keeps my work from a project that was never downloaded after a restart in airplane mode", async () => {
