@@ -1,6 +1,5 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
-import { tz } from "@date-fns/tz"
 import { differenceInCalendarDays, format, parseISO } from "date-fns"
 import { formatDate } from "@/lib/format-date"
 

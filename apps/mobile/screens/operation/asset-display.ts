@@ -6,8 +6,6 @@ import {
   METRICS,
   type MetricUnit,
 } from "@acrewatt/domain/operation/metric"
-import { tz } from "@date-fns/tz"
-import { format } from "date-fns"
 import type { LucideIcon } from "lucide-react-native"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Eye from "lucide-react-native/icons/eye"
