@@ -5,7 +5,10 @@ import { createBrowserServices } from "@/services/browser/create-browser-service
 import { createEmulatorClients } from "../emulator-clients"
 import { createDevApp } from "./create-dev-app"
 import { DEV_CONFIG } from "./dev-config"
+import { createLoopbackNetwork } from "./loopback-network"
 
 const firebase = createEmulatorClients(browserLocalPersistence)
+const services = createBrowserServices(DEV_CONFIG, firebase)
+const network = createLoopbackNetwork(services.network)
 
-registerRootComponent(createDevApp(createBrowserServices(DEV_CONFIG, firebase)))
+registerRootComponent(createDevApp({ ...services, network }))
