@@ -1,6 +1,6 @@
 import * as Dialog from "@rn-primitives/dialog"
 import X from "lucide-react-native/icons/x"
-import { type ReactNode, useEffect } from "react"
+import { type ReactNode, useEffect, useId } from "react"
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller"
@@ -52,7 +52,8 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Animated.View style={slideStyle}>
-        <Dialog.Content aria-label={title}>
+        {/* By default it becomes the touch responder, which blocks scrolling on a phone. */}
+        <Dialog.Content aria-label={title} onStartShouldSetResponder={undefined}>
           <View
             className="w-full max-w-xl self-center rounded-t-3xl bg-card"
             style={{ maxHeight, paddingBottom: insets.bottom }}
@@ -61,10 +62,8 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
               <View collapsable={false} className="pt-2">
                 <View className="h-1 w-10 self-center rounded-full bg-border" />
                 <View className="min-h-14 justify-center py-2 pr-16 pl-4">
-                  <Dialog.Title asChild>
-                    <Text variant="heading" numberOfLines={3}>
-                      {title}
-                    </Text>
+                  <Dialog.Title asChild numberOfLines={3}>
+                    <Text variant="heading">{title}</Text>
                   </Dialog.Title>
                 </View>
               </View>
@@ -73,7 +72,7 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
               icon={X}
               label="Close"
               onPress={onClose}
-              className="absolute top-4 right-1 outline-none"
+              className="absolute top-4 right-1 web:outline-none"
             />
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -93,6 +92,8 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
 /** A modal bottom sheet. It closes by drag, backdrop, close button and Android's back button. */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose } = props
+  // The portal host has no keys, so a sheet would inherit the back handler of the one it replaces.
+  const portalKey = useId()
 
   // A keyboard that the screen beneath has opened would cover the sheet.
   useEffect(() => {
@@ -103,7 +104,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Dialog.Root open onOpenChange={() => onClose()} style={styles.root}>
       <Dialog.Portal>
-        <View className="absolute inset-0 justify-end overflow-hidden bg-black/50">
+        <View key={portalKey} className="absolute inset-0 justify-end overflow-hidden bg-black/50">
           <Dialog.Overlay tabIndex={-1} style={StyleSheet.absoluteFill} />
           <SheetPanel {...props} />
         </View>
