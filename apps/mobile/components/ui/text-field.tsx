@@ -45,7 +45,7 @@ export function TextField({
           placeholderTextColorClassName="accent-muted-foreground"
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={cn(
-            "min-h-13 min-w-0 flex-1 px-4 py-3 text-[16px] font-normal text-foreground outline-none",
+            "min-h-13 min-w-0 flex-1 px-4 py-3 text-[16px] font-normal text-foreground web:outline-none",
             inputProps.multiline && "min-h-24 web:resize-none",
           )}
           {...inputProps}
