@@ -390,7 +390,7 @@ service cloud.firestore {
             && isText(data.label, 1, 80)
             && data.type in ['turbine', 'inverter_block', 'substation', 'met_mast']
             && isPoint(data.location)
-            && (data.ratedPowerKw == null || isNumber(data.ratedPowerKw, 0.001, 5000000));
+            && (data.ratedPowerKw == null || isNumber(data.ratedPowerKw, 0.1, 5000000));
         }
 
         allow create: if isValid(request.resource.data)

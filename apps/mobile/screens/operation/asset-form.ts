@@ -5,14 +5,13 @@ import {
   type AssetType,
   isGenerator,
   MAX_ASSET_LABEL_LENGTH,
+  MAX_RATED_POWER_KW,
+  MIN_RATED_POWER_KW,
 } from "@acrewatt/domain/operation/asset"
 import { METRIC_DEFINITIONS } from "@acrewatt/domain/operation/metric"
 import Joi from "joi"
 import { formatNumber } from "@/lib/format-number"
 import { parseNumber } from "@/lib/parse-number"
-
-const MIN_RATED_POWER_KW = 0.1
-const MAX_RATED_POWER_KW = METRIC_DEFINITIONS.power.max
 
 export interface AssetFormValues {
   type: AssetType

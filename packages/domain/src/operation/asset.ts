@@ -23,8 +23,10 @@ export const INSPECTION_TEMPLATE_IDS: Record<AssetType, string> = {
   met_mast: "equipment-inspection",
 }
 
-/** firestore.rules repeats this limit. */
+/** firestore.rules repeats these limits. */
 export const MAX_ASSET_LABEL_LENGTH = 80
+export const MIN_RATED_POWER_KW = 0.1
+export const MAX_RATED_POWER_KW = 5_000_000
 
 export const ASSET_HEALTH_STATES = ["ok", "watch", "fault", "offline"] as const
 

@@ -1,11 +1,8 @@
+import { MAX_RATED_POWER_KW, MIN_RATED_POWER_KW } from "@acrewatt/domain/operation/asset"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { isMissingValue } from "../tables/table"
 
 export type PowerUnit = "kW" | "MW"
-
-/** firestore.rules repeats these limits, and one refused write fails its whole batch. */
-const MIN_RATED_POWER_KW = 0.001
-const MAX_RATED_POWER_KW = 5_000_000
 
 const POWER_PATTERN = /^(-?\d[\d .,']*?) ?(?:([km])w(?:p|ac|dc)?)?$/i
 
