@@ -17,6 +17,7 @@ export default defineConfig({
   outputDir: "../test-results",
   reporter: "list",
   forbidOnly: true,
+  retries: process.env.CI ? 2 : 0,
   workers: "50%",
   timeout: 180_000,
   expect: { timeout: 40_000 },

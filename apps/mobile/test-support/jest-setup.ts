@@ -4,6 +4,9 @@ import { configure } from "@testing-library/react-native"
 
 configure({ asyncUtilTimeout: 40_000 })
 
+// The Firestore emulator sometimes corrupts a gRPC listen stream, which then stalls for a minute.
+jest.retryTimes(2, { logErrorsBeforeRetry: true })
+
 // Where `Buffer` exists, this library takes Expo's TextDecoder for Node's. A phone has no `Buffer`.
 const nodeBuffer = globalThis.Buffer
 Object.assign(globalThis, { Buffer: undefined })
