@@ -8,7 +8,6 @@ import {
   MAX_RATED_POWER_KW,
   MIN_RATED_POWER_KW,
 } from "@acrewatt/domain/operation/asset"
-import { METRIC_DEFINITIONS } from "@acrewatt/domain/operation/metric"
 import Joi from "joi"
 import { formatNumber } from "@/lib/format-number"
 import { parseNumber } from "@/lib/parse-number"
