@@ -43,6 +43,8 @@ function buildProject(platform) {
 
 // Without this, Expo replaces `fetch` with a stub that never answers.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1"
+// Testing Library would take a spy on `setTimeout` for fake timers, and stop waiting in real time.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "1"
 
 export default {
   projects: [buildProject("ios"), buildProject("android")],
