@@ -16,6 +16,9 @@ export interface ChangePage {
   getNextPage: ((pageSize: number) => Promise<ChangePage>) | null
 }
 
+/** The SDK processes a snapshot in one task, so a listener covers only this many newest changes. */
+export const LISTENER_WINDOW_SIZE = 100
+
 export interface ChangeListener {
   onDocuments: (documents: RemoteDocument[]) => void
   /** The subscription has ended when this is called. */
@@ -35,6 +38,7 @@ export interface RemoteDatabase {
   ) => Promise<Plan>
   /** Returns the first page of the documents whose `syncedAt` is at least `sinceMs`. */
   getChanges: (collectionPath: string, sinceMs: number, pageSize: number) => Promise<ChangePage>
+  /** Of more than `LISTENER_WINDOW_SIZE` changes at once, the older ones are left out. */
   subscribeToChanges: (
     collectionPath: string,
     sinceMs: number,

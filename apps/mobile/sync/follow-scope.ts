@@ -1,9 +1,13 @@
 import type { ScopeId } from "@acrewatt/domain/sync/collections"
+import { debounce } from "es-toolkit"
 import { isRemoteError } from "@/services/remote-error"
 import { getRetryDelayMs } from "./backoff"
 import type { Connection } from "./connection"
 import { listenToScope, pullScope } from "./pull-scope"
 import type { SyncContext } from "./sync-context"
+
+/** Lets a burst of changes, such as an import, end before it is pulled in pages. */
+const OVERFLOW_PULL_DELAY_MS = 3000
 
 /** `stalled` means offline, or waiting to retry after an error. */
 export type PullStatus = "pulling" | "live" | "stalled"
@@ -26,8 +30,10 @@ export function followScope(
     cancelAttempt?.()
     let isCancelled = false
     let stopListening: (() => void) | undefined
+    const schedulePull = debounce(() => void startAttempt(0), OVERFLOW_PULL_DELAY_MS)
     cancelAttempt = () => {
       isCancelled = true
+      schedulePull.cancel()
       stopListening?.()
     }
 
@@ -55,7 +61,10 @@ export function followScope(
         isCancelled: () => isCancelled,
       })
       if (isCancelled) return
-      stopListening = listenToScope(context, scopeId, pullStartedAt, handleError)
+      stopListening = listenToScope(context, scopeId, pullStartedAt, {
+        onOverflow: schedulePull,
+        onError: handleError,
+      })
       onStatus("live")
     } catch (error) {
       handleError(error)

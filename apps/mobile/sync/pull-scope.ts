@@ -4,8 +4,12 @@ import {
   listSyncedCollections,
   type ScopeId,
 } from "@acrewatt/domain/sync/collections"
-import { compact } from "es-toolkit"
-import type { ChangePage, RemoteDocument } from "@/services/remote-database"
+import { compact, minBy } from "es-toolkit"
+import {
+  type ChangePage,
+  LISTENER_WINDOW_SIZE,
+  type RemoteDocument,
+} from "@/services/remote-database"
 import { isProjectDeleted, type SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
@@ -13,7 +17,7 @@ import { runWithTimeout } from "./timeout"
 const CURSOR_OVERLAP_MS = 3 * 60_000
 /** Small, so that the first rows appear quickly. */
 const FIRST_PAGE_SIZE = 100
-const MAX_PAGE_SIZE = 1000
+const MAX_PAGE_SIZE = 500
 
 async function cacheDocuments(
   context: SyncContext,
@@ -99,19 +103,40 @@ export async function pullScope(
   return pullStartedAt
 }
 
+/** Returns true if `documents` fill a listener's window and even the oldest is not cached yet. */
+function hasWindowOverflowed(
+  context: SyncContext,
+  scopeId: ScopeId,
+  collection: CollectionName,
+  documents: RemoteDocument[],
+): boolean {
+  const oldest = minBy(documents, (document) => document.syncedAt)
+  if (!oldest || documents.length < LISTENER_WINDOW_SIZE) return false
+  const cached = context.cache.getState().scopes[scopeId]?.[collection]?.get(oldest.id)
+  return oldest.syncedAt > (cached?.syncedAt ?? 0) && !isProjectDeleted(context, scopeId)
+}
+
+interface ScopeListener {
+  /** Changes may have been left out, so the scope must be pulled again. */
+  onOverflow: () => void
+  onError: (error: unknown) => void
+}
+
 /** Caches every change after `pullStartedAt` as it happens. Returns a function that stops it. */
 export function listenToScope(
   context: SyncContext,
   scopeId: ScopeId,
   pullStartedAt: number,
-  onError: (error: unknown) => void,
+  { onOverflow, onError }: ScopeListener,
 ): () => void {
   const { database } = context.services
   const unsubscribers = listSyncedCollections(scopeId).map((collection) => {
     const path = getCollectionPath(context.orgId, scopeId, collection)
     const listener = {
-      onDocuments: (documents: RemoteDocument[]) =>
-        void cacheDocuments(context, scopeId, collection, documents).catch(onError),
+      onDocuments: (documents: RemoteDocument[]) => {
+        if (hasWindowOverflowed(context, scopeId, collection, documents)) onOverflow()
+        cacheDocuments(context, scopeId, collection, documents).catch(onError)
+      },
       onError,
     }
     return collection === "orgs"

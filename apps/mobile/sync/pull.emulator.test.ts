@@ -12,6 +12,15 @@ function buildComment(id: string) {
   return buildCreate("comments", id, { text: id })
 }
 
+/** Stores comments that share one `syncedAt`. */
+function commitCommentBatch(scope, commentCount: number) {
+  const comments = getCollection(scope, "comments")
+  const batch = comments.firestore.batch()
+  const data = { deletedAt: null, syncedAt: Timestamp.now() }
+  for (const index of range(commentCount)) batch.set(comments.doc(`comment-${index}`), data)
+  return batch.commit()
+}
+
 test("a colleague's change appears without a refresh", async () => {
   const { client, scope, projectId } = await startProjectClient("viewer")
 
@@ -22,14 +31,20 @@ test("a colleague's change appears without a refresh", async () => {
     .toHaveLength(1)
 })
 
+test("a burst of more changes than a listener covers arrives whole", async () => {
+  const { client, scope, projectId } = await startProjectClient("viewer")
+
+  await commitCommentBatch(scope, 250)
+
+  await expect
+    .poll(() => client.workspace.view.listDocuments(projectId, "comments"))
+    .toHaveLength(250)
+})
+
 test("pulls every document of a batch that shares one timestamp across pages", async () => {
   const { client, scope, projectId } = await startProjectClient("viewer")
   client.goOffline()
-  const comments = getCollection(scope, "comments")
-  const batch = comments.firestore.batch()
-  const data = { deletedAt: null, syncedAt: Timestamp.now() }
-  for (const index of range(250)) batch.set(comments.doc(`comment-${index}`), data)
-  await batch.commit()
+  await commitCommentBatch(scope, 250)
 
   client.goOnline()
   await client.openScope(projectId)

@@ -2,12 +2,14 @@ import {
   collection,
   doc,
   type Firestore,
+  limit,
   onSnapshot,
+  orderBy,
   query,
   Timestamp,
   where,
 } from "firebase/firestore"
-import type { RemoteDatabase } from "@/services/remote-database"
+import { LISTENER_WINDOW_SIZE, type RemoteDatabase } from "@/services/remote-database"
 import { convertError } from "./convert-error"
 import { decodeSnapshots } from "./decode-snapshots"
 
@@ -24,9 +26,14 @@ export function createFirestoreListeners(firestore: Firestore): DatabaseListener
         query(
           collection(firestore, collectionPath),
           where("syncedAt", ">=", Timestamp.fromMillis(sinceMs)),
+          orderBy("syncedAt", "desc"),
+          limit(LISTENER_WINDOW_SIZE),
         ),
-        (snapshot) =>
-          onDocuments(decodeSnapshots(snapshot.docChanges().map((change) => change.doc))),
+        (snapshot) => {
+          // A removal is a document that has left the window. A deletion arrives as a tombstone.
+          const changes = snapshot.docChanges().filter((change) => change.type !== "removed")
+          onDocuments(decodeSnapshots(changes.map((change) => change.doc)))
+        },
         (error) => onError(convertError(error)),
       ),
     subscribeToDocument: (path, { onDocuments, onError }) =>
