@@ -17,6 +17,8 @@ import { readVersionedFile, writeVersionedFile } from "./versioned-file"
 const DOCUMENTS_PER_SEGMENT = 1000
 /** A scope is rewritten on load when it has this many more segments than its documents need. */
 const MAX_SURPLUS_SEGMENTS = 40
+/** Lets the next files be read while one is parsed. */
+const READ_CONCURRENCY = 8
 
 const segmentSchema = Joi.array<CollectionDocument[]>()
 
@@ -103,8 +105,8 @@ export function createDocumentCache(
     if (store.getState().scopes[scopeId]) return
     const directory = getCacheDirectory(scopeId)
     const paths = (await files.listNames(directory)).map((name) => `${directory}/${name}`)
-    const entries: CollectionDocument[] = []
-    for (const path of paths) entries.push(...(await readSegment(scopeId, path)))
+    const segments = await pLimit(READ_CONCURRENCY).map(paths, (path) => readSegment(scopeId, path))
+    const entries = segments.flat()
     const scope = addEntries({}, entries)
     setScope(scopeId, scope)
 

@@ -1,6 +1,11 @@
 import { type FirebaseApp, type FirebaseOptions, initializeApp, setLogLevel } from "firebase/app"
 import { type Auth, initializeAuth, type Persistence } from "firebase/auth"
-import { type Firestore, getFirestore } from "firebase/firestore"
+import {
+  type Firestore,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from "firebase/firestore"
 import {
   type Firestore as LiteFirestore,
   initializeFirestore as initializeLiteFirestore,
@@ -31,7 +36,10 @@ export function createFirebaseClients(
   return {
     app,
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    // The app has its own cache. By default, each new listener scans every document seen so far.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     liteFirestore: initializeLiteFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app),
   }
