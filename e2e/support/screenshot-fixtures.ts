@@ -9,7 +9,7 @@ const REPAINT_DELAY_MS = 400
 
 /** Caused by the test set-up: a cut network, software WebGL, reduced motion and init scripts. */
 const EXPECTED_CONSOLE_MESSAGES =
-  /Failed to load resource|@firebase\/firestore|GL Driver Message|Reduced motion setting|Blocked script execution in .blob:/
+  /Failed to load resource|@firebase\/firestore|GL Driver Message|rAF timed out|Reduced motion setting|Blocked script execution in .blob:/
 
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
