@@ -49,6 +49,8 @@ process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "1"
 export default {
   projects: [buildProject("ios"), buildProject("android")],
   testTimeout: 180_000,
+  // Each test file leaves a copy of the app in memory, which would exhaust a single worker's heap.
+  workerIdleMemoryLimit: "1500MB",
   // The Firebase clients keep their connections open.
   forceExit: true,
 }
