@@ -1,0 +1,36 @@
+import X from "lucide-react-native/icons/x"
+import type { ReactNode } from "react"
+import { Button } from "@/components/ui/button"
+import { IconButton } from "@/components/ui/icon-button"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import type { Selection } from "@/hooks/use-selection"
+import { formatNumber } from "@/lib/format-number"
+
+interface SelectionHeaderProps {
+  title: string
+  selection: Selection
+  /** The selectable rows that pass the list's filters. */
+  visibleIds: string[]
+}
+
+/** Replaces the header of a list in selection mode. */
+export function SelectionHeader({ title, selection, visibleIds }: SelectionHeaderProps): ReactNode {
+  const areAllSelected = visibleIds.length > 0 && visibleIds.every((id) => selection.ids?.has(id))
+  return (
+    <ScreenHeader
+      title={title}
+      subtitle={`${formatNumber(selection.ids?.size ?? 0)} selected`}
+      leading={<IconButton icon={X} label="Stop selecting" onPress={selection.stopSelecting} />}
+      trailing={
+        <Button
+          label={areAllSelected ? "None" : "All"}
+          accessibilityLabel={areAllSelected ? "Select none" : "Select all"}
+          variant="ghost"
+          size="small"
+          onPress={() => selection.setSelected(visibleIds, !areAllSelected)}
+          className="px-3"
+        />
+      }
+    />
+  )
+}
