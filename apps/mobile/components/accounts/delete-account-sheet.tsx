@@ -1,6 +1,7 @@
 import Joi from "joi"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
+import { SingleFieldForm } from "@/components/single-field-form"
 import { Banner } from "@/components/ui/banner"
 import { Sheet, type SheetProps } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
@@ -8,7 +9,6 @@ import { useServices, useSession, useSessionState } from "@/hooks/use-services"
 import { showToast } from "@/lib/toast"
 import type { AuthUser } from "@/services/auth"
 import { EMAIL_FIELD_PROPS } from "./field-props"
-import { SingleFieldForm } from "./single-field-form"
 import { describeLocalOnlyWork } from "./unsent-work"
 
 function describeConsequence({ membership }: AuthUser): string {

@@ -25,9 +25,9 @@ export function ParcelField({ form }: { form: DraftForm }): ReactNode {
     () =>
       sortBy(parcels, [({ parcelNumber }) => getNaturalSortKey(parcelNumber)]).map(
         ({ id, parcelNumber, ownerRef, leaseStatus }) => ({
-          id,
-          title: `Parcel ${parcelNumber}`,
-          subtitle: [ownerRef, LEASE_STATUS_LABELS[leaseStatus]].filter(Boolean).join(" · "),
+          value: id,
+          label: `Parcel ${parcelNumber}`,
+          description: [ownerRef, LEASE_STATUS_LABELS[leaseStatus]].filter(Boolean).join(" · "),
         }),
       ),
     [parcels],
@@ -73,9 +73,9 @@ export function AssetField({ form }: { form: DraftForm }): ReactNode {
   const options = useMemo(
     () =>
       sortBy(assets, [getLabelSortKey]).map(({ id, label, type }) => ({
-        id,
-        title: label,
-        subtitle: ASSET_TYPE_LABELS[type],
+        value: id,
+        label,
+        description: ASSET_TYPE_LABELS[type],
       })),
     [assets],
   )

@@ -1,22 +1,21 @@
-import type { MapView } from "@acrewatt/domain/maps/map-view"
+import { type MapView, MAX_VIEW_NAME_LENGTH } from "@acrewatt/domain/maps/map-view"
 import Bookmark from "lucide-react-native/icons/bookmark"
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus"
 import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { SyncBadge } from "@/components/sync-badge"
+import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { Button } from "@/components/ui/button"
 import { IconTile } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
-import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useSavedViews, type ViewContent } from "@/hooks/use-saved-views"
 import { requestConfirmation } from "@/lib/confirmation"
 import { MapPanel, PanelScrollView } from "./map-panel"
-import { ViewNameForm } from "./view-name-form"
 
 interface ViewsPanelProps {
   projectId: string
@@ -87,14 +86,19 @@ export function ViewsPanel({
         )}
       </PanelScrollView>
       {viewToName && (
-        <Sheet title="Name this view" isOpen onClose={() => setViewToName(null)}>
-          <ViewNameForm
-            onSave={async (name) => {
-              await saveView(name, viewToName)
-              setViewToName(null)
-            }}
-          />
-        </Sheet>
+        <TextPromptSheet
+          title="Name this view"
+          isOpen
+          onClose={() => setViewToName(null)}
+          fieldLabel="View name"
+          maxLength={MAX_VIEW_NAME_LENGTH}
+          requiredMessage="Enter a name."
+          submitLabel="Save view"
+          onSubmit={async (name) => {
+            await saveView(name, viewToName)
+            setViewToName(null)
+          }}
+        />
       )}
     </MapPanel>
   )

@@ -3,9 +3,10 @@ import { type Asset, getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { getDistanceM } from "@acrewatt/geo/measurement"
 import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
+import type { SelectOption } from "@/components/select-sheet"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { formatDistance } from "@/lib/units"
-import { SelectField, type SelectOption } from "./select-field"
+import { SelectField } from "./select-field"
 
 interface AssetSelectProps {
   label: string

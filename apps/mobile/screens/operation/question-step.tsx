@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { FormStep } from "@/components/import/form-step"
+import type { SelectOption } from "@/components/select-sheet"
 import { FieldError } from "@/components/ui/form-field"
 import { Panel } from "@/components/ui/section"
 import { CheckRow } from "@/components/ui/toggle-rows"
 import type { Question } from "./reading-questions"
-import type { SelectOption } from "./select-field"
 
 /** No option is preselected, because a wrong answer would shift or misdate every reading. */
 export function QuestionStep<Answer>({

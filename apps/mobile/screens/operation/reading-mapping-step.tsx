@@ -11,6 +11,7 @@ import { compact, uniq } from "es-toolkit"
 import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useState } from "react"
 import { FormStep } from "@/components/import/form-step"
+import { SelectSheet } from "@/components/select-sheet"
 import { Button } from "@/components/ui/button"
 import { ListRow } from "@/components/ui/list-row"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
@@ -21,7 +22,7 @@ import { formatCount } from "@/lib/format-number"
 import { showErrorToast } from "@/lib/toast"
 import { AssetSelect } from "./asset-select"
 import { ColumnMappingCard, formatColumnSample } from "./column-mapping-card"
-import { SelectField, SelectSheet } from "./select-field"
+import { SelectField } from "./select-field"
 
 /** A column that is wrongly taken for asset names can have thousands of values. */
 const MAX_VISIBLE_LABEL_COUNT = 200

@@ -4,8 +4,8 @@ import { createTimestampParser, type DateOrder } from "@acrewatt/formats/reading
 import { tz, tzOffset } from "@date-fns/tz"
 import { format } from "date-fns"
 import { compact, uniq, uniqBy } from "es-toolkit"
+import type { SelectOption } from "@/components/select-sheet"
 import { formatCount } from "@/lib/format-number"
-import type { SelectOption } from "./select-field"
 
 export interface Question<Answer> {
   title: string

@@ -10,6 +10,7 @@ import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { SyncBadge } from "@/components/sync-badge"
+import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { Chip } from "@/components/ui/chip"
 import { IconTile } from "@/components/ui/icon"
@@ -22,7 +23,6 @@ import { requestConfirmation } from "@/lib/confirmation"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { CONSTRAINT_ICONS } from "./constraint-display"
-import { TextPromptSheet } from "./text-prompt-sheet"
 
 /** One of the project's own layers. A large import consists of several documents, its `parts`. */
 export function LayerRow({

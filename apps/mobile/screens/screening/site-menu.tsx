@@ -6,12 +6,12 @@ import PenTool from "lucide-react-native/icons/pen-tool"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useState } from "react"
+import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
-import { TextPromptSheet } from "./text-prompt-sheet"
 
 export function SiteMenu({ site }: { site: CandidateSite }): ReactNode {
   const { projectId, id: siteId } = site

@@ -6,6 +6,7 @@ import {
 import { useNavigation } from "@react-navigation/native"
 import Star from "lucide-react-native/icons/star"
 import { type ReactNode, useState } from "react"
+import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { Button } from "@/components/ui/button"
 import { BottomBar } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
@@ -14,7 +15,6 @@ import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
-import { TextPromptSheet } from "./text-prompt-sheet"
 
 export function SiteStatusBar({ site }: { site: CandidateSite }): ReactNode {
   const navigation = useNavigation()

@@ -1,6 +1,8 @@
 import type { BoundingBox } from "../geometry"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
+export const MAX_VIEW_NAME_LENGTH = 80
+
 export type BaseStyle = "street" | "satellite"
 
 export interface MapView extends ProjectChild, CreatedByUser {

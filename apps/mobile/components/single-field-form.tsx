@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import type { TextFieldProps } from "@/components/ui/text-field"
 import { useFormAction } from "@/hooks/use-form-action"
-import { ErrorBanner } from "./banners"
+import { ErrorBanner } from "./accounts/banners"
 
 interface SingleFieldFormProps {
   field: TextFieldProps
