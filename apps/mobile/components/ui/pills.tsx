@@ -1,7 +1,9 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down"
 import type { ReactNode } from "react"
 import { Pressable, ScrollView, View } from "react-native"
 import { cn } from "@/lib/cn"
 import { playSelectionHaptic } from "@/lib/haptics"
+import { Icon } from "./icon"
 import { Text } from "./text"
 
 export interface PillOption<Value> {
@@ -20,7 +22,8 @@ interface PillProps {
   label: string
   isSelected: boolean
   onPress: () => void
-  role?: "radio" | "checkbox"
+  /** A `button` opens a sheet of options. */
+  role?: "radio" | "checkbox" | "button"
 }
 
 /** Looks 40 points high inside a 48-point touch target. */
@@ -33,18 +36,23 @@ export function Pill({ label, isSelected, onPress, role = "radio" }: PillProps):
   return (
     <Pressable
       role={role}
-      aria-checked={isSelected}
+      aria-checked={role === "button" ? undefined : isSelected}
       aria-label={label}
       onPress={handlePress}
       className="max-w-full py-1 active:opacity-70"
     >
       <View
         className={cn(
-          "min-h-10 min-w-12 items-center justify-center rounded-3xl px-4 py-2",
+          "min-h-10 min-w-12 flex-row items-center justify-center gap-1 rounded-3xl px-4 py-2",
           isSelected ? "bg-foreground" : "bg-muted",
         )}
       >
-        <Text className={cn("text-sm font-medium", isSelected && "text-background")}>{label}</Text>
+        <Text className={cn("shrink text-sm font-medium", isSelected && "text-background")}>
+          {label}
+        </Text>
+        {role === "button" && (
+          <Icon as={ChevronDown} size={16} className={cn(isSelected && "text-background")} />
+        )}
       </View>
     </Pressable>
   )
