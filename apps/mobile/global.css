@@ -44,6 +44,7 @@
       --color-map-water: #cfe0ee;
       --color-map-land: #f1efe3;
       --color-map-power: #9333ea;
+      --color-map-exclusion: #5c3a1e;
     }
 
     @variant dark {
@@ -69,6 +70,7 @@
       --color-map-water: #16222e;
       --color-map-land: #1b1e1b;
       --color-map-power: #c084fc;
+      --color-map-exclusion: #ecd9b8;
     }
   }
 }

@@ -19,6 +19,7 @@ const COLOR_NAMES = [
   "mapWater",
   "mapLand",
   "mapPower",
+  "mapExclusion",
 ] as const
 
 const VARIABLE_NAMES = COLOR_NAMES.map((name) => `--color-${kebabCase(name)}`)

@@ -27,6 +27,8 @@ export interface LayerDescription {
   label: string
   /** The colour of a layer that has only one. */
   colorName?: keyof ThemeColors
+  /** The legend shows a line instead of a dot. */
+  isLinear?: boolean
   legend?: { label: string; tone: Tone }[]
   /** Only layers that cover ground can be faded. */
   hasOpacity?: boolean
@@ -67,6 +69,7 @@ export const MAP_LAYERS: LayerDescription[] = [
     name: kind,
     label: CONSTRAINT_KIND_LABELS[kind],
     colorName: CONSTRAINT_STYLES[kind].colorName,
+    isLinear: kind === "roads" || kind === "powerLines",
     hasOpacity: kind === "protectedAreas" || kind === "exclusions",
   })),
 ]

@@ -14,8 +14,13 @@ interface LayerRowProps {
   onOpacityChange: (opacity: number) => void
 }
 
-function Swatch({ color }: { color: string }): ReactNode {
-  return <View className="size-3 rounded-full" style={{ backgroundColor: color }} />
+function Swatch({ color, isLinear }: { color: string; isLinear?: boolean }): ReactNode {
+  return (
+    <View
+      className={isLinear ? "h-0.5 w-3" : "size-3 rounded-full"}
+      style={{ backgroundColor: color }}
+    />
+  )
 }
 
 export function LayerRow({ layer, opacity, onOpacityChange }: LayerRowProps): ReactNode {
@@ -26,7 +31,9 @@ export function LayerRow({ layer, opacity, onOpacityChange }: LayerRowProps): Re
     <View className="border-t border-border">
       <SwitchRow
         title={layer.label}
-        leading={layer.colorName && <Swatch color={colors[layer.colorName]} />}
+        leading={
+          layer.colorName && <Swatch color={colors[layer.colorName]} isLinear={layer.isLinear} />
+        }
         isChecked={isVisible}
         onChange={(isChecked) => onOpacityChange(isChecked ? 1 : 0)}
         className="min-h-12 py-2"

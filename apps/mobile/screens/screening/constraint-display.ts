@@ -12,7 +12,6 @@ import House from "lucide-react-native/icons/house"
 import Route from "lucide-react-native/icons/route"
 import Trees from "lucide-react-native/icons/trees"
 import UtilityPole from "lucide-react-native/icons/utility-pole"
-import type { ThemeColors } from "@/hooks/use-theme-colors"
 import { formatArea, type UnitSystem } from "@/lib/units"
 
 export const CONSTRAINT_ICONS: Record<ConstraintKind, LucideIcon> = {
@@ -21,16 +20,6 @@ export const CONSTRAINT_ICONS: Record<ConstraintKind, LucideIcon> = {
   roads: Route,
   powerLines: UtilityPole,
   exclusions: Ban,
-}
-
-/** The colour in which the map shows the land that each cause removes. */
-export const EXCLUSION_COLOR_NAMES: Record<ExclusionCause, keyof ThemeColors> = {
-  protectedAreas: "danger",
-  dwellings: "warning",
-  roads: "mutedForeground",
-  powerLines: "mapPower",
-  exclusions: "danger",
-  slope: "info",
 }
 
 export function describeExclusion(

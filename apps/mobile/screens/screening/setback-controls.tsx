@@ -23,7 +23,8 @@ import { SwitchRow } from "@/components/ui/toggle-rows"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { METRES_PER_FOOT } from "@/lib/units"
-import { describeExclusion, EXCLUSION_COLOR_NAMES } from "./constraint-display"
+import { describeExclusion } from "./constraint-display"
+import { EXCLUSION_COLOR_NAMES } from "./exclusion-colors"
 import { StepperRow } from "./stepper-row"
 
 const DEFAULT_MAX_SLOPE_PCT = { wind: 15, solar: 10 }

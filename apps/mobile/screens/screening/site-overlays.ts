@@ -16,7 +16,7 @@ import { useDocuments } from "@/hooks/use-documents"
 import { useProjectConstraints } from "@/hooks/use-project-constraints"
 import { type ThemeColors, useThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay } from "@/services/map-services"
-import { EXCLUSION_COLOR_NAMES } from "./constraint-display"
+import { EXCLUSION_COLOR_NAMES } from "./exclusion-colors"
 
 function createLayoutOverlay(
   buildableArea: BuildableArea | undefined,

@@ -17,7 +17,7 @@ export const CONSTRAINT_STYLES: Record<ConstraintKind, ConstraintStyle> = {
   dwellings: { colorName: "mutedForeground", lineWidth: 1 },
   roads: { colorName: "mutedForeground", lineWidth: 0.5 },
   powerLines: { colorName: "mapPower", lineWidth: 1.8, dashArray: [3, 2] },
-  exclusions: { colorName: "danger", lineWidth: 1.2, dashArray: [2, 2] },
+  exclusions: { colorName: "mapExclusion", lineWidth: 1.2, dashArray: [2, 2] },
 }
 
 function splitGeometry(geometry: Geometry): Geometry[] {
