@@ -9,7 +9,7 @@ export function buildFakeReceipt(subscription: Subscription): string {
   return FAKE_RECEIPT_PREFIX + JSON.stringify(subscription)
 }
 
-/** Accepts what `buildFakeReceipt` wrote. Only the dev entry point of the functions hands it in. */
+/** Accepts what `buildFakeReceipt` wrote. Only the dev entry point of the functions injects it. */
 export const fakeReceiptVerifier: ReceiptVerifier = {
   async verifyReceipt(receipt) {
     if (!receipt.startsWith(FAKE_RECEIPT_PREFIX)) return null

@@ -16,7 +16,7 @@ export function connectAdminToEmulators(): void {
   if (getApps().length === 0) initializeApp({ projectId: DEV_PROJECT_ID })
 }
 
-/** Stores `writes` as the server would, past the rules. Triggers run as usual. */
+/** Stores `writes` with the Admin SDK, to which the rules do not apply. Triggers run as usual. */
 export async function seedDocuments(scope: Scope, writes: DocumentWrite[]): Promise<void> {
   connectAdminToEmulators()
   const stamp = createServerStamp()

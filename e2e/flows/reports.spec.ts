@@ -28,7 +28,7 @@ async function seedPunchList(organization) {
   return scope.projectId
 }
 
-/** Offline, nothing can arrive that would replace the preview. */
+/** Offline, no pull can cause the preview to render again. */
 async function openPunchListOffline(app, organization) {
   const report = new ReportPage(app)
   const projectId = await seedPunchList(organization)

@@ -48,7 +48,7 @@ export class AppPage {
     }, path)
   }
 
-  /** Cuts the network. The app's own code stays loadable, as it is on a phone. */
+  /** Disconnects the network. The app's own code stays loadable, as it is on a phone. */
   async goOffline() {
     await this.page.route(`http://localhost:${APP_PORT}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),

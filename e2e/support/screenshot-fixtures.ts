@@ -7,7 +7,7 @@ import { expect, test as base } from "./fixtures"
 
 const REPAINT_DELAY_MS = 400
 
-/** Caused by the test set-up: a cut network, software WebGL, reduced motion and init scripts. */
+/** Caused by the test set-up: offline mode, software WebGL, reduced motion and init scripts. */
 const EXPECTED_CONSOLE_MESSAGES =
   /Failed to load resource|@firebase\/firestore|GL Driver Message|rAF timed out|Reduced motion setting|Blocked script execution in .blob:/
 

@@ -13,7 +13,7 @@ export interface AccountDependencies {
   receiptVerifier: ReceiptVerifier | null
 }
 
-/** What differs between production and development. An entry point hands it in. */
+/** The dependencies that differ between production and development. An entry point injects them. */
 export interface BackendDependencies extends AccountDependencies {
   /** Holds one subdirectory for each region dataset. */
   regionsDirectory: string

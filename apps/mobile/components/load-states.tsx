@@ -14,8 +14,8 @@ import { useLoadStatus } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 
 /**
- * Wraps an empty state, and shows it only once the scope is known to be empty: a skeleton stands
- * in while it loads, and a retry when it has never been downloaded and there is no connection.
+ * Renders `children` once `scopeId` is loaded. It renders a skeleton while the scope loads, and a
+ * retry button if the scope has never been downloaded and there is no connection.
  */
 export function WhenLoaded({
   scopeId,
@@ -44,7 +44,7 @@ export function WhenLoaded({
   )
 }
 
-/** Stands in for a detail screen whose document is loading or deleted. `noun` is "parcel", say. */
+/** The fallback of a screen whose document is loading or deleted. `noun` is singular: "parcel". */
 export function MissingItemScreen({
   scopeId,
   noun,

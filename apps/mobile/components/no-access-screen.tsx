@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 
-/** Stands in for an editor that the user may not use. */
+/** The fallback of an editor for which the user lacks access. */
 export function NoAccessScreen({ title, reason }: { title: string; reason: string }): ReactNode {
   const navigation = useNavigation()
   return (

@@ -15,7 +15,7 @@ import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 
-/** A banner that flashed after every save would move the content under the user's finger. */
+/** Longer than a normal online save, so that a save does not shift the layout. */
 const ONLINE_BANNER_DELAY_MS = 3000
 
 interface StatusBannerProps {

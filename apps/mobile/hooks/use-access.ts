@@ -31,7 +31,7 @@ export function usePlanStatus(): PlanStatus | undefined {
 /** Returns whether to offer `action`, and otherwise the reason to show. */
 export function useAccess(action: Action): Access {
   const { role, isRemoved, status, connectionCount } = useStore(useWorkspace().connection)
-  // An unknown plan must not block field work. The server has the last word.
+  // An unknown `planStatus` counts as active, so field work is not blocked. The server enforces it.
   const planStatus = usePlanStatus() ?? "active"
   const isAuthUnreachable = status === "offline" && connectionCount === 0
   return getAccess(action, { role, isRemoved, planStatus, isAuthUnreachable })

@@ -7,13 +7,13 @@ interface AsyncAction<Arguments extends unknown[]> {
   isPending: boolean
 }
 
-/** Wraps what a button does. A second tap is ignored while it runs, and a failure is shown. */
+/** Runs `action` at most once at a time, and passes the message of a rejection to `onError`. */
 export function useAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
   onError: (message: string) => void = showErrorToast,
 ): AsyncAction<Arguments> {
   const [isPending, setIsPending] = useState(false)
-  // State lags by a render, which is longer than a double tap.
+  // `isPending` changes only on the next render, which can follow the second tap of a double tap.
   const isRunning = useRef(false)
 
   async function runAction(...args: Arguments): Promise<void> {

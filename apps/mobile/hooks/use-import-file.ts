@@ -11,7 +11,7 @@ export function useImportFile(): () => Promise<SourceFile | null> {
   const { files } = useWorkspace()
 
   return async function pickFile() {
-    // Phones know no media type for most GIS files, so a filter would grey them out.
+    // iOS and Android have no MIME type for most GIS files, so a filter would disable them.
     const [pickedFile] = await filePicker.pickFiles({})
     if (!pickedFile) return null
     if (pickedFile.sizeBytes) checkFileSize(pickedFile.sizeBytes)

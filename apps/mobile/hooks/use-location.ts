@@ -6,7 +6,8 @@ import { useWorkspace } from "./use-workspace"
 
 /**
  * Watches the device's position while `isEnabled`, asking for permission if needed.
- * `onAccurateFix` receives each fix that is fresh and accurate enough to record without a question.
+ * `onAccurateFix` receives each fix that is fresh and accurate enough to record without
+ * confirmation.
  */
 export function useLocation(
   isEnabled: boolean,

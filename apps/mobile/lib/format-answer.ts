@@ -22,7 +22,7 @@ export function formatAnswer(field: TemplateField, value: FieldValue): string {
   return isDate ? format(parseISO(value), "d MMM yyyy") : value
 }
 
-/** Returns the first answers that make sense without their labels, for a list row. */
+/** Returns the first text and choice answers, which a list row can show without labels. */
 export function summarizeAnswers(fields: readonly TemplateField[], values: FieldValues): string {
   return fields
     .filter(({ type }) => type === "text" || hasOptions(type))

@@ -6,7 +6,7 @@ interface SharedFileInfo {
 
 type WriteContent = (writeChunk: (chunk: Uint8Array) => void) => Promise<void>
 
-/** Hands a file to the user: the share sheet on a phone, a download in a browser. */
+/** Exports a file: the share sheet on a phone, a download in a browser. */
 export interface FileSharing {
   /** Shares a file from `FileSystem.getUri`, or another local file. */
   shareFile: (file: SharedFileInfo & { uri: string }) => Promise<void>

@@ -1,7 +1,7 @@
 /**
  * - `unavailable`: no answer. A write may or may not have been applied.
  * - `unauthenticated`: the user must sign in again.
- * - `refused`: the server answered no.
+ * - `refused`: the server rejected the request.
  */
 export type RemoteErrorKind = "unavailable" | "unauthenticated" | "refused"
 

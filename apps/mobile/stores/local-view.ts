@@ -17,7 +17,7 @@ import { listInQueueOrder, type Mutation } from "./mutation-store"
 import { subscribeToAll } from "./subscribe-to-all"
 
 /**
- * What screens show: the cached server documents with the queued mutations applied on top. A result
+ * The cached server documents with the queued mutations applied. Screens read from it. A result
  * keeps its identity until its collection changes, so it can be a dependency of `useMemo`.
  */
 export interface LocalView {

@@ -4,7 +4,7 @@ import type { AuthUser, Membership } from "@/services/auth"
 import type { FileSystem } from "@/services/file-system"
 import { openValueStore, type ValueStore } from "./value-store"
 
-/** What the app starts from, without waiting for Auth. */
+/** The stored session, from which the app starts without waiting for Auth. */
 export interface SavedSession {
   user: AuthUser | null
   /** By user id. A removed member's entry stays, so that their unsent work can still be exported. */

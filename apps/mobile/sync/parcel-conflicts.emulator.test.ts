@@ -75,7 +75,7 @@ test.each([
   },
 )
 
-/** Exceeds the error with which two phones estimate the server's clock. */
+/** Exceeds the maximum difference between two clients' estimates of the server time. */
 const EDIT_INTERVAL_MS = 3000
 
 test("keeps a corrected outline and the later of two statuses, and tells the user whose status lost", async () => {

@@ -10,7 +10,7 @@ function listParentIds(fields: object): unknown[] {
 /**
  * Yields the mutations that may be sent now. One waits behind an earlier mutation that writes the
  * same document or creates one of its parents. The batches of one group, such as an import, go one at
- * a time: together they would exceed the request timeout on a weak link.
+ * a time: together they would exceed the request timeout on a slow link.
  */
 export function* listReadyMutations(queue: Mutation[]): Generator<Mutation> {
   const writtenIds = new Set<string>()

@@ -35,7 +35,9 @@ export interface QueueItem extends Pick<Mutation, "groupId" | "projectId" | "lab
   uploadProgress: UploadProgress | null
 }
 
-/** Refused work can be discarded. Full storage is no refusal: the work is sent once there is room. */
+/**
+ * Refused work can be discarded. A `StorageError` is not a refusal, because a retry can succeed.
+ */
 export function isRefusal(error: unknown): boolean {
   if (error instanceof StorageError) return false
   return error instanceof UserFacingError || isRemoteError(error, "refused")

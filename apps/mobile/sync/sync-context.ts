@@ -3,7 +3,7 @@ import type { SyncServices } from "@/services/services"
 import type { UserStores } from "@/stores/user-stores"
 import type { ServerClock } from "./server-clock"
 
-/** What every part of the sync engine works with. */
+/** The stores, services and state that all modules of the sync engine share. */
 export interface SyncContext extends UserStores {
   services: SyncServices
   userId: string

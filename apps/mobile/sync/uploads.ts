@@ -21,7 +21,7 @@ export function isWaitingForWifi(
   return upload.kind === "video" && isVideoWifiOnly && isCellular
 }
 
-/** Sends every preview first, so that the office sees the photos, and then the originals. */
+/** Uploads every preview before any original, so that other members see the photos early. */
 export function startUploads(
   context: SyncContext,
   connection: Connection,

@@ -152,7 +152,7 @@ export function buildScreening(siteFields: Partial<CandidateSite>[]): Screening 
   }
 }
 
-/** Stands in for the preview loader: the base64 text of a photo is its id. */
+/** A fake `LoadPreviews`: the base64 text of a photo is its id. */
 export async function loadAllPreviews(photos: readonly MediaItem[]): Promise<Previews> {
   return new Map(photos.map(({ id }) => [id, id]))
 }

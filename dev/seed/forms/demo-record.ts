@@ -17,7 +17,7 @@ import { getTimeDaysAgo, type SeededRandom } from "../demo-values"
 import type { DemoParcel } from "../land/demo-parcels"
 import type { PhotoScene } from "../photos/scenes"
 
-/** The office has reviewed every record that is older than this. */
+/** Every record that is older than this is seeded as reviewed. */
 const REVIEW_DELAY_DAYS = 7
 
 export const DEMO_SIGNATURE: Signature = {

@@ -19,7 +19,9 @@ import { querySubscriptions } from "./subscription/plan-writes"
 
 type Dependencies = Pick<BackendDependencies, "removeProjectMedia">
 
-/** Refuses if the owner has colleagues. Otherwise deletes the invitations, so that nobody joins. */
+/**
+ * Throws if `orgId` has other members. Otherwise deletes its invitations, so that none can join.
+ */
 async function closeOrganization({ orgId }: User): Promise<void> {
   const scope = getOrganizationScope(orgId)
   await getFirestore().runTransaction(async (transaction) => {

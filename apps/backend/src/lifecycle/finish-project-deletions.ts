@@ -3,7 +3,9 @@ import { onSchedule, type ScheduleFunction } from "firebase-functions/v2/schedul
 import type { Scope } from "../core/documents"
 import { getPendingPurges, type PurgeDependencies, purgeProject } from "./purge-project"
 
-/** Completes interrupted deletions, which the owner cannot repeat once the project is off the list. */
+/**
+ * Completes interrupted deletions, which the owner cannot retry once the project is a tombstone.
+ */
 export function defineFinishProjectDeletions(dependencies: PurgeDependencies): ScheduleFunction {
   return onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 540 }, async () => {
     const { docs } = await getPendingPurges().get()

@@ -7,7 +7,7 @@ import { onDocumentCreated } from "firebase-functions/v2/firestore"
 import { createServerStamp } from "../core/audit"
 import { addWrites, getCollection, readDocument } from "../core/documents"
 
-/** Gives a new project the default checklists. A repeated event leaves existing items alone. */
+/** Gives a new project the default checklists. A repeated event does not change existing items. */
 export const seedChecklist = onDocumentCreated(
   { document: "orgs/{orgId}/projects/{projectId}", retry: true },
   ({ params: scope }) =>

@@ -22,7 +22,7 @@ let other: RulesOrganization
 beforeAll(async () => {
   active = await seedRulesOrganization()
   other = await seedRulesOrganization()
-  // Its planStatus still says "active", as if the scheduler had never run.
+  // Its `planStatus` is still "active", as if the scheduler had never run.
   expired = await seedRulesOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
 })
 

@@ -4,7 +4,7 @@ import { requestConfirmation } from "@/lib/confirmation"
 import type { Workspace } from "@/sync/workspace"
 import { describeUnsentWork } from "./unsent-work"
 
-/** Returns null if signing out holds nothing back and can be undone at once. */
+/** Returns null if `workspace` has no unsent work and the user can sign in again immediately. */
 function findSignOutWarning(workspace: Workspace): { title: string; message: string } | null {
   const unsentWork = describeUnsentWork(workspace)
   if (unsentWork) {

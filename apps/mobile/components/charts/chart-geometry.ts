@@ -46,7 +46,7 @@ export function buildChartGeometry(points: readonly ChartPoint[], box: PlotBox):
     .domain([minValue, maxValue === minValue ? 1 : maxValue])
     .nice(TICK_COUNT)
     .domain()
-  // An idle turbine draws a few kW, which must not add a whole step below zero.
+  // A slightly negative `minValue`, as from an idle turbine, must not add a tick below zero.
   const axisMin = -minValue < maxValue / 20 ? minValue : niceMin
   const yScale = scaleLinear([axisMin, niceMax], [box.bottom, box.top])
   const getPointX = ({ x }: ChartPoint): number => xScale(x)

@@ -18,7 +18,7 @@ interface TimeSeriesChartProps {
   variant?: PlotVariant
 }
 
-/** A line with gaps, or columns. A tap or a sideways drag shows the value under the finger. */
+/** A line with gaps, or columns. A tap or a horizontal drag selects the nearest point. */
 export function TimeSeriesChart({
   title,
   points,

@@ -46,7 +46,7 @@ interface StepStackScreenProps {
   children: ReactElement
 }
 
-/** Earlier steps stay mounted, so going back finds their choices as they were. */
+/** Earlier steps stay mounted, so they keep their state. */
 export function StepStackScreen({
   title,
   subtitle,

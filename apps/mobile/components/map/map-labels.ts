@@ -21,7 +21,7 @@ const LABEL_PADDING = 20
 const MAX_LABEL_WIDTH = 160
 const MEAN_CHARACTER_WIDTH = 7
 const PIN_SIZE = 32
-/** The offsets at which the label of an area may stand, to stay clear of pins. */
+/** The vertical offsets that are tried, in order, so that an area's label overlaps no pin. */
 const AREA_LABEL_OFFSETS = [0, -16, 16, -32, 32]
 
 /** A rectangle on screen, by its centre. */

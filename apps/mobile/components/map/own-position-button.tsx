@@ -36,7 +36,7 @@ interface OwnPositionButtonProps {
   onLocate: (point: GeoPoint) => void
 }
 
-/** Starts to follow the device's position on the first press, and pauses while the screen is hidden. */
+/** Watches the device's position from the first press on, except while the screen is hidden. */
 export function OwnPositionButton({
   onPositionChange,
   onLocate,

@@ -39,7 +39,7 @@ export interface MapHandle {
   getViewport: () => MapViewport
   jumpTo: (camera: MapCamera) => void
   easeTo: (camera: MapCamera) => void
-  /** Centres `point`, and zooms in if needed until fields can be told apart. */
+  /** Centres `point`, at a zoom of at least `MIN_POINT_ZOOM`. */
   goToPoint: (point: GeoPoint) => void
   /** `padding` defaults to that of the map. */
   fitBounds: (bounds: BoundingBox, padding?: MapPadding) => void

@@ -41,7 +41,7 @@ export function useOutlineDraft(initialGeometry: AreaGeometry | null): OutlineDr
   function applyPoint(point: GeoPoint): void {
     applyEdit((draft) => {
       if (selectedVertex) return moveVertex(draft, selectedVertex, point)
-      // A new outline is traced in order, and an existing one is refined anywhere.
+      // A new outline appends `point`. An existing one inserts it into the nearest edge.
       const edgeStart = initialGeometry ? findNearestEdge(draft, point) : listVertices(draft).at(-1)
       return insertVertex(draft, edgeStart, point)
     })

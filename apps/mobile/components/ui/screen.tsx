@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { cn } from "@/lib/cn"
 import { useBottomInset } from "./use-bottom-inset"
 
-/** Keeps a focused field and its error above the `BottomBar` that rides on the keyboard. */
+/** Keeps a focused field and its error above `BottomBar` while the keyboard is open. */
 const KEYBOARD_CLEARANCE = 130
 
 interface ContainerProps {

@@ -12,7 +12,7 @@ interface ApprovalBannerProps {
   onSelectVersion: (versionId: string) => void
 }
 
-/** Says whether the version on screen is the one to work from. */
+/** States whether `shownVersion` is the approved version. */
 export function ApprovalBanner({
   shownVersion,
   approvedVersion,

@@ -28,7 +28,7 @@ export function useDraftActions(
   function closeForm(message: string): void {
     markSaved()
     showToast(message)
-    // A second tap can land while the screen is sliding away.
+    // A second tap can arrive during the screen's exit transition.
     if (navigation.isFocused()) navigation.goBack()
   }
 

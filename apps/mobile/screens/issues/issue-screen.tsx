@@ -28,7 +28,7 @@ function IssueDetail({ project, issue }: { project: Project; issue: Issue }): Re
   const today = useToday(project.timeZone)
   const canEdit = useAccess("editIssues").isAllowed
   const canClose = canCloseIssue(useActor(), issue)
-  // The status buttons would ride on the keyboard, where they look like the way to post.
+  // Hides `IssueStatusBar`, whose buttons above the keyboard could be mistaken for "Post comment".
   const [hasCommentDraft, setHasCommentDraft] = useState(false)
 
   function openMap(): void {

@@ -13,7 +13,7 @@ function StatusChangeRow({
 }): ReactNode {
   const status = LEASE_STATUSES.find((candidate) => candidate === details.leaseStatus)
   if (!status) return null
-  // A call can lose on another field, such as the follow-up date, and still set the status.
+  // `outcome` can be "superseded" for another field although `leaseStatus` was applied.
   const statusOutcome =
     outcome === "superseded" && !details.isStatusSuperseded ? "applied" : outcome
   return (

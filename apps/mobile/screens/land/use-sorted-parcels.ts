@@ -8,7 +8,7 @@ import { useLocation } from "@/hooks/use-location"
 import type { LocationState } from "@/lib/location-tracker"
 import { listParcelItems, type ParcelItem, type ParcelOrder } from "./parcel-order"
 
-/** A shorter movement does not sort again, so that GPS noise does not move rows under a finger. */
+/** A shorter movement does not sort again, so that GPS noise does not reorder the rows. */
 const MIN_MOVEMENT_M = 100
 
 interface SortedParcels {

@@ -38,7 +38,7 @@ export function getItemGeometry(document: MapItem["document"]): AreaGeometry | P
   return document.location && toPointGeometry(document.location)
 }
 
-/** Among items of one kind, the nearest point or the smallest area is the one that was meant. */
+/** Returns the sort key within one kind: the area, or for a point its distance from `point`. */
 function getPressRank({ document }: MapItem, point: GeoPoint): number {
   return "geometry" in document
     ? getAreaHa(document.geometry)

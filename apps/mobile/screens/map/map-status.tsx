@@ -4,7 +4,7 @@ import { StatusBanners } from "@/components/status-banners"
 import { Chip } from "@/components/ui/chip"
 import { useLoadStatus } from "@/hooks/use-documents"
 
-/** Says when the map may be incomplete, so that missing features are not taken for empty land. */
+/** Shows the load status of `projectId`, since missing features look the same as empty land. */
 export function MapStatus({ projectId }: { projectId: string }): ReactNode {
   const loadStatus = useLoadStatus(projectId)
   return (

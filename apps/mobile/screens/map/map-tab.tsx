@@ -128,7 +128,7 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
           overlays={[...projectOverlays, selectionOverlay, measurement.overlay, ownPositionOverlay]}
           bottomInset={panelHeight - mapShift}
           onPress={handlePress}
-          // Markers would take the taps that add points to a measurement.
+          // Markers would intercept the taps that add points to a measurement.
           {...(!isMeasuring && {
             pins,
             labels,

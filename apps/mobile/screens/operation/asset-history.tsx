@@ -33,7 +33,7 @@ export function AssetHistory({
   const projectId = project.id
   const navigation = useNavigation()
   const issues = useDocuments(projectId, "issues").filter((issue) => issue.assetId === assetId)
-  // An issue stands for the report that raised it.
+  // A record that raised one of `issues` is omitted, because the issue is listed.
   const records = useRecordEntries(projectId).filter(
     (record) =>
       record.assetId === assetId && !issues.some(({ recordId }) => recordId === record.id),

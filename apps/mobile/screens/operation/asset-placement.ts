@@ -6,7 +6,7 @@ import { minBy } from "es-toolkit"
 /** An inspection drone works within about a tip height of its subject. */
 const MAX_IMAGE_DISTANCE_M = 250
 
-/** No two turbines stand this close, so a nearer one is the same turbine. */
+/** A position within this distance of an existing turbine is treated as that turbine. */
 const SAME_TURBINE_DISTANCE_M = 100
 
 type LocatedAsset = Pick<Asset, "id" | "label" | "type" | "location">

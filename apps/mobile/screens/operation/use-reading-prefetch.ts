@@ -5,7 +5,7 @@ import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { downloadRecentReadings } from "@/sync/reading-downloads"
 
-/** Lets the screen settle, and lets the calls of one import arrive together. */
+/** Debounces the prefetch past the first render and across the calls of one import. */
 const PREFETCH_DELAY_MS = 1500
 
 /** Downloads in the background what every asset's chart needs offline. */

@@ -12,7 +12,10 @@ import { formatCount, formatNumber } from "@/lib/format-number"
 import type { Tone } from "@/lib/tones"
 import { formatCapacity, formatDistance, getCapacityQuantity, type UnitSystem } from "@/lib/units"
 
-/** A fact from the project's data that bears on a checklist item. It never completes the item. */
+/**
+ * A value from the project's data that is shown beside a checklist item. It never completes the
+ * item.
+ */
 export interface Evidence {
   label: string
   tone?: Tone

@@ -13,7 +13,7 @@ const SIZE = 88
 /** Paths are built for a larger square, whose margin is cropped. */
 const CROP_MARGIN = 10
 const PATH_SIZE = SIZE + 2 * CROP_MARGIN
-/** More areas than this cannot be told apart at `SIZE`, so only the boundary is drawn. */
+/** More areas than this are indistinguishable at `SIZE`, so only the boundary is drawn. */
 const MAX_AREA_COUNT = 300
 
 /** The boundary with its parcels, or else its sites, in their status colours. It opens the map. */

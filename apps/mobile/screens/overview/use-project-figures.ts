@@ -20,7 +20,7 @@ export interface ProjectFigure {
 }
 
 interface ProjectFigures {
-  /** The three that matter most in the project's phase. */
+  /** The three figures that have a card in the project's phase. */
   keyFigures: ProjectFigure[]
   otherFigure: ProjectFigure
 }

@@ -25,7 +25,7 @@ function PortfolioSkeleton(): ReactNode {
   )
 }
 
-/** Stands in for a portfolio screen while the projects load, and when there are none. */
+/** The fallback of a portfolio screen while the projects load, and when there are none. */
 export function EmptyPortfolio(): ReactNode {
   const navigation = useNavigation()
   const access = useAccess("editProjects")

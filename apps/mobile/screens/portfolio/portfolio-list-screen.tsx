@@ -44,7 +44,7 @@ const EMPTY_STATES = {
   },
 }
 
-/** The projects behind one figure of the portfolio. */
+/** Lists the projects that match the `PortfolioFilter` in the route parameters. */
 export function PortfolioListScreen({
   route,
 }: StaticScreenProps<PortfolioFilter | undefined>): ReactNode {

@@ -17,7 +17,7 @@ import { formatDayCount, TECHNOLOGY_TONES, toChartSegments } from "./portfolio-d
 
 interface TotalCardProps {
   totals: PortfolioTotals
-  /** Opens the projects behind a figure. */
+  /** Opens the list of the projects that match `filter`. */
   onOpenList: (filter: PortfolioFilter) => void
 }
 

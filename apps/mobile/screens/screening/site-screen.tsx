@@ -68,7 +68,7 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
 
   const routeParams = { projectId: project.id, siteId: site.id }
   const settings = getScreeningSettings(project)
-  // The stored metrics stand in until the phone has computed its own.
+  // The stored metrics are the fallback while `assessment` is null.
   const { metrics, metricSources } = assessment ?? resolveMetrics(site)
   const siteScore = scoreSite(metrics, site.weights ?? settings.weights, project.technology)
   const turbineCount = assessment?.turbinePositions.length

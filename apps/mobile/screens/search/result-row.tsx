@@ -25,7 +25,7 @@ function SiteResult({ site }: { site: CandidateSite }): ReactNode {
 
 function RecordResult({ entry, query }: { entry: RecordEntry; query: string }): ReactNode {
   const { name = "", fields = [] } = useTemplate(entry) ?? {}
-  // The title already shows this match, and the usual summary says more than an excerpt.
+  // If `query` matches the template name, the row keeps its default summary.
   if (createSearchMatcher(query)(normalizeSearchText(name))) return <RecordRow entry={entry} />
 
   const answers = fields.filter(isSearchableField).flatMap((field) => {

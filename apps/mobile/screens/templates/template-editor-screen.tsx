@@ -16,7 +16,7 @@ const BLANK_CONTENT: TemplateContent = {
   fields: [],
 }
 
-/** Edits `templateId`, clones `sourceId`, or with neither builds a template from nothing. */
+/** Edits `templateId`, clones `sourceId`, or with neither starts from `BLANK_CONTENT`. */
 export function TemplateEditorScreen({
   route,
 }: StaticScreenProps<{ templateId?: string; sourceId?: string } | undefined>): ReactNode {

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/text"
 import { parseAnswers } from "@/lib/drafts"
 import { showToast } from "@/lib/toast"
 
-/** A preview belongs to no project, so it has nowhere to keep a file and no map to show. */
+/** A preview has no project, so it can neither store a file nor open a map. */
 const PREVIEW_HOST: FormHost = {
   projectId: ORG_SCOPE,
   attachingKey: null,
@@ -22,7 +22,7 @@ const PREVIEW_HOST: FormHost = {
   openPinPicker: () => showToast("In a real record, this opens the map."),
 }
 
-/** The real inputs of a form, with its conditions and limits at work. */
+/** Renders the inputs of `fields` with their conditions and validation. It saves nothing. */
 export function TemplatePreview({ fields }: { fields: TemplateField[] }): ReactNode {
   const [answers, setAnswers] = useState<PartialAnswers>({})
   const values = parseAnswers(fields, answers)

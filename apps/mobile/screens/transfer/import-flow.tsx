@@ -15,7 +15,7 @@ interface ImportFlowProps {
   onLayersChosen: (layers: FeatureLayer[]) => void
 }
 
-/** The steps that every import shares: pick a file, settle what it leaves open, choose layers. */
+/** The steps that every import shares: pick a file, resolve ambiguities, choose layers. */
 export function ImportFlow({
   target,
   stack,

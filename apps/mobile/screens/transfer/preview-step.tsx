@@ -26,7 +26,7 @@ import { formatCount, formatNumber } from "@/lib/format-number"
 import { formatDistance } from "@/lib/units"
 import { IMPORT_ACTION_TONES, PreviewMap } from "./preview-map"
 
-/** Handing more features to the map at once would stall the screen. */
+/** Passing more features to the map at once would block the JavaScript thread. */
 const MAX_MAP_FEATURE_COUNT = 5000
 const NEARBY_DISTANCE_M = 10_000
 

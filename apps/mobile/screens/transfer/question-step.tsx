@@ -10,7 +10,7 @@ import { FormStep } from "@/components/import/form-step"
 import { ColumnField } from "./column-field"
 import { CrsStep } from "./crs-step"
 
-/** A refusal that an answer of the user can settle. */
+/** A read error that a value in `ReadAnswers` can resolve. */
 type ImportQuestion = UnknownCrsError | UnknownCoordinateColumnsError | UnknownEncodingError
 
 export function isImportQuestion(error: unknown): error is ImportQuestion {

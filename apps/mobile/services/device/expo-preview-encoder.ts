@@ -4,7 +4,7 @@ import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipula
 
 const MAX_WIDTH = 640
 
-/** Tried in order. Foliage and gravel need several times the bytes of sky. */
+/** Tried in order until the JPEG fits `MAX_PREVIEW_BYTES`. Its size varies with image detail. */
 const ENCODER_SETTINGS = [
   { width: MAX_WIDTH, compress: 0.6 },
   { width: 480, compress: 0.45 },

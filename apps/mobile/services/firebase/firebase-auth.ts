@@ -67,7 +67,7 @@ export function createFirebaseAuth(auth: Auth): AuthService {
   return {
     subscribeToSignIn: (listener) =>
       onAuthStateChanged(auth, async (user) => {
-        // An expired token cannot be read offline. The saved session stands until `refreshUser`.
+        // An expired token cannot be read offline. The saved session applies until `refreshUser`.
         const token = await user?.getIdTokenResult().catch(() => undefined)
         if (user && token && auth.currentUser === user) listener(toAuthUser(user, token))
       }),

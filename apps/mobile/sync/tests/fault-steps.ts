@@ -51,7 +51,7 @@ async function switchUser(world: ModelWorld, phone: ModelPhone) {
   await phone.signIn(phone.member)
 }
 
-/** The faults, and the steps that end them. */
+/** The model steps that inject faults and that clear them. */
 export const FAULT_STEPS: Record<string, ModelStep> = {
   stallRequest: { weight: 1, run: (_, { faults }) => faults.pushFaults.push("stall") },
   delayRequest: { weight: 1, run: (_, { faults }) => faults.pushFaults.push("lateDelivery") },

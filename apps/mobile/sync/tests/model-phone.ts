@@ -50,7 +50,7 @@ export class ModelPhone {
     return this.session!.getState().workspace!
   }
 
-  /** Starts the app again until a start has not been cut short. */
+  /** Restarts the app until one start completes without an injected termination. */
   async ensureRunning() {
     while (!this.process || this.process.hasEnded) {
       const appProcess = this.startProcess()

@@ -19,7 +19,7 @@ export interface AcceptedMutation {
   kind: "record" | "createComment" | "editComment" | "deleteComment" | "lease" | "forbidden"
   documentId: string
   mediaIds?: string[]
-  /** False once a wrong clock leaves the order against other edits open. */
+  /** False if an incorrect device clock makes its order relative to other edits undefined. */
   hasReliableTime: boolean
 }
 

@@ -45,7 +45,7 @@ interface MapState {
   moveCamera: (viewState: ViewState) => void
 }
 
-/** Stands for a style that is neither cached nor reachable. */
+/** A style URL that is neither cached nor reachable. */
 export const UNREACHABLE_STYLE_URL = "https://maps.acrewatt.test/unreachable.json"
 
 const MapContext = createContext<MapState | null>(null)

@@ -16,7 +16,7 @@ export function buildTestPhoto(name = "photo.jpg"): TestFile {
 export const nativePickers = {
   /** What the next camera, library or document picker returns. Empty means cancelled. */
   nextFiles: [] as TestFile[],
-  /** What Android kept after it terminated the app behind the camera. */
+  /** What Android kept after it terminated the app while the camera was open. */
   pendingFiles: [] as TestFile[],
   isCameraGranted: true,
   /** While true, the camera never returns. */

@@ -4,7 +4,7 @@ import type { Asset } from "./asset"
 import type { DailyAggregates } from "./daily-aggregate"
 import { type DateRange, listDates } from "./date-range"
 
-/** Wake and terrain alone put turbines up to about 10% apart. */
+/** Wake and terrain alone cause differences in output of up to about 10% between turbines. */
 const MIN_SHORTFALL_RATIO = 0.15
 const MIN_PEER_COUNT = 2
 const MIN_DAY_COUNT = 5

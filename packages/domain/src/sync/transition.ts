@@ -37,7 +37,9 @@ export interface TransitionResult {
   /** See `AuditEntry.summary`. It also labels the call in the sync queue. */
   summary: string
   details?: AuditDetails
-  /** True when a colleague's later change stands. The caller is told, and it is in the history. */
+  /**
+   * True when a later change by another member is kept. The response and the audit entry report it.
+   */
   isSuperseded?: boolean
 }
 
@@ -63,7 +65,7 @@ export interface TransitionRequest<Input> extends CallStamp {
 
 export interface TransitionResponse {
   outcome: MutationOutcome
-  /** The queried and written documents as they stand after the call. */
+  /** The state of the queried and written documents after the call. */
   documents: CollectionDocument[]
 }
 

@@ -9,7 +9,9 @@ export const SUPPORTED_FORMATS_HINT =
 
 type FileFormat = "archive" | "table" | "geojson" | "kml" | "gpx"
 
-/** Goes by content, since mail and chat apps rename files. `path` only improves a refusal. */
+/**
+ * Detects by content, since mail and chat apps rename files. `path` affects only error messages.
+ */
 export function detectFormat(bytes: Uint8Array, path: string): FileFormat {
   if (isZipArchive(bytes)) {
     const isWorkbook = listZipEntries(bytes).some((entry) => entry.path.startsWith("xl/workbook."))

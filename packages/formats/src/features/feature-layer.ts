@@ -30,7 +30,7 @@ interface CoordinateColumns {
   y: string
 }
 
-/** The user's answers to what a file leaves open. None of them overrides what a file states. */
+/** Values from the user for what a file does not specify. None overrides a value in the file. */
 export interface ReadAnswers {
   /** An EPSG code, such as "EPSG:32605". */
   crs?: string

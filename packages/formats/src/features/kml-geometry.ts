@@ -64,7 +64,7 @@ function parseTuples(text: string): Position[] {
   })
 }
 
-/** Tuples joined by commas can be told apart only where each ends in the same altitude. */
+/** Tuples joined by commas can be separated only where each ends in the same altitude. */
 function splitJoinedTuples(values: number[]): Position[] {
   const positions = chunk(values, 3)
   return positions.every((position) => position[2] === values[2]) ? positions : [[NaN, NaN]]

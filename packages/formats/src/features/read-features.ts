@@ -34,7 +34,7 @@ interface ArchiveContext {
 
 /**
  * Reads any supported file as WGS84 layers. Throws `UserFacingError` where it has no usable feature,
- * or one of its subclasses where `ReadAnswers` can settle what the file leaves open.
+ * or one of its subclasses where `ReadAnswers` can supply a missing value.
  */
 export async function readFeatures(
   file: SourceFile,
@@ -104,7 +104,7 @@ async function readArchive(
       layers.push(await readShapefile(parts, getBaseName(name), memberOptions))
     } else {
       const context = { depth: depth + 1, memberPaths, unpacked }
-      // The main file of every KMZ has this name, so it would not tell two layers apart.
+      // The main file of every KMZ has this name, so it does not identify a layer.
       const member = { name: name === "doc.kml" ? archive.name : name, bytes }
       layers.push(...(await readLayers(member, memberOptions, context)))
     }

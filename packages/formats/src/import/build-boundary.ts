@@ -10,7 +10,7 @@ import { getColumnText } from "./import-plan"
 import { buildOutline, listOutlinePolygons, NOT_AN_AREA_REASON } from "./outline"
 import { listColumns, suggestColumn } from "./suggest-columns"
 
-/** Joining is one uninterrupted computation. */
+/** Limits the polygon union, which runs synchronously and cannot yield. */
 const MAX_JOINED_AREA_COUNT = 5000
 
 export interface ImportedBoundary {

@@ -3,7 +3,7 @@ import type { LayerFeature } from "../features/feature-layer"
 import { mapInSteps, type ReportProgress } from "../progress"
 import { getColumnText, getMatchKey } from "./import-plan"
 
-/** Google Earth's default names identify nothing. */
+/** Google Earth's default names, which are treated as no label. */
 const DEFAULT_NAME_PATTERN = /^untitled (polygon|placemark|path)$/i
 
 /** The features that become one document. */

@@ -94,7 +94,7 @@ export async function planConstraints(
   }
 }
 
-/** Leaving out a large protected area would make a site look clear, so it is divided instead. */
+/** An oversized feature is split. Skipping a protected area would overstate the buildable area. */
 function splitLargeGeometry(geometry: Geometry): Geometry[] {
   if (JSON.stringify(geometry).length < MAX_FIELDS_LENGTH) return [geometry]
   const { points, lines, polygons } = getGeometryParts(geometry)

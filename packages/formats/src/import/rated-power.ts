@@ -14,7 +14,7 @@ export function parseRatedPowerKw(text: string, unit: PowerUnit): number | null 
   if (isMissingValue(text)) return null
   const [, digits = "NaN", prefix = unit[0]] = POWER_PATTERN.exec(text.normalize("NFKC")) ?? []
   const isMegawatts = prefix?.toUpperCase() === "M"
-  // The unit settles "2,050": no asset is rated at 2.05 kW or at 2,050 MW.
+  // `unit` disambiguates "2,050": no asset is rated at 2.05 kW or at 2,050 MW.
   const groupSeparators = isMegawatts ? /[ ']/g : /[ ']|(?<=^\d{1,2})[.,](?=\d{3}(\D|$))/g
   const value = Number(digits.replace(groupSeparators, "").replace(",", "."))
   if (Number.isNaN(value)) throw new UserFacingError("Its rated power is not a number.")

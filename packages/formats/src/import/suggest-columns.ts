@@ -68,7 +68,7 @@ export function suggestColumn(
   return (field === "name" ? (labelColumn ?? candidates[0]) : labelColumn)?.name ?? null
 }
 
-/** Goes by the values: a "Type" column often holds the turbine model instead. */
+/** Matches by cell values, because a "Type" column often holds the turbine model instead. */
 export function suggestAssetTypeColumn(columns: Column[]): string | null {
   const typeColumns = columns.filter(({ name }) => /type|kind|category|class/i.test(name))
   return typeColumns.find(({ sampleValues }) => sampleValues.some(parseAssetType))?.name ?? null

@@ -8,7 +8,10 @@ import { requireColleague, requireUnchangedRole } from "./member-reads"
 import { commitMembershipChange } from "./membership-change"
 import { reassignAllWork } from "./reassign-work"
 
-/** The work moves first: after a failure the member is still listed, and the call can be repeated. */
+/**
+ * Reassigns the work first: after a failure the member is still listed, and the call can be
+ * repeated.
+ */
 export async function endMembership(actor: User, member: User, successor: User): Promise<void> {
   await reassignAllWork({ actor, member, successor })
   await commitMembershipChange(async (transaction) => {
@@ -27,7 +30,7 @@ export async function endMembership(actor: User, member: User, successor: User):
   })
 }
 
-/** The member's work passes to the owner. */
+/** Reassigns the work of `member` to the owner. */
 export async function endOwnMembership(member: User): Promise<void> {
   const [owner] = await queryDocuments(getOrganizationScope(member.orgId), "users", {
     field: "role",

@@ -19,7 +19,7 @@ async function setClaims(userId: string, member?: Pick<User, "orgId" | "role">):
   await getAuth().setCustomUserClaims(userId, claims).catch(ignoreMissingUser)
 }
 
-/** Otherwise a removed or demoted admin could return through an invitation to a second address. */
+/** Revokes the invitations of a removed or demoted admin, who could otherwise rejoin with one. */
 async function planInviterRevocations(
   { actor, rolesByUserId }: MembershipChange,
   transaction: Transaction,

@@ -10,7 +10,7 @@ import {
   requireSuccessor,
 } from "./reassign-work"
 
-/** Hands a member's work in one project to a successor, or in all if `projectId` is null. */
+/** Reassigns a member's work in one project to a successor, or in all if `projectId` is null. */
 export const reassignDocuments = defineCallable(
   Joi.object<{ userId: string; successorId: string; projectId: string | null }>({
     userId: idSchema,

@@ -1,7 +1,7 @@
 import type { Query } from "firebase-admin/firestore"
 import { getServerCollection, getServerDocument } from "../server-collections"
 
-/** Names the user, so that nobody else can redeem the code that they requested. */
+/** Includes `userId`, so that no other user can redeem the code. */
 export function getVerificationPurpose(userId: string): string {
   return `verifyPhoneNumber/${userId}`
 }

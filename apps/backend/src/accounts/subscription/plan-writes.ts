@@ -47,7 +47,7 @@ async function replacePlan(
   return planStatus
 }
 
-/** Sets a plan that no purchase stands behind. */
+/** Sets a plan that has no subscription as its source. */
 export function setPlan(orgId: string, planExpiresAt: number): Promise<PlanStatus> {
   return getFirestore().runTransaction(async (transaction) => {
     await requireOrganization(orgId, transaction)

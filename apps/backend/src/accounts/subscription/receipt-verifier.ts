@@ -5,7 +5,7 @@ export interface Subscription {
   expiresAt: number
 }
 
-/** The server's half of a billing vendor. */
+/** The server-side interface of a billing vendor. `Billing` is the client side. */
 export interface ReceiptVerifier {
   /**
    * Returns the current state of the subscription that `receipt` belongs to, or null if the vendor

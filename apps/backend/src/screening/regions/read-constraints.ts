@@ -5,7 +5,7 @@ import type { RegionDataset } from "./dataset"
 import { readRasterLayers } from "./read-raster-layers"
 import { readVectorLayers } from "./read-vector-layers"
 
-/** Keeps the edge at which layers are clipped clear of every buffer. */
+/** An extra clip margin, so that no setback buffer reaches the clipped edge of a layer. */
 const CLIP_CLEARANCE_M = 50
 
 /** Reads what is needed to screen any site in `box` with setbacks of up to `maxSetbackM`. */

@@ -23,7 +23,7 @@ export function SignaturePad({ initialPath, onChange, onDone }: SignaturePadProp
   const [isDrawing, setIsDrawing] = useState(false)
   const [viewWidth, setViewWidth] = useState(PAD_SIZE.width)
 
-  // A tap alone draws no line, and is not a signature.
+  // A `path` without an "L" command has only taps, and is not a signature.
   const reportPath = useEffectEvent(() =>
     onChange(path.includes("L") ? { path, ...PAD_SIZE } : null),
   )

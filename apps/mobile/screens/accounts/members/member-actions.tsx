@@ -38,7 +38,7 @@ function ProjectChoice({ projectId, onChange }: ProjectChoiceProps): ReactNode {
   )
 }
 
-/** Handing over a member's work, and removing them. Both need a successor. */
+/** The actions that reassign the work of `member` or remove them. Both need a successor. */
 export function MemberActions({ member }: { member: User }): ReactNode {
   const navigation = useNavigation()
   const { functions } = useServices()

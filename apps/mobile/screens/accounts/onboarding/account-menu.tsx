@@ -6,7 +6,7 @@ import { MenuButton } from "@/components/ui/action-sheet"
 import { useAction } from "@/hooks/use-action"
 import { useSession } from "@/hooks/use-services"
 
-/** What Settings offers, for a user who has no organisation yet. */
+/** Sign-out and account deletion for a user who has no organisation, and so no Settings screen. */
 export function AccountMenu({ email }: { email: string }): ReactNode {
   const signOut = useAction(useSession().signOut)
   const [isDeleting, setIsDeleting] = useState(false)

@@ -76,7 +76,7 @@ function NextStep({ email }: { email: string }): ReactNode {
   )
 }
 
-/** Where an invitation's link lands, whether or not anyone is signed in. */
+/** The target of an invitation link, for signed-in and signed-out users. */
 export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>): ReactNode {
   const navigation = useNavigation()
   const firstRouteName = useNavigationState((state) => state.routeNames[0] ?? "SignIn")

@@ -29,7 +29,7 @@ interface StepScreenProps {
   children?: ReactNode
 }
 
-/** One step on the way into the app. */
+/** The layout of each sign-up, sign-in and onboarding step. */
 export function StepScreen(props: StepScreenProps): ReactNode {
   return (
     <Screen className="max-w-md">

@@ -10,7 +10,7 @@ interface SettingsRowProps extends Omit<ListRowProps, "leading"> {
   isLoading?: boolean
 }
 
-/** A row of a settings panel. `trailing` stands before the chevron. */
+/** A row of a settings panel. `trailing` precedes the chevron. */
 export function SettingsRow({ icon, trailing, isLoading, ...props }: SettingsRowProps): ReactNode {
   const hasChevron = props.onPress && !props.isDestructive && !isLoading
   return (

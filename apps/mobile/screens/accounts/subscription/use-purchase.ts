@@ -81,7 +81,7 @@ export function usePurchase(billing: Billing): Purchase {
   })
 
   useEffect(() => {
-    // On failure the last known plan stands, and "Restore purchase" reports the cause.
+    // On failure the stored plan is unchanged, and "Restore purchase" reports the cause.
     billing
       .getEntitlement()
       .then((entitlement) => applyMissedPurchase(entitlement))

@@ -11,7 +11,9 @@ import type { SiteStatus } from "@acrewatt/domain/screening/candidate-site"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import type { Tone } from "@/lib/tones"
 
-/** The route of the list behind a figure, with its parameters except `projectId`. */
+/**
+ * The route that lists the documents that a widget counts, with its parameters except `projectId`.
+ */
 export type WidgetLink =
   | { route: "Field"; status?: RecordStatus }
   | { route: "Documents"; status?: DocumentStatus; discipline?: Discipline }

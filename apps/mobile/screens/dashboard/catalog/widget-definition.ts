@@ -41,7 +41,7 @@ export interface WidgetDefinition<
   /** The widget is recomputed only when one of these inputs changes. */
   inputNames: readonly InputName[]
   computeContent: (inputs: Pick<WidgetInputs, InputName>) => WidgetContent
-  /** Returns the records behind the figure, where the Field tab has no filter for them. */
+  /** Returns the records that the widget counts, where the Field tab has no filter for them. */
   listRecords?: (inputs: Pick<WidgetInputs, InputName>, option?: string) => RecordEntry[]
   answerSource?: AnswerSource
   statistic?: Statistic

@@ -33,7 +33,7 @@ interface RecordSubject {
   template: TemplateDefinition
 }
 
-/** Renders what a reader must know before relying on the answers. */
+/** Renders a notice for a correction of the record, its original and a correction request. */
 function renderNotices(data: ReportData, { id, review, correctsRecordId }: RecordEntry): Content {
   const correction = data.records.find((record) => record.correctsRecordId === id)
   const original = data.records.find((record) => record.id === correctsRecordId)

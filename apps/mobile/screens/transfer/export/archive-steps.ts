@@ -71,7 +71,7 @@ export function createFileStep(path: string, files: FileSystem, localPath: strin
   }
 }
 
-/** The id keeps two photos with the same name apart. */
+/** `id` makes the path unique for files with the same `fileName`. */
 export function getAttachmentPath({ id, fileName }: Pick<Attachment, "id" | "fileName">): string {
   return `Files/${id} ${toSafeFileName(fileName)}`
 }

@@ -56,7 +56,7 @@ function downloadPack(
       onStatus(status)
       if (status.completedResourceSize > storedSizeBytes) restartStallTimer()
       storedSizeBytes = status.completedResourceSize
-      // A pack whose style was skipped is complete and empty.
+      // If the style request failed, MapLibre reports the pack as complete with no resources.
       if (status.state === "complete" && storedSizeBytes > 0) {
         restartStallTimer.cancel()
         resolve()
