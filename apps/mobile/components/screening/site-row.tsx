@@ -15,6 +15,8 @@ import { SyncBadge } from "@/components/sync-badge"
 import { Chip } from "@/components/ui/chip"
 import { ListRow } from "@/components/ui/list-row"
 import { Skeleton } from "@/components/ui/skeleton"
+import { CheckRow } from "@/components/ui/toggle-rows"
+import type { Selection } from "@/hooks/use-selection"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { SITE_STATUS_TONES } from "@/lib/tones"
 import { formatArea, formatCapacity, type UnitSystem } from "@/lib/units"
@@ -24,6 +26,7 @@ interface SiteRowProps {
   site: CandidateSite
   /** Null while the project's sites are being assessed. */
   assessment: SiteAssessment | null
+  selection?: Selection
 }
 
 function describeYield(assessment: SiteAssessment, unitSystem: UnitSystem): string {
@@ -34,43 +37,59 @@ function describeYield(assessment: SiteAssessment, unitSystem: UnitSystem): stri
     : `${area} buildable · est. ${capacity}`
 }
 
-export function SiteRow({ site, assessment }: SiteRowProps): ReactNode {
+export function SiteRow({ site, assessment, selection }: SiteRowProps): ReactNode {
   const navigation = useNavigation()
   const unitSystem = useUnitSystem()
   const { projectId, id: siteId, status } = site
 
+  const rowProps = {
+    title: site.name,
+    subtitle: assessment
+      ? describeYield(assessment, unitSystem)
+      : formatArea(site.areaHa, unitSystem),
+    trailing: assessment ? (
+      <ScoreBadge assessment={assessment} />
+    ) : (
+      <Skeleton className="size-11 rounded-full" />
+    ),
+  }
+  const chips = (
+    <View className="mt-1 flex-row flex-wrap gap-1.5">
+      <Chip label={assessment ? describeMetricCount(assessment) : "Screening…"} />
+      {assessment?.score === null && <Chip label="Not enough data" tone="warning" />}
+      {status !== "candidate" && (
+        <Chip
+          label={SITE_STATUS_LABELS[status]}
+          tone={SITE_STATUS_TONES[status]}
+          icon={status === "shortlisted" ? Star : undefined}
+        />
+      )}
+      {assessment?.blockingFindings.map((finding) => (
+        <Chip key={finding} label={finding} tone="danger" icon={OctagonAlert} />
+      ))}
+      {site.weights && <Chip label="Own weights" icon={Scale} />}
+      <SyncBadge projectId={projectId} collection="sites" id={siteId} />
+    </View>
+  )
+
+  if (selection?.ids) {
+    return (
+      <CheckRow
+        {...rowProps}
+        isChecked={selection.ids.has(siteId)}
+        onChange={(isChecked) => selection.setSelected([siteId], isChecked)}
+      >
+        {chips}
+      </CheckRow>
+    )
+  }
   return (
     <ListRow
-      title={site.name}
-      subtitle={
-        assessment ? describeYield(assessment, unitSystem) : formatArea(site.areaHa, unitSystem)
-      }
+      {...rowProps}
       leading={<OutlineThumbnail geometry={site.geometry} size={52} />}
-      trailing={
-        assessment ? (
-          <ScoreBadge assessment={assessment} />
-        ) : (
-          <Skeleton className="size-11 rounded-full" />
-        )
-      }
       onPress={() => navigation.navigate("Site", { projectId, siteId })}
     >
-      <View className="mt-1 flex-row flex-wrap gap-1.5">
-        <Chip label={assessment ? describeMetricCount(assessment) : "Screening…"} />
-        {assessment?.score === null && <Chip label="Not enough data" tone="warning" />}
-        {status !== "candidate" && (
-          <Chip
-            label={SITE_STATUS_LABELS[status]}
-            tone={SITE_STATUS_TONES[status]}
-            icon={status === "shortlisted" ? Star : undefined}
-          />
-        )}
-        {assessment?.blockingFindings.map((finding) => (
-          <Chip key={finding} label={finding} tone="danger" icon={OctagonAlert} />
-        ))}
-        {site.weights && <Chip label="Own weights" icon={Scale} />}
-        <SyncBadge projectId={projectId} collection="sites" id={siteId} />
-      </View>
+      {chips}
     </ListRow>
   )
 }

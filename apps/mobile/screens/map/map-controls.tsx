@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native"
 import Bookmark from "lucide-react-native/icons/bookmark"
 import Download from "lucide-react-native/icons/download"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
+import ListOrdered from "lucide-react-native/icons/list-ordered"
 import Plus from "lucide-react-native/icons/plus"
 import Ruler from "lucide-react-native/icons/ruler"
 import Scan from "lucide-react-native/icons/scan"
@@ -87,6 +88,11 @@ export function MapControls({
             label: "Show the whole project",
             icon: Scan,
             onPress: () => mapRef.current?.fitBounds(getBoundingBox(project.boundary)),
+          },
+          {
+            label: "Site ranking",
+            icon: ListOrdered,
+            onPress: () => navigation.navigate("Sites", { projectId: project.id }),
           },
           { label: "Saved views", icon: Bookmark, onPress: () => onOpenPanel("views") },
           {

@@ -1,6 +1,6 @@
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import type { StaticScreenProps } from "@react-navigation/native"
-import { compact, uniq, without } from "es-toolkit"
+import { sortBy, uniq, without } from "es-toolkit"
 import Columns3 from "lucide-react-native/icons/columns-3"
 import { type ReactNode, useState } from "react"
 import { FlatList, ScrollView, View } from "react-native"
@@ -13,15 +13,13 @@ import { ListSkeleton } from "@/components/ui/skeleton"
 import { useBottomInset } from "@/components/ui/use-bottom-inset"
 import { useProject } from "@/hooks/use-documents"
 import { useSiteAssessments } from "@/hooks/use-site-assessments"
-import { ComparisonHeader, ComparisonTable } from "./comparison-table"
+import { ComparisonHeader, ComparisonTable, MAX_COMPARED_SITE_COUNT } from "./comparison-table"
 
-const MAX_COLUMN_COUNT = 3
-
-/** Starts with `siteId`, if given, and the highest ranked sites. */
+/** Starts with `siteIds`. The highest ranked sites are added to fewer than two. */
 export function ComparisonScreen({
   route,
-}: StaticScreenProps<{ projectId: string; siteId?: string }>): ReactNode {
-  const { projectId, siteId } = route.params
+}: StaticScreenProps<{ projectId: string; siteIds?: string[] }>): ReactNode {
+  const { projectId, siteIds = [] } = route.params
   const project = useProject(projectId)
   const assessments = useSiteAssessments(projectId)
   const bottomInset = useBottomInset()
@@ -29,7 +27,8 @@ export function ComparisonScreen({
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
 
   const rankedIds = (assessments ?? []).map(({ site }) => site.id)
-  const selectedIds = chosenIds ?? uniq(compact([siteId, ...rankedIds])).slice(0, MAX_COLUMN_COUNT)
+  const initialIds = siteIds.length >= 2 ? siteIds : uniq([...siteIds, ...rankedIds])
+  const selectedIds = chosenIds ?? initialIds.slice(0, MAX_COMPARED_SITE_COUNT)
   const columns = (assessments ?? []).filter(({ site }) => selectedIds.includes(site.id))
 
   /** A site beyond the limit replaces the one that was selected last. */
@@ -37,7 +36,7 @@ export function ComparisonScreen({
     setChosenIds(
       selectedIds.includes(id)
         ? without(selectedIds, id)
-        : [...selectedIds.slice(0, MAX_COLUMN_COUNT - 1), id],
+        : [...selectedIds.slice(0, MAX_COMPARED_SITE_COUNT - 1), id],
     )
   }
 
@@ -49,7 +48,7 @@ export function ComparisonScreen({
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerClassName="gap-2 px-4"
-          data={assessments}
+          data={sortBy(assessments ?? [], [({ site }) => (siteIds.includes(site.id) ? 0 : 1)])}
           keyExtractor={({ site }) => site.id}
           renderItem={({ item: { site } }) => (
             <Pill

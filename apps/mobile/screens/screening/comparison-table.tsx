@@ -25,6 +25,8 @@ import { getMetricUnit } from "@/lib/format-metric"
 import { formatNumber } from "@/lib/format-number"
 import { formatArea, formatCapacity } from "@/lib/units"
 
+export const MAX_COMPARED_SITE_COUNT = 3
+
 interface ComparisonCell {
   text: string
   /** The cell with the highest value is marked as the best. */

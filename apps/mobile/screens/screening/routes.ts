@@ -16,7 +16,14 @@ export const SCREENING_SCREENS = {
     linking: "projects/:projectId/sites/:siteId/buildable-area",
   },
   SiteWeights: { screen: WeightsScreen, linking: "projects/:projectId/weights" },
-  SiteComparison: { screen: ComparisonScreen, linking: "projects/:projectId/site-comparison" },
+  SiteComparison: {
+    screen: ComparisonScreen,
+    linking: {
+      path: "projects/:projectId/site-comparison",
+      // A repeated query parameter is already an array, and is not passed to its parser.
+      parse: { siteIds: (siteId: string) => [siteId] },
+    },
+  },
   SiteEditor: {
     screen: SiteEditorScreen,
     linking: { path: "projects/:projectId/site-editor", parse: POSITION_PARSERS },

@@ -1,5 +1,5 @@
 import { type CandidateSite, MAX_SITE_NAME_LENGTH } from "@acrewatt/domain/screening/candidate-site"
-import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { useNavigation } from "@react-navigation/native"
 import Columns3 from "lucide-react-native/icons/columns-3"
 import PenTool from "lucide-react-native/icons/pen-tool"
@@ -11,13 +11,14 @@ import { MenuButton } from "@/components/ui/action-sheet"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
+import { useSiteActions } from "./use-site-actions"
 
 export function SiteMenu({ site }: { site: CandidateSite }): ReactNode {
   const { projectId, id: siteId } = site
   const navigation = useNavigation()
   const { writer } = useWorkspace()
   const access = useCreatorAccess("editSites", site.createdBy)
+  const { deleteSites } = useSiteActions(projectId, [site])
   const [isRenaming, setIsRenaming] = useState(false)
 
   async function renameSite(name: string): Promise<void> {
@@ -30,20 +31,7 @@ export function SiteMenu({ site }: { site: CandidateSite }): ReactNode {
   }
 
   const deleteSite = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${site.name}?`,
-      message:
-        "Its outline and screening are removed for everyone. To keep a record of it, reject it instead.",
-      confirmLabel: "Delete site",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await writer.saveWrites({
-      projectId,
-      label: `Deleted ${site.name}`,
-      writes: [buildDelete("sites", siteId)],
-    })
-    navigation.goBack()
+    if (await deleteSites()) navigation.goBack()
   })
 
   return (
@@ -55,7 +43,7 @@ export function SiteMenu({ site }: { site: CandidateSite }): ReactNode {
           {
             label: "Compare with other sites",
             icon: Columns3,
-            onPress: () => navigation.navigate("SiteComparison", { projectId, siteId }),
+            onPress: () => navigation.navigate("SiteComparison", { projectId, siteIds: [siteId] }),
           },
           access.isAllowed && { label: "Rename", icon: Pencil, onPress: () => setIsRenaming(true) },
           access.isAllowed && {

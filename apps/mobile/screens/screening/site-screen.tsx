@@ -3,6 +3,7 @@ import {
   type CandidateSite,
   type MetricKey,
   SITE_STATUS_LABELS,
+  type SiteStatus,
 } from "@acrewatt/domain/screening/candidate-site"
 import {
   getScreeningSettings,
@@ -29,7 +30,7 @@ import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
 import { Chip } from "@/components/ui/chip"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
-import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
@@ -44,7 +45,7 @@ import { NearbyConstraints } from "./nearby-constraints"
 import { SiteMenu } from "./site-menu"
 import { SiteNotices } from "./site-notices"
 import { useSiteOverlays } from "./site-overlays"
-import { SiteStatusBar } from "./site-status-bar"
+import { SiteStatusButtons } from "./site-status-buttons"
 import { SiteSummary } from "./site-summary"
 import { useScoreCheck } from "./use-score-check"
 
@@ -73,6 +74,11 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
   const siteScore = scoreSite(metrics, site.weights ?? settings.weights, project.technology)
   const turbineCount = assessment?.turbinePositions.length
   const openMetric = siteScore.breakdown.find(({ key }) => key === openMetricKey)
+
+  function handleStatusSaved(status: SiteStatus): void {
+    if (status === "candidate") return
+    navigation.navigate("ProjectHome", { projectId: project.id, screen: "Map" }, { pop: true })
+  }
 
   function openBuildableArea(): void {
     navigation.navigate("BuildableArea", routeParams)
@@ -158,7 +164,9 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
         </Panel>
         {assessment && <NearbyConstraints assessment={assessment} />}
       </ScreenScrollView>
-      <SiteStatusBar site={site} />
+      <BottomBar>
+        <SiteStatusButtons projectId={project.id} sites={[site]} onSaved={handleStatusSaved} />
+      </BottomBar>
       {openMetric && (
         <MetricSheet
           site={site}

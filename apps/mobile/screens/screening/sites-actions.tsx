@@ -1,28 +1,31 @@
+import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import { useNavigation } from "@react-navigation/native"
 import Columns3 from "lucide-react-native/icons/columns-3"
 import FileDown from "lucide-react-native/icons/file-down"
 import FileText from "lucide-react-native/icons/file-text"
 import FileUp from "lucide-react-native/icons/file-up"
 import Layers from "lucide-react-native/icons/layers"
+import Ruler from "lucide-react-native/icons/ruler"
 import Scale from "lucide-react-native/icons/scale"
 import type { ReactNode } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { IconButton } from "@/components/ui/icon-button"
 import { useAccess } from "@/hooks/use-access"
 
-/** The header buttons of the site list. */
-export function SitesActions({
-  projectId,
-  siteCount,
-}: {
+interface SitesActionsProps {
   projectId: string
-  siteCount: number
-}): ReactNode {
+  /** In list order. The setbacks are edited on the map of the first. */
+  sites: readonly CandidateSite[]
+}
+
+/** The header buttons of the site list. */
+export function SitesActions({ projectId, sites }: SitesActionsProps): ReactNode {
+  const [firstSite] = sites
   const { navigate } = useNavigation()
   const access = useAccess("editSites")
   return (
     <>
-      {siteCount > 1 && (
+      {sites.length > 1 && (
         <IconButton
           icon={Columns3}
           label="Compare sites"
@@ -38,6 +41,11 @@ export function SitesActions({
             icon: Scale,
             onPress: () => navigate("SiteWeights", { projectId }),
           },
+          firstSite && {
+            label: "Setbacks and equipment",
+            icon: Ruler,
+            onPress: () => navigate("BuildableArea", { projectId, siteId: firstSite.id }),
+          },
           {
             label: "Constraint layers",
             icon: Layers,
@@ -48,12 +56,12 @@ export function SitesActions({
             icon: FileUp,
             onPress: () => navigate("Import", { projectId, target: "sites" }),
           },
-          siteCount > 0 && {
+          sites.length > 0 && {
             label: "Export sites",
             icon: FileDown,
             onPress: () => navigate("Export", { projectId, subject: "sites" }),
           },
-          siteCount > 0 && {
+          sites.length > 0 && {
             label: "PDF report",
             icon: FileText,
             onPress: () => navigate("Report", { projectId, kind: "sites" }),
