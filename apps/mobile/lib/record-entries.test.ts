@@ -1,8 +1,15 @@
 import { expect, test } from "vitest"
 import { listRecordEntries } from "./record-entries"
 
-const RECORD = { id: "record", status: "submitted", createdAt: 1 }
-const DRAFT = { id: "draft", projectId: "cedar", createdAt: 2, answers: {}, submissionId: null }
+const RECORD = { id: "record", status: "submitted", recordDate: "2027-01-08", createdAt: 1 }
+const DRAFT = {
+  id: "draft",
+  projectId: "cedar",
+  recordDate: "2027-01-08",
+  createdAt: 2,
+  answers: {},
+  submissionId: null,
+}
 
 function listStatuses({ drafts = [], pendingMutation }) {
   const entries = listRecordEntries({
@@ -17,6 +24,12 @@ function listStatuses({ drafts = [], pendingMutation }) {
 
 test("lists drafts among the records, newest first", () => {
   expect(listStatuses({ drafts: [DRAFT] })).toEqual(["draft", "submitted"])
+})
+
+test("lists a backdated entry after the records of later days", () => {
+  const drafts = [{ ...DRAFT, recordDate: "2027-01-07" }]
+
+  expect(listStatuses({ drafts })).toEqual(["submitted", "draft"])
 })
 
 test("leaves out a draft of another project", () => {

@@ -1,4 +1,5 @@
 import {
+  compareRecordRecency,
   type FieldRecord,
   type RecordEntry,
   type RecordStatus,
@@ -50,7 +51,7 @@ export function listRecordEntries({
     if (draft.projectId !== projectId || isSubmitted) continue
     entries.push(toRecordEntry(draft, findTemplate(templates, draft)?.fields ?? []))
   }
-  return entries.sort((first, second) => second.createdAt - first.createdAt)
+  return entries.sort(compareRecordRecency)
 }
 
 export function countRecordsByStatus(

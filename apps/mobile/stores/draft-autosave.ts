@@ -14,8 +14,9 @@ export interface DraftAutosave {
 }
 
 /** A GPS fix and its parcel arrive by themselves, so they are not the user's input. */
-function getUserInput({ answers, assetId, location }: Draft): unknown[] {
-  return [pickBy(answers, isAnswered), assetId, location?.source === "manual" ? location : null]
+function getUserInput({ answers, assetId, recordDate, location }: Draft): unknown[] {
+  const manualPin = location?.source === "manual" ? location : null
+  return [pickBy(answers, isAnswered), assetId, recordDate, manualPin]
 }
 
 export function createDraftAutosave(

@@ -1,10 +1,14 @@
 import { tz } from "@date-fns/tz"
-import { format } from "date-fns"
+import { addDays, format, parseISO } from "date-fns"
 
 /** A date with no time or zone, as `YYYY-MM-DD`. It is the same date for every viewer. */
 export type CalendarDate = string
 
 export const CALENDAR_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return format(addDays(parseISO(date), dayCount), "yyyy-MM-dd")
+}
 
 /** Returns the date on which `epochMs` falls in the IANA zone `timeZone`. */
 export function toCalendarDate(epochMs: number, timeZone: string): CalendarDate {

@@ -13,12 +13,20 @@ import { cn } from "@/lib/cn"
 
 interface DateFieldProps extends FormFieldProps {
   value: CalendarDate | null
-  /** Receives null when the user clears a date that is not required. */
+  /** Receives null when the user clears the date. */
   onChange: (date: CalendarDate | null) => void
   maxDate?: CalendarDate
+  /** A required date is never clearable. */
+  isClearable?: boolean
 }
 
-export function DateField({ value, onChange, maxDate, ...fieldProps }: DateFieldProps): ReactNode {
+export function DateField({
+  value,
+  onChange,
+  maxDate,
+  isClearable = true,
+  ...fieldProps
+}: DateFieldProps): ReactNode {
   const { DateInput } = useServices()
   const { label, error, isRequired } = fieldProps
 
@@ -38,7 +46,7 @@ export function DateField({ value, onChange, maxDate, ...fieldProps }: DateField
             </Text>
           </View>
         </DateInput>
-        {value !== null && !isRequired && (
+        {value !== null && isClearable && !isRequired && (
           <IconButton
             icon={X}
             label={`Clear ${label}`}

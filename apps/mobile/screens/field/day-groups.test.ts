@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { formatDayTitle, insertDayHeaders } from "./day-groups"
+import { formatDayTitle, formatFilingTime, insertDayHeaders } from "./day-groups"
 
 test("puts a header with the record count before each day", () => {
   const entries = [
@@ -16,6 +16,18 @@ test("puts a header with the record count before each day", () => {
     { id: "a" },
   ])
 })
+
+test.each([
+  ["2024-04-07", "00:30"],
+  ["2024-04-06", "Filed 7 Apr 2024"],
+])(
+  "labels a report for %s, filed at 00:30 on 7 April in Auckland, as %s",
+  (recordDate, expectedLabel) => {
+    const entry = { recordDate, createdAt: Date.parse("2024-04-07T00:30+13:00") }
+
+    expect(formatFilingTime(entry, "Pacific/Auckland")).toBe(expectedLabel)
+  },
+)
 
 test.each([
   ["2025-03-10", "Today"],

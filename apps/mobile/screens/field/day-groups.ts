@@ -1,7 +1,7 @@
-import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import { type CalendarDate, toCalendarDate } from "@acrewatt/domain/calendar-date"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import { differenceInCalendarDays, format, parseISO } from "date-fns"
-import { formatDate } from "@/lib/format-date"
+import { formatDate, formatSiteTime } from "@/lib/format-date"
 
 export interface DayHeader {
   id: string
@@ -22,6 +22,14 @@ export function insertDayHeaders(entries: readonly RecordEntry[]): (DayHeader | 
     rows.push(entry)
   }
   return rows
+}
+
+/** Returns "07:10", or "Filed 9 Jan" for a record that counts for an earlier day. */
+export function formatFilingTime({ createdAt, recordDate }: RecordEntry, timeZone: string): string {
+  const filingDate = toCalendarDate(createdAt, timeZone)
+  return filingDate > recordDate
+    ? `Filed ${formatDate(filingDate)}`
+    : formatSiteTime(createdAt, timeZone)
 }
 
 export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {

@@ -6,6 +6,7 @@ import type { FormHost } from "@/components/form/inputs/input-props"
 import type { DraftPath } from "./draft-errors"
 import { CorrectionBanner, PreviousReportBanner } from "./form-banners"
 import type { LocationPath } from "./form-pin-picker"
+import { RecordDateField } from "./record-date-field"
 import { RecordLocationField } from "./record-location-field"
 import { AssetField, ParcelField } from "./subject-fields"
 import type { DraftFiles } from "./use-draft-files"
@@ -14,6 +15,7 @@ import type { DraftForm } from "./use-draft-form"
 interface FormFieldsProps {
   form: DraftForm
   files: DraftFiles
+  timeZone: string
   registerField: (path: DraftPath) => RefCallback<View>
   onOpenPinPicker: (path: LocationPath) => void
 }
@@ -21,6 +23,7 @@ interface FormFieldsProps {
 export function FormFields({
   form,
   files,
+  timeZone,
   registerField,
   onOpenPinPicker,
 }: FormFieldsProps): ReactNode {
@@ -44,6 +47,10 @@ export function FormFields({
         <View ref={registerField("assetId")} collapsable={false}>
           <AssetField form={form} />
         </View>
+      )}
+      {/* Issues and asset health are ordered by `createdAt`, so their forms cannot be backdated. */}
+      {(purpose === "general" || purpose === "lease") && (
+        <RecordDateField form={form} timeZone={timeZone} />
       )}
       <View ref={registerField("location")} collapsable={false}>
         <RecordLocationField form={form} onOpenPinPicker={() => onOpenPinPicker("location")} />

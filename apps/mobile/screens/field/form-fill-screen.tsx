@@ -98,6 +98,7 @@ function DraftEditor({ project, template, initialDraft }: DraftEditorProps): Rea
               <FormFields
                 form={form}
                 files={files}
+                timeZone={project.timeZone}
                 registerField={registerField}
                 onOpenPinPicker={setPinPath}
               />

@@ -1,3 +1,4 @@
+import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import { ISSUE_STATUS_LABELS } from "@acrewatt/domain/issues/issue"
 import { getParcelTitle } from "@acrewatt/domain/land/parcel"
@@ -14,12 +15,17 @@ import { Panel } from "@/components/ui/section"
 import { useDocument } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
 
-function LinkedRecordRow({ title, record }: { title: string; record: RecordEntry }): ReactNode {
+interface RecordProps {
+  record: RecordEntry
+  timeZone: string
+}
+
+function LinkedRecordRow({ title, record, timeZone }: RecordProps & { title: string }): ReactNode {
   const navigation = useNavigation()
   return (
     <ListRow
       title={title}
-      subtitle={`Filed on ${formatDate(record.recordDate)}`}
+      subtitle={`Filed on ${formatDate(toCalendarDate(record.createdAt, timeZone))}`}
       leading={<IconTile icon={FilePen} />}
       onPress={() =>
         navigation.dispatch(
@@ -34,10 +40,8 @@ function LinkedRecordRow({ title, record }: { title: string; record: RecordEntry
 export function RecordLinks({
   record,
   correction,
-}: {
-  record: RecordEntry
-  correction: RecordEntry | undefined
-}): ReactNode {
+  timeZone,
+}: RecordProps & { correction: RecordEntry | undefined }): ReactNode {
   const { projectId } = record
   const navigation = useNavigation()
   const parcel = useDocument(projectId, "parcels", record.parcelId)
@@ -48,8 +52,12 @@ export function RecordLinks({
 
   return (
     <Panel>
-      {correction && <LinkedRecordRow title="See the correction" record={correction} />}
-      {original && <LinkedRecordRow title="See the original" record={original} />}
+      {correction && (
+        <LinkedRecordRow title="See the correction" record={correction} timeZone={timeZone} />
+      )}
+      {original && (
+        <LinkedRecordRow title="See the original" record={original} timeZone={timeZone} />
+      )}
       {issue && (
         <ListRow
           title={issue.title}

@@ -6,9 +6,8 @@ import { List } from "@/components/ui/list"
 import { Separator } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { useToday } from "@/hooks/use-today"
-import { formatSiteTime } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
-import { type DayHeader, formatDayTitle, insertDayHeaders } from "./day-groups"
+import { type DayHeader, formatDayTitle, formatFilingTime, insertDayHeaders } from "./day-groups"
 
 type Row = DayHeader | RecordEntry
 
@@ -51,7 +50,7 @@ export function RecordList({
             <Text variant="caption">{formatCount(item.recordCount, "record")}</Text>
           </View>
         ) : (
-          <RecordRow entry={item} timeLabel={formatSiteTime(item.createdAt, timeZone)} />
+          <RecordRow entry={item} timeLabel={formatFilingTime(item, timeZone)} />
         )
       }
     />

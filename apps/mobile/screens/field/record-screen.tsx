@@ -27,11 +27,12 @@ import { useAccess, useActor } from "@/hooks/use-access"
 import { useMemberName, useProject } from "@/hooks/use-documents"
 import { useRecordEntries, useRecordMedia } from "@/hooks/use-records"
 import { useTemplate } from "@/hooks/use-templates"
-import { formatDate, formatSiteTime } from "@/lib/format-date"
+import { formatDate } from "@/lib/format-date"
 import { formatCoordinates } from "@/lib/units"
+import { formatFilingTime } from "./day-groups"
 import { RecordAnswers } from "./record-answers"
 import { RecordLinks } from "./record-links"
-import { ReviewBar } from "./review-bar"
+import { NextReviewBar, ReviewBar } from "./review-bar"
 
 function ReviewBanner({ review }: { review: RecordReview }): ReactNode {
   const reviewerName = useMemberName(review.reviewerId)
@@ -65,6 +66,7 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
   const canCorrect = isAuthor && canSubmit && !correction
   const [isChangingReview, setIsChangingReview] = useState(false)
   const isReviewing = canReview && (record.status === "submitted" || isChangingReview)
+  const needsCorrection = canCorrect && review?.outcome === "correction_requested"
 
   const correctAction = {
     label: "File a correction",
@@ -111,14 +113,14 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
           <View className="flex-row flex-wrap items-center gap-2">
             <ListRow
               title={authorName}
-              subtitle={`${formatDate(record.recordDate)}, ${formatSiteTime(record.createdAt, project.timeZone)}`}
+              subtitle={`${formatDate(record.recordDate)} · ${formatFilingTime(record, project.timeZone)}`}
               leading={<Avatar name={authorName} />}
               className="min-w-44 flex-1 p-0"
             />
             <RecordStatusChip entry={record} />
           </View>
           {review && <ReviewBanner review={review} />}
-          <RecordLinks record={record} correction={correction} />
+          <RecordLinks record={record} correction={correction} timeZone={project.timeZone} />
           <UploadPanel mediaItems={mediaItems} />
         </View>
         <Section title="Answers">
@@ -137,7 +139,8 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
         </Text>
       </ScreenScrollView>
       {isReviewing && <ReviewBar record={record} onReviewed={() => setIsChangingReview(false)} />}
-      {!isReviewing && canCorrect && review?.outcome === "correction_requested" && (
+      {!isReviewing && !needsCorrection && canReview && review && <NextReviewBar record={record} />}
+      {!isReviewing && needsCorrection && (
         <BottomBar>
           <Button {...correctAction} className="flex-1" />
         </BottomBar>

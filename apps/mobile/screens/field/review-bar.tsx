@@ -1,6 +1,15 @@
-import type { RecordEntry, RecordReview } from "@acrewatt/domain/forms/field-record"
-import { reviewCommentSchema, reviewRecord } from "@acrewatt/domain/forms/review-record"
+import {
+  compareRecordRecency,
+  type RecordEntry,
+  type RecordReview,
+} from "@acrewatt/domain/forms/field-record"
+import {
+  listRecordsAwaitingReview,
+  reviewCommentSchema,
+  reviewRecord,
+} from "@acrewatt/domain/forms/review-record"
 import { joiResolver } from "@hookform/resolvers/joi"
+import { StackActions, useNavigation } from "@react-navigation/native"
 import Joi from "joi"
 import { type ReactNode, useState } from "react"
 import { useForm } from "react-hook-form"
@@ -10,10 +19,33 @@ import { BottomBar } from "@/components/ui/screen"
 import { Sheet } from "@/components/ui/sheet"
 import { useAction } from "@/hooks/use-action"
 import { useMemberName } from "@/hooks/use-documents"
+import { useRecordEntries } from "@/hooks/use-records"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { formatNumber } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
 
 const correctionSchema = Joi.object({ comment: reviewCommentSchema })
+
+/** Opens the unreviewed record that follows `record` in the Field tab, or else the newest one. */
+export function NextReviewBar({ record }: { record: RecordEntry }): ReactNode {
+  const { projectId } = record
+  const navigation = useNavigation()
+  const unreviewed = listRecordsAwaitingReview(useRecordEntries(projectId))
+  const next = unreviewed.find((entry) => compareRecordRecency(record, entry) < 0) ?? unreviewed[0]
+  if (!next) return null
+
+  return (
+    <BottomBar>
+      <Button
+        label={`Review next · ${formatNumber(unreviewed.length)} left`}
+        onPress={() =>
+          navigation.dispatch(StackActions.replace("Record", { projectId, recordId: next.id }))
+        }
+        className="flex-1"
+      />
+    </BottomBar>
+  )
+}
 
 interface ReviewBarProps {
   record: RecordEntry

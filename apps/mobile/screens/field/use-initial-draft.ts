@@ -48,7 +48,7 @@ export function useInitialDraft(params: FormFillParams): Draft | undefined {
         location && originalParcel && isPointInArea(location, originalParcel.geometry)
       return createDraft(project, originalTemplate, {
         ...identity,
-        ...pick(original, ["parcelId", "assetId", "location"]),
+        ...pick(original, ["parcelId", "assetId", "location", "recordDate"]),
         isParcelChosen: parcelId !== null && !isLinkedByLocation,
         correctsRecordId: original.id,
         answers: toDraftAnswers(getCorrectionAnswers(originalTemplate, original.values)),

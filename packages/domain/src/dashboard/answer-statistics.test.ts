@@ -52,6 +52,15 @@ test("replaces a record with its correction, on the original date", () => {
   expect(listCountedRecords(entries)).toMatchObject([{ id: "b", recordDate: "2027-01-04" }])
 })
 
+test("counts a correction on the earlier date that it names", () => {
+  const entries = [
+    buildRecord("b", 12, { correctsRecordId: "a", recordDate: "2027-01-03" }),
+    buildRecord("a", 12),
+  ]
+
+  expect(listCountedRecords(entries)).toMatchObject([{ id: "b", recordDate: "2027-01-03" }])
+})
+
 test.each([
   ["the first correction", "b"],
   ["the original again", "a"],

@@ -38,7 +38,7 @@ export function listAnswerSources(allVersions: readonly TemplateDefinition[]): A
 
 /**
  * Returns the records whose answers count, in the order of `entries`. Drafts are excluded, and the
- * latest correction of a record replaces it and takes its `recordDate`.
+ * latest correction of a record replaces it, on the earlier `recordDate` of the two.
  */
 export function groupEffectiveRecords(entries: readonly RecordEntry[]): RecordsByTemplateId {
   const recordsByOriginalId = new Map<string | null, RecordEntry>()
@@ -52,7 +52,8 @@ export function groupEffectiveRecords(entries: readonly RecordEntry[]): RecordsB
   const originalIds = new Map<string | null, string | null>()
   for (const correction of sortBy(corrections, ["createdAt", "id"])) {
     const originalId = originalIds.get(correction.correctsRecordId) ?? correction.correctsRecordId
-    const { recordDate } = recordsByOriginalId.get(originalId) ?? correction
+    const replaced = recordsByOriginalId.get(originalId) ?? correction
+    const { recordDate } = replaced.recordDate < correction.recordDate ? replaced : correction
     originalIds.set(correction.id, originalId)
     recordsByOriginalId.set(originalId, { ...correction, recordDate })
   }

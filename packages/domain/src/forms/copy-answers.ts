@@ -1,6 +1,6 @@
-import { maxBy, pick } from "es-toolkit"
+import { pick } from "es-toolkit"
 import { findAnswerError } from "./answer-validation"
-import type { FieldValues, RecordEntry } from "./field-record"
+import { compareRecordRecency, type FieldValues, type RecordEntry } from "./field-record"
 import { isPurposeField } from "./purpose-fields"
 import type { FieldType, TemplateContent, TemplateDefinition, TemplateField } from "./template"
 
@@ -19,7 +19,7 @@ export function findPreviousRecord(
       (purpose !== "lease" || (parcelId !== null && record.parcelId === parcelId)) &&
       (purpose !== "inspection" || record.assetId === assetId),
   )
-  return maxBy(candidates, (record) => record.createdAt)
+  return candidates.sort(compareRecordRecency)[0]
 }
 
 /** An answer from another version of the template may no longer fit its field. */

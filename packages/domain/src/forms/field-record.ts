@@ -57,7 +57,7 @@ export interface FieldRecord extends ProjectChild {
   authorId: string
   /** The observation time. */
   createdAt: number
-  /** The date of `createdAt` in the project's time zone. */
+  /** The day that the record counts for: that of `createdAt` in the project's time zone, or earlier. */
   recordDate: CalendarDate
 }
 
@@ -65,4 +65,10 @@ export interface FieldRecord extends ProjectChild {
 export interface RecordEntry extends Omit<FieldRecord, keyof SyncedDocument | "status"> {
   id: string
   status: RecordStatus
+}
+
+/** Orders records newest first: by `recordDate`, and within a day by `createdAt`. */
+export function compareRecordRecency(first: RecordEntry, second: RecordEntry): number {
+  if (first.recordDate === second.recordDate) return second.createdAt - first.createdAt
+  return first.recordDate < second.recordDate ? 1 : -1
 }
