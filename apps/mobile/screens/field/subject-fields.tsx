@@ -1,17 +1,36 @@
-import { LEASE_STATUS_LABELS } from "@acrewatt/domain/land/parcel"
+import { isFollowUpCompleted } from "@acrewatt/domain/land/lease-form"
+import { LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
 import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
 import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
 import { ASSET_TYPE_LABELS, getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { sortBy } from "es-toolkit"
+import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import LandPlot from "lucide-react-native/icons/land-plot"
 import Wrench from "lucide-react-native/icons/wrench"
 import { type ReactNode, useMemo } from "react"
 import { Banner } from "@/components/ui/banner"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useDocument, useDocuments } from "@/hooks/use-documents"
+import { formatDate } from "@/lib/format-date"
 import { listRequiredLinks } from "./draft-errors"
 import { LinkField } from "./link-field"
 import type { DraftForm } from "./use-draft-form"
+
+/** Says what submitting does to the parcel's follow-up, if one is due. */
+function FollowUpBanner({
+  form: { draft },
+  parcel,
+}: {
+  form: DraftForm
+  parcel: Parcel
+}): ReactNode {
+  if (!parcel.followUpDate || !isFollowUpCompleted(parcel, draft, {})) return null
+  const date = formatDate(parcel.followUpDate)
+  const message = isFollowUpCompleted(parcel, draft, draft.answers)
+    ? `This completes the follow-up of ${date}. You can set the next one below.`
+    : `The follow-up of ${date} stays due, unless you set a new date below.`
+  return <Banner tone="info" icon={CalendarCheck} message={message} className="mt-2" />
+}
 
 export function ParcelField({ form }: { form: DraftForm }): ReactNode {
   const { projectId, parcelId, correctsRecordId } = form.draft
@@ -50,6 +69,7 @@ export function ParcelField({ form }: { form: DraftForm }): ReactNode {
         value={parcelId}
         onChange={chooseParcel}
       />
+      {parcel && canUpdateLease(actor, parcel) && <FollowUpBanner form={form} parcel={parcel} />}
       {parcel && !canUpdateLease(actor, parcel) && (
         <Banner
           tone="warning"

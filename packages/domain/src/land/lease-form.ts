@@ -1,17 +1,31 @@
 import { CALENDAR_DATE_PATTERN } from "../calendar-date"
+import type { PartialAnswers } from "../forms/answers"
+import { NO_CONTACT_OPTION } from "../forms/built-in/land-templates"
 import type { FieldRecord } from "../forms/field-record"
 import { LEASE_STATUS_LABELS, LEASE_STATUSES, type LeaseFields } from "./parcel"
 import { type LeaseUpdate, MAX_ACCESS_NOTES_LENGTH } from "./update-lease"
+
+type RecordOrigin = Pick<FieldRecord, "recordDate" | "correctsRecordId">
+
+/** A contact with the landowner completes the follow-up that was due on or before its date. */
+export function isFollowUpCompleted(
+  { followUpDate }: Pick<LeaseFields, "followUpDate">,
+  { recordDate, correctsRecordId }: RecordOrigin,
+  answers: PartialAnswers,
+): boolean {
+  const isDue = followUpDate !== null && followUpDate <= recordDate
+  return isDue && correctsRecordId === null && answers.contactMethod !== NO_CONTACT_OPTION
+}
 
 /**
  * Returns the change that a submitted lease form makes to its parcel, or null if it makes none.
  * A cloned template may have changed any field, so an answer of another shape is ignored.
  */
-export function buildLeaseUpdate({
-  id,
-  parcelId,
-  values,
-}: Pick<FieldRecord, "id" | "parcelId" | "values">): LeaseUpdate | null {
+export function buildLeaseUpdate(
+  record: RecordOrigin & Pick<FieldRecord, "id" | "parcelId" | "values">,
+  parcel: Pick<LeaseFields, "followUpDate"> = { followUpDate: null },
+): LeaseUpdate | null {
+  const { id, parcelId, values } = record
   const { followUpDate, accessNotes } = values
   const leaseStatus = LEASE_STATUSES.find(
     (status) => LEASE_STATUS_LABELS[status] === values.leaseStatus,
@@ -20,6 +34,8 @@ export function buildLeaseUpdate({
   if (leaseStatus) changes.leaseStatus = leaseStatus
   if (typeof followUpDate === "string" && CALENDAR_DATE_PATTERN.test(followUpDate)) {
     changes.followUpDate = followUpDate
+  } else if (isFollowUpCompleted(parcel, record, values)) {
+    changes.followUpDate = null
   }
   if (typeof accessNotes === "string" && accessNotes.trim() !== "") {
     changes.accessNotes = accessNotes.slice(0, MAX_ACCESS_NOTES_LENGTH)

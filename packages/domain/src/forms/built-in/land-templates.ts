@@ -5,6 +5,8 @@ const { contacted, negotiating, signed, declined } = LEASE_STATUS_LABELS
 
 export const LEASE_STATUS_OPTIONS = [contacted, negotiating, signed, declined]
 
+export const NO_CONTACT_OPTION = "Nobody home"
+
 const WHEN_SIGNED = { key: "leaseStatus", value: signed }
 
 export const LAND_TEMPLATES: TemplateDefinition[] = [
@@ -20,7 +22,7 @@ export const LAND_TEMPLATES: TemplateDefinition[] = [
         label: "Contact",
         type: "choice",
         required: true,
-        options: ["In person", "Phone", "Email", "Nobody home"],
+        options: ["In person", "Phone", "Email", NO_CONTACT_OPTION],
       },
       {
         key: "contactName",
