@@ -19,6 +19,7 @@ import { formatCount } from "@/lib/format-number"
 import { showErrorToast } from "@/lib/toast"
 import { NoticeRow, OrphanedDraftRow, UnreadableFilesRow } from "./notice-rows"
 import { QueueItemRow } from "./queue-item-row"
+import { QueueMenu } from "./queue-menu"
 
 export function SyncQueueScreen(): ReactNode {
   const navigation = useNavigation()
@@ -51,6 +52,7 @@ export function SyncQueueScreen(): ReactNode {
       <ScreenHeader
         title="Sync"
         subtitle={items.length > 0 ? `${formatCount(items.length, "item")} to send` : undefined}
+        trailing={<QueueMenu items={items} notices={notices} />}
       />
       {isOffline && (
         <Banner

@@ -1,0 +1,62 @@
+import ListX from "lucide-react-native/icons/list-x"
+import Trash from "lucide-react-native/icons/trash"
+import type { ReactNode } from "react"
+import { MenuButton } from "@/components/ui/action-sheet"
+import { usePlanStatus } from "@/hooks/use-access"
+import { useAction } from "@/hooks/use-action"
+import { useWorkspace } from "@/hooks/use-workspace"
+import { requestConfirmation } from "@/lib/confirmation"
+import { formatCount } from "@/lib/format-number"
+import type { Notice } from "@/stores/notice-store"
+import { discardQueueItem, type QueueItem } from "@/sync/queue-items"
+
+export function QueueMenu({
+  items,
+  notices,
+}: {
+  items: QueueItem[]
+  notices: Notice[]
+}): ReactNode {
+  const workspace = useWorkspace()
+  // An expired plan refuses every item, and a renewal sends them.
+  const isAwaitingRenewal = usePlanStatus() === "expired"
+  const refusedItems = items.filter(({ state }) => state.status === "refused")
+  const refusedText = formatCount(refusedItems.length, "item")
+
+  const discardRefusedItems = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: `Discard ${refusedText}?`,
+      message:
+        "Everything marked “Not sent” will be deleted from this phone. Export it first if you may need it.",
+      confirmLabel: "Discard",
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    for (const item of refusedItems) await discardQueueItem(workspace, item)
+  })
+  const dismissNotices = useAction(async () => {
+    for (const { id } of notices) await workspace.notices.removeItem(id)
+  })
+
+  return (
+    <MenuButton
+      title="Sync"
+      actions={[
+        notices.length > 1 && {
+          label: "Dismiss all notices",
+          description: `${formatCount(notices.length, "change")} that arrived too late`,
+          icon: ListX,
+          onPress: dismissNotices.run,
+        },
+        refusedItems.length > 1 &&
+          !isAwaitingRenewal && {
+            label: "Discard all that were not sent",
+            description: refusedText,
+            icon: Trash,
+            isDestructive: true,
+            onPress: discardRefusedItems.run,
+          },
+      ]}
+    />
+  )
+}
