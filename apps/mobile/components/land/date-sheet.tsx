@@ -14,13 +14,14 @@ const SHORTCUTS: Record<string, Duration> = {
 }
 
 interface DateSheetProps extends Pick<SheetProps, "title" | "isOpen" | "onClose"> {
-  value: CalendarDate | null
+  /** Undefined where there is no single current date. */
+  value?: CalendarDate | null
   today: CalendarDate
   onSave: (date: CalendarDate | null) => void
 }
 
 function DateForm({ value, today, onSave, onClose }: DateSheetProps): ReactNode {
-  const [date, setDate] = useState(value)
+  const [date, setDate] = useState(value ?? null)
   const options = Object.entries(SHORTCUTS).map(([label, duration]) => ({
     label,
     value: formatISO(add(parseISO(today), duration), { representation: "date" }),
@@ -44,7 +45,12 @@ function DateForm({ value, today, onSave, onClose }: DateSheetProps): ReactNode 
             className="flex-1"
           />
         )}
-        <Button label="Save" onPress={() => saveDate(date)} className="flex-1" />
+        <Button
+          label="Save"
+          isDisabled={!date && !value}
+          onPress={() => saveDate(date)}
+          className="flex-1"
+        />
       </View>
     </>
   )

@@ -1,23 +1,19 @@
 import { type Issue, MAX_ISSUE_TEXT_LENGTH } from "@acrewatt/domain/issues/issue"
-import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import SendHorizontal from "lucide-react-native/icons/send-horizontal"
 import { type ReactNode, useState } from "react"
 import { IconButton } from "@/components/ui/icon-button"
 import { TextField } from "@/components/ui/text-field"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
-import { useWorkspace } from "@/hooks/use-workspace"
+import { usePostComment } from "./use-post-comment"
 
 interface CommentFieldProps {
   issue: Issue
   onDraftChange: (hasDraft: boolean) => void
 }
 
-export function CommentField({
-  issue: { id: issueId, projectId, title },
-  onDraftChange,
-}: CommentFieldProps): ReactNode {
-  const { writer, clock, userId, services } = useWorkspace()
+export function CommentField({ issue, onDraftChange }: CommentFieldProps): ReactNode {
+  const postComment = usePostComment(issue)
   const [input, setInput] = useState("")
   const text = input.trim()
   useDiscardPrompt(text !== "")
@@ -27,13 +23,8 @@ export function CommentField({
     onDraftChange(value.trim() !== "")
   }
 
-  const postComment = useAction(async () => {
-    const comment = { projectId, issueId, text, createdBy: userId, createdAt: clock.getTimeMs() }
-    await writer.saveWrites({
-      projectId,
-      label: `Comment on “${title}”`,
-      writes: [buildCreate("comments", services.createId(), comment)],
-    })
+  const submitComment = useAction(async () => {
+    await postComment(text)
     changeInput("")
   })
 
@@ -50,7 +41,7 @@ export function CommentField({
           label="Post comment"
           variant="filled"
           isDisabled={text === ""}
-          onPress={postComment.run}
+          onPress={submitComment.run}
           className="m-2 self-end"
         />
       }

@@ -1,7 +1,8 @@
-import type { Issue, IssueStatus } from "@acrewatt/domain/issues/issue"
+import { type Issue, type IssueStatus, MAX_ISSUE_TEXT_LENGTH } from "@acrewatt/domain/issues/issue"
 import { canCloseIssue, setIssueStatus } from "@acrewatt/domain/issues/set-issue-status"
 import { delay } from "es-toolkit"
-import type { ReactNode } from "react"
+import { type ReactNode, useState } from "react"
+import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { Button } from "@/components/ui/button"
 import { BottomBar } from "@/components/ui/screen"
 import { useActor } from "@/hooks/use-access"
@@ -9,6 +10,7 @@ import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
+import { usePostComment } from "./use-post-comment"
 
 interface StatusAction {
   status: IssueStatus
@@ -26,7 +28,7 @@ const STATUS_ACTIONS = {
     toast: "Sent for review",
   },
   withdraw: { status: "open", label: "Withdraw from review", toast: "Withdrawn from review" },
-  sendBack: { status: "open", label: "Send back", toast: "Sent back. Add a comment to say why." },
+  sendBack: { status: "open", label: "Send back", toast: "Sent back" },
   close: { status: "closed", label: "Close issue", toast: "Issue closed" },
   reopen: { status: "open", label: "Reopen issue", toast: "Issue reopened" },
 } satisfies Record<string, StatusAction>
@@ -47,6 +49,8 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
   const { writer } = useWorkspace()
   const canClose = canCloseIssue(useActor(), issue)
   const primaryStatus = canClose ? "closed" : "ready_for_review"
+  const postComment = usePostComment(issue)
+  const [isSendingBack, setIsSendingBack] = useState(false)
 
   const saveStatus = useAction(async ({ status, toast }: StatusAction) => {
     await writer.saveTransition(setIssueStatus, issue.projectId, { issueId: issue.id, status })
@@ -54,6 +58,12 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
     showToast(toast)
     await delay(DOUBLE_TAP_INTERVAL_MS)
   })
+
+  async function sendBack(reason: string): Promise<void> {
+    if (reason) await postComment(reason)
+    setIsSendingBack(false)
+    saveStatus.run(STATUS_ACTIONS.sendBack)
+  }
 
   return (
     <BottomBar>
@@ -63,10 +73,22 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
           label={action.label}
           variant={action.status === primaryStatus ? "primary" : "secondary"}
           isDisabled={saveStatus.isPending}
-          onPress={() => saveStatus.run(action)}
+          onPress={() =>
+            action === STATUS_ACTIONS.sendBack ? setIsSendingBack(true) : saveStatus.run(action)
+          }
           className="flex-1"
         />
       ))}
+      <TextPromptSheet
+        title="Send back"
+        isOpen={isSendingBack}
+        onClose={() => setIsSendingBack(false)}
+        fieldLabel="What still needs doing?"
+        maxLength={MAX_ISSUE_TEXT_LENGTH}
+        isMultiline
+        submitLabel="Send issue back"
+        onSubmit={sendBack}
+      />
     </BottomBar>
   )
 }

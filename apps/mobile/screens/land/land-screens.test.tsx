@@ -74,8 +74,7 @@ test("assigns only the parcels that pass the filter", async () => {
   await renderApp(admin)
   await openPath(`${projectPath}/parcels?leaseStatus=contacted`)
 
-  for (const name of ["More actions", "Assign parcels", "Select all", "Assign"])
-    await pressButton(name)
+  for (const name of ["Select parcels", "Select all", "Assign"]) await pressButton(name)
   await pressControl("radio", /Ray Kowalski/)
   await pressControl("radio", "All")
 

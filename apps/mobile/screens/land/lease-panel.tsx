@@ -1,10 +1,5 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
-import {
-  LEASE_STATUS_LABELS,
-  LEASE_STATUSES,
-  type LeaseStatus,
-  type Parcel,
-} from "@acrewatt/domain/land/parcel"
+import { LEASE_STATUS_LABELS, type LeaseStatus, type Parcel } from "@acrewatt/domain/land/parcel"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { AssigneeSheet } from "@/components/land/assignee-sheet"
@@ -12,13 +7,15 @@ import { DateSheet } from "@/components/land/date-sheet"
 import { PropertyRow } from "@/components/land/property-row"
 import { useAssigneeName } from "@/components/land/use-assignee-name"
 import { Panel } from "@/components/ui/section"
-import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
-import { CheckRow } from "@/components/ui/toggle-rows"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { formatDate } from "@/lib/format-date"
-import { useLeaseAccess, useSaveAssignment, useSaveLease } from "./use-parcel-actions"
+import { formatCount } from "@/lib/format-number"
+import { showToast } from "@/lib/toast"
+import { LeaseStatusSheet } from "./lease-status-sheet"
+import { SameOwnerOption, useSameOwnerParcels } from "./same-owner-option"
+import { useLeaseAccess, useSaveAssignment, useSaveLeases } from "./use-parcel-actions"
 
 export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarDate }): ReactNode {
   const access = useLeaseAccess(parcel)
@@ -26,14 +23,24 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
   const assigneeName = useAssigneeName(parcel.assigneeId)
   const saveAssignment = useSaveAssignment(parcel.projectId)
   const assign = useAction((assigneeId: string | null) => saveAssignment([parcel.id], assigneeId))
-  const saveLease = useAction(useSaveLease(parcel))
+  const saveLeases = useSaveLeases()
+  const sameOwnerParcels = useSameOwnerParcels(parcel)
+  const [includesSameOwner, setIncludesSameOwner] = useState(false)
   const [openSheet, setOpenSheet] = useState<"status" | "followUp" | "assignee" | null>(null)
-  const closeSheet = (): void => setOpenSheet(null)
 
-  function selectStatus(leaseStatus: LeaseStatus): void {
-    closeSheet()
-    if (leaseStatus !== parcel.leaseStatus) saveLease.run({ leaseStatus })
+  function closeSheet(): void {
+    setOpenSheet(null)
+    setIncludesSameOwner(false)
   }
+
+  const saveFollowUp = useAction((followUpDate: CalendarDate | null) =>
+    saveLeases([parcel], { followUpDate }),
+  )
+  const saveStatus = useAction(async (leaseStatus: LeaseStatus) => {
+    const parcels = includesSameOwner ? [parcel, ...sameOwnerParcels] : [parcel]
+    await saveLeases(parcels, { leaseStatus })
+    if (includesSameOwner) showToast(`Status set for ${formatCount(parcels.length, "parcel")}`)
+  })
 
   return (
     <View className="gap-2">
@@ -61,29 +68,27 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
         <Text variant="secondary">{`You cannot change this lease. ${access.reason}`}</Text>
       )}
 
-      <Sheet
+      <LeaseStatusSheet
         title="Lease status"
         isOpen={openSheet === "status"}
         onClose={closeSheet}
-        className="gap-0 px-0"
+        value={includesSameOwner ? undefined : parcel.leaseStatus}
+        onSelect={saveStatus.run}
       >
-        {LEASE_STATUSES.map((status) => (
-          <CheckRow
-            key={status}
-            role="radio"
-            title={LEASE_STATUS_LABELS[status]}
-            isChecked={status === parcel.leaseStatus}
-            onChange={() => selectStatus(status)}
-          />
-        ))}
-      </Sheet>
+        <SameOwnerOption
+          parcels={sameOwnerParcels}
+          isChecked={includesSameOwner}
+          onChange={setIncludesSameOwner}
+          className="mx-4 mb-2"
+        />
+      </LeaseStatusSheet>
       <DateSheet
         title="Follow-up date"
         isOpen={openSheet === "followUp"}
         onClose={closeSheet}
         value={parcel.followUpDate}
         today={today}
-        onSave={(followUpDate) => saveLease.run({ followUpDate })}
+        onSave={saveFollowUp.run}
       />
       <AssigneeSheet
         title="Assign parcel"

@@ -20,7 +20,8 @@ import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocument } from "@/hooks/use-documents"
-import { useLeaseAccess, useSaveLease } from "./use-parcel-actions"
+import { SameOwnerOption, useSameOwnerParcels } from "./same-owner-option"
+import { useLeaseAccess, useSaveLeases } from "./use-parcel-actions"
 
 interface ContactValues {
   contact: LandownerContact
@@ -37,7 +38,9 @@ const formSchema = Joi.object<ContactValues>({
 function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
   const navigation = useNavigation()
   const access = useLeaseAccess(parcel)
-  const saveLease = useSaveLease(parcel)
+  const saveLeases = useSaveLeases()
+  const sameOwnerParcels = useSameOwnerParcels(parcel)
+  const [includesSameOwner, setIncludesSameOwner] = useState(false)
   const [defaultValues] = useState({
     contact: parcel.contact ?? EMPTY_CONTACT,
     accessNotes: parcel.accessNotes,
@@ -49,13 +52,14 @@ function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
   const markSaved = useDiscardPrompt(formState.isDirty)
 
   const save = useAction(
-    handleSubmit(async ({ contact, accessNotes }) => {
-      // An unchanged field is not sent, since it would replace a colleague's edit.
+    handleSubmit(async (values) => {
+      const contact = isEqual(values.contact, EMPTY_CONTACT) ? null : values.contact
+      // A colleague may have edited the other field while this form was open.
       const changes: Partial<LeaseFields> = {}
-      if (!isEqual(contact, defaultValues.contact))
-        changes.contact = isEqual(contact, EMPTY_CONTACT) ? null : contact
-      if (accessNotes !== defaultValues.accessNotes) changes.accessNotes = accessNotes
-      if (Object.keys(changes).length > 0) await saveLease(changes)
+      if (!isEqual(values.contact, defaultValues.contact)) changes.contact = contact
+      if (values.accessNotes !== defaultValues.accessNotes) changes.accessNotes = values.accessNotes
+      await saveLeases([parcel], changes)
+      if (includesSameOwner && contact) await saveLeases(sameOwnerParcels, { contact })
       markSaved()
       navigation.goBack()
     }),
@@ -93,6 +97,11 @@ function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
+        />
+        <SameOwnerOption
+          parcels={sameOwnerParcels}
+          isChecked={includesSameOwner}
+          onChange={setIncludesSameOwner}
         />
         <ControlledTextField
           control={control}

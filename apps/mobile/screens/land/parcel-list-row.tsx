@@ -8,6 +8,7 @@ import { ParcelChips, ParcelRow } from "@/components/land/parcel-row"
 import { useAssigneeName } from "@/components/land/use-assignee-name"
 import { Text } from "@/components/ui/text"
 import { CheckRow } from "@/components/ui/toggle-rows"
+import type { Selection } from "@/hooks/use-selection"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import {
   getCapacityQuantity,
@@ -16,7 +17,6 @@ import {
   type UnitSystem,
 } from "@/lib/units"
 import type { ParcelItem } from "./parcel-order"
-import type { ParcelSelection } from "./use-parcel-selection"
 
 const MAX_OWNER_LABEL_LENGTH = 48
 
@@ -31,7 +31,7 @@ function getFigure({ capacity, distanceM }: ParcelItem, unitSystem: UnitSystem):
 interface ParcelListRowProps {
   item: ParcelItem
   today: CalendarDate
-  selection: ParcelSelection
+  selection: Selection
 }
 
 export function ParcelListRow({ item, today, selection }: ParcelListRowProps): ReactNode {

@@ -3,29 +3,37 @@ import {
   type LeaseStatus,
   matchesLeaseStatus,
 } from "@acrewatt/domain/land/parcel"
+import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
 import type { Project } from "@acrewatt/domain/projects/project"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
+import {
+  type AssigneeFilter,
+  AssigneeFilterPill,
+  matchesAssignee,
+} from "@/components/land/assignee-filter"
 import { LeaseCapacityCard } from "@/components/land/lease-capacity-card"
+import { SelectionHeader } from "@/components/list-selection"
 import { SortButton } from "@/components/sort-button"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
-import { FilterPills, Pill, toPillOptions } from "@/components/ui/pills"
+import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { SearchField } from "@/components/ui/search-field"
 import { Text } from "@/components/ui/text"
 import { useActor } from "@/hooks/use-access"
+import { useDocuments } from "@/hooks/use-documents"
+import { useSelection } from "@/hooks/use-selection"
 import { useToday } from "@/hooks/use-today"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import { createSearchMatcher } from "@/lib/search"
-import { AssignmentBar } from "./assignment-bar"
 import { ParcelListHeader } from "./parcel-list-header"
 import { ParcelListRow } from "./parcel-list-row"
 import { PARCEL_ORDER_LABELS, type ParcelOrder } from "./parcel-order"
+import { ParcelSelectionBar } from "./parcel-selection-bar"
 import { PositionNotice } from "./position-notice"
-import { useParcelSelection } from "./use-parcel-selection"
 import { useSortedParcels } from "./use-sorted-parcels"
 
 const STATUS_OPTIONS = toPillOptions({ all: "All", ...LEASE_STATUS_LABELS })
@@ -33,37 +41,42 @@ const STATUS_OPTIONS = toPillOptions({ all: "All", ...LEASE_STATUS_LABELS })
 interface ParcelListProps {
   project: Project
   initialStatus: LeaseStatus | "all"
-  isInitiallyMine: boolean
+  initialAssignee: AssigneeFilter
   floatingButton: ReactNode
 }
 
 export function ParcelList({
   project,
   initialStatus,
-  isInitiallyMine,
+  initialAssignee,
   floatingButton,
 }: ParcelListProps): ReactNode {
   const actor = useActor()
   const today = useToday(project.timeZone)
-  const selection = useParcelSelection()
+  const parcels = useDocuments(project.id, "parcels")
+  const selection = useSelection()
   const [query, setQuery] = useState("")
   const [status, setStatus] = useState(initialStatus)
-  const [isMineOnly, setIsMineOnly] = useState(isInitiallyMine)
+  const [assignee, setAssignee] = useState(initialAssignee)
   const [order, setOrder] = useState<ParcelOrder>("addedMw")
   const { items, isRanking, locationStatus } = useSortedParcels(project.id, order)
 
   const matchesQuery = createSearchMatcher(query)
-  const visibleItems = items.filter(
+  const matches = items.filter(
     ({ parcel, searchText }) =>
       matchesLeaseStatus(parcel, status) &&
-      (!isMineOnly || parcel.assigneeId === actor.id) &&
+      matchesAssignee(parcel, assignee, actor.id) &&
       matchesQuery(searchText),
   )
+  const visibleItems = selection.ids
+    ? matches.filter(({ parcel }) => canUpdateLease(actor, parcel))
+    : matches
+  const hasLockedMatches = visibleItems.length < matches.length
 
   function clearFilters(): void {
     setQuery("")
     setStatus("all")
-    setIsMineOnly(false)
+    setAssignee("anyone")
   }
 
   const listHeader = (
@@ -82,13 +95,22 @@ export function ParcelList({
           onChange={setOrder}
         />
       </View>
+      {hasLockedMatches && <Text variant="secondary">{LEASE_ACCESS_MESSAGE}</Text>}
       {locationStatus && <PositionNotice status={locationStatus} />}
     </View>
   )
 
   return (
     <Screen>
-      <ParcelListHeader project={project} selection={selection} />
+      {selection.ids ? (
+        <SelectionHeader
+          title="Select parcels"
+          selection={selection}
+          visibleIds={visibleItems.map(({ parcel }) => parcel.id)}
+        />
+      ) : (
+        <ParcelListHeader project={project} onStartSelecting={selection.startSelecting} />
+      )}
       <View className="gap-2 pt-2">
         <SearchField
           label="Search number or landowner"
@@ -102,11 +124,11 @@ export function ParcelList({
           value={status}
           onChange={setStatus}
           leading={
-            <Pill
-              role="checkbox"
-              label="Assigned to me"
-              isSelected={isMineOnly}
-              onPress={() => setIsMineOnly(!isMineOnly)}
+            <AssigneeFilterPill
+              items={parcels}
+              noun="parcel"
+              value={assignee}
+              onChange={setAssignee}
             />
           }
         />
@@ -114,7 +136,7 @@ export function ParcelList({
       </View>
       {visibleItems.length > 0 ? (
         <List
-          scrollResetKey={`${status}/${isMineOnly}/${query}`}
+          scrollResetKey={`${status}/${assignee}/${query}`}
           data={visibleItems}
           keyExtractor={({ parcel }) => parcel.id}
           ListHeaderComponent={listHeader}
@@ -126,15 +148,16 @@ export function ParcelList({
         <EmptyState
           icon={SearchX}
           title="No matching parcels"
-          message="Try another number, name or status."
+          message={hasLockedMatches ? LEASE_ACCESS_MESSAGE : "Try another number, name or filter."}
           action={{ label: "Show all parcels", variant: "secondary", onPress: clearFilters }}
         />
       )}
       {selection.ids ? (
-        <AssignmentBar
+        <ParcelSelectionBar
           projectId={project.id}
-          selection={selection}
-          visibleIds={visibleItems.map(({ parcel }) => parcel.id)}
+          parcels={parcels.filter(({ id }) => selection.ids?.has(id))}
+          today={today}
+          onSaved={selection.stopSelecting}
         />
       ) : (
         floatingButton

@@ -42,7 +42,7 @@ export function ParcelsScreen({
         key={`${projectId}/${leaseStatus}/${assignee}`}
         project={project}
         initialStatus={leaseStatus}
-        isInitiallyMine={assignee === "me"}
+        initialAssignee={assignee ?? "anyone"}
         floatingButton={drawButton}
       />
     )

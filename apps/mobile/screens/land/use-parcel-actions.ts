@@ -6,7 +6,7 @@ import {
   LEASE_ACCESS_MESSAGE,
   updateLease,
 } from "@acrewatt/domain/land/update-lease"
-import { chunk } from "es-toolkit"
+import { chunk, isEqual, pickBy } from "es-toolkit"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useWorkspace } from "@/hooks/use-workspace"
 
@@ -18,13 +18,21 @@ export function useLeaseAccess(parcel: Parcel): Access {
     : { isAllowed: false, cause: "role", reason: LEASE_ACCESS_MESSAGE }
 }
 
-export function useSaveLease({
-  id,
-  projectId,
-}: Parcel): (changes: Partial<LeaseFields>) => Promise<void> {
+/** Each parcel is its own call, so that a conflict or refusal on one does not affect the others. */
+export function useSaveLeases(): (
+  parcels: Parcel[],
+  fields: Partial<LeaseFields>,
+) => Promise<void> {
   const { writer } = useWorkspace()
-  return (changes) =>
-    writer.saveTransition(updateLease, projectId, { parcelId: id, recordId: null, changes })
+  return async function saveLeases(parcels, fields) {
+    for (const parcel of parcels) {
+      // An unchanged field is not sent, since it would replace a colleague's edit.
+      const changes = pickBy(fields, (value, name) => !isEqual(value, parcel[name]))
+      if (Object.keys(changes).length === 0) continue
+      const update = { parcelId: parcel.id, recordId: null, changes }
+      await writer.saveTransition(updateLease, parcel.projectId, update)
+    }
+  }
 }
 
 export function useSaveAssignment(

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest"
 import { NEW_PARCEL_STATE } from "./parcel"
 import { createSharedDocument, MEMBERS } from "./test-support/shared-document"
-import { LEASE_ACCESS_MESSAGE, updateLease } from "./update-lease"
+import { LEASE_ACCESS_MESSAGE, listSameOwnerParcels, updateLease } from "./update-lease"
 
 const { admin, landman, surveyor } = MEMBERS
 
@@ -17,6 +17,21 @@ function createParcel(fields = {}) {
     applyCall(updateLease, actor, { parcelId: document.id, recordId: null, changes }, editedAt)
   return { parcel: document, applyChanges }
 }
+
+test.each([
+  ["the same owner in capitals", "Novak", { ownerRef: "NOVAK" }, 1],
+  ["another owner", "Novak", { ownerRef: "Novak Family Trust" }, 0],
+  ["a colleague as assignee", "Novak", { assigneeId: surveyor.id }, 0],
+  ["no owner of record", "", {}, 0],
+])(
+  "counts the same-owner parcels for a parcel with %s",
+  (_, ownerRef, otherFields, expectedCount) => {
+    const { parcel } = createParcel({ ownerRef })
+    const other = { ...parcel, id: "other", ...otherFields }
+
+    expect(listSameOwnerParcels([parcel, other], parcel, landman)).toHaveLength(expectedCount)
+  },
+)
 
 test("refuses a surveyor on a colleague's parcel", () => {
   const { applyChanges } = createParcel()

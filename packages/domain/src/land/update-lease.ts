@@ -52,6 +52,22 @@ export function canUpdateLease(
   return hasPermission(actor.role, "updateLeases") && [assigneeId, createdBy].includes(actor.id)
 }
 
+/** Returns the other parcels of the owner of `parcel` whose lease `actor` may update. */
+export function listSameOwnerParcels(
+  parcels: readonly Parcel[],
+  parcel: Parcel,
+  actor: Actor,
+): Parcel[] {
+  const ownerName = parcel.ownerRef.toLowerCase()
+  if (ownerName === "") return []
+  return parcels.filter(
+    (other) =>
+      other.id !== parcel.id &&
+      other.ownerRef.toLowerCase() === ownerName &&
+      canUpdateLease(actor, other),
+  )
+}
+
 export function describeLeaseChanges(parcelNumber: string, changes: Partial<LeaseFields>): string {
   const { leaseStatus, followUpDate, contact } = changes
   if (leaseStatus) {

@@ -1,0 +1,44 @@
+import type { Parcel } from "@acrewatt/domain/land/parcel"
+import { listSameOwnerParcels } from "@acrewatt/domain/land/update-lease"
+import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
+import { sortBy } from "es-toolkit"
+import type { ReactNode } from "react"
+import { Panel } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
+import { CheckRow } from "@/components/ui/toggle-rows"
+import { useActor } from "@/hooks/use-access"
+import { useDocuments } from "@/hooks/use-documents"
+import { formatCount } from "@/lib/format-number"
+
+export function useSameOwnerParcels(parcel: Parcel): Parcel[] {
+  return listSameOwnerParcels(useDocuments(parcel.projectId, "parcels"), parcel, useActor())
+}
+
+interface SameOwnerOptionProps {
+  parcels: Parcel[]
+  isChecked: boolean
+  onChange: (isChecked: boolean) => void
+  className?: string
+}
+
+/** Offers to repeat a change on the landowner's other `parcels`. */
+export function SameOwnerOption({
+  parcels,
+  className,
+  ...rowProps
+}: SameOwnerOptionProps): ReactNode {
+  if (parcels.length === 0) return null
+  const sortedParcels = sortBy(parcels, [({ parcelNumber }) => getNaturalSortKey(parcelNumber)])
+  return (
+    <Panel className={className}>
+      <CheckRow
+        title={`Also this owner's ${formatCount(parcels.length, "other parcel")}`}
+        {...rowProps}
+      >
+        <Text variant="secondary" numberOfLines={2}>
+          {sortedParcels.map(({ parcelNumber }) => parcelNumber).join(", ")}
+        </Text>
+      </CheckRow>
+    </Panel>
+  )
+}
