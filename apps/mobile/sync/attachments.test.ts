@@ -60,7 +60,7 @@ test("accepts a file exactly at the limit", async () => {
   expect((await attachment).sizeBytes).toBe(25_000_000)
 })
 
-test("refuses a file one byte over the limit, before reading it, with its size and the limit", async () => {
+test("refuses a file whose reported size is one byte over the limit", async () => {
   const { attachment } = pickPhoto(null, { sizeBytes: MAX_MEDIA_BYTES.photo + 1 })
 
   await expect(attachment).rejects.toThrow("IMG_1.JPG is 25.1 MB. The limit for a photo is 25 MB.")

@@ -39,7 +39,7 @@ test("downloads the approved version of a document that is kept offline", async 
   expect(await listFileNames()).toEqual(["plan-v1.pdf"])
 })
 
-test("downloads a newly approved version by itself", async () => {
+test("downloads a newly approved version automatically", async () => {
   const { workspace, projectId, listFileNames, waitForFileCount } = await keepDocumentOffline()
 
   await workspace.writer.saveTransition(setDocumentVersionStatus, projectId, {

@@ -143,7 +143,7 @@ describe("one user on two phones", () => {
     return (await listServerDocuments("comments"))[0].text
   }
 
-  test("the phone whose edit lost is told", async () => {
+  test("the phone whose edit was superseded gets a notice", async () => {
     const phones = await startTwoPhones()
 
     await editInOrder(phones, phones.first, phones.second)

@@ -88,11 +88,16 @@ test.each([0, 100])(
   },
 )
 
-test("reports what each constraint removes, and counts their overlap once in the total", () => {
+test("reports the full area that each of two overlapping constraints removes", () => {
   const result = computeArea([homes, roads], { dwellings: 100, roads: 100 })
 
   expect(getExclusion(result, "dwellings").areaHa).toBeCloseTo(Math.PI, 1)
   expect(getExclusion(result, "roads").areaHa).toBeCloseTo(20, 2)
+})
+
+test("counts the overlap of two constraints once in the total", () => {
+  const result = computeArea([homes, roads], { dwellings: 100, roads: 100 })
+
   expect(result.areaHa).toBeCloseTo(80, 2)
 })
 

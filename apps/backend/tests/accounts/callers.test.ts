@@ -35,7 +35,7 @@ function buildRequest(name: string, { members }: SeededOrganization) {
   const recipient = { channel: "email", address: members.owner.email }
   const phoneNumber = "+14025550142"
   const passkey = { credentialId: "AAAA", clientDataJSON: "AAAA" }
-  const handover = { userId: members.landman.id, successorId: members.owner.id }
+  const reassignment = { userId: members.landman.id, successorId: members.owner.id }
   const subscription = { subscriptionId: members.owner.id, planId: "yearly", expiresAt: Date.now() }
   const requests: Record<string, object> = {
     requestSignInCode: recipient,
@@ -54,8 +54,8 @@ function buildRequest(name: string, { members }: SeededOrganization) {
     previewInvitation: { code: "7K2M9XQ4HT5B" },
     acceptInvitation: { code: "7K2M9XQ4HT5B", displayName: "Ana Reyes" },
     setMemberRole: { userId: members.landman.id, role: "admin" },
-    reassignDocuments: { ...handover, projectId: null },
-    removeMember: handover,
+    reassignDocuments: { ...reassignment, projectId: null },
+    removeMember: reassignment,
     applyPurchase: { receipt: buildFakeReceipt(subscription) },
   }
   return requests[name] ?? {}

@@ -3,8 +3,7 @@ import { readFromLatestMessage } from "../../../../dev/fakes/sent-mail"
 import { seedAccount } from "../../../../dev/seed/seed-account"
 import { type SeededOrganization, seedOrganization } from "../../../../dev/seed/seed-organization"
 import { createSmtpSender } from "../../src/accounts/mail"
-import { getOrganizationScope } from "../../src/accounts/organization-writes"
-import { queryDocuments } from "../../src/core/documents"
+import { getOrganizationScope, queryDocuments } from "../../src/core/documents"
 import { advanceClock, callAccountFunction, readClaims, readMember } from "./support"
 
 let organization: SeededOrganization
@@ -158,7 +157,7 @@ test("a present member cannot be invited", async () => {
   await expect(inviteUser(organization.members.viewer)).rejects.toThrow("already a member")
 })
 
-test("nobody can be invited as the owner", async () => {
+test("an invitation with the owner role is refused", async () => {
   const invitation = inviteUser(await seedAccount(), "owner")
 
   await expect(invitation).rejects.toMatchObject({ code: "invalid-argument" })

@@ -89,9 +89,9 @@ describe("removing a member", () => {
     expect(await readDocument(scope, "issues", "closed")).toMatchObject({ assigneeId: id })
   })
 
-  test("logs the handover in the project's history", async () => {
-    const isHandover = { field: "functionName", value: "reassignDocuments" }
-    expect(await queryDocuments(scope, "auditEntries", isHandover)).toMatchObject([
+  test("logs the reassignment in the project's history", async () => {
+    const isReassignment = { field: "functionName", value: "reassignDocuments" }
+    expect(await queryDocuments(scope, "auditEntries", isReassignment)).toMatchObject([
       { summary: "Handed the work of Ray Kowalski to Daniel Okafor" },
     ])
   })

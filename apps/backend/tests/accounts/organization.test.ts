@@ -4,9 +4,9 @@ import { seedAccount } from "../../../../dev/seed/seed-account"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { findMembership } from "../../src/accounts/members/member-reads"
 import { commitMembershipChange } from "../../src/accounts/members/membership-change"
-import { getOrganizationScope, requireOrganization } from "../../src/accounts/organization-writes"
+import { requireOrganization } from "../../src/accounts/organization-writes"
 import { setPlan } from "../../src/accounts/subscription/plan-writes"
-import { queryDocuments } from "../../src/core/documents"
+import { getOrganizationScope, queryDocuments } from "../../src/core/documents"
 import { callAccountFunction, readClaims, readMember } from "./support"
 
 function createOrganization(user: { id: string }) {
@@ -77,7 +77,7 @@ test("renameOrganization changes the name", async () => {
 })
 
 describe("setMemberRole", () => {
-  test("changes the user document and the claims, and logs it", async () => {
+  test("changes the user document and the claims", async () => {
     const { orgId, members } = await seedOrganization()
     const { admin, landman } = members
 
@@ -85,6 +85,14 @@ describe("setMemberRole", () => {
 
     expect(await readMember(landman)).toMatchObject({ role: "viewer" })
     expect(await readClaims(landman)).toEqual({ orgId, role: "viewer" })
+  })
+
+  test("writes an audit entry", async () => {
+    const { orgId, members } = await seedOrganization()
+    const { admin, landman } = members
+
+    await callAccountFunction("setMemberRole", admin, { userId: landman.id, role: "viewer" })
+
     const byAdmin = { field: "actorId", value: admin.id }
     expect(
       await queryDocuments(getOrganizationScope(orgId), "auditEntries", byAdmin),

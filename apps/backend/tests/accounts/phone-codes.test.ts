@@ -26,7 +26,7 @@ test("a code sent by SMTP to the gateway signs in the user who verified the numb
   expect(getTokenUserId(response)).toBe(user.id)
 })
 
-test("an unknown number gets the usual reply and no text", async () => {
+test("an unknown number gets a success response and no text", async () => {
   const phoneNumber = createUnusedPhoneNumber()
 
   await expect(requestCode(phoneNumber)).resolves.toBeUndefined()
@@ -75,7 +75,7 @@ test("an account with an unverified address cannot add a number", async () => {
   await expect(addPhoneNumber(user)).rejects.toThrow("Verify your email")
 })
 
-test("a number leaves its previous user when another verifies it", async () => {
+test("a number is removed from its previous user when another verifies it", async () => {
   const previousUser = await seedAccount()
   const phoneNumber = await addPhoneNumber(previousUser)
 

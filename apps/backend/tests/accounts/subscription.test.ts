@@ -8,9 +8,10 @@ import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { type SeededOrganization, seedOrganization } from "../../../../dev/seed/seed-organization"
 import { DEV_PROJECT_ID } from "../../../../dev/settings"
 import { createAccountFunctions } from "../../src/accounts/functions"
-import { getOrganizationScope, requireOrganization } from "../../src/accounts/organization-writes"
+import { requireOrganization } from "../../src/accounts/organization-writes"
 import { defineExpirePlans } from "../../src/accounts/subscription/expire-plans"
 import type { ReceiptVerifier } from "../../src/accounts/subscription/receipt-verifier"
+import { getOrganizationScope } from "../../src/core/documents"
 import { callFunction } from "../support/call-function"
 import { callAccountFunction } from "./support"
 
@@ -156,7 +157,7 @@ describe("set-plan", () => {
     })
   })
 
-  test("names a date that does not exist", async () => {
+  test("rejects a date that does not exist and prints it", async () => {
     const { exitCode, stderr } = await runSetPlan("organization", "2099-02-30")
 
     expect(exitCode).toBe(1)

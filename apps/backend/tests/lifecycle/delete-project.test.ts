@@ -56,7 +56,7 @@ test("removes the project's media", async () => {
   expect(removeProjectMedia).toHaveBeenCalledExactlyOnceWith(scope.orgId, scope.projectId)
 })
 
-test("leaves another project with the same name alone", async () => {
+test("does not change another project with the same name", async () => {
   const project = await createProject()
   const otherProject = await createProject()
 

@@ -63,7 +63,7 @@ test.each([
   await expectFigures(scope, { project: { openIssueCount: 0 } })
 })
 
-test("leaves a deleted project alone", async () => {
+test("does not write to a deleted project", async () => {
   const scope = await seedProject(organization)
   await seedDocuments(scope, [buildDelete("projects", scope.projectId)])
 

@@ -38,7 +38,7 @@ test("the back button closes a sheet that has replaced another", () => {
   expect(onClose.mock.calls).toEqual([["Delete?"]])
 })
 
-test("no view around the content takes the touch that would scroll it", () => {
+test("no ancestor of the content intercepts a scroll gesture", () => {
   render(<Sheets openTitle="Actions" />)
 
   const responders = listAncestors(screen.getByText("Content")).filter(({ props }) =>

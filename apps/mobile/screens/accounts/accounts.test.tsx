@@ -52,13 +52,16 @@ async function seedMembersWithoutPlan() {
   return (await seedOrganization({ planExpiresAt: null })).members
 }
 
-test.each(Object.keys(REQUIRED_VARIABLES))("a build without %s names it at start", async (name) => {
-  const App = createApp(() => createUnconfiguredServices({ [name]: "" }) as Services)
+test.each(Object.keys(REQUIRED_VARIABLES))(
+  "a build without %s shows the missing variable at start",
+  async (name) => {
+    const App = createApp(() => createUnconfiguredServices({ [name]: "" }) as Services)
 
-  render(<App />)
+    render(<App />)
 
-  expect(await screen.findByText(new RegExp(`^${name} is not set`))).toBeOnTheScreen()
-})
+    expect(await screen.findByText(new RegExp(`^${name} is not set`))).toBeOnTheScreen()
+  },
+)
 
 describe("signing in", () => {
   test("shows no method that is not configured", async () => {

@@ -55,7 +55,7 @@ test.each(readdirSync(MODEL_DIRECTORY))("the viewer draws %s", async (fileName) 
   expect((await sharp(await page.screenshot()).stats()).entropy).toBeGreaterThan(0.1)
 })
 
-test.each(readdirSync(MODEL_DIRECTORY))("%s passes the check on adding", (fileName) => {
+test.each(readdirSync(MODEL_DIRECTORY))("%s passes model validation", (fileName) => {
   const content = readFileSync(path.join(MODEL_DIRECTORY, fileName))
 
   expect(findModelProblem(content, content.length)).toBeNull()

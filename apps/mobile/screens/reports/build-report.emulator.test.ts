@@ -49,7 +49,7 @@ function buildRecordReport({ workspace }, recordId = "survey") {
   return buildReport(workspace, project, { ...DEFAULT_REPORT_OPTIONS, kind: "record", recordId })
 }
 
-test("a colleague's photos that a report has downloaded are there offline", async () => {
+test("a colleague's photos that a report has downloaded are available offline", async () => {
   const client = await startClient()
   await buildRecordReport(client)
   client.goOffline()

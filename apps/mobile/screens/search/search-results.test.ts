@@ -13,7 +13,7 @@ const RESULTS = {
   records: buildItems(5),
 }
 
-test("several kinds show up to three rows each, with distinct keys", () => {
+test("several kinds show up to three rows each", () => {
   expect(listResultRows(RESULTS, listMatchedKinds(RESULTS)).map(getRowKey)).toEqual([
     "issues",
     "issues/0",

@@ -41,7 +41,7 @@ test("the preview warns when the chosen UTM zone puts the assets far from the pr
   expect(await screen.findByText(/from the project\. Check the file/)).toBeOnTheScreen()
 })
 
-test("imported assets leave again through the share sheet", async () => {
+test("imported assets can be exported through the share sheet", async () => {
   const projectId = await pickAssetFile(UTM_LAYOUT)
   await previewInUtmZone("14")
   await pressButton("Import 1 asset")

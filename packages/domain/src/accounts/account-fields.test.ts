@@ -34,7 +34,11 @@ test.each(["402 555 0142", "+1 402", "+14025550142@other.test"])(
   },
 )
 
-test("a one-time code keeps its leading zeros and loses its spaces", () => {
+test("a one-time code keeps its leading zeros", () => {
+  expect(oneTimeCodeSchema.validate("004219")).toEqual({ value: "004219" })
+})
+
+test("whitespace is removed from a one-time code", () => {
   expect(oneTimeCodeSchema.validate(" 004 219\n")).toEqual({ value: "004219" })
 })
 

@@ -53,10 +53,11 @@ test.each([
 })
 
 test("reads back any position written in decimal degrees", () => {
-  const microdegrees = (limit: number) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 })
+  const createMicrodegreeArbitrary = (limit: number) =>
+    fc.integer({ min: -limit * 1e6, max: limit * 1e6 })
 
   fc.assert(
-    fc.property(microdegrees(90), microdegrees(180), (north, east) => {
+    fc.property(createMicrodegreeArbitrary(90), createMicrodegreeArbitrary(180), (north, east) => {
       const point = { latitude: north / 1e6, longitude: east / 1e6 }
       const text = `${point.latitude.toFixed(6)}, ${point.longitude.toFixed(6)}`
       expect(parseCoordinates(text)).toEqual(point)

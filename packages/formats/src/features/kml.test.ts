@@ -16,32 +16,41 @@ async function readPlacemark(content) {
   return layer.features[0]
 }
 
-test("reads a KMZ with nested folders, altitudes, extra whitespace, a hole and an empty placemark", async () => {
-  const kml = buildKml(`
-    <Folder><name>Land</name><Folder><name>Leases</name>
-      <Placemark><name> North </name><Polygon>
-        <innerBoundaryIs><LinearRing><coordinates>1,1,9 2,1,9 2,2,9 1,2,9</coordinates></LinearRing></innerBoundaryIs>
-        <outerBoundaryIs><LinearRing><coordinates>
-          0, 0, 120\t4 ,0,120
-          4,\n4,120   0,4,120 0,0,120
-        </coordinates></LinearRing></outerBoundaryIs>
-      </Polygon></Placemark>
-      <Placemark><name>Notes</name></Placemark>
-    </Folder></Folder>`)
+const NORTH_PLACEMARK =
+  "<Placemark><name> North </name><Point><coordinates>1,2</coordinates></Point></Placemark>"
+
+test("names a layer of a KMZ after the innermost folder", async () => {
+  const kml = buildKml(
+    `<Folder><name>Land</name><Folder><name>Leases</name>${NORTH_PLACEMARK}</Folder></Folder>`,
+  )
+
+  const layers = await readFeatures(buildZipFile("land.kmz", { "doc.kml": kml }))
+
+  expect(layers).toMatchObject([{ name: "Leases", features: [{ properties: { name: "North" } }] }])
+})
+
+test.each([
+  ["altitudes", "0,0,120 4,0,120 4,4,120 0,4,120 0,0,120"],
+  ["extra whitespace", "\n 0, 0, 120\t4 ,0,120\n 4,\n4,120   0,4,120 0,0,120\n"],
+])("reads a polygon with a hole from coordinates with %s", async (_, outerCoordinates) => {
+  const kml = buildKml(`<Placemark><Polygon>
+    <innerBoundaryIs><LinearRing><coordinates>1,1,9 2,1,9 2,2,9 1,2,9</coordinates></LinearRing></innerBoundaryIs>
+    <outerBoundaryIs><LinearRing><coordinates>${outerCoordinates}</coordinates></LinearRing></outerBoundaryIs>
+  </Polygon></Placemark>`)
+
+  const layers = await readFeatures(buildZipFile("land.kmz", { "doc.kml": kml }))
+
+  const coordinates = [buildSquare(0, 0, 4), buildSquare(1, 1, 1)]
+  expect(layers).toMatchObject([{ features: [{ geometry: { type: "Polygon", coordinates } }] }])
+})
+
+test("skips an empty placemark with the reason", async () => {
+  const kml = buildKml(`${NORTH_PLACEMARK}<Placemark><name>Notes</name></Placemark>`)
 
   const layers = await readFeatures(buildZipFile("land.kmz", { "doc.kml": kml }))
 
   expect(layers).toMatchObject([
-    {
-      name: "Leases",
-      features: [
-        {
-          properties: { name: "North" },
-          geometry: { type: "Polygon", coordinates: [buildSquare(0, 0, 4), buildSquare(1, 1, 1)] },
-        },
-      ],
-      skippedFeatures: [{ label: "Notes", reason: "It has no position or shape." }],
-    },
+    { skippedFeatures: [{ label: "Notes", reason: "It has no position or shape." }] },
   ])
 })
 

@@ -37,7 +37,7 @@ test("importing again replaces the layer of the same name", async () => {
   ])
 })
 
-test("a colleague's layer of the same name is left alone", async () => {
+test("a colleague's layer of the same name is not replaced", async () => {
   const features = [buildFeature(buildArea(0, 0))]
   const [layer] = applyBatches((await planImport(features)).batches)
 
@@ -66,7 +66,7 @@ test.each([
   ["an interrupted", -1, "nowhere"],
   ["a finished", undefined, "everywhere"],
 ])(
-  "%s import of a large layer has the right coverage for screening",
+  "%s import of a large layer has the expected coverage for screening",
   async (_, batchEnd, coverage) => {
     const { batches } = await planImport([LONG_ROAD])
 

@@ -117,7 +117,7 @@ test.each([
   expect(await readIsoTimes(lines)).toEqual(["2024-03-24T14:10"])
 })
 
-test("tells apart the two occurrences of the hour in which the clocks go back", async () => {
+test("distinguishes the two occurrences of the hour in which the clocks go back", async () => {
   const lines = buildLines("2024-11-03 00:30", "2024-11-03 01:30", "2024-11-03 01:30")
 
   expect(await readIsoTimes(lines, { timeZone: "America/Chicago" })).toEqual([

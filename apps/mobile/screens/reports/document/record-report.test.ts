@@ -62,7 +62,7 @@ test("a record made late in the evening keeps the date on site", async () => {
   expect(getReportText(html)).toContain("Recorded on 8 Jan 2027, 23:30")
 })
 
-test("a record that has been corrected says so", async () => {
+test("a corrected record has a notice of its correction", async () => {
   const correction = buildRecord({ id: "correction", correctsRecordId: "record" })
 
   const html = await renderHtml({}, { records: [correction] })

@@ -7,13 +7,13 @@ function renderText(siteFields, dataFields = {}) {
   return getReportText(renderSitesReport(buildReportData(dataFields), buildScreening(siteFields)))
 }
 
-test("a score comes with its metric count", () => {
+test("a score is shown with its metric count", () => {
   const manualMetrics = { slopePct: 5, gridDistanceKm: 10, protectedOverlapPct: 0 }
 
   expect(renderText([{ manualMetrics }])).toContain("78 3 of 5 metrics")
 })
 
-test("a score comes with its blocking finding", () => {
+test("a score is shown with its blocking finding", () => {
   const manualMetrics = { slopePct: 0, protectedOverlapPct: 100 }
 
   expect(renderText([{ manualMetrics }])).toContain("50 2 of 5 metrics Fully protected")

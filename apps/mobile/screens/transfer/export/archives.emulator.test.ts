@@ -78,7 +78,7 @@ test("a record queued past the grace period is sent once after renewal", async (
   expect(await phone.listServerDocuments("records")).toMatchObject([{ id: recordId }])
 })
 
-test("a project archive reports a file that is out of reach", async () => {
+test("a project archive reports a file that cannot be downloaded", async () => {
   const phone = await startProjectClient("surveyor")
   phone.client.goOffline()
   await queueRecord(phone.client.workspace, phone.projectId, 1)
