@@ -7,9 +7,9 @@ export function exitWithMessage(message: string): never {
   process.exit(1)
 }
 
-export function requireCommand(command: string, advice: string): void {
+export function requireCommand(command: string, installHint: string): void {
   if (!which.sync(command, { nothrow: true })) {
-    exitWithMessage(`The command "${command}" is not on PATH. ${advice}`)
+    exitWithMessage(`The command "${command}" is not on PATH. ${installHint}`)
   }
 }
 

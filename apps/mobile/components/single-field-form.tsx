@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import type { TextFieldProps } from "@/components/ui/text-field"
 import { useFormAction } from "@/hooks/use-form-action"
-import { ErrorBanner } from "./accounts/banners"
+import { ErrorBanner } from "./error-banner"
 
 interface SingleFieldFormProps {
   field: TextFieldProps

@@ -2,8 +2,7 @@ import ArrowDownWideNarrow from "lucide-react-native/icons/arrow-down-wide-narro
 import { type ReactNode, useState } from "react"
 import { Button } from "@/components/ui/button"
 import { toPillOptions } from "@/components/ui/pills"
-import { Sheet } from "@/components/ui/sheet"
-import { CheckRow } from "@/components/ui/toggle-rows"
+import { SelectSheet } from "./select-sheet"
 
 interface SortButtonProps<Order extends string> {
   /** The title of the sheet. */
@@ -21,11 +20,6 @@ export function SortButton<Order extends string>({
 }: SortButtonProps<Order>): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
 
-  function selectOrder(newOrder: Order): void {
-    setIsOpen(false)
-    onChange(newOrder)
-  }
-
   return (
     <>
       <Button
@@ -37,17 +31,14 @@ export function SortButton<Order extends string>({
         onPress={() => setIsOpen(true)}
         className="-mr-3 shrink px-3"
       />
-      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} className="gap-0 px-0">
-        {toPillOptions(labels).map(({ value, label }) => (
-          <CheckRow
-            key={value}
-            role="radio"
-            title={label}
-            isChecked={value === order}
-            onChange={() => selectOrder(value)}
-          />
-        ))}
-      </Sheet>
+      <SelectSheet
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        listOptions={() => toPillOptions(labels)}
+        value={order}
+        onChange={onChange}
+      />
     </>
   )
 }

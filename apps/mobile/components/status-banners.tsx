@@ -50,7 +50,7 @@ function ReadOnlyBanner({ className }: StatusBannerProps): ReactNode {
 }
 
 /** Returns true once `isWaiting` has held for longer than an ordinary online save takes. */
-function useIsWaitingLong(isWaiting: boolean): boolean {
+function useIsSyncDelayed(isWaiting: boolean): boolean {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false)
 
   useEffect(() => {
@@ -69,7 +69,7 @@ function SyncBanner({ className }: StatusBannerProps): ReactNode {
   const navigation = useNavigation()
   const isOffline = useIsOffline()
   const { items, notices, orphanedDrafts, unreadablePaths } = useSyncQueue()
-  const isWaitingLong = useIsWaitingLong(items.length > 0)
+  const isSyncDelayed = useIsSyncDelayed(items.length > 0)
   const refusedItems = items.filter((item) => item.state.status === "refused")
   const problemCount =
     refusedItems.length +
@@ -82,7 +82,7 @@ function SyncBanner({ className }: StatusBannerProps): ReactNode {
     const message = `${formatCount(problemCount, "item needs", "items need")} your attention`
     return <Banner tone="danger" icon={CloudAlert} message={message} {...props} />
   }
-  if (items.length > 0 && (isOffline || isWaitingLong)) {
+  if (items.length > 0 && (isOffline || isSyncDelayed)) {
     const message = `${formatCount(items.length, "item")} waiting to sync`
     return (
       <Banner

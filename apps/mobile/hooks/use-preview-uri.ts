@@ -18,7 +18,9 @@ function useLocalFileUri(path: string): string | null | undefined {
       .getSizeBytes(path)
       .then((sizeBytes) => (sizeBytes ? files.getUri(path) : null))
       .catch(() => null)
-      .then((uri) => isCancelled || setResult({ path, uri }))
+      .then((uri) => {
+        if (!isCancelled) setResult({ path, uri })
+      })
     return () => {
       isCancelled = true
     }
@@ -52,14 +54,14 @@ export function usePreviewUri(
   const reload = useEffectEvent(download.reload)
 
   // A MediaItem reaches the server before its preview does.
-  const isAwaited = needsDownload && !download.isLoading && !download.value && !isOffline
+  const isMissingOnServer = needsDownload && !download.isLoading && !download.value && !isOffline
   useEffect(() => {
-    if (!isAwaited) return undefined
+    if (!isMissingOnServer) return undefined
     return services.database.subscribeToDocument(documentPath, {
       onDocuments: (documents) => documents.length > 0 && reload(),
       onError: noop,
     })
-  }, [isAwaited, services, documentPath])
+  }, [isMissingOnServer, services, documentPath])
 
   return localUri ?? (download.value ? `data:image/jpeg;base64,${download.value}` : null)
 }

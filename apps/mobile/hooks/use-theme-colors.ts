@@ -28,8 +28,9 @@ export type ThemeColors = Record<(typeof COLOR_NAMES)[number], string>
 
 /** Returns the colours of global.css, for maps, charts and other props that take no class name. */
 export function useThemeColors(): ThemeColors {
-  const values = useCSSVariable(VARIABLE_NAMES).join(";")
-  return useMemo(() => zipObject([...COLOR_NAMES], values.split(";")), [values])
+  // Joined into a string, so that `useMemo` compares the colours by value.
+  const joinedValues = useCSSVariable(VARIABLE_NAMES).join(";")
+  return useMemo(() => zipObject([...COLOR_NAMES], joinedValues.split(";")), [joinedValues])
 }
 
 export function useIsDarkTheme(): boolean {

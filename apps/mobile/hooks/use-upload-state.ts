@@ -41,7 +41,7 @@ export function useUploadState(mediaItems: readonly MediaItem[]): UploadState {
   const getSummary = useShallow((items: readonly MediaItem[]) => getUploadSummary(workspace, items))
   const summary = useSyncExternalStore(subscribe, () => getSummary(mediaItems))
 
-  const isWithColleague = summary.status === "onOtherDevice" && creatorId !== workspace.userId
-  const label = isWithColleague ? `On ${creatorName}'s phone` : STATUS_LABELS[summary.status]
+  const isOnColleagueDevice = summary.status === "onOtherDevice" && creatorId !== workspace.userId
+  const label = isOnColleagueDevice ? `On ${creatorName}'s phone` : STATUS_LABELS[summary.status]
   return { ...summary, label, retry: retry.run }
 }

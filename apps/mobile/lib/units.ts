@@ -13,9 +13,13 @@ export const METRES_PER_FOOT = 0.3048
 export const METRES_PER_MILE = 1609.344
 export const HECTARES_PER_ACRE = 0.40468564224
 
+function getFractionDigitCount(value: number): number {
+  if (Math.abs(value) < 1) return 2
+  return Math.abs(value) < 100 ? 1 : 0
+}
+
 function toQuantity(value: number, unit: string): Quantity {
-  const fractionDigits = [1, 100].filter((limit) => Math.abs(value) < limit).length
-  return { value: formatNumber(value, fractionDigits), unit }
+  return { value: formatNumber(value, getFractionDigitCount(value)), unit }
 }
 
 export function getAreaQuantity(areaHa: number, unitSystem: UnitSystem): Quantity {

@@ -3,7 +3,7 @@ import { noop } from "es-toolkit"
 import { useSyncExternalStore } from "react"
 import { useSessionState } from "@/hooks/use-services"
 
-const subscribeToNothing = (): (() => void) => noop
+const subscribeNoop = (): (() => void) => noop
 
 export function useIsSignedOut(): boolean {
   return useSessionState().user === null
@@ -22,7 +22,7 @@ export function useHasWorkspace(): boolean {
 export function useCanOpenProjects(): boolean {
   const { workspace } = useSessionState()
   return useSyncExternalStore(
-    workspace?.view.subscribe ?? subscribeToNothing,
+    workspace?.view.subscribe ?? subscribeNoop,
     () =>
       workspace !== null &&
       workspace.view.getDocument(ORG_SCOPE, "orgs", workspace.orgId)?.planExpiresAt !== null,

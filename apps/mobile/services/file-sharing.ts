@@ -19,7 +19,7 @@ const MAX_BASE_NAME_LENGTH = 60
 
 /** Replaces the characters that iOS, Android or Windows refuse in a file name, and shortens it. */
 export function toSafeFileName(fileName: string): string {
-  const cleanName = fileName.replace(/[^ -\uFFFF]|[/\\:*?"<>|%#]/g, "-").replace(/^[. ]+/, "")
-  const [, baseName = "", extension = ""] = /^(.*?)(\.\w{1,8})?$/s.exec(cleanName) ?? []
+  const sanitizedName = fileName.replace(/[^ -\uFFFF]|[/\\:*?"<>|%#]/g, "-").replace(/^[. ]+/, "")
+  const [, baseName = "", extension = ""] = /^(.*?)(\.\w{1,8})?$/s.exec(sanitizedName) ?? []
   return (Array.from(baseName).slice(0, MAX_BASE_NAME_LENGTH).join("").trim() || "File") + extension
 }

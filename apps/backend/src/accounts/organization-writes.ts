@@ -1,10 +1,9 @@
 import type { Organization } from "@acrewatt/domain/accounts/organization"
 import type { User } from "@acrewatt/domain/accounts/user"
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import type { Transaction } from "firebase-admin/firestore"
 import { buildAuditWrite, createServerStamp } from "../core/audit"
-import { addWrites, readDocument, type Scope } from "../core/documents"
+import { addWrites, getOrganizationScope, readDocument } from "../core/documents"
 
 export interface OrganizationChange {
   /** For the audit entry. */
@@ -12,10 +11,6 @@ export interface OrganizationChange {
   actor: Pick<User, "id" | "displayName" | "orgId">
   summary: string
   writes: DocumentWrite[]
-}
-
-export function getOrganizationScope(orgId: string): Scope {
-  return { orgId, projectId: ORG_SCOPE }
 }
 
 export async function requireOrganization(

@@ -3,11 +3,10 @@ import type { Action } from "@acrewatt/domain/accounts/permissions"
 import { getPlanStatus } from "@acrewatt/domain/accounts/plan"
 import type { User } from "@acrewatt/domain/accounts/user"
 import { type Project, PROJECT_DELETED_MESSAGE } from "@acrewatt/domain/projects/project"
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import type { Transaction } from "firebase-admin/firestore"
 import { type CallableRequest, HttpsError } from "firebase-functions/v2/https"
 import { buildRefusal } from "./callable"
-import { readDocument, type Scope } from "./documents"
+import { getOrganizationScope, readDocument, type Scope } from "./documents"
 
 type Request = CallableRequest<unknown>
 
@@ -21,7 +20,7 @@ export async function requireMember(request: Request): Promise<User> {
   const { uid, token } = requireAuth(request)
   const member =
     typeof token.orgId === "string"
-      ? await readDocument({ orgId: token.orgId, projectId: ORG_SCOPE }, "users", uid)
+      ? await readDocument(getOrganizationScope(token.orgId), "users", uid)
       : undefined
   if (member?.deletedAt !== null) throw buildRefusal("permission-denied", MEMBER_REMOVED_MESSAGE)
   return member
@@ -31,7 +30,7 @@ export async function requireMember(request: Request): Promise<User> {
 export async function requireAccess(request: Request, action: Action): Promise<User> {
   const member = await requireMember(request)
   const { orgId, role } = member
-  const organization = await readDocument({ orgId, projectId: ORG_SCOPE }, "orgs", orgId)
+  const organization = await readDocument(getOrganizationScope(orgId), "orgs", orgId)
   const planStatus = organization ? getPlanStatus(organization, Date.now()) : "none"
   const access = getAccess(action, { role, planStatus, isRemoved: false, isAuthUnreachable: false })
   if (!access.isAllowed) throw buildRefusal("permission-denied", access.reason)

@@ -2,6 +2,7 @@ import {
   type CollectionName,
   type DocumentTypes,
   getCollectionPath,
+  ORG_SCOPE,
   type ScopeId,
 } from "@acrewatt/domain/sync/collections"
 import {
@@ -21,6 +22,10 @@ import {
 export interface Scope {
   orgId: string
   projectId: ScopeId
+}
+
+export function getOrganizationScope(orgId: string): Scope {
+  return { orgId, projectId: ORG_SCOPE }
 }
 
 export function getCollection(

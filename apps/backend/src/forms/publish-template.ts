@@ -1,7 +1,6 @@
 import type { TemplateContent } from "@acrewatt/domain/forms/template"
 import { getTemplateDocumentId, isBuiltInTemplate } from "@acrewatt/domain/forms/template-catalog"
 import { findTemplateProblem } from "@acrewatt/domain/forms/template-validation"
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { idSchema } from "@acrewatt/domain/sync/id-schema"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
@@ -11,7 +10,7 @@ import Joi from "joi"
 import { buildAuditWrite, createServerStamp } from "../core/audit"
 import { buildRefusal, defineCallable } from "../core/callable"
 import { requireAccess } from "../core/caller"
-import { addWrites } from "../core/documents"
+import { addWrites, getOrganizationScope } from "../core/documents"
 import { readLatestTemplate } from "./latest-template"
 
 interface PublishRequest {
@@ -38,15 +37,16 @@ export const publishTemplate = defineCallable(
     const problem = findTemplateProblem(content)
     if (problem) throw buildRefusal("invalid-argument", problem.message)
 
-    const scope = { orgId: member.orgId, projectId: ORG_SCOPE }
+    const scope = getOrganizationScope(member.orgId)
     const template = { ...content, templateId, version, orgId: member.orgId, isArchived: false }
     const stamp = createServerStamp()
 
     await getFirestore().runTransaction(async (transaction) => {
-      const latest = await readLatestTemplate(scope, templateId, transaction)
-      const isRepeatedCall = latest && isEqual(latest, { ...latest, ...template })
+      const latestTemplate = await readLatestTemplate(scope, templateId, transaction)
+      const isRepeatedCall =
+        latestTemplate && isEqual(latestTemplate, { ...latestTemplate, ...template })
       if (isRepeatedCall) return
-      if (version !== (latest?.version ?? 0) + 1) {
+      if (version !== (latestTemplate?.version ?? 0) + 1) {
         throw new UserFacingError(
           "A colleague has just published another version of this template.",
         )

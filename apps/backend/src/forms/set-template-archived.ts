@@ -1,4 +1,3 @@
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { idSchema } from "@acrewatt/domain/sync/id-schema"
 import { getFirestore } from "firebase-admin/firestore"
@@ -6,7 +5,7 @@ import Joi from "joi"
 import { buildAuditWrite, createServerStamp } from "../core/audit"
 import { buildRefusal, defineCallable } from "../core/callable"
 import { requireAccess } from "../core/caller"
-import { addWrites } from "../core/documents"
+import { addWrites, getOrganizationScope } from "../core/documents"
 import { readLatestTemplate } from "./latest-template"
 
 const requestSchema = Joi.object<{ templateId: string; isArchived: boolean }>({
@@ -19,16 +18,16 @@ export const setTemplateArchived = defineCallable(
   requestSchema,
   async ({ templateId, isArchived }, request) => {
     const member = await requireAccess(request, "manageTemplates")
-    const scope = { orgId: member.orgId, projectId: ORG_SCOPE }
+    const scope = getOrganizationScope(member.orgId)
     const stamp = createServerStamp()
 
     await getFirestore().runTransaction(async (transaction) => {
-      const latest = await readLatestTemplate(scope, templateId, transaction)
-      if (!latest) throw buildRefusal("not-found", "This template could not be found.")
-      if (latest.isArchived === isArchived) return
-      const summary = `${isArchived ? "Archived" : "Restored"} ${latest.name}`
+      const latestTemplate = await readLatestTemplate(scope, templateId, transaction)
+      if (!latestTemplate) throw buildRefusal("not-found", "This template could not be found.")
+      if (latestTemplate.isArchived === isArchived) return
+      const summary = `${isArchived ? "Archived" : "Restored"} ${latestTemplate.name}`
       const writes = [
-        buildUpdate("templates", latest.id, { isArchived }),
+        buildUpdate("templates", latestTemplate.id, { isArchived }),
         buildAuditWrite("setTemplateArchived", member, stamp, {
           subjectIds: [templateId],
           summary,

@@ -8,18 +8,14 @@ import {
   type ProjectWork,
   selectProjectWork,
 } from "@acrewatt/domain/my-work/project-work"
-import {
-  type CollectionName,
-  type DocumentTypes,
-  ORG_SCOPE,
-} from "@acrewatt/domain/sync/collections"
+import type { CollectionName, DocumentTypes } from "@acrewatt/domain/sync/collections"
 import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
 import { chunk } from "es-toolkit"
 import type { Query } from "firebase-admin/firestore"
 import Joi from "joi"
 import { defineCallable } from "../core/callable"
 import { requireMember } from "../core/caller"
-import { getCollection, queryDocuments, type Scope } from "../core/documents"
+import { getCollection, getOrganizationScope, queryDocuments, type Scope } from "../core/documents"
 
 const PROJECTS_PER_BATCH = 20
 
@@ -98,7 +94,7 @@ export const listMyWork = defineCallable(
   async (_data, request): Promise<MyWork> => {
     const member = await requireMember(request)
     const queriedAt = Date.now()
-    const { docs } = await getCollection({ orgId: member.orgId, projectId: ORG_SCOPE }, "projects")
+    const { docs } = await getCollection(getOrganizationScope(member.orgId), "projects")
       .where("deletedAt", "==", null)
       .select()
       .get()

@@ -1,6 +1,5 @@
 import type { User } from "@acrewatt/domain/accounts/user"
 import { isSameName } from "@acrewatt/domain/lifecycle/typed-name"
-import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import { idSchema } from "@acrewatt/domain/sync/id-schema"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
@@ -9,7 +8,7 @@ import Joi from "joi"
 import { buildAuditWrite, createServerStamp } from "../core/audit"
 import { buildRefusal, type Callable, defineCallable } from "../core/callable"
 import { requireAccess } from "../core/caller"
-import { addWrites, readDocument, type Scope } from "../core/documents"
+import { addWrites, getOrganizationScope, readDocument, type Scope } from "../core/documents"
 import { getPendingPurge, type PurgeDependencies, purgeProject } from "./purge-project"
 
 const schema = Joi.object<{ projectId: string; typedName: string }>({
@@ -33,7 +32,7 @@ async function writeTombstone(actor: User, scope: Scope, typedName: string): Pro
       buildDelete("projects", project.id),
       buildAuditWrite("deleteProject", actor, stamp, entry),
     ]
-    addWrites(transaction, { ...scope, projectId: ORG_SCOPE }, writes, stamp)
+    addWrites(transaction, getOrganizationScope(scope.orgId), writes, stamp)
     transaction.set(getPendingPurge(scope), scope)
   })
 }

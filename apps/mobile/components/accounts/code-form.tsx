@@ -5,12 +5,12 @@ import Joi from "joi"
 import type { ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
+import { ErrorBanner } from "@/components/error-banner"
 import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { useAction } from "@/hooks/use-action"
 import { useFormAction } from "@/hooks/use-form-action"
 import { showToast } from "@/lib/toast"
-import { ErrorBanner } from "./banners"
 
 const formSchema = Joi.object<{ code: string }>({ code: oneTimeCodeSchema })
 

@@ -6,7 +6,8 @@ function describeCounts(countsByNoun: Record<string, number>): string | null {
   const phrases = Object.entries(countsByNoun)
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun))
-  return phrases.join(", ").replace(/(.*), /, "$1 and ") || null
+  const lastPhrase = phrases.pop() ?? null
+  return phrases.length > 0 ? `${phrases.join(", ")} and ${lastPhrase}` : lastPhrase
 }
 
 function countUnsentWork(workspace: Workspace): Record<string, number> {

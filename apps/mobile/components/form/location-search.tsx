@@ -36,7 +36,7 @@ export function LocationSearch({ onFix, pinAction }: LocationSearchProps): React
   const hasFailed = status === "timedOut" || status === "disabled"
   const failureTitle =
     status === "disabled" ? "Location is switched off" : "No accurate GPS fix yet"
-  const advice =
+  const hint =
     status === "disabled"
       ? "Switch it on in Settings, or drop a pin."
       : "GPS works best under open sky."
@@ -44,7 +44,7 @@ export function LocationSearch({ onFix, pinAction }: LocationSearchProps): React
     <View className="gap-3">
       <ListRow
         title={hasFailed ? failureTitle : "Finding your position…"}
-        subtitle={fix ? `Current fix: ${formatAccuracy(fix.accuracyM, unitSystem)}` : advice}
+        subtitle={fix ? `Current fix: ${formatAccuracy(fix.accuracyM, unitSystem)}` : hint}
         leading={
           <IconTile
             icon={hasFailed ? LocateOff : LocateFixed}

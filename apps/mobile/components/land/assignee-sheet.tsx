@@ -2,8 +2,8 @@ import { type Action, hasPermission } from "@acrewatt/domain/accounts/permission
 import { ROLE_LABELS } from "@acrewatt/domain/accounts/user"
 import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
-import { Sheet, type SheetProps } from "@/components/ui/sheet"
-import { CheckRow } from "@/components/ui/toggle-rows"
+import { SelectSheet } from "@/components/select-sheet"
+import type { SheetProps } from "@/components/ui/sheet"
 import { useMembers } from "@/hooks/use-documents"
 import { normalizeSearchText } from "@/lib/search"
 
@@ -26,30 +26,20 @@ export function AssigneeSheet({
     [(member) => normalizeSearchText(member.displayName)],
   )
 
-  function selectAssignee(id: string | null): void {
-    sheetProps.onClose()
-    if (id !== assigneeId) onSelect(id)
-  }
+  const memberOptions = members.map(({ id, displayName, role }) => ({
+    value: id,
+    label: displayName,
+    description: ROLE_LABELS[role],
+  }))
 
   return (
-    <Sheet {...sheetProps} className="gap-0 px-0">
-      {members.map(({ id, displayName, role }) => (
-        <CheckRow
-          key={id}
-          role="radio"
-          title={displayName}
-          subtitle={ROLE_LABELS[role]}
-          isChecked={id === assigneeId}
-          onChange={() => selectAssignee(id)}
-          className="py-2"
-        />
-      ))}
-      <CheckRow
-        role="radio"
-        title="Unassigned"
-        isChecked={assigneeId === null}
-        onChange={() => selectAssignee(null)}
-      />
-    </Sheet>
+    <SelectSheet
+      {...sheetProps}
+      listOptions={() => [...memberOptions, { value: null, label: "Unassigned" }]}
+      value={assigneeId}
+      onChange={(selectedId) => {
+        if (selectedId !== assigneeId) onSelect(selectedId)
+      }}
+    />
   )
 }

@@ -64,12 +64,12 @@ export function OutlineEditor({
     [geometry, maxVertexCount],
   )
   const areaHa = useMemo(() => (problem ? null : getAreaHa(geometry)), [problem, geometry])
-  const refusal = useMemo(
+  const errorMessage = useMemo(
     () => problem?.message ?? findProblem?.(geometry),
     [problem, findProblem, geometry],
   )
   const isClosed = problem?.kind !== "too_few_vertices"
-  const isInvalid = isClosed && Boolean(refusal)
+  const isInvalid = isClosed && Boolean(errorMessage)
   const sketchOverlay = useMemo(() => {
     const lines = draft.map((ring) => ring.points)
     const highlight = selectedVertex?.point ?? problem?.position
@@ -120,7 +120,7 @@ export function OutlineEditor({
     <CrosshairScreen
       mapRef={mapRef}
       title={title}
-      errorMessage={isInvalid ? refusal : null}
+      errorMessage={isInvalid ? errorMessage : null}
       initialBounds={initialBounds}
       overlays={[...overlays, createGuideOverlay(listGuidePoints(), colors), sketchOverlay]}
       onPress={handlePress}
@@ -133,7 +133,7 @@ export function OutlineEditor({
         onApplyCrosshair={() => camera && applySnappedPoint(camera.center)}
         finishButton={{
           label: finishLabel,
-          isDisabled: Boolean(refusal),
+          isDisabled: Boolean(errorMessage),
           isLoading: finish.isPending,
           onPress: finish.run,
         }}

@@ -37,7 +37,7 @@ export function AssetRow({
   const navigation = useNavigation()
   const { id: assetId, projectId, ratedPowerKw } = asset
   const isPending = useIsPending(projectId, "assets", assetId)
-  const facts = compact([
+  const subtitleParts = compact([
     ratedPowerKw === null ? ASSET_TYPE_LABELS[asset.type] : formatPower(ratedPowerKw),
     production && formatEnergy(production.energyKwh),
     asset.healthSource === null && "Not inspected",
@@ -46,7 +46,7 @@ export function AssetRow({
   return (
     <ListRow
       title={asset.label}
-      subtitle={facts.join(" · ")}
+      subtitle={subtitleParts.join(" · ")}
       leading={<IconTile icon={ASSET_TYPE_ICONS[asset.type]} />}
       trailing={
         <Chip label={ASSET_HEALTH_LABELS[asset.health]} tone={ASSET_HEALTH_TONES[asset.health]} />

@@ -17,7 +17,7 @@ export function NumberField({
   hint,
   ...props
 }: NumberFieldProps): ReactNode {
-  const reading = isAmbiguousNumber(props.value)
+  const parsedValueHint = isAmbiguousNumber(props.value)
     ? `Read as ${toNumberText(parseNumber(props.value))}`
     : undefined
   return (
@@ -25,7 +25,7 @@ export function NumberField({
       keyboardType={allowsNegative ? SIGNED_KEYBOARD_TYPE : "decimal-pad"}
       autoCorrect={false}
       maxLength={24}
-      hint={reading ?? hint}
+      hint={parsedValueHint ?? hint}
       {...props}
     />
   )

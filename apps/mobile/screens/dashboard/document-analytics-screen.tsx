@@ -13,6 +13,7 @@ import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Card, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
+import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useProject } from "@/hooks/use-documents"
 import { useToday } from "@/hooks/use-today"
 import { countDocuments, describeStatusOverlap } from "@/lib/document-counts"
@@ -28,7 +29,6 @@ import {
 import { buildBreakdown } from "./catalog/widget-content"
 import { Chart } from "./chart-card"
 import { useOpenLink } from "./use-open-link"
-import { useDocumentEntries } from "./use-widget-inputs"
 
 interface DocumentAnalyticsProps {
   project: Project

@@ -2,17 +2,11 @@ import { groupEffectiveRecords } from "@acrewatt/domain/dashboard/answer-statist
 import type { Project } from "@acrewatt/domain/projects/project"
 import { useMemo } from "react"
 import { useAssets, useFleetOutput } from "@/hooks/use-assets"
+import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useDocuments } from "@/hooks/use-documents"
 import { useRecordEntries } from "@/hooks/use-records"
 import { useToday } from "@/hooks/use-today"
-import { buildDocumentEntries, type DocumentEntry } from "@/lib/document-entries"
 import type { WidgetInputs } from "./catalog/widget-definition"
-
-export function useDocumentEntries(projectId: string): DocumentEntry[] {
-  const documents = useDocuments(projectId, "documents")
-  const versions = useDocuments(projectId, "documentVersions")
-  return useMemo(() => buildDocumentEntries(documents, versions), [documents, versions])
-}
 
 /** Reads through the hooks of the lists. Call it once a screen, so that widgets share the work. */
 export function useWidgetInputs(project: Project): WidgetInputs {

@@ -1,5 +1,5 @@
 import type { DocumentDetails, ProjectDocument } from "@acrewatt/domain/documents/document"
-import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { useNavigation } from "@react-navigation/native"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
@@ -7,9 +7,8 @@ import { type ReactNode, useState } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { Sheet } from "@/components/ui/sheet"
 import { useAccess } from "@/hooks/use-access"
-import { useAction } from "@/hooks/use-action"
+import { useDeleteDocument } from "@/hooks/use-delete-document"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
 import { DetailsForm } from "./details-form"
 
 /** The actions of the document's creator. */
@@ -32,20 +31,14 @@ export function DocumentMenu({ document }: { document: ProjectDocument }): React
     setIsEditing(false)
   }
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${title}?`,
-      message: "The document and all its versions will be removed for the whole team.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await writer.saveWrites({
-      projectId,
-      label: `Deleted ${title}`,
-      writes: [buildDelete("documents", id)],
-    })
-    navigation.goBack()
+  const deleteDocument = useDeleteDocument({
+    projectId,
+    collection: "documents",
+    id,
+    label: `Deleted ${title}`,
+    title: `Delete ${title}?`,
+    message: "The document and all its versions will be removed for the whole team.",
+    onDeleted: () => navigation.goBack(),
   })
 
   return (
@@ -59,7 +52,7 @@ export function DocumentMenu({ document }: { document: ProjectDocument }): React
             label: "Delete document",
             icon: Trash,
             isDestructive: true,
-            onPress: deletion.run,
+            onPress: deleteDocument,
           },
         ]}
       />

@@ -4,7 +4,7 @@ import { CommonActions, useNavigation, useRoute } from "@react-navigation/native
 import ChartBarStacked from "lucide-react-native/icons/chart-bar-stacked"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import SearchX from "lucide-react-native/icons/search-x"
-import { type ReactNode, useMemo, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { DocumentRow } from "@/components/documents/document-row"
 import { WhenLoaded } from "@/components/load-states"
@@ -19,13 +19,9 @@ import { SearchField } from "@/components/ui/search-field"
 import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
-import { useDocuments } from "@/hooks/use-documents"
+import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useHardwareBack } from "@/hooks/use-hardware-back"
-import {
-  buildDocumentEntries,
-  type DocumentFilter,
-  filterDocumentEntries,
-} from "@/lib/document-entries"
+import { type DocumentFilter, filterDocumentEntries } from "@/lib/document-entries"
 import { FolderGrid } from "./folder-grid"
 import { UploadButton } from "./upload-button"
 
@@ -34,14 +30,12 @@ const STATUS_OPTIONS = toPillOptions({ all: "All", ...DOCUMENT_STATUS_LABELS })
 export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
   const navigation = useNavigation()
   const params = useRoute().params as { status?: string; discipline?: string } | undefined
-  const documents = useDocuments(project.id, "documents")
-  const versions = useDocuments(project.id, "documentVersions")
+  const entries = useDocumentEntries(project.id)
   const access = useAccess("editDocuments")
   const [query, setQuery] = useState("")
   const [discipline, setDiscipline] = useState(
     DISCIPLINES.find((candidate) => candidate === params?.discipline) ?? null,
   )
-  const entries = useMemo(() => buildDocumentEntries(documents, versions), [documents, versions])
   useHardwareBack(discipline !== null, () => setDiscipline(null))
 
   const status = DOCUMENT_STATUSES.find((candidate) => candidate === params?.status) ?? "all"

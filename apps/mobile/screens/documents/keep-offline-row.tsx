@@ -16,7 +16,7 @@ export function KeepOfflineRow({ version }: { version: DocumentVersion }): React
     files,
     offlineDocuments: { selection, runner },
   } = useWorkspace()
-  const isKept = useStore(selection, (state) => state.items.has(documentId))
+  const isSelected = useStore(selection, (state) => state.items.has(documentId))
   const isDownloading = useStore(runner, (state) => state.progress.has(mediaId))
   const hasFailed = useStore(runner, (state) => state.failures.has(mediaId))
   const [localSizeBytes, setLocalSizeBytes] = useState<number | null>(null)
@@ -26,16 +26,16 @@ export function KeepOfflineRow({ version }: { version: DocumentVersion }): React
     const readSize = (): void => void files.getSizeBytes(path).then(setLocalSizeBytes, noop)
     readSize()
     return runner.subscribe(readSize)
-  }, [files, runner, path, isKept])
+  }, [files, runner, path, isSelected])
 
-  const toggle = useAction((shouldKeep: boolean) =>
-    shouldKeep
+  const toggle = useAction((shouldSelect: boolean) =>
+    shouldSelect
       ? selection.saveItem({ id: documentId, projectId })
       : selection.removeItem(documentId),
   )
 
   function getSubtitle(): string {
-    if (!isKept) return "Always have the current version"
+    if (!isSelected) return "Always have the current version"
     if (localSizeBytes === version.sizeBytes) return `Version ${version.version} is on this phone`
     if (isDownloading) return `Downloading version ${version.version}`
     return hasFailed
@@ -48,7 +48,7 @@ export function KeepOfflineRow({ version }: { version: DocumentVersion }): React
       title="Keep offline"
       subtitle={getSubtitle()}
       leading={<IconTile icon={CloudDownload} />}
-      isChecked={isKept}
+      isChecked={isSelected}
       onChange={toggle.run}
     />
   )

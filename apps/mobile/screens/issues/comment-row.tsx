@@ -1,5 +1,4 @@
 import type { Comment } from "@acrewatt/domain/issues/issue"
-import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
 import { View } from "react-native"
@@ -7,32 +6,23 @@ import { SyncBadge } from "@/components/sync-badge"
 import { Avatar } from "@/components/ui/avatar"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
-import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
+import { useDeleteDocument } from "@/hooks/use-delete-document"
 import { useMemberName } from "@/hooks/use-documents"
-import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
 import { formatDateTime } from "@/lib/format-date"
 
 export function CommentRow({ comment }: { comment: Comment }): ReactNode {
   const { id, projectId, createdBy } = comment
-  const { writer } = useWorkspace()
   const authorName = useMemberName(createdBy)
   const canDelete = useCreatorAccess("editIssues", createdBy).isAllowed
 
-  const deleteComment = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this comment?",
-      message: "It is removed for everyone. This cannot be undone.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    })
-    if (isConfirmed)
-      await writer.saveWrites({
-        projectId,
-        label: "Deleted a comment",
-        writes: [buildDelete("comments", id)],
-      })
+  const deleteComment = useDeleteDocument({
+    projectId,
+    collection: "comments",
+    id,
+    label: "Deleted a comment",
+    title: "Delete this comment?",
+    message: "It is removed for everyone. This cannot be undone.",
   })
 
   return (
@@ -49,12 +39,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
         <SyncBadge projectId={projectId} collection="comments" id={id} />
       </View>
       {canDelete && (
-        <IconButton
-          icon={Trash}
-          label="Delete comment"
-          onPress={deleteComment.run}
-          className="-mx-3"
-        />
+        <IconButton icon={Trash} label="Delete comment" onPress={deleteComment} className="-mx-3" />
       )}
     </View>
   )

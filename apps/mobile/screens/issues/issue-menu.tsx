@@ -1,15 +1,12 @@
 import type { Issue } from "@acrewatt/domain/issues/issue"
-import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import { useNavigation } from "@react-navigation/native"
 import FileText from "lucide-react-native/icons/file-text"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
-import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
-import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
+import { useDeleteDocument } from "@/hooks/use-delete-document"
 import { showToast } from "@/lib/toast"
 
 export function IssueMenu({
@@ -18,25 +15,20 @@ export function IssueMenu({
   issue: Issue
 }): ReactNode {
   const navigation = useNavigation()
-  const { writer } = useWorkspace()
   const access = useCreatorAccess("editIssues", createdBy)
 
-  const deleteIssue = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this issue?",
-      message:
-        "It is removed for everyone, and this cannot be undone. If the work is done, close it instead.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await writer.saveWrites({
-      projectId,
-      label: `Deleted “${title}”`,
-      writes: [buildDelete("issues", issueId)],
-    })
-    navigation.goBack()
-    showToast("Issue deleted")
+  const deleteIssue = useDeleteDocument({
+    projectId,
+    collection: "issues",
+    id: issueId,
+    label: `Deleted “${title}”`,
+    title: "Delete this issue?",
+    message:
+      "It is removed for everyone, and this cannot be undone. If the work is done, close it instead.",
+    onDeleted() {
+      navigation.goBack()
+      showToast("Issue deleted")
+    },
   })
 
   return (
@@ -58,7 +50,7 @@ export function IssueMenu({
           label: "Delete issue",
           icon: Trash,
           isDestructive: true,
-          onPress: deleteIssue.run,
+          onPress: deleteIssue,
         },
       ]}
     />

@@ -1,5 +1,4 @@
-import type { Parcel } from "@acrewatt/domain/land/parcel"
-import { buildDelete } from "@acrewatt/domain/sync/document-write"
+import { getParcelTitle, type Parcel } from "@acrewatt/domain/land/parcel"
 import { useNavigation } from "@react-navigation/native"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import Pencil from "lucide-react-native/icons/pencil"
@@ -7,40 +6,33 @@ import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { useAccess } from "@/hooks/use-access"
-import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
-import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
+import { useDeleteDocument } from "@/hooks/use-delete-document"
 import { showToast } from "@/lib/toast"
 
 export function ParcelMenu({ parcel }: { parcel: Parcel }): ReactNode {
   const { id: parcelId, projectId, parcelNumber } = parcel
   const navigation = useNavigation()
-  const { writer } = useWorkspace()
   const canAddRecords = useAccess("addRecords").isAllowed
   const editAccess = useCreatorAccess("editParcels", parcel.createdBy)
 
-  const deleteParcel = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete parcel ${parcelNumber}?`,
-      message:
-        "Its outline, lease status and contact are removed for everyone. Its field records are kept. This cannot be undone.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await writer.saveWrites({
-      projectId,
-      label: `Deleted parcel ${parcelNumber}`,
-      writes: [buildDelete("parcels", parcelId)],
-    })
-    navigation.goBack()
-    showToast("Parcel deleted")
+  const deleteParcel = useDeleteDocument({
+    projectId,
+    collection: "parcels",
+    id: parcelId,
+    label: `Deleted parcel ${parcelNumber}`,
+    title: `Delete parcel ${parcelNumber}?`,
+    message:
+      "Its outline, lease status and contact are removed for everyone. Its field records are kept. This cannot be undone.",
+    onDeleted() {
+      navigation.goBack()
+      showToast("Parcel deleted")
+    },
   })
 
   return (
     <MenuButton
-      title={`Parcel ${parcelNumber}`}
+      title={getParcelTitle(parcel)}
       note={editAccess.isAllowed ? undefined : editAccess.reason}
       actions={[
         canAddRecords && {
@@ -57,7 +49,7 @@ export function ParcelMenu({ parcel }: { parcel: Parcel }): ReactNode {
           label: "Delete parcel",
           icon: Trash,
           isDestructive: true,
-          onPress: deleteParcel.run,
+          onPress: deleteParcel,
         },
       ]}
     />

@@ -9,14 +9,14 @@ import type { ReactNode } from "react"
 import { Chip } from "@/components/ui/chip"
 import { formatDate } from "@/lib/format-date"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
-import { formatCapacity } from "@/lib/units"
+import { formatPower } from "@/lib/units"
 import { PreviewPanel } from "./preview-panel"
 
 export function AssetPreview({ asset, onClose }: { asset: Asset; onClose: () => void }): ReactNode {
   const navigation = useNavigation()
   const subtitle = compact([
     ASSET_TYPE_LABELS[asset.type],
-    asset.ratedPowerKw && formatCapacity(asset.ratedPowerKw / 1000),
+    asset.ratedPowerKw && formatPower(asset.ratedPowerKw),
     asset.healthSource
       ? `inspected ${formatDate(asset.healthSource.observedAt)}`
       : "not inspected yet",

@@ -2,7 +2,6 @@ import type { Asset } from "@acrewatt/domain/operation/asset"
 import { METRIC_DEFINITIONS } from "@acrewatt/domain/operation/metric"
 import { getLastReadingDate } from "@acrewatt/domain/operation/reading-summary"
 import { deleteReadings } from "@acrewatt/domain/operation/reading-transitions"
-import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import { useNavigation } from "@react-navigation/native"
 import Eraser from "lucide-react-native/icons/eraser"
 import FileUp from "lucide-react-native/icons/file-up"
@@ -16,6 +15,7 @@ import { MenuButton } from "@/components/ui/action-sheet"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
+import { useDeleteDocument } from "@/hooks/use-delete-document"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import { describeDateRange } from "./asset-display"
@@ -38,21 +38,15 @@ export function AssetMenu({
   const showsStoredMetric =
     selection !== null && getLastReadingDate([asset], [selection.metric]) !== undefined
 
-  const deleteAsset = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${asset.label}?`,
-      message:
-        "Its readings can no longer be opened. Its inspections, issues and images stay in the project.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await writer.saveWrites({
-      projectId,
-      label: `Deleted ${asset.label}`,
-      writes: [buildDelete("assets", assetId)],
-    })
-    navigation.goBack()
+  const deleteAsset = useDeleteDocument({
+    projectId,
+    collection: "assets",
+    id: assetId,
+    label: `Deleted ${asset.label}`,
+    title: `Delete ${asset.label}?`,
+    message:
+      "Its readings can no longer be opened. Its inspections, issues and images stay in the project.",
+    onDeleted: () => navigation.goBack(),
   })
 
   const deleteShownReadings = useAction(async ({ metric, dateRange }: ChartSelection) => {
@@ -118,7 +112,7 @@ export function AssetMenu({
           label: "Delete asset",
           icon: Trash,
           isDestructive: true,
-          onPress: deleteAsset.run,
+          onPress: deleteAsset,
         },
       ]}
     />

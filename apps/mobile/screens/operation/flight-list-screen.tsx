@@ -46,7 +46,7 @@ function FlightList({ project }: { project: Project }): ReactNode {
     icon: Plus,
     onPress: () => navigation.navigate("FlightEditor", { projectId }),
   }
-  const refusal = access.isAllowed ? null : `You can’t add flights. ${access.reason}`
+  const accessMessage = access.isAllowed ? null : `You can’t add flights. ${access.reason}`
 
   return (
     <Screen>
@@ -59,7 +59,7 @@ function FlightList({ project }: { project: Project }): ReactNode {
           ListHeaderComponent={<FlightSchedulePanel project={project} />}
           ListFooterComponent={
             <Text variant="secondary" className="p-4">
-              {refusal}
+              {accessMessage}
             </Text>
           }
           renderItem={({ item }) => <FlightRow flight={item} />}
@@ -71,7 +71,7 @@ function FlightList({ project }: { project: Project }): ReactNode {
             icon={Drone}
             title="No flights yet"
             message={
-              refusal ??
+              accessMessage ??
               "Add the images of a flight. Each is matched to the nearest asset by its GPS position."
             }
             action={access.isAllowed ? addAction : undefined}

@@ -1,8 +1,8 @@
 import type { SourceFile } from "@acrewatt/formats/features/read-features"
 import { MAX_FILE_BYTES } from "@acrewatt/formats/limits"
-import CircleAlert from "lucide-react-native/icons/circle-alert"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { ErrorBanner } from "@/components/error-banner"
 import { FormStep } from "@/components/import/form-step"
 import { ASSET_TYPE_ICONS } from "@/components/operation/asset-type-icons"
 import { Banner } from "@/components/ui/banner"
@@ -46,7 +46,7 @@ export function ReadingFileStep({ onPick }: { onPick: (file: SourceFile) => void
       submitLabel="Choose file"
       onSubmit={chooseFile}
     >
-      {errorMessage ? <Banner tone="danger" icon={CircleAlert} message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <View className="gap-2">
         <Panel>
           {SOURCES.map(({ icon, ...row }) => (

@@ -61,7 +61,7 @@ export function ReadingReviewStep({ project, plan, onImport }: ReadingReviewStep
   const rows = sortBy(useDocuments(project.id, "assets"), [getLabelSortKey])
     .map((asset) => ({ asset, series: seriesByAssetId[asset.id] ?? [] }))
     .filter(({ series }) => series.length > 0)
-  const overloadedAsset = rows.find(({ asset, series }) =>
+  const assetOverRatedPower = rows.find(({ asset, series }) =>
     series.some((entry) => exceedsRatedPower(entry, asset)),
   )?.asset
   const endTimes = plan.series.flatMap(({ readings }) =>
@@ -81,11 +81,11 @@ export function ReadingReviewStep({ project, plan, onImport }: ReadingReviewStep
       submitLabel={`Import ${countText}`}
       onSubmit={onImport}
     >
-      {overloadedAsset && (
+      {assetOverRatedPower && (
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={`Some values are far above the rated power of ${overloadedAsset.label}. Go back and check the unit.`}
+          message={`Some values are far above the rated power of ${assetOverRatedPower.label}. Go back and check the unit.`}
         />
       )}
       {skipped.length > 0 && (

@@ -45,7 +45,7 @@ export function ActivityRow({ projectId, event, timeLabel }: ActivityRowProps): 
   const [subjectId = ""] = event.subjectIds
   const reason = event.details?.reason
 
-  const openers: Partial<Record<Topic, () => void>> = {
+  const pressHandlers: Partial<Record<Topic, () => void>> = {
     documents: () => navigation.navigate("Document", { projectId, documentId: subjectId }),
     records: () => navigation.navigate("Record", { projectId, recordId: subjectId }),
     issues: () => navigation.navigate("Issue", { projectId, issueId: subjectId }),
@@ -64,7 +64,7 @@ export function ActivityRow({ projectId, event, timeLabel }: ActivityRowProps): 
           tone={topic === "projects" ? "info" : "neutral"}
         />
       }
-      onPress={topic && event.subjectIds.length === 1 ? openers[topic] : undefined}
+      onPress={topic && event.subjectIds.length === 1 ? pressHandlers[topic] : undefined}
     >
       {typeof reason === "string" && <Text className="text-sm">{`“${reason}”`}</Text>}
       {event.outcome === "superseded" && (

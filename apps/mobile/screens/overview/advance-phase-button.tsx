@@ -51,8 +51,8 @@ export function AdvancePhaseButton({
   })
 
   if (!nextPhase) return null
-  const readiness = blocker ?? `Ready for ${PHASE_LABELS[nextPhase]}.`
-  const denial =
+  const statusMessage = blocker ?? `Ready for ${PHASE_LABELS[nextPhase]}.`
+  const accessMessage =
     !access.isAllowed &&
     (access.cause === "role" ? "Only the owner can advance the phase." : access.reason)
 
@@ -67,7 +67,7 @@ export function AdvancePhaseButton({
           onPress={() => advance.run(PHASE_LABELS[nextPhase])}
         />
       )}
-      <Text variant="secondary">{compact([readiness, denial]).join(" ")}</Text>
+      <Text variant="secondary">{compact([statusMessage, accessMessage]).join(" ")}</Text>
     </View>
   )
 }

@@ -38,7 +38,7 @@ export function TemplateScreen({ route }: StaticScreenProps<{ templateId: string
 
   const isOwn = "isArchived" in template
   const isArchived = isOwn && template.isArchived
-  const effect = PURPOSE_DESCRIPTIONS[template.purpose]
+  const purposeDescription = PURPOSE_DESCRIPTIONS[template.purpose]
   const cloneAction = {
     label: "Clone",
     icon: Copy,
@@ -81,7 +81,7 @@ export function TemplateScreen({ route }: StaticScreenProps<{ templateId: string
         <View className="flex-row flex-wrap gap-1.5">
           {isArchived && <Chip label="Archived" tone="warning" icon={Archive} />}
           <Chip label={DISCIPLINE_LABELS[template.discipline]} />
-          {effect ? <Chip label={effect} tone="info" /> : null}
+          {purposeDescription ? <Chip label={purposeDescription} tone="info" /> : null}
         </View>
         {!access.isAllowed && (
           <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />

@@ -4,7 +4,7 @@ import { useState } from "react"
 import { useServices } from "@/hooks/use-services"
 import { requestConfirmation } from "@/lib/confirmation"
 import { runWithTimeout } from "@/sync/timeout"
-import { useLatestTemplate } from "./use-latest-template"
+import { useLatestTemplate } from "./use-latestTemplate-template"
 
 /**
  * Returns a function that publishes the next version of `existingId`, or else a new template. It
@@ -15,13 +15,13 @@ export function usePublishTemplate(
 ): (content: TemplateContent) => Promise<boolean> {
   const { functions, createId } = useServices()
   const [templateId] = useState(() => existingId ?? createId())
-  const latest = useLatestTemplate(templateId)
-  const latestVersion = latest?.version ?? 0
+  const latestTemplate = useLatestTemplate(templateId)
+  const latestVersion = latestTemplate?.version ?? 0
   const [editedVersion] = useState(latestVersion)
 
   return async function publishTemplate(content) {
     // Nothing was edited, or an earlier call succeeded and its response was lost.
-    if (isEqual(latest, { ...latest, ...content })) return true
+    if (isEqual(latestTemplate, { ...latestTemplate, ...content })) return true
     if (latestVersion !== editedVersion) {
       const isConfirmed = await requestConfirmation({
         title: `Version ${latestVersion} was published meanwhile`,

@@ -3,11 +3,10 @@ import { uniq } from "es-toolkit"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { type ReactNode, useState } from "react"
 import { Pressable, View } from "react-native"
+import { type SelectOption, SelectSheet } from "@/components/select-sheet"
 import { FormField } from "@/components/ui/form-field"
 import { Icon } from "@/components/ui/icon"
-import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
-import { CheckRow } from "@/components/ui/toggle-rows"
 
 const SAMPLE_VALUE_COUNT = 3
 const MAX_SAMPLE_LENGTH = 80
@@ -40,9 +39,15 @@ export function ColumnField({
   const title = selectedColumn?.name ?? (noneDescription ? "None" : "Choose a column")
   const subtitle = selectedColumn ? formatSample(selectedColumn) : noneDescription
 
-  function selectColumn(columnName: string | null): void {
-    setIsOpen(false)
-    onChange(columnName)
+  function listOptions(): SelectOption<string | null>[] {
+    const options = columns.map((column) => ({
+      value: column.name,
+      label: column.name,
+      description: formatSample(column),
+    }))
+    return noneDescription
+      ? [{ value: null, label: "None", description: noneDescription }, ...options]
+      : options
   }
 
   return (
@@ -65,27 +70,14 @@ export function ColumnField({
         </View>
         <Icon as={ChevronDown} className="text-muted-foreground" />
       </Pressable>
-      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)} className="gap-0 px-0">
-        {noneDescription ? (
-          <CheckRow
-            role="radio"
-            title="None"
-            subtitle={noneDescription}
-            isChecked={!selectedColumn}
-            onChange={() => selectColumn(null)}
-          />
-        ) : null}
-        {columns.map((column) => (
-          <CheckRow
-            key={column.name}
-            role="radio"
-            title={column.name}
-            subtitle={formatSample(column)}
-            isChecked={column === selectedColumn}
-            onChange={() => selectColumn(column.name)}
-          />
-        ))}
-      </Sheet>
+      <SelectSheet
+        title={label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        listOptions={listOptions}
+        value={selectedColumn?.name ?? null}
+        onChange={onChange}
+      />
     </FormField>
   )
 }

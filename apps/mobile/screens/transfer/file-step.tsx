@@ -1,13 +1,13 @@
 import type { SourceFile } from "@acrewatt/formats/features/read-features"
 import { MAX_FEATURE_COUNT, MAX_FILE_BYTES } from "@acrewatt/formats/limits"
-import CircleAlert from "lucide-react-native/icons/circle-alert"
 import Earth from "lucide-react-native/icons/earth"
 import FileUp from "lucide-react-native/icons/file-up"
 import Layers from "lucide-react-native/icons/layers"
 import Satellite from "lucide-react-native/icons/satellite"
 import Table from "lucide-react-native/icons/table"
-import { type ReactNode, useState } from "react"
+import type { ReactNode } from "react"
 import { View } from "react-native"
+import { ErrorBanner } from "@/components/error-banner"
 import { StepHeading } from "@/components/import/step-heading"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
@@ -16,7 +16,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, ScreenScrollView } from "@/components/ui/screen"
 import { Panel } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
-import { useAction } from "@/hooks/use-action"
+import { useFormAction } from "@/hooks/use-form-action"
 import { useImportFile } from "@/hooks/use-import-file"
 import { formatBytes, formatCount } from "@/lib/format-number"
 import { IMPORT_TARGETS, type ImportTarget } from "./import-targets"
@@ -35,17 +35,15 @@ interface FileStepProps {
 
 export function FileStep({ target, onPick }: FileStepProps): ReactNode {
   const pickFile = useImportFile()
-  const [errorMessage, setErrorMessage] = useState<string>()
-  const chooseFile = useAction(async () => {
-    setErrorMessage(undefined)
+  const chooseFile = useFormAction(async () => {
     const file = await pickFile()
     if (file) onPick(file)
-  }, setErrorMessage)
+  })
 
   return (
     <>
       <ScreenScrollView>
-        {errorMessage ? <Banner tone="danger" icon={CircleAlert} message={errorMessage} /> : null}
+        <ErrorBanner message={chooseFile.errorMessage} />
         <StepHeading title="Start from a file" message={IMPORT_TARGETS[target].contentHint} />
         <View className="gap-2">
           <Panel>

@@ -22,7 +22,7 @@ export async function listLostMutations(world: ModelWorld) {
   const media = await readServerDocuments(world, "media")
   const previews = await readServerDocuments(world, "mediaPreviews")
 
-  async function isAccountedFor({ id, kind, documentId, phone, mediaIds = [] }: AcceptedMutation) {
+  async function isTracked({ id, kind, documentId, phone, mediaIds = [] }: AcceptedMutation) {
     if (kind === "forbidden") return phone.workspace.mutations.getItem(id)
     if (kind === "deleteComment" && comments[documentId].deletedAt !== null) return true
     if (kind === "record") {
@@ -40,7 +40,7 @@ export async function listLostMutations(world: ModelWorld) {
 
   const lost = []
   for (const mutation of world.accepted) {
-    if (!(await isAccountedFor(mutation))) lost.push(omit(mutation, ["phone"]))
+    if (!(await isTracked(mutation))) lost.push(omit(mutation, ["phone"]))
   }
   return lost
 }

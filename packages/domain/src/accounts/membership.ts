@@ -24,6 +24,6 @@ export function findOwnerLeavingProblem(
 }
 
 /** A successor must be able to edit every kind of document that they take over. */
-export function canTakeOverWork({ role }: Actor): boolean {
+export function canBeSuccessor({ role }: Actor): boolean {
   return hasPermission(role, "editProjects")
 }

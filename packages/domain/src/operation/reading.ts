@@ -53,8 +53,8 @@ export function mergeReadings(stored: Reading[], incoming: Reading[]): Reading[]
     }
   }
 
-  const keptReadings = stored.filter((reading) => !isReplaced(reading))
-  return sortBy([...keptReadings, ...incoming], ["at", "durationMs"])
+  const retainedReadings = stored.filter((reading) => !isReplaced(reading))
+  return sortBy([...retainedReadings, ...incoming], ["at", "durationMs"])
 }
 
 export function isSpotReading({ durationMs }: Reading): boolean {

@@ -47,13 +47,13 @@ export function scoreSite(
   const breakdown = listMetricKeys(technology).map((key) =>
     scoreMetric(key, metrics[key], weights[key]),
   )
-  const known = breakdown.filter(({ subScore }) => subScore !== null)
-  const weightSum = sumBy(known, ({ weight }) => weight)
-  const weightedSum = sumBy(known, ({ weight, subScore }) => weight * (subScore ?? 0))
+  const knownMetrics = breakdown.filter(({ subScore }) => subScore !== null)
+  const weightSum = sumBy(knownMetrics, ({ weight }) => weight)
+  const weightedSum = sumBy(knownMetrics, ({ weight, subScore }) => weight * (subScore ?? 0))
   return {
     score: weightSum > 0 ? Math.round(weightedSum / weightSum + ROUNDING_EPSILON) : null,
     breakdown,
-    knownMetricCount: known.length,
+    knownMetricCount: knownMetrics.length,
   }
 }
 

@@ -15,15 +15,15 @@ export function normalizeGeometry(input: unknown, transform: Transform): Geometr
   const geometry = convertGeometry(input, transform)
   if (geometry === null) throw new GeometryError(NO_GEOMETRY_REASON)
   const { points, lines, polygons } = getGeometryParts(geometry)
-  const keptLines = lines.filter((line) => line.length >= 2)
-  const keptPolygons = polygons
+  const validLines = lines.filter((line) => line.length >= 2)
+  const validPolygons = polygons
     .filter(([outerRing = []]) => outerRing.length >= 4)
     .map((rings) => rings.filter((ring) => ring.length >= 4))
 
   const geometries = [
     ...joinParts("Point", points),
-    ...joinParts("LineString", keptLines),
-    ...joinParts("Polygon", keptPolygons),
+    ...joinParts("LineString", validLines),
+    ...joinParts("Polygon", validPolygons),
   ]
   if (geometries.length > 1) return { type: "GeometryCollection", geometries }
   if (geometries[0]) return geometries[0]

@@ -148,13 +148,13 @@ function buildBatches(
       origin,
       features,
     })
-  const furtherWrites = furtherParts.map((features) => buildPart(features, "partial"))
+  const partialWrites = furtherParts.map((features) => buildPart(features, "partial"))
   const lastBatch = [
     buildPart(firstPart, "import"),
-    ...furtherWrites.map(({ documentId }) =>
+    ...partialWrites.map(({ documentId }) =>
       buildUpdate("constraintLayers", documentId, { origin: "import" }),
     ),
     ...replacedLayers.map(({ id }) => buildDelete("constraintLayers", id)),
   ]
-  return [...furtherWrites.map((write) => [write]), lastBatch]
+  return [...partialWrites.map((write) => [write]), lastBatch]
 }

@@ -6,8 +6,7 @@ import {
 } from "@acrewatt/domain/accounts/invitation"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import type { Transaction } from "firebase-admin/firestore"
-import { readDocument } from "../../core/documents"
-import { getOrganizationScope } from "../organization-writes"
+import { getOrganizationScope, readDocument } from "../../core/documents"
 import { getServerDocument } from "../server-collections"
 
 const CLOSED_MESSAGES = {

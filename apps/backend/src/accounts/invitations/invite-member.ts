@@ -13,13 +13,9 @@ import { getFirestore, Timestamp } from "firebase-admin/firestore"
 import Joi from "joi"
 import { type Callable, defineCallable } from "../../core/callable"
 import { requireAccess } from "../../core/caller"
-import { queryDocuments } from "../../core/documents"
+import { getOrganizationScope, queryDocuments } from "../../core/documents"
 import type { BackendDependencies } from "../../dependencies"
-import {
-  addOrganizationChange,
-  getOrganizationScope,
-  requireOrganization,
-} from "../organization-writes"
+import { addOrganizationChange, requireOrganization } from "../organization-writes"
 import { enforceRateLimit, type RateLimit } from "../rate-limit"
 import { getServerDocument } from "../server-collections"
 import { createInvitationCode } from "./invitation-codes"

@@ -1,7 +1,6 @@
 import { buildUpdate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import type { Transaction } from "firebase-admin/firestore"
-import { queryDocuments } from "../../core/documents"
-import { getOrganizationScope } from "../organization-writes"
+import { getOrganizationScope, queryDocuments } from "../../core/documents"
 
 /** Returns the writes that revoke the pending invitations to an address, or from a member. */
 export async function planRevocations(

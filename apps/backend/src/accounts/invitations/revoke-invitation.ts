@@ -5,8 +5,8 @@ import { getFirestore } from "firebase-admin/firestore"
 import Joi from "joi"
 import { buildRefusal, defineCallable } from "../../core/callable"
 import { requireAccess } from "../../core/caller"
-import { readDocument } from "../../core/documents"
-import { addOrganizationChange, getOrganizationScope } from "../organization-writes"
+import { getOrganizationScope, readDocument } from "../../core/documents"
+import { addOrganizationChange } from "../organization-writes"
 
 export const revokeInvitation = defineCallable(
   Joi.object<{ invitationId: string }>({ invitationId: idSchema }),

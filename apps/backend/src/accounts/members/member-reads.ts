@@ -3,9 +3,8 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getAuth } from "firebase-admin/auth"
 import type { Transaction } from "firebase-admin/firestore"
 import { buildRefusal } from "../../core/callable"
-import { queryDocuments, readDocument } from "../../core/documents"
+import { getOrganizationScope, queryDocuments, readDocument } from "../../core/documents"
 import { ignoreMissingUser } from "../auth-users"
-import { getOrganizationScope } from "../organization-writes"
 import { getServerDocument } from "../server-collections"
 
 async function findMember(

@@ -1,4 +1,4 @@
-import { canTakeOverWork } from "@acrewatt/domain/accounts/membership"
+import { canBeSuccessor } from "@acrewatt/domain/accounts/membership"
 import type { User } from "@acrewatt/domain/accounts/user"
 import { UNCLOSED_ISSUE_STATUSES } from "@acrewatt/domain/issues/issue"
 import type { CollectionName } from "@acrewatt/domain/sync/collections"
@@ -6,8 +6,13 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { sum } from "es-toolkit"
 import { FieldPath, getFirestore, type Query } from "firebase-admin/firestore"
 import { buildAuditWrite, createServerStamp } from "../../core/audit"
-import { addWrites, getCollection, type Scope, toFirestoreData } from "../../core/documents"
-import { getOrganizationScope } from "../organization-writes"
+import {
+  addWrites,
+  getCollection,
+  getOrganizationScope,
+  type Scope,
+  toFirestoreData,
+} from "../../core/documents"
 import { requireColleague } from "./member-reads"
 
 /** The options of a function that reassigns work, which can be tens of thousands of documents. */
@@ -42,7 +47,7 @@ interface Reassignment {
 
 export async function requireSuccessor(actor: User, member: User, userId: string): Promise<User> {
   const successor = await requireColleague(actor, userId)
-  if (successor.id === member.id || !canTakeOverWork(successor)) {
+  if (successor.id === member.id || !canBeSuccessor(successor)) {
     throw new UserFacingError("Choose the owner or another admin to take over this work.")
   }
   return successor

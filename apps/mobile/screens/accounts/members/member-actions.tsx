@@ -1,4 +1,4 @@
-import { canTakeOverWork, findMemberChangeProblem } from "@acrewatt/domain/accounts/membership"
+import { canBeSuccessor, findMemberChangeProblem } from "@acrewatt/domain/accounts/membership"
 import type { User } from "@acrewatt/domain/accounts/user"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { useNavigation } from "@react-navigation/native"
@@ -16,7 +16,7 @@ import { useDocuments, useMembers } from "@/hooks/use-documents"
 import { useServices } from "@/hooks/use-services"
 import { showToast } from "@/lib/toast"
 
-const HANDOVER_NOTE =
+const REASSIGNMENT_MESSAGE =
   "Their projects, sites, parcels, documents, assets and open assignments move. Field records keep their name."
 
 interface ProjectChoiceProps {
@@ -45,7 +45,7 @@ export function MemberActions({ member }: { member: User }): ReactNode {
   const actor = useActor()
   const manageAccess = useAccess("manageMembers")
   const removeAccess = useAccess("removeMembers")
-  const successors = useMembers().filter((user) => user.id !== member.id && canTakeOverWork(user))
+  const successors = useMembers().filter((user) => user.id !== member.id && canBeSuccessor(user))
   const [openSheet, setOpenSheet] = useState<"handover" | "removal" | null>(null)
   const [projectId, setProjectId] = useState<string | null>(null)
 
@@ -97,7 +97,7 @@ export function MemberActions({ member }: { member: User }): ReactNode {
         <MemberChoiceSheet
           {...sheetProps}
           title={`Hand over the work of ${member.displayName}`}
-          message={HANDOVER_NOTE}
+          message={REASSIGNMENT_MESSAGE}
           confirmLabel="Hand over"
           onConfirm={reassignWork}
         >
@@ -108,7 +108,7 @@ export function MemberActions({ member }: { member: User }): ReactNode {
         <MemberChoiceSheet
           {...sheetProps}
           title={`Remove ${member.displayName}?`}
-          message={`They lose access at once, and work that their phone has not sent will not arrive. ${HANDOVER_NOTE}`}
+          message={`They lose access at once, and work that their phone has not sent will not arrive. ${REASSIGNMENT_MESSAGE}`}
           confirmLabel="Remove"
           isDestructive
           onConfirm={removeMember}

@@ -1,6 +1,6 @@
 import Users from "lucide-react-native/icons/users"
 import type { ReactNode } from "react"
-import { ErrorBanner } from "@/components/accounts/banners"
+import { ErrorBanner } from "@/components/error-banner"
 import { useAsyncValue } from "@/hooks/use-async-value"
 import { useServices, useSessionState } from "@/hooks/use-services"
 import { openInvitationStore } from "@/stores/invitation-store"

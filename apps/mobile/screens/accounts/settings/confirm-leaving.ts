@@ -4,12 +4,12 @@ import type { Workspace } from "@/sync/workspace"
 
 export function confirmLeaving(workspace: Workspace): Promise<boolean> {
   const localOnlyWork = describeLocalOnlyWork(workspace)
-  const loss = localOnlyWork
+  const inaccessibleData = localOnlyWork
     ? `its projects, or the ${localOnlyWork} that only this phone has,`
     : "its projects"
   return requestConfirmation({
     title: "Leave this organisation?",
-    message: `You will not be able to open ${loss} unless you are invited back.`,
+    message: `You will not be able to open ${inaccessibleData} unless you are invited back.`,
     confirmLabel: "Leave",
     isDestructive: true,
   })

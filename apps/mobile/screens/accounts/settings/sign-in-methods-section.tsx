@@ -1,7 +1,7 @@
 import type { SignInMethods } from "@acrewatt/domain/accounts/sign-in-methods"
 import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
-import { ErrorBanner } from "@/components/accounts/banners"
+import { ErrorBanner } from "@/components/error-banner"
 import { Panel, Section } from "@/components/ui/section"
 import { ListSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"

@@ -37,16 +37,16 @@ function describePlan({ name, planExpiresAt }: Organization, planStatus: PlanSta
       message: `The subscription of ${name} runs until ${formatDate(planExpiresAt)}.`,
     }
   }
-  const ending = `The subscription ended on ${formatDate(planExpiresAt)}.`
+  const expiryMessage = `The subscription ended on ${formatDate(planExpiresAt)}.`
   if (planStatus === "grace") {
     return {
       title: "Renew to keep editing",
-      message: `${ending} Acrewatt becomes read-only on ${formatDate(planExpiresAt + GRACE_PERIOD_MS)}.`,
+      message: `${expiryMessage} Acrewatt becomes read-only on ${formatDate(planExpiresAt + GRACE_PERIOD_MS)}.`,
     }
   }
   return {
     title: "Acrewatt is read-only",
-    message: `${ending} You can still read and export everything, and unsent work is sent on renewal.`,
+    message: `${expiryMessage} You can still read and export everything, and unsent work is sent on renewal.`,
   }
 }
 

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react"
-import { ErrorBanner } from "@/components/accounts/banners"
+import { ErrorBanner } from "@/components/error-banner"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { BottomBar, ScreenScrollView } from "@/components/ui/screen"

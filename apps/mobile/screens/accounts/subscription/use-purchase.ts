@@ -56,7 +56,7 @@ export function usePurchase(billing: Billing): Purchase {
     showToast("Your subscription is active")
   }
 
-  const buying = useAction(async (planId: string) => {
+  const purchaseAction = useAction(async (planId: string) => {
     setNotice(undefined)
     const result = await billing.purchase(planId)
     if (result.outcome !== "purchased") return setNotice(NOTICES[result.outcome])
@@ -66,7 +66,7 @@ export function usePurchase(billing: Billing): Purchase {
     })
   }, showFailure)
 
-  const restoring = useAction(async () => {
+  const restoreAction = useAction(async () => {
     setNotice(undefined)
     const entitlement = await billing.restore()
     if (entitlement) await applyEntitlement(entitlement)
@@ -89,10 +89,10 @@ export function usePurchase(billing: Billing): Purchase {
   }, [billing])
 
   return {
-    buyPlan: buying.run,
-    restorePurchase: restoring.run,
-    isBuying: buying.isPending,
-    isRestoring: restoring.isPending,
+    buyPlan: purchaseAction.run,
+    restorePurchase: restoreAction.run,
+    isBuying: purchaseAction.isPending,
+    isRestoring: restoreAction.isPending,
     isAwaitingConfirmation,
     notice,
   }

@@ -36,7 +36,7 @@ function renderSyncNotice({ copiedAt, unsentChangeCount, project }: ReportData):
 
 function renderBody(data: ReportData, { kind, heading, subtitle, content }: Page): Markup {
   const { timeZone } = data.project
-  const imprint = `Prepared by ${data.preparerName} on ${formatSiteDateTime(data.preparedAt, timeZone)}. Dates and times are local to the project (${timeZone.replaceAll("_", " ")}).`
+  const footerText = `Prepared by ${data.preparerName} on ${formatSiteDateTime(data.preparedAt, timeZone)}. Dates and times are local to the project (${timeZone.replaceAll("_", " ")}).`
   return html`
     <header class="masthead split">
       <h3>${data.organizationName}</h3>
@@ -45,7 +45,7 @@ function renderBody(data: ReportData, { kind, heading, subtitle, content }: Page
     <h1>${heading}</h1>
     <p class="subtitle">${subtitle}</p>
     ${renderSyncNotice(data)} ${content}
-    <footer class="caption split"><span>${imprint}</span><b class="fixed">Acrewatt</b></footer>
+    <footer class="caption split"><span>${footerText}</span><b class="fixed">Acrewatt</b></footer>
   `
 }
 

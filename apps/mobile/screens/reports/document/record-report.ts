@@ -56,7 +56,7 @@ function renderNotices(data: ReportData, { id, review, correctsRecordId }: Recor
   ]
 }
 
-function renderFacts(data: ReportData, constraints: Constraints, record: RecordEntry): Markup {
+function renderProperties(data: ReportData, constraints: Constraints, record: RecordEntry): Markup {
   const { project, unitSystem, getMemberName } = data
   const { status, review, location } = record
   const parcel = data.parcels.find(({ id }) => id === record.parcelId)
@@ -65,7 +65,7 @@ function renderFacts(data: ReportData, constraints: Constraints, record: RecordE
     review?.outcome === "correction_requested"
       ? renderChip("Correction requested", "danger")
       : renderChip(RECORD_STATUS_LABELS[status], RECORD_STATUS_TONES[status])
-  const facts = [
+  const properties = [
     renderProperty("Recorded by", getMemberName(record.authorId)),
     renderProperty("Recorded on", formatSiteDateTime(record.createdAt, project.timeZone)),
     renderProperty("Status", statusChip),
@@ -100,7 +100,7 @@ function renderFacts(data: ReportData, constraints: Constraints, record: RecordE
         { label: "Record", className: "point danger", symbol: "point", points: [location] },
       ],
     })
-  return html`<div class="spaced">${renderColumns(compact([facts, plan]))}</div>`
+  return html`<div class="spaced">${renderColumns(compact([properties, plan]))}</div>`
 }
 
 export async function renderRecordReport(
@@ -124,7 +124,7 @@ export async function renderRecordReport(
     subtitle: `${name} · ${formatCalendarDate(record.recordDate)}`,
     content: [
       renderNotices(data, record),
-      renderFacts(data, constraints, record),
+      renderProperties(data, constraints, record),
       renderSection(
         "Answers",
         `Version ${template.version} of the form`,

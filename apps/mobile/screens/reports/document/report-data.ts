@@ -12,6 +12,7 @@ import { type CollectionName, ORG_SCOPE } from "@acrewatt/domain/sync/collection
 import { buildDocumentEntries, type DocumentEntry } from "@/lib/document-entries"
 import { getRecordSources, listRecordEntries } from "@/lib/record-entries"
 import type { UnitSystem } from "@/lib/units"
+import { getDisplayName } from "@/stores/member-name"
 import type { Workspace } from "@/sync/workspace"
 
 const PERSONAL_COLLECTIONS: CollectionName[] = ["widgets", "mapViews"]
@@ -61,8 +62,7 @@ export function getReportData(workspace: Workspace, project: Project): ReportDat
   const { view, clock, preferences, orgId, userId } = workspace
   const { id } = project
   const preparedAt = clock.getTimeMs()
-  const getMemberName = (memberId: string): string =>
-    view.getDocument(ORG_SCOPE, "users", memberId)?.displayName ?? "A former member"
+  const getMemberName = (memberId: string): string => getDisplayName(view, memberId)
 
   return {
     project,

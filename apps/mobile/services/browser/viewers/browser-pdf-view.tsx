@@ -41,7 +41,9 @@ export function BrowserPdfView({
       reportPageCount(pdf.numPages)
     }
 
-    loadPdf().catch(() => isCancelled || reportError())
+    loadPdf().catch(() => {
+      if (!isCancelled) reportError()
+    })
     return () => {
       isCancelled = true
       loadingTask

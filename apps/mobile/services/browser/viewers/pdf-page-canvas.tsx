@@ -37,7 +37,10 @@ export function PdfPageCanvas({
       setIsDrawn(true)
     }
 
-    if (canvasRef.current) drawPage(canvasRef.current).catch(() => isCancelled || reportError())
+    if (canvasRef.current)
+      drawPage(canvasRef.current).catch(() => {
+        if (!isCancelled) reportError()
+      })
     return () => {
       isCancelled = true
     }
