@@ -4,7 +4,7 @@ import { useState } from "react"
 import { useServices } from "@/hooks/use-services"
 import { requestConfirmation } from "@/lib/confirmation"
 import { runWithTimeout } from "@/sync/timeout"
-import { useLatestTemplate } from "./use-latestTemplate-template"
+import { useLatestTemplate } from "./use-latest-template"
 
 /**
  * Returns a function that publishes the next version of `existingId`, or else a new template. It
