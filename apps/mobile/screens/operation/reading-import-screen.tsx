@@ -4,6 +4,7 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { UnknownEncodingError } from "@acrewatt/formats/decode-text"
 import type { SourceFile } from "@acrewatt/formats/features/read-features"
 import type { ReportProgress } from "@acrewatt/formats/progress"
+import { AmbiguousPositionError } from "@acrewatt/formats/readings/align-readings"
 import {
   listImportCalls,
   planReadingImport,
@@ -34,7 +35,7 @@ import { OperationGate } from "./operation-gate"
 import { QuestionStep } from "./question-step"
 import { ReadingFileStep } from "./reading-file-step"
 import { ReadingMappingStep } from "./reading-mapping-step"
-import { buildSheetQuestion, buildTimeQuestion } from "./reading-questions"
+import { buildPositionQuestion, buildSheetQuestion, buildTimeQuestion } from "./reading-questions"
 import { countReadings, ReadingReviewStep } from "./reading-review-step"
 
 const TITLE = "Import readings"
@@ -135,7 +136,15 @@ function ReadingImport({
   }
 
   function openReview(source: ReadingTable & TimedRows, mapping: ReadingMapping): void {
-    openStep("Checking the readings", async (onProgress) => {
+    openStep("Checking the readings", (onProgress) => buildReviewStep(source, mapping, onProgress))
+  }
+
+  async function buildReviewStep(
+    source: ReadingTable & TimedRows,
+    mapping: ReadingMapping,
+    onProgress: ReportProgress,
+  ): Promise<ReactElement> {
+    try {
       const plan = await planReadingImport(source, mapping, {
         projectTimeZone: timeZone,
         nowMs: clock.getTimeMs(),
@@ -147,7 +156,15 @@ function ReadingImport({
         )
       }
       return <ReadingReviewStep project={project} plan={plan} onImport={() => importPlan(plan)} />
-    })
+    } catch (error) {
+      if (!(error instanceof AmbiguousPositionError)) throw error
+      return (
+        <QuestionStep
+          {...buildPositionQuestion(error)}
+          onAnswer={(answer) => openReview(source, { ...mapping, ...answer })}
+        />
+      )
+    }
   }
 
   function importPlan({ series }: ReadingImportPlan): void {
@@ -162,9 +179,7 @@ function ReadingImport({
           }
         }
         playSuccessHaptic()
-        showToast(
-          `${formatCount(countReadings(series), "reading")} saved. Charts update after syncing.`,
-        )
+        showToast(`${formatCount(countReadings(series), "reading")} saved`)
         navigation.goBack()
       },
     )

@@ -1,3 +1,7 @@
+import type {
+  AmbiguousPositionError,
+  PositionOptions,
+} from "@acrewatt/formats/readings/align-readings"
 import type { ReadingTable } from "@acrewatt/formats/readings/reading-layout"
 import type { AmbiguousTimeError, TimeOptions } from "@acrewatt/formats/readings/reading-times"
 import { createTimestampParser, type DateOrder } from "@acrewatt/formats/readings/timestamp-text"
@@ -50,6 +54,46 @@ export function buildTimeQuestion(
         value: { dateOrder: "mdy" },
         label: "Month first",
         description: describeSpan(readingTable, "mdy"),
+      },
+    ],
+  }
+}
+
+export function buildPositionQuestion({
+  option,
+  message,
+}: AmbiguousPositionError): Question<PositionOptions> {
+  if (option === "meterPosition") {
+    return {
+      title: "When was the meter read?",
+      message,
+      options: [
+        {
+          value: { meterPosition: "end" },
+          label: "At the end of each day",
+          description: "A total includes its day, as in most inverter portals",
+        },
+        {
+          value: { meterPosition: "start" },
+          label: "At the start of each day",
+          description: "A total runs up to the day before",
+        },
+      ],
+    }
+  }
+  return {
+    title: "Start or end of the interval?",
+    message,
+    options: [
+      {
+        value: { timestampPosition: "start" },
+        label: "Start of the interval",
+        description: "In hourly data, 14:00 covers 14:00 to 15:00",
+      },
+      {
+        value: { timestampPosition: "end" },
+        label: "End of the interval",
+        description: "In hourly data, 14:00 covers 13:00 to 14:00",
       },
     ],
   }

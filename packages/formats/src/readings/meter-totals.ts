@@ -7,11 +7,13 @@ const MIN_RISES_PER_FALL = 6
 /** A lifetime total grows by less than this share of itself in one interval. */
 const MAX_LIFETIME_GROWTH_RATIO = 0.02
 
+const METER_HEADING_PATTERN = /total|meter|lifetime|cumul|counter|register/i
+
 /**
  * Returns whether an energy column is a running total. Its assets are judged together, because the
- * meter of a stopped asset never rises.
+ * meter of a stopped asset never rises. Where no value changes, only `heading` tells.
  */
-export function isRunningTotal(readingsOfAssets: Reading[][]): boolean {
+export function isRunningTotal(readingsOfAssets: Reading[][], heading: string): boolean {
   const steps = readingsOfAssets.flatMap((readings) =>
     readings
       .slice(1)
@@ -19,6 +21,7 @@ export function isRunningTotal(readingsOfAssets: Reading[][]): boolean {
   )
   const riseCount = steps.filter(({ change }) => change > 0).length
   const fallCount = steps.filter(({ change }) => change < 0).length
+  if (steps.length > 1 && riseCount + fallCount === 0) return METER_HEADING_PATTERN.test(heading)
   const isLifetimeTotal =
     steps.length > 1 &&
     steps.every(({ value, change }) => change >= 0 && change < value * MAX_LIFETIME_GROWTH_RATIO)

@@ -175,6 +175,14 @@ test("recognises a lifetime total from three rows", async () => {
   expect(listValues(plan)).toEqual([["first", "energy", [15, 15]]])
 })
 
+test("does not take a constant output for a meter total", async () => {
+  const lines = range(3).map((hour) => `2024-03-24 0${hour}:00,4000`)
+
+  const plan = await planImport("Time,Energy (kWh)", ...lines)
+
+  expect(listValues(plan)).toEqual([["first", "energy", [4000, 4000, 4000]]])
+})
+
 test("does not count a meter's return from zero as energy", async () => {
   const lines = [9000, 9010, 0, 9030, 9040].map((total, hour) => `2024-03-24 0${hour}:00,${total}`)
 

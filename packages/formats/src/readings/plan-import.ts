@@ -16,17 +16,19 @@ import { millisecondsInDay } from "date-fns/constants"
 import { groupBy, partition } from "es-toolkit"
 import type { ReportProgress } from "../progress"
 import type { TableRow } from "../tables/table"
+import { alignReadings, detectPosition, type PositionOptions } from "./align-readings"
 import { readColumnValues } from "./column-values"
 import { isRunningTotal, toDifferences } from "./meter-totals"
 import type { ReadingTable } from "./reading-layout"
 import { buildReadingSeries } from "./reading-series"
 import type { TimedRows } from "./reading-times"
 import type { ColumnMapping } from "./suggest-mapping"
+import { parsePosition } from "./timestamp-position"
 
 /** Whether energy values are for one interval each, or a meter's running totals. */
 export type EnergyKind = "detect" | "interval" | "meter_total"
 
-export interface ReadingMapping {
+export interface ReadingMapping extends PositionOptions {
   columns: ColumnMapping[]
   /** The asset for each label in the file; the label is null where the file names none. */
   assetIdsByLabel: ReadonlyMap<string | null, string | null>
@@ -60,10 +62,13 @@ interface PlanOptions {
   onProgress?: ReportProgress
 }
 
-/** Returns the readings that an import would store, and what it would leave out. */
+/**
+ * Returns the readings that an import would store, and what it would leave out. Throws
+ * `AmbiguousPositionError` where the mapping must say more.
+ */
 export async function planReadingImport(
-  { table, timedRows, undatedRows }: ReadingTable & TimedRows,
-  { columns, assetIdsByLabel, energyKind = "detect" }: ReadingMapping,
+  { table, layout, timedRows, undatedRows }: ReadingTable & TimedRows,
+  { columns, assetIdsByLabel, energyKind = "detect", ...chosen }: ReadingMapping,
   { projectTimeZone, nowMs, onProgress }: PlanOptions,
 ): Promise<ReadingImportPlan> {
   const plan: ReadingImportPlan = { series: [], skipped: {} }
@@ -81,10 +86,12 @@ export async function planReadingImport(
   )
   recordSkipped("undated", undatedRows.length, undatedRows[0])
   recordSkipped("impossible_date", misdatedRows.length, misdatedRows[0]?.row)
+  const timestampPosition =
+    chosen.timestampPosition ?? layout.statedPosition ?? detectPosition(datedRows, projectTimeZone)
 
   for (const [index, { columnIndex, metric, unit, assetId: columnAssetId }] of columns.entries()) {
-    if (unit === null)
-      throw new UserFacingError(`Choose the unit of “${table.columnNames[columnIndex]}”.`)
+    const heading = table.columnNames[columnIndex] ?? ""
+    if (unit === null) throw new UserFacingError(`Choose the unit of “${heading}”.`)
     const { rowValues, missingCount, unreadableRows } = readColumnValues(
       table,
       datedRows,
@@ -106,12 +113,23 @@ export async function planReadingImport(
     const isMeterTotal =
       metric === "energy" &&
       (energyKind === "detect"
-        ? isRunningTotal(assetSeries.map(({ readings }) => readings))
+        ? isRunningTotal(
+            assetSeries.map(({ readings }) => readings),
+            heading,
+          )
         : energyKind === "meter_total")
 
-    for (const { assetId, readings: fileReadings, duplicates } of assetSeries) {
+    for (const series of assetSeries) {
+      const { assetId, duplicates } = series
       await onProgress?.(index / columns.length)
       checkSingleSource(plan, assetId, metric)
+      const fileReadings = alignReadings(series, {
+        layout,
+        timeZone: projectTimeZone,
+        isMeterTotal,
+        timestampPosition,
+        meterPosition: chosen.meterPosition ?? parsePosition(heading),
+      })
       const readings = isMeterTotal ? toDifferences(fileReadings) : fileReadings
       const storedReadings = readings
         .map(({ at, durationMs, value }) => ({ at, durationMs, value: toStoredValue(value, unit) }))

@@ -3,6 +3,7 @@ import { compact } from "es-toolkit"
 import { getCellText, type Table, type TableRow } from "../tables/table"
 import { type ColumnSample, findByHeading, matchesMostCells, sampleColumns } from "./column-samples"
 import { findTimestampColumns } from "./timestamp-columns"
+import { findStatedPosition, parsePosition, type TimestampPosition } from "./timestamp-position"
 import type { DateOrder } from "./timestamp-text"
 
 /** Where a table holds the time, the asset and the values of its readings. */
@@ -14,6 +15,7 @@ export interface ReadingLayout {
   statedAssetLabel: string | null
   statedDateOrder: DateOrder | null
   statedTimeZone: string | null
+  statedPosition: TimestampPosition | null
 }
 
 export interface ReadingTable {
@@ -74,6 +76,8 @@ function detectLayout(table: Table): ReadingLayout | null {
     statedTimeZone:
       parseTimeZone(timestampHeading) ??
       parseTimeZone(findStatement(table, STATED_ZONE_PATTERN) ?? ""),
+    statedPosition:
+      timestamp.position ?? parsePosition(timestampHeading) ?? findStatedPosition(table),
   }
 }
 

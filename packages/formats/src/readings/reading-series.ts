@@ -5,6 +5,7 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants"
 import { median, uniqBy } from "es-toolkit"
 import type { RowValue } from "./column-values"
+import type { TimedRow } from "./reading-times"
 
 /** A little under a minute, to allow for a logger's clock drift. */
 const MIN_INTERVAL_MS = 0.9 * millisecondsInMinute
@@ -14,9 +15,12 @@ const LONGEST_DAY_MS = 25 * millisecondsInHour
 /** A step of more than this many usual intervals has missing readings in it. */
 const MAX_STEP_RATIO = 1.5
 
-interface ReadingSeries {
-  /** In time order, in the unit of the file. */
+export interface ReadingSeries {
+  /** In time order, in the unit of the file. Each starts at its timestamp, or on its written date. */
   readings: Reading[]
+  resolution: "spot" | "daily" | "intraday"
+  /** The rows of the readings, in time order. */
+  timedRows: TimedRow[]
   /** Later rows for a time that an earlier row already has. They are left out. */
   duplicates: RowValue[]
 }
@@ -35,14 +39,19 @@ export function buildReadingSeries(
     else points.push(rowValue)
   }
 
-  return { readings: assignDurations(points, metric, projectTimeZone), duplicates }
+  const timedRows = points.map(({ timedRow }) => timedRow)
+  return { ...assignDurations(points, metric, projectTimeZone), timedRows, duplicates }
 }
 
 function compareRowValues({ timedRow: first }: RowValue, { timedRow: second }: RowValue): number {
   return first.at - second.at || first.row.rowNumber - second.row.rowNumber
 }
 
-function assignDurations(points: RowValue[], metric: Metric, projectTimeZone: string): Reading[] {
+function assignDurations(
+  points: RowValue[],
+  metric: Metric,
+  projectTimeZone: string,
+): Pick<ReadingSeries, "readings" | "resolution"> {
   const stepsMs = points
     .slice(1)
     .map(({ timedRow }, index) => timedRow.at - (points[index]?.timedRow.at ?? 0))
@@ -53,15 +62,16 @@ function assignDurations(points: RowValue[], metric: Metric, projectTimeZone: st
     )
   }
   if (intervalMs > LONGEST_DAY_MS) {
-    if (metric !== "energy")
-      return points.map(({ timedRow, value }) => ({ at: timedRow.at, durationMs: 0, value }))
+    const readings = points.map(({ timedRow: { at }, value }) => ({ at, durationMs: 0, value }))
+    if (metric !== "energy") return { readings, resolution: "spot" }
     throw new UserFacingError(
       "The period that each energy value covers is unclear. Export at least two days, with a value for each day or more often.",
     )
   }
-  if (intervalMs >= SHORTEST_DAY_MS) return toDailyReadings(points, projectTimeZone)
+  if (intervalMs >= SHORTEST_DAY_MS)
+    return { readings: toDailyReadings(points, projectTimeZone), resolution: "daily" }
 
-  return points.map(({ timedRow, value }, index) => {
+  const readings = points.map(({ timedRow, value }, index) => {
     const stepMs = stepsMs[index] ?? Infinity
     // Three equal long steps in a row are a logger set to a longer interval, not three gaps.
     const isRegular =
@@ -69,6 +79,7 @@ function assignDurations(points: RowValue[], metric: Metric, projectTimeZone: st
     const durationMs = isRegular || stepMs <= intervalMs * MAX_STEP_RATIO ? stepMs : intervalMs
     return { at: timedRow.at, durationMs, value }
   })
+  return { readings, resolution: "intraday" }
 }
 
 /** A daily value belongs to the date that the file writes, whatever the file's time zone. */

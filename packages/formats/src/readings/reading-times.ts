@@ -19,6 +19,8 @@ export interface TimedRow {
   at: number
   /** Midnight of the date as the file writes it, encoded as if it were UTC. */
   writtenDateMs: number
+  /** The time of day as the file writes it, up to 24:00. Null where it writes only a date. */
+  writtenTimeMs: number | null
 }
 
 export interface TimedRows {
@@ -184,6 +186,7 @@ function resolveInstants(
     assetLabel: parsedRow.assetLabel,
     at: getInstant(parsedRow),
     writtenDateMs: parsedRow.timestamp.dateMs[dateOrder],
+    writtenTimeMs: parsedRow.timestamp.timeOfDayMs,
   }))
 }
 

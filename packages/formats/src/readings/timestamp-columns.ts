@@ -1,12 +1,15 @@
 import { compact, sortBy } from "es-toolkit"
 import { getCellText, type TableRow } from "../tables/table"
 import { type ColumnSample, findByHeading, matchesMostCells } from "./column-samples"
+import type { TimestampPosition } from "./timestamp-position"
 import { createTimestampParser, type ParsedTimestamp } from "./timestamp-text"
 
 /** The columns that hold a date, a time or both, and how their cells join into one text. */
 interface TimestampColumns {
   columns: ColumnSample[]
   getText: (row: TableRow) => string
+  /** Set where a cell names a whole interval, of which `getText` gives the start. */
+  position?: TimestampPosition
 }
 
 const DATE_HEADING_PATTERN = /time|date|stamp|epoch|zeit|datum|fecha|^(ts|at)$/
@@ -27,6 +30,7 @@ export function findTimestampColumns(samples: ColumnSample[]): TimestampColumns 
   return {
     columns: [...date.columns, ...time.columns],
     getText: (row) => `${removeMidnight(date.getText(row))} ${time.getText(row)}`,
+    position: time.position,
   }
 }
 
@@ -73,6 +77,7 @@ function findClockColumn(samples: ColumnSample[], date: TimestampColumns): Times
   return {
     columns: [column],
     getText: (row) => readCell(row, column).replace(TIME_RANGE_PATTERN, "$1"),
+    position: matchesMostCells(column, TIME_RANGE_PATTERN) ? "start" : undefined,
   }
 }
 
@@ -83,14 +88,16 @@ function findHourColumns(samples: ColumnSample[]): TimestampColumns | null {
   const minute = findByHeading(integerSamples, /^minute$/)
   if (!hour) return null
   const includesMinutes = hour.texts.some((text) => text.length > 2)
+  const isHourEnding = hour.heading === "hourending" && !minute && !includesMinutes
 
   return {
     columns: compact([hour, minute]),
+    position: isHourEnding ? "start" : undefined,
     getText(row) {
       const text = readCell(row, hour)
       if (minute) return `${text}:${readCell(row, minute)}`
       if (includesMinutes) return `${text.slice(0, -2) || "0"}:${text.slice(-2)}`
-      return `${hour.heading === "hourending" ? Number(text) - 1 : text}:00`
+      return `${isHourEnding ? Number(text) - 1 : text}:00`
     },
   }
 }
