@@ -15,7 +15,7 @@ const USAGE =
 
 const OPTION_HINTS = {
   dateOrder: "Pass --date-order dmy or --date-order mdy.",
-  timeZone: "Pass --time-zone, for example --time-zone Europe/Paris or --time-zone=-06:00.",
+  timeZone: "Pass --time-zone, for example --time-zone Europe/Paris or --time-zone -06:00.",
   encoding: "Pass --encoding, for example --encoding windows-1252.",
 }
 
@@ -43,8 +43,17 @@ function warnOfSkippedRows(rows: TableRow[], cause: string): void {
     console.error(`Rows skipped for ${cause}: ${rows.length}, first at row ${rows[0].rowNumber}`)
 }
 
+/** `parseArgs` takes a separate value that starts with a dash, such as `-06:00`, for an option. */
+function joinNegativeOffset(args: string[]): string[] {
+  const index = args.indexOf("--time-zone")
+  const value = args[index + 1] ?? ""
+  if (index === -1 || !/^-\d/.test(value)) return args
+  return [...args.slice(0, index), `--time-zone=${value}`, ...args.slice(index + 2)]
+}
+
 async function printReadings(): Promise<void> {
   const { positionals, values } = parseArgs({
+    args: joinNegativeOffset(process.argv.slice(2)),
     allowPositionals: true,
     options: {
       column: { type: "string" },
