@@ -48,7 +48,7 @@ export const WILLOW_FLATS_ASSETS = range(6).map((index) =>
     `inv-${padNumber(index)}`,
     `INV-${padNumber(index)}`,
     "inverter_block",
-    [6.75 + (index % 3) * 0.45, -8.4 - Math.floor(index / 3) * 0.6],
+    [6.75 + (index % 3) * 0.45, -9.05 - Math.floor(index / 3) * 0.3],
     4400,
   ),
 )

@@ -36,7 +36,7 @@ export const DEMO_SITES: DemoSite[] = [
   { project: sandCreek, name: "Main Array", status: "shortlisted", outline: [[-10.6, -7.9], [-8.1, -7.9], [-8.1, -6.5], [-10.6, -6.5]] },
   { project: sandCreek, name: "North Extension", status: "candidate", outline: [[-11.1, -6.3], [-9, -6.3], [-9, -5.7], [-11.1, -5.7]] },
   { project: willowFlats, name: "Willow Array", status: "shortlisted", outline: [[6.5, -9.5], [8.7, -9.5], [8.7, -8.9], [7.2, -8.9], [7.2, -8.7], [6.5, -8.7]] },
-  { project: prairieGate, name: "Gate Ridge", status: "shortlisted", outline: [[8.4, 7.2], [10.8, 6.9], [11, 9.2], [8.6, 9.4]] },
+  { project: prairieGate, name: "Gate Ridge", status: "shortlisted", outline: [[7.6, 5.7], [11.9, 5.6], [11.9, 10.3], [7.9, 10.3]] },
 ]
 
 // oxfmt-ignore
