@@ -58,7 +58,10 @@ test("imported readings give an asset's energy, also after a restart with no sig
     await app.pressButton("Continue")
   }
   await expect(app.getText(/^1 duplicate timestamp/)).toBeVisible()
+  await app.goOffline()
   await app.pressButton("Import 96 readings")
+  await expect(app.getText("96 readings waiting to sync")).toBeVisible()
+  await app.goOnline()
   await expect(app.getText("96 MWh")).toBeVisible()
   await app.goOffline()
   await app.page.reload()

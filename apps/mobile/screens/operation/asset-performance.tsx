@@ -1,7 +1,9 @@
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import { getProduction, type Production } from "@acrewatt/domain/operation/energy"
+import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { Banner } from "@/components/ui/banner"
 import { FilterPills } from "@/components/ui/pills"
 import { Stat } from "@/components/ui/stat"
 import { Text } from "@/components/ui/text"
@@ -12,6 +14,7 @@ import { MetricChart } from "./metric-chart"
 import { RangeControl } from "./range-control"
 import { useAssetReadings } from "./use-asset-readings"
 import type { ChartSelection } from "./use-chart-selection"
+import { useWaitingReadingCount } from "./use-waiting-reading-count"
 
 /** Coverage that rounds to 100% is not worth a note. */
 const FULL_COVERAGE = 0.995
@@ -61,6 +64,7 @@ function ProductionStats({
 export function AssetPerformance({ asset, timeZone, selection }: AssetPerformanceProps): ReactNode {
   const { metrics, metric, dateRange, dayCount } = selection
   const readings = useAssetReadings(asset, metric, dateRange)
+  const waitingCount = useWaitingReadingCount(asset.id)
   const production =
     readings.dailyEnergy &&
     getProduction(readings.dailyEnergy, dateRange, { ratedPowerKw: asset.ratedPowerKw, timeZone })
@@ -78,6 +82,12 @@ export function AssetPerformance({ asset, timeZone, selection }: AssetPerformanc
           onChange={selection.selectMetric}
         />
       </View>
+      {waitingCount > 0 && (
+        <Banner
+          icon={CloudUpload}
+          message={`Not in these figures yet: ${formatCount(waitingCount, "reading")} waiting to sync`}
+        />
+      )}
       <View>
         <MetricChart
           metric={metric}

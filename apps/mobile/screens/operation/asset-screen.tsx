@@ -14,6 +14,7 @@ import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAssets } from "@/hooks/use-assets"
 import { useOrgTemplates } from "@/hooks/use-templates"
+import { formatCount } from "@/lib/format-number"
 import { formatPower } from "@/lib/units"
 import { AssetBanners } from "./asset-banners"
 import { getAssetTitle } from "./asset-display"
@@ -22,6 +23,7 @@ import { AssetMenu } from "./asset-menu"
 import { AssetPerformance } from "./asset-performance"
 import { OperationGate } from "./operation-gate"
 import { useChartSelection } from "./use-chart-selection"
+import { useWaitingReadingCount } from "./use-waiting-reading-count"
 
 export function AssetScreen({
   route,
@@ -94,13 +96,20 @@ function AssetDetail({ project, asset }: { project: Project; asset: Asset }): Re
 function NoReadingsCard(params: { projectId: string; assetId: string }): ReactNode {
   const navigation = useNavigation()
   const access = useAccess("addReadings")
+  const waitingCount = useWaitingReadingCount(params.assetId)
   const buttonProps = { variant: "secondary", size: "small", className: "flex-1" } as const
   return (
     <Card className="mb-2">
       <View>
-        <Text className="font-semibold">No readings yet</Text>
+        <Text className="font-semibold">
+          {waitingCount > 0
+            ? `${formatCount(waitingCount, "reading")} waiting to sync`
+            : "No readings yet"}
+        </Text>
         <Text variant="secondary">
-          Charts, energy and capacity factor appear once readings have synced.
+          {waitingCount > 0
+            ? "Saved on this phone. The chart appears after syncing."
+            : "Readings give this asset its charts, energy and capacity factor."}
         </Text>
       </View>
       {access.isAllowed && (

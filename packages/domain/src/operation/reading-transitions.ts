@@ -66,7 +66,7 @@ function checkDateRange(input: DeleteReadingsInput): DeleteReadingsInput {
   throw new RangeError(`endDate ${input.endDate} must be within a year after ${input.startDate}`)
 }
 
-function countReadings({ runs }: ImportReadingsInput): number {
+export function countReadings({ runs }: ImportReadingsInput): number {
   return sumBy(runs, ([, , values]) => values.length)
 }
 
