@@ -23,12 +23,19 @@ type ViewerParams = {
   mediaId: string
   /** Pages through this selection of the gallery instead of the images of the same owner. */
   galleryFilter?: GalleryFilter
+  /** Pages through the images of this drone flight instead. */
+  flightId?: string
 }
 
 function ViewerHeader({ media, position }: { media: MediaItem; position?: string }): ReactNode {
   const project = useProject(media.projectId)
   const version = useDocument(media.projectId, "documentVersions", media.id)
   const document = useDocument(media.projectId, "documents", version?.documentId)
+  const asset = useDocument(
+    media.projectId,
+    "assets",
+    media.ownerType === "asset" ? media.ownerId : null,
+  )
   const url = media.viewerUrl && parseViewerUrl(media.viewerUrl)
 
   function getSubtitle(): string | undefined {
@@ -38,7 +45,7 @@ function ViewerHeader({ media, position }: { media: MediaItem; position?: string
 
   return (
     <ScreenHeader
-      title={document?.title ?? upperFirst(MEDIA_KIND_NOUNS[media.kind])}
+      title={document?.title ?? asset?.label ?? upperFirst(MEDIA_KIND_NOUNS[media.kind])}
       subtitle={getSubtitle()}
       trailing={
         <>
@@ -53,23 +60,24 @@ function ViewerHeader({ media, position }: { media: MediaItem; position?: string
 function ImageViewer({
   media,
   galleryFilter,
-}: {
-  media: MediaItem
-  galleryFilter?: GalleryFilter
-}): ReactNode {
+  flightId,
+}: { media: MediaItem } & Pick<ViewerParams, "galleryFilter" | "flightId">): ReactNode {
   const { projectId, ownerId, ownerType } = media
   const navigation = useNavigation()
   const mediaItems = useDocuments(projectId, "media")
+  const flight = useDocument(projectId, "droneFlights", flightId)
 
   const imageIds = useMemo(() => {
+    const flightImageIds = new Set(flight?.mediaIds)
+    const isSibling = (item: MediaItem): boolean =>
+      flight
+        ? flightImageIds.has(item.id)
+        : item.ownerType === ownerType && item.ownerId === ownerId
     const siblings = galleryFilter
       ? listGalleryItems(mediaItems, galleryFilter)
-      : sortBy(
-          mediaItems.filter((item) => item.ownerType === ownerType && item.ownerId === ownerId),
-          ["capturedAt", "id"],
-        )
+      : sortBy(mediaItems.filter(isSibling), ["capturedAt", "id"])
     return siblings.filter((item) => getDisplayType(item) === "image").map((item) => item.id)
-  }, [mediaItems, galleryFilter, ownerType, ownerId])
+  }, [mediaItems, galleryFilter, flight, ownerType, ownerId])
   // A swipe must not replace the approved version of a drawing with another.
   const pageIds = ownerType !== "document" && imageIds.includes(media.id) ? imageIds : [media.id]
   const index = pageIds.indexOf(media.id)
@@ -94,14 +102,14 @@ function ImageViewer({
 }
 
 export function MediaViewerScreen({ route }: StaticScreenProps<ViewerParams>): ReactNode {
-  const { projectId, mediaId, galleryFilter } = route.params
+  const { projectId, mediaId, galleryFilter, flightId } = route.params
   const media = useDocument(projectId, "media", mediaId)
   if (!media) return <MissingItemScreen scopeId={projectId} noun="file" />
 
   return (
     <Screen className="max-w-none">
       {getDisplayType(media) === "image" ? (
-        <ImageViewer media={media} galleryFilter={galleryFilter} />
+        <ImageViewer media={media} galleryFilter={galleryFilter} flightId={flightId} />
       ) : (
         <>
           <ViewerHeader media={media} />

@@ -5,7 +5,6 @@ import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { useAction } from "@/hooks/use-action"
-import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import { formatDate } from "@/lib/format-date"
@@ -17,7 +16,6 @@ export function FlightMenu({ flight }: { flight: FlightWithImages }): ReactNode 
   const { id: flightId, projectId, images } = flight
   const navigation = useNavigation()
   const workspace = useWorkspace()
-  const canEdit = useCreatorAccess("addDroneFlights", flight.createdBy).isAllowed
 
   const deleteFlight = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -43,13 +41,13 @@ export function FlightMenu({ flight }: { flight: FlightWithImages }): ReactNode 
     <MenuButton
       title="Flight"
       actions={[
-        canEdit && {
+        {
           label: "Edit flight",
           description: "Add images, or move one to another asset",
           icon: Pencil,
           onPress: () => navigation.navigate("FlightEditor", { projectId, flightId }),
         },
-        canEdit && {
+        {
           label: "Delete flight",
           icon: Trash,
           isDestructive: true,

@@ -19,6 +19,7 @@ import { FilterPills } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Text } from "@/components/ui/text"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDocument, useDocuments, useMemberName } from "@/hooks/use-documents"
 import { formatDate, formatSiteTime } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
@@ -51,6 +52,7 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
   const navigation = useNavigation()
   const assets = useDocuments(projectId, "assets")
   const creatorName = useMemberName(flight.createdBy)
+  const editAccess = useCreatorAccess("addDroneFlights", flight.createdBy)
   const [chosenAssetId, setChosenAssetId] = useState(initialAssetId)
   const [showsMap, setShowsMap] = useState(false)
   const flownAssetIds = new Set(flight.images.map(getImageAssetId))
@@ -67,13 +69,20 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
   ).map(({ id, label }) => ({ value: id, label }))
 
   function openImage({ id: mediaId }: MediaItem): void {
-    navigation.navigate("MediaViewer", { projectId, mediaId })
+    navigation.navigate("MediaViewer", { projectId, mediaId, flightId: flight.id })
+  }
+
+  function openEditor(): void {
+    navigation.navigate("FlightEditor", { projectId, flightId: flight.id })
   }
 
   const summary = (
     <View className="gap-2 px-1 pb-2">
       {flight.notes ? <Text>{flight.notes}</Text> : null}
-      <Text variant="secondary">{`${formatCount(images.length, "image")} · added by ${creatorName}`}</Text>
+      <Text variant="secondary">
+        {formatCount(images.length, "image")}
+        {editAccess.isAllowed ? " · added by you" : `. ${editAccess.reason}`}
+      </Text>
       {flight.images.some(({ uploadState }) => uploadState !== "done") && (
         <UploadPanel mediaItems={flight.images} />
       )}
@@ -92,7 +101,7 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
               label={showsMap ? "Show images" : "Show on map"}
               onPress={() => setShowsMap(!showsMap)}
             />
-            <FlightMenu flight={flight} />
+            {editAccess.isAllowed && <FlightMenu flight={flight} />}
           </>
         }
       />
@@ -120,7 +129,10 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
               <EmptyState
                 icon={Images}
                 title="No images yet"
-                message={`${creatorName} can add them with “Edit flight”.`}
+                message={`They appear here once ${editAccess.isAllowed ? "you add" : `${creatorName} adds`} them.`}
+                action={
+                  editAccess.isAllowed ? { label: "Add images", onPress: openEditor } : undefined
+                }
               />
             }
             renderItem={({ item }) => (

@@ -60,6 +60,23 @@ test("tells a landman who can log inspections", async () => {
   expect(await screen.findByText(/^You can’t log inspections/)).toBeOnTheScreen()
 })
 
+test("names the colleague who can edit a flight", async () => {
+  const scope = await seedPlant(organization)
+  await seedDocuments(scope, [
+    buildCreate("droneFlights", "june", {
+      projectId: scope.projectId,
+      createdBy: organization.members.operator.id,
+      flownAt: "2025-06-03",
+      notes: "",
+      mediaIds: [],
+    }),
+  ])
+
+  await openPlant("contractor", scope, "flights/june")
+
+  expect(await screen.findByText(/who added this, can edit or delete it/)).toBeOnTheScreen()
+})
+
 test("saves an asset that is placed with a pin", async () => {
   const scope = await seedPlant(organization)
   await openPlant("operator", scope, "assets")
