@@ -1,7 +1,6 @@
 import type { AssetHealth } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import ChartLine from "lucide-react-native/icons/chart-line"
 import Drone from "lucide-react-native/icons/drone"
 import MapIcon from "lucide-react-native/icons/map"
 import Plus from "lucide-react-native/icons/plus"
@@ -64,19 +63,11 @@ function AssetOverview({ project, initialFilter }: AssetListProps): ReactNode {
   const navigation = useNavigation()
   const hasAssets = useDocuments(projectId, "assets").length > 0
   const access = useAccess("editAssets")
-  const canAddReadings = useAccess("addReadings").isAllowed
   const [isAdding, setIsAdding] = useState(false)
   useReadingPrefetch(projectId)
 
   const addAction = { label: "Add assets", icon: Plus, onPress: () => setIsAdding(true) }
   const menuActions = [
-    hasAssets &&
-      canAddReadings && {
-        label: "Import readings",
-        description: "A SCADA, inverter or met-mast export",
-        icon: ChartLine,
-        onPress: () => navigation.navigate("ReadingImport", { projectId }),
-      },
     hasAssets && {
       label: "Show on map",
       icon: MapIcon,
@@ -169,7 +160,9 @@ function AssetList({ project, initialFilter }: AssetListProps): ReactNode {
           data={visibleItems}
           keyExtractor={({ asset }) => asset.id}
           ListHeaderComponent={
-            query === "" ? <HealthSummary items={items} fleetOutput={fleetOutput} /> : null
+            query === "" ? (
+              <HealthSummary projectId={project.id} items={items} fleetOutput={fleetOutput} />
+            ) : null
           }
           renderItem={({ item }) => <AssetRow {...item} />}
         />

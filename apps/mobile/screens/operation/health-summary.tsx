@@ -1,11 +1,15 @@
 import { ASSET_HEALTH_LABELS } from "@acrewatt/domain/operation/asset"
 import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
+import { useNavigation } from "@react-navigation/native"
+import ChartLine from "lucide-react-native/icons/chart-line"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { SegmentedBar } from "@/components/charts/segmented-bar"
+import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/section"
 import { Stat } from "@/components/ui/stat"
 import { Text } from "@/components/ui/text"
+import { useAccess } from "@/hooks/use-access"
 import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
 import { formatDate } from "@/lib/format-date"
 import { formatNumber } from "@/lib/format-number"
@@ -14,11 +18,14 @@ import { getEnergyQuantity } from "@/lib/units"
 import { type AssetListItem, matchesFilter, HEALTH_STATES_BY_SEVERITY } from "./asset-list-items"
 
 interface HealthSummaryProps {
+  projectId: string
   items: AssetListItem[]
   fleetOutput: FleetOutput | null
 }
 
-export function HealthSummary({ items, fleetOutput }: HealthSummaryProps): ReactNode {
+export function HealthSummary({ projectId, items, fleetOutput }: HealthSummaryProps): ReactNode {
+  const navigation = useNavigation()
+  const canAddReadings = useAccess("addReadings").isAllowed
   const colors = useThemeColors()
   const attentionCount = items.filter(
     ({ asset, shortfallRatio }) => asset.health !== "ok" || shortfallRatio !== null,
@@ -58,6 +65,15 @@ export function HealthSummary({ items, fleetOutput }: HealthSummaryProps): React
           </View>
         ))}
       </View>
+      {canAddReadings && (
+        <Button
+          label="Import readings"
+          icon={ChartLine}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate("ReadingImport", { projectId })}
+        />
+      )}
     </Card>
   )
 }

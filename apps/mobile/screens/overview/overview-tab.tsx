@@ -1,3 +1,4 @@
+import { isAssetPhase } from "@acrewatt/domain/operation/asset"
 import { useNavigation } from "@react-navigation/native"
 import Search from "lucide-react-native/icons/search"
 import type { ReactNode } from "react"
@@ -12,6 +13,7 @@ import { ChecklistPanel } from "./checklist-panel"
 import { FigureCards } from "./figure-cards"
 import { LatestMedia } from "./latest-media"
 import { PhaseCard } from "./phase-card"
+import { PlantSection } from "./plant-section"
 import { ProjectLinks } from "./project-links"
 import { ProjectMenu } from "./project-menu"
 import { RecentActivity } from "./recent-activity"
@@ -38,6 +40,14 @@ export function OverviewTab({ project }: ProjectTabProps): ReactNode {
   const checklistLink = (
     <SectionLink label="All phases" onPress={() => navigation.navigate("Checklist", params)} />
   )
+  // A running plant's checklist is not due for decades, so it goes below the daily matters.
+  const isOperating = project.phase === "operation"
+  const checklistSection = (
+    <Section title={isOperating ? "End of life" : "Checklist"} trailing={checklistLink}>
+      <ChecklistPanel project={project} checklist={checklist} />
+      <AdvancePhaseButton project={project} checklist={checklist} />
+    </Section>
+  )
 
   return (
     <Screen>
@@ -47,14 +57,13 @@ export function OverviewTab({ project }: ProjectTabProps): ReactNode {
           <PhaseCard project={project} />
           <FigureCards projectId={project.id} figures={keyFigures} />
         </View>
-        <Section title="Checklist" trailing={checklistLink}>
-          <ChecklistPanel project={project} checklist={checklist} />
-          <AdvancePhaseButton project={project} checklist={checklist} />
-        </Section>
+        {!isOperating && checklistSection}
+        {isAssetPhase(project.phase) && <PlantSection project={project} />}
         <LatestMedia project={project} />
         <RecentActivity project={project} />
         <TeamSection />
         <ProjectLinks projectId={project.id} figure={otherFigure} />
+        {isOperating && checklistSection}
       </ScreenScrollView>
     </Screen>
   )

@@ -1,0 +1,75 @@
+import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
+import type { Project } from "@acrewatt/domain/projects/project"
+import { useNavigation } from "@react-navigation/native"
+import Drone from "lucide-react-native/icons/drone"
+import TrendingDown from "lucide-react-native/icons/trending-down"
+import type { ReactNode } from "react"
+import { DailyChart } from "@/components/charts/daily-chart"
+import { IconTile } from "@/components/ui/icon"
+import { ListRow } from "@/components/ui/list-row"
+import { Card, Panel, Section } from "@/components/ui/section"
+import { Stat } from "@/components/ui/stat"
+import { useFleetOutput } from "@/hooks/use-assets"
+import { useDocuments } from "@/hooks/use-documents"
+import { formatDate } from "@/lib/format-date"
+import { formatCount } from "@/lib/format-number"
+import { formatEnergy, getEnergyQuantity } from "@/lib/units"
+
+const KWH_PER_MWH = 1000
+
+function OutputCard({ fleetOutput }: { fleetOutput: FleetOutput }): ReactNode {
+  const { dailyTotals, dateRange } = fleetOutput
+  return (
+    <Card>
+      <Stat
+        label={`Energy, ${dailyTotals.length} days to ${formatDate(dateRange.endDate)}`}
+        {...getEnergyQuantity(sumEnergyKwh(fleetOutput))}
+      />
+      <DailyChart
+        title="MWh a day"
+        days={dailyTotals.map(({ date, energyKwh }) => ({
+          date,
+          value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
+        }))}
+        formatValue={(energyMwh) => formatEnergy(energyMwh * KWH_PER_MWH)}
+      />
+    </Card>
+  )
+}
+
+export function PlantSection({ project }: { project: Project }): ReactNode {
+  const projectId = project.id
+  const navigation = useNavigation()
+  const fleetOutput = useFleetOutput(project)
+  const lowOutputCount = fleetOutput?.underperformanceByAssetId.size ?? 0
+  const lastFlightDate = useDocuments(projectId, "droneFlights")
+    .map(({ flownAt }) => flownAt)
+    .sort()
+    .at(-1)
+
+  return (
+    <Section title="Plant">
+      {fleetOutput && <OutputCard fleetOutput={fleetOutput} />}
+      <Panel>
+        {lowOutputCount > 0 && (
+          <ListRow
+            title="Low output"
+            subtitle={`${formatCount(lowOutputCount, "asset")} well below the others`}
+            leading={<IconTile icon={TrendingDown} tone="warning" />}
+            onPress={() => navigation.navigate("Assets", { projectId, filter: "low_output" })}
+          />
+        )}
+        <ListRow
+          title="Drone flights"
+          subtitle={
+            lastFlightDate
+              ? `Last flown on ${formatDate(lastFlightDate)}`
+              : "Images of each asset over time"
+          }
+          leading={<IconTile icon={Drone} />}
+          onPress={() => navigation.navigate("DroneFlights", { projectId })}
+        />
+      </Panel>
+    </Section>
+  )
+}
