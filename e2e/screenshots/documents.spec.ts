@@ -1,4 +1,5 @@
-import { buildDelete } from "@acrewatt/domain/sync/document-write"
+import { buildCreate, buildDelete } from "@acrewatt/domain/sync/document-write"
+import { storeDemoFile } from "../../dev/seed/documents/demo-file"
 import { seedVersionedDocument } from "../../dev/seed/documents/seed-document"
 import { SAMPLE_MEDIA_DIRECTORY } from "../../dev/seed/lifecycle/demo-project-media"
 import { seedDocuments } from "../../dev/seed/seed-documents"
@@ -43,6 +44,8 @@ test("first document", async ({ app, organization, captureScreen }) => {
   await app.pressButton("Gallery")
   await expect(app.getText("No photos or video yet")).toBeVisible()
   await captureScreen("gallery-empty")
+  await app.chooseOption(/^Video/)
+  await captureScreen("gallery-no-match")
   await app.pressButton("Back")
   await app.openTab("Documents")
   await captureScreen("documents-empty")
@@ -67,6 +70,29 @@ test("first document", async ({ app, organization, captureScreen }) => {
   await app.toggleDevSwitch("Uploads fail")
   await app.pressButton("Retry upload")
   await expect(app.getText("0 of 1 file uploaded")).toBeHidden()
+})
+
+test("damaged files", async ({ app, organization, captureScreen }) => {
+  const scope = await seedProject(organization)
+  const origin = {
+    ownerType: "project",
+    ownerId: scope.projectId,
+    createdBy: organization.members.surveyor.id,
+    createdAt: Date.now(),
+  } as const
+  await app.signIn(organization.members.viewer)
+
+  for (const [id, kind, fileName, mimeType, expectedMessage] of [
+    ["video", "video", "Flyover.mp4", "video/mp4", /^The video could not be played/],
+    ["pdf", "document", "Permit.pdf", "application/pdf", /^This PDF may be protected/],
+  ] as const) {
+    const file = { ...origin, id, kind, fileName, mimeType }
+    const media = await storeDemoFile(scope, file, new Uint8Array(2000))
+    await seedDocuments(scope, [buildCreate("media", id, media)])
+    await app.openPath(`/projects/${scope.projectId}/media/${id}`)
+    await expect(app.getText(expectedMessage)).toBeVisible()
+    await captureScreen(`viewer-${id}-damaged`)
+  }
 })
 
 test("documents of a viewer at other sizes", async ({ app, organization, captureScreen }) => {

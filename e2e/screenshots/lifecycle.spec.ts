@@ -59,6 +59,10 @@ test("overview of a viewer", async ({ app, demo, captureScreen }) => {
   await app.pressButton(/Prairie Gate/)
   await expect(app.getButton(/^Issues.*(open|none yet)/)).toBeVisible()
   await captureScreen("overview-operation")
+  await scrollToHeading(app, "Plant")
+  await captureScreen("overview-plant")
+  await scrollToHeading(app, "More")
+  await captureScreen("overview-end-of-life")
 })
 
 test("overview of a new project on a small phone", async ({ app, organization, captureScreen }) => {

@@ -93,6 +93,19 @@ test("reports of the demo projects", async ({ app, demo, captureScreen }) => {
   }
 })
 
+test("a report that cannot be saved", async ({ app, organization, captureScreen }) => {
+  const { projectId } = await seedProject(organization)
+  await app.signIn(organization.members.viewer)
+  await app.page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new DOMException("The quota has been exceeded", "QuotaExceededError")
+    }
+  })
+  await app.openPath(`/projects/${projectId}/reports/status`)
+  await expect(app.getText("The report could not be made")).toBeVisible()
+  await captureScreen("report-failed")
+})
+
 test("reports with long text and many photos", async ({ app, organization, captureScreen }) => {
   const report = new ReportPage(app)
   const projectId = await seedLongContent(organization)

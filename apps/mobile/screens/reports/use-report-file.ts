@@ -1,4 +1,5 @@
 import type { Project } from "@acrewatt/domain/projects/project"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { noop } from "es-toolkit"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useServices } from "@/hooks/use-services"
@@ -15,6 +16,10 @@ interface ReportFileState {
   errorMessage?: string
 }
 
+function rejectRendering(cause: unknown): never {
+  throw new UserFacingError("Your data is safe. Check that this phone has free storage.", { cause })
+}
+
 /** Renders the report once on mount, and removes its temporary file on unmount. */
 export function useReportFile(project: Project, request: ReportRequest): ReportFileState {
   const workspace = useWorkspace()
@@ -27,7 +32,8 @@ export function useReportFile(project: Project, request: ReportRequest): ReportF
       project,
       request,
     )
-    return { baseName, missingPhotoCount, uri: await printing.renderDocument(document) }
+    const uri = await printing.renderDocument(document).catch(rejectRendering)
+    return { baseName, missingPhotoCount, uri }
   })
 
   useEffect(() => {
