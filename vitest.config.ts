@@ -1,27 +1,54 @@
 import { fileURLToPath } from "node:url"
 import { configDefaults, defineConfig } from "vitest/config"
 
-const EMULATOR_TESTS = ["apps/backend/tests/**/*.test.ts", "**/*.emulator.test.ts"]
+const BACKEND_TESTS = ["apps/backend/tests/**/*.test.ts"]
+const SYNC_TESTS = ["**/*.emulator.test.ts"]
 const REFERENCE_TESTS = ["**/*.reference.test.ts"]
 
+/** These replace modules or globals, so they cannot share a worker with other files. */
+const ISOLATED_DIRECTORIES = "{apps/mobile/services/device,packages/formats}"
+
+function resolvePath(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url))
+}
+
+/**
+ * The browser build listens over WebChannel, as a phone does. The Node build uses gRPC, whose
+ * listen streams the Firestore emulator corrupts under concurrent writes.
+ */
+const WEB_CHANNEL_ALIAS = {
+  find: /^firebase\/firestore$/,
+  replacement: resolvePath("node_modules/@firebase/firestore/dist/index.esm.js"),
+}
+
+const NON_UNIT_TESTS = [
+  ...configDefaults.exclude,
+  ...BACKEND_TESTS,
+  ...SYNC_TESTS,
+  ...REFERENCE_TESTS,
+]
+
 export default defineConfig({
-  resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile", import.meta.url)) } },
+  resolve: { alias: { "@": resolvePath("apps/mobile") } },
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 40_000 } },
     projects: [
       {
-        extends: true,
-        test: {
-          name: "unit",
-          include: ["**/*.test.ts"],
-          exclude: [...configDefaults.exclude, ...EMULATOR_TESTS, ...REFERENCE_TESTS],
-        },
+        name: "unit",
+        include: ["**/*.test.ts"],
+        exclude: [...NON_UNIT_TESTS, `${ISOLATED_DIRECTORIES}/**`],
+        isolate: false,
       },
-      // The Firestore emulator sometimes corrupts a gRPC listen stream, which then stalls for a minute.
-      { extends: true, test: { name: "emulator", include: EMULATOR_TESTS, retry: 2 } },
-      { extends: true, test: { name: "reference", include: REFERENCE_TESTS } },
-    ],
+      {
+        name: "unit-isolated",
+        include: [`${ISOLATED_DIRECTORIES}/**/*.test.ts`],
+        exclude: NON_UNIT_TESTS,
+      },
+      { name: "emulator-backend", include: BACKEND_TESTS, isolate: false },
+      { name: "emulator-sync", include: SYNC_TESTS, alias: [WEB_CHANNEL_ALIAS] },
+      { name: "reference", include: REFERENCE_TESTS },
+    ].map((test) => ({ extends: true, test })),
   },
 })
