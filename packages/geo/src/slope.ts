@@ -8,8 +8,30 @@ import { createShape, type ProjectedSite, type Shape } from "./shapes"
 
 const ROWS_PER_SHAPE = 64
 
-/** Horn's method, as in `gdaldem slope`. Returns null unless all nine cells have data. */
+/** A comparison with a slope limit is exact where the limit is a multiple of this width. */
+const SLOPE_CLASS_WIDTH_PCT = 0.25
+const MAX_ENCODED_SLOPE_PCT = 200
+/** "#" follows the control characters and the quote, which JSON escapes. */
+const FLAT_CHAR_CODE = 35
+const NODATA_CHARACTER = " "
+
+export function encodeSlopePct(slopePct: number | null): string {
+  if (slopePct === null) return NODATA_CHARACTER
+  const slopeClass = Math.ceil(Math.min(slopePct, MAX_ENCODED_SLOPE_PCT) / SLOPE_CLASS_WIDTH_PCT)
+  return String.fromCharCode(FLAT_CHAR_CODE + slopeClass)
+}
+
+/** Returns null where the raster has no data. An encoded slope is the midpoint of its class. */
 export function readSlopePct(raster: SiteRaster, column: number, row: number): number | null {
+  const { encodedSlopes, grid } = raster.layer
+  if (encodedSlopes === undefined) return computeSlopePct(raster, column, row)
+  if (column < 0 || column >= grid.columnCount) return null
+  const slopeClass = encodedSlopes.charCodeAt(row * grid.columnCount + column) - FLAT_CHAR_CODE
+  return slopeClass >= 0 ? Math.max(slopeClass - 0.5, 0) * SLOPE_CLASS_WIDTH_PCT : null
+}
+
+/** Horn's method, as in `gdaldem slope`. Returns null unless all nine cells have data. */
+function computeSlopePct(raster: SiteRaster, column: number, row: number): number | null {
   if (readCellValue(raster, column, row) === null) return null
 
   let columnGradient = 0

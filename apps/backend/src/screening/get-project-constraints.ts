@@ -11,6 +11,8 @@ import { type Callable, defineCallable } from "../core/callable"
 import { requireMember } from "../core/caller"
 import { listDatasets } from "./regions/dataset"
 
+/** Part of `version`. Raising it makes phones replace copies that were computed differently. */
+const METHOD_VERSION = 2
 const MAX_DIAGONAL_M = 150_000
 /** Leaves room for escaping within the 32 MB that a function may return. */
 const MAX_JSON_LENGTH = 24_000_000
@@ -47,7 +49,7 @@ export function defineGetProjectConstraints(
       const datasets = await listDatasets(regionsDirectory)
       const fingerprints = datasets.map(({ fingerprint }) => fingerprint)
       const version = createHash("sha256")
-        .update(JSON.stringify([boundingBox, fingerprints]))
+        .update(JSON.stringify([METHOD_VERSION, boundingBox, fingerprints]))
         .digest("hex")
       if (version === knownVersion) return { version, constraintsJson: null }
 

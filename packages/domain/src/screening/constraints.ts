@@ -34,6 +34,8 @@ export interface RasterLayer {
   grid: RasterGrid
   /** Row by row. Null is nodata. */
   values: (number | null)[]
+  /** Replaces `values` in a large elevation layer: one `encodeSlopePct` character for each cell. */
+  encodedSlopes?: string
 }
 
 /** The data from which the sites of one area are screened. It is serializable as JSON. */

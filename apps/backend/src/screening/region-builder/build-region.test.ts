@@ -2,12 +2,15 @@ import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import path from "node:path"
 import { getBoundingBoxPolygon } from "@acrewatt/geo/bounding-box"
+import { createBuildableAreaCalculator } from "@acrewatt/geo/buildable-area"
 import { runToCompletion } from "@acrewatt/geo/computation"
 import { computeSiteMetrics } from "@acrewatt/geo/site-metrics"
+import { NO_LIMITS } from "@acrewatt/geo/test-support/local-shapes"
 import { afterEach, beforeEach, expect, test } from "vitest"
 import { writeRegionFiles } from "../../../../../dev/regions/write-region-files"
 import { listDatasets } from "../regions/dataset"
 import { readConstraints } from "../regions/read-constraints"
+import { readRasterLayers } from "../regions/read-raster-layers"
 import { buildRegion, findCurrentDataset } from "./build-region"
 import { readManifest } from "./manifest"
 
@@ -36,6 +39,17 @@ async function readBox(box = SITE_BOX) {
 
 async function screenBox(box = SITE_BOX) {
   return runToCompletion(computeSiteMetrics(getBoundingBoxPolygon(box), await readBox(box))).metrics
+}
+
+/** Returns the area of the site above a 10% slope, from rasters limited to `maxValueCount`. */
+async function measureSteepAreaHa(maxValueCount) {
+  const datasets = await listDatasets(regionsDirectory)
+  const rasterLayers = await readRasterLayers(datasets, SITE_BOX, maxValueCount)
+  const computeBuildableArea = createBuildableAreaCalculator(getBoundingBoxPolygon(SITE_BOX))
+  const { exclusions } = runToCompletion(
+    computeBuildableArea({ vectorLayers: [], rasterLayers }, { ...NO_LIMITS, maxSlopePct: 10 }),
+  )
+  return exclusions.find(({ cause }) => cause === "slope").areaHa
 }
 
 function buildValues(size, getValue) {
@@ -139,7 +153,23 @@ test("measures slope on the ground in a Web Mercator raster with heights in feet
   expect((await screenBox()).slopePct).toBeCloseTo(5, 1)
 })
 
-test("keeps the slope of a plane when a large window is subsampled", async () => {
+test.each([
+  { sampling: "every slope", maxValueCount: 20_000, tolerance: 0.001 },
+  { sampling: "every third slope", maxValueCount: 2000, tolerance: 0.05 },
+])(
+  "finds the same steep area in a large window, from $sampling",
+  async ({ maxValueCount, tolerance }) => {
+    // Ridges every 7.3 cells of 7.7 m, with slopes of up to 15%.
+    const values = buildValues(240, (column) => 1.55 * Math.sin(column * 0.86))
+    await addRegion([{ kind: "elevation", values }], { box: SITE_BOX })
+
+    const ratio = (await measureSteepAreaHa(maxValueCount)) / (await measureSteepAreaHa(100_000))
+
+    expect(Math.abs(ratio - 1)).toBeLessThan(tolerance)
+  },
+)
+
+test("keeps the mean slope of a plane in a large window", async () => {
   await addRegion([
     { kind: "elevation", values: buildValues(800, (column) => 0.05 * column * 116.15) },
   ])

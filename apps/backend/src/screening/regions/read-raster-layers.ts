@@ -2,25 +2,40 @@ import { readFile } from "node:fs/promises"
 import path from "node:path"
 import { gunzipSync } from "node:zlib"
 import type { BoundingBox } from "@acrewatt/domain/geometry"
-import type { RasterLayer } from "@acrewatt/domain/screening/constraints"
-import { findCellWindow } from "@acrewatt/geo/raster-grid"
-import { groupBy, range, round } from "es-toolkit"
+import type { RasterGrid, RasterLayer } from "@acrewatt/domain/screening/constraints"
+import { createGridTransform, findCellWindow, getCellSize } from "@acrewatt/geo/raster-grid"
+import { encodeSlopePct, readSlopePct } from "@acrewatt/geo/slope"
+import { chunk, groupBy, range, uniq } from "es-toolkit"
 import { getTilePath, type RegionDataset, type StoredRasterLayer, TILE_CELL_COUNT } from "./dataset"
 
 /** A larger window is subsampled, which bounds memory use and the size of a download. */
-const MAX_CELL_COUNT = 500_000
+const MAX_VALUE_COUNT = 500_000
+/** A slope is one character of JSON, so the time to compute it sets its limit. */
+const ENCODED_SLOPES_PER_VALUE = 4
 /** The slope of a cell needs its neighbours. */
 const MARGIN_CELL_COUNT = 2
-const DECIMAL_COUNT = 2
+/** Bounds the elevations that are in memory while slopes are computed. */
+const ROWS_PER_STRIP = 64
+/** Values keep two decimals. */
+const STEPS_PER_UNIT = 100
+
+/** The stored columns and rows to read, and the grid that they form. */
+interface Sampling {
+  columns: number[]
+  rows: number[]
+  stride: number
+  grid: RasterGrid
+}
 
 export async function readRasterLayers(
   datasets: RegionDataset[],
   box: BoundingBox,
+  maxValueCount = MAX_VALUE_COUNT,
 ): Promise<RasterLayer[]> {
   const layers = await Promise.all(
     datasets.flatMap(({ directory, rasterLayers }) =>
       rasterLayers.map((layer) =>
-        readWindow(path.join(directory, layer.directoryName), layer, box),
+        readWindow(path.join(directory, layer.directoryName), layer, box, maxValueCount),
       ),
     ),
   )
@@ -29,38 +44,42 @@ export async function readRasterLayers(
 
 async function readWindow(
   layerDirectory: string,
-  { kind, source, grid }: StoredRasterLayer,
+  layer: StoredRasterLayer,
   box: BoundingBox,
+  maxValueCount: number,
 ): Promise<RasterLayer | null> {
+  const { kind, source } = layer
+  const sampling = findSampling(layer.grid, box, maxValueCount)
+  if (!sampling) return null
+  if (kind !== "elevation" || sampling.stride === 1) {
+    const values = await readValues(layerDirectory, sampling.columns, sampling.rows)
+    return { kind, source, grid: sampling.grid, values }
+  }
+
+  // Subsampled elevations understate slopes, so these are computed here from the stored cells.
+  const slopeSampling =
+    findSampling(layer.grid, box, maxValueCount * ENCODED_SLOPES_PER_VALUE) ?? sampling
+  const encodedSlopes = await readEncodedSlopes(layerDirectory, layer, slopeSampling)
+  return { kind, source, grid: slopeSampling.grid, values: [], encodedSlopes }
+}
+
+/** Returns null if `box` is outside `grid`. */
+function findSampling(grid: RasterGrid, box: BoundingBox, maxCellCount: number): Sampling | null {
   const boxWindow = findCellWindow(grid, box, 0)
   if (!boxWindow) return null
   const cellCount =
     (boxWindow.endColumn - boxWindow.startColumn) * (boxWindow.endRow - boxWindow.startRow)
-  const stride = Math.ceil(Math.sqrt(cellCount / MAX_CELL_COUNT))
+  const stride = Math.ceil(Math.sqrt(cellCount / maxCellCount))
   const window = findCellWindow(grid, box, MARGIN_CELL_COUNT * stride) ?? boxWindow
-  const columns = listAxisSamples(window.startColumn, window.endColumn, stride)
-  const rows = listAxisSamples(window.startRow, window.endRow, stride)
-
-  const values = new Float32Array(columns.length * rows.length)
-  for (const [tileRow, tileRows] of groupByTile(rows)) {
-    for (const [tileColumn, tileColumns] of groupByTile(columns)) {
-      const tile = gunzipSync(await readFile(getTilePath(layerDirectory, tileColumn, tileRow)))
-      for (const row of tileRows) {
-        for (const column of tileColumns) {
-          const cellIndex = row.indexInTile * TILE_CELL_COUNT + column.indexInTile
-          values[row.outputIndex * columns.length + column.outputIndex] = tile.readFloatLE(
-            cellIndex * Float32Array.BYTES_PER_ELEMENT,
-          )
-        }
-      }
-    }
-  }
+  const columns = range(window.startColumn, window.endColumn, stride)
+  const rows = range(window.startRow, window.endRow, stride)
 
   // Each output cell is centred on the stored cell that it samples.
   const cornerOffset = (1 - stride) / 2
   return {
-    kind,
-    source,
+    columns,
+    rows,
+    stride,
     grid: {
       crs: grid.crs,
       originX: grid.originX + (window.startColumn + cornerOffset) * grid.stepX,
@@ -70,10 +89,64 @@ async function readWindow(
       columnCount: columns.length,
       rowCount: rows.length,
     },
-    values: Array.from(values, (value) =>
-      Number.isNaN(value) ? null : round(value, DECIMAL_COUNT),
-    ),
   }
+}
+
+async function readEncodedSlopes(
+  layerDirectory: string,
+  { kind, source, grid }: StoredRasterLayer,
+  { columns, rows }: Sampling,
+): Promise<string> {
+  const transform = createGridTransform(grid)
+  const middleColumn = columns[Math.floor(columns.length / 2)] ?? 0
+  const stripColumns = addNeighbours(columns, grid.columnCount)
+  const columnOffsets = columns.map((column) => stripColumns.indexOf(column))
+  const stripGrid = { ...grid, columnCount: stripColumns.length }
+
+  const encodedRows: string[] = []
+  for (const sampledRows of chunk(rows, ROWS_PER_STRIP)) {
+    const stripRows = addNeighbours(sampledRows, grid.rowCount)
+    const values = await readValues(layerDirectory, stripColumns, stripRows)
+    for (const row of sampledRows) {
+      const cellSize = getCellSize(transform, transform.toPosition([middleColumn, row + 0.5]))
+      const strip = { layer: { kind, source, grid: stripGrid, values }, ...transform, ...cellSize }
+      const rowOffset = stripRows.indexOf(row)
+      const slopes = columnOffsets.map((offset) => readSlopePct(strip, offset, rowOffset))
+      encodedRows.push(slopes.map(encodeSlopePct).join(""))
+    }
+  }
+  return encodedRows.join("")
+}
+
+/** Returns the ascending `indexes` together with those beside them, on an axis of `cellCount`. */
+function addNeighbours(indexes: number[], cellCount: number): number[] {
+  return uniq(indexes.flatMap((index) => [index - 1, index, index + 1])).filter(
+    (index) => index >= 0 && index < cellCount,
+  )
+}
+
+/** Returns the cells at `columns` and `rows`, row by row. Null is nodata. */
+async function readValues(
+  layerDirectory: string,
+  columns: number[],
+  rows: number[],
+): Promise<(number | null)[]> {
+  const values = Array<number | null>(columns.length * rows.length).fill(null)
+  for (const [tileRow, tileRows] of groupByTile(rows)) {
+    for (const [tileColumn, tileColumns] of groupByTile(columns)) {
+      const tile = gunzipSync(await readFile(getTilePath(layerDirectory, tileColumn, tileRow)))
+      for (const row of tileRows) {
+        for (const column of tileColumns) {
+          const cellIndex = row.indexInTile * TILE_CELL_COUNT + column.indexInTile
+          const value = tile.readFloatLE(cellIndex * Float32Array.BYTES_PER_ELEMENT)
+          if (Number.isNaN(value)) continue
+          values[row.outputIndex * columns.length + column.outputIndex] =
+            Math.round(value * STEPS_PER_UNIT) / STEPS_PER_UNIT
+        }
+      }
+    }
+  }
+  return values
 }
 
 interface AxisSample {
@@ -82,15 +155,12 @@ interface AxisSample {
   indexInTile: number
 }
 
-function listAxisSamples(start: number, end: number, stride: number): AxisSample[] {
-  return range(start, end, stride).map((index, outputIndex) => ({
+function groupByTile(indexes: number[]): [tileIndex: number, samples: AxisSample[]][] {
+  const samples = indexes.map((index, outputIndex) => ({
     outputIndex,
     tileIndex: Math.floor(index / TILE_CELL_COUNT),
     indexInTile: index % TILE_CELL_COUNT,
   }))
-}
-
-function groupByTile(samples: AxisSample[]): [tileIndex: number, samples: AxisSample[]][] {
   return Object.entries(groupBy(samples, ({ tileIndex }) => tileIndex)).map(
     ([tileIndex, group]) => [Number(tileIndex), group],
   )
