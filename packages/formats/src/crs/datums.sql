@@ -23,6 +23,7 @@ shift AS (
   SELECT crs.datum_code, accuracy, max(abs(tx), abs(ty), abs(tz)) AS max_translation,
     json_object(
       'boundingBox', json_array(west_lon, south_lat, east_lon, north_lat),
+      'accuracyM', accuracy,
       -- The pivot of a Molodensky-Badekas transformation moves to the geocentre.
       'toWgs84', printf('%.7g,%.7g,%.7g,%.7g,%.7g,%.7g,%.7g',
         tx - s * px + rz * py - ry * pz, ty - s * py - rz * px + rx * pz,
@@ -43,6 +44,13 @@ shift AS (
     WHERE method_code = 9601 AND target_crs_code = crs_code AND name LIKE '%) to %' AND NOT deprecated
   )
 ),
+-- Project datums on the WGS84 ellipsoid, which EPSG defines by a shift from WGS84 or ETRS89.
+offset_datum AS (
+  SELECT datum_code FROM helmert_transformation h
+  JOIN geodetic_crs crs ON crs.auth_name = target_crs_auth_name AND crs.code = target_crs_code
+  WHERE h.auth_name = 'EPSG' AND NOT h.deprecated AND translation_uom_code = 9001
+    AND (h.name LIKE 'WGS 84 to %' OR h.name LIKE 'ETRS89% to %') AND max(abs(tx), abs(ty), abs(tz)) > 3
+),
 datum_crs AS (
   SELECT datum_code, code FROM geodetic_crs WHERE auth_name = 'EPSG' AND type = 'geographic 2D'
   UNION
@@ -61,6 +69,6 @@ SELECT '[' || group_concat(char(10) || json_object(
 FROM geodetic_datum datum
 JOIN ellipsoid ON ellipsoid.auth_name = 'EPSG' AND ellipsoid.code = ellipsoid_code
 WHERE datum.auth_name = 'EPSG' AND NOT datum.deprecated AND (
-  semi_major_axis != 6378137 OR datum.name LIKE '%Intermediate%'
+  semi_major_axis != 6378137 OR datum.name LIKE '%Intermediate%' OR datum.code IN offset_datum
   OR (SELECT min(max_translation) FROM shift WHERE datum_code = datum.code) > 3
 );

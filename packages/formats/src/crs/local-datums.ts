@@ -4,6 +4,7 @@ import datums from "./datums.json" with { type: "json" }
 interface DatumShift {
   /** West, south, east and north of the area for which the shift is published. */
   boundingBox: number[]
+  accuracyM: number
   /** The value of proj4's `+towgs84` parameter. */
   toWgs84: string
 }
@@ -11,7 +12,7 @@ interface DatumShift {
 /** A datum that differs from WGS84, often by hundreds of metres. datums.sql extracts the list. */
 export interface LocalDatum {
   name: string
-  /** The EPSG shifts with a stated accuracy of 15 m or better, preferred first. */
+  /** The EPSG shifts with a stated accuracy of 15 m or better: by accuracy, offshore ones last. */
   shifts: DatumShift[]
 }
 

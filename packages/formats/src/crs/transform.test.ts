@@ -63,9 +63,33 @@ test.each([
   ["an unknown code", "EPSG:99999"],
   ["a local grid", 'LOCAL_CS["Site grid",UNIT["Meter",1.0]]'],
   ["an unknown datum on an old ellipsoid", buildPrj({ ...GAUSS_KRUEGER_3, datum: "D_Unknown" })],
+  [
+    "an orthographic projection, which proj4 computes on a sphere",
+    buildPrj(NAD27_UTM_14).replace("Transverse_Mercator", "Orthographic"),
+  ],
   ["text that is no definition", "unknown"],
 ])("has no transform for %s", (_, crs) => {
   expect(findTransform(crs)).toBeUndefined()
+})
+
+test("refuses a position at which the onshore and offshore shifts of its datum disagree", () => {
+  const offshoreNigeria = [748_700, 445_700]
+
+  expect(() => findTransform("EPSG:26331")(...offshoreNigeria)).toThrow(
+    /Minna.*differ by over 10 m/,
+  )
+})
+
+test("refuses a project datum that is offset from WGS84 on the same ellipsoid", () => {
+  const prj = buildPrj({
+    datum: "D_Xrail84",
+    spheroid: '"WGS_1984",6378137.0,298.257223563',
+    falseEasting: 78_250,
+    centralMeridian: -0.158,
+    scaleFactor: 1,
+  })
+
+  expect(() => findTransform(prj)(80_000, 5_708_000)).toThrow("Xrail84")
 })
 
 test.each([

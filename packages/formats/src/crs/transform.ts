@@ -1,3 +1,4 @@
+import { getLengthM } from "@acrewatt/geo/measurement"
 import { SEMI_MAJOR_AXIS_M } from "@acrewatt/geo/wgs84"
 import { memoize } from "es-toolkit"
 import type { Position } from "geojson"
@@ -16,12 +17,17 @@ export const WGS84_TRANSFORM: Transform = (x, y) => [x, y]
 /** About 1 mm. Further digits of a reprojected position only enlarge the stored document. */
 const STEPS_PER_DEGREE = 1e8
 
-/** WKT that proj4 accepts but misreads, compared with PROJ. The EPSG codes of these systems work. */
+/** Two applicable shifts that place a position further apart than this make its datum ambiguous. */
+const MAX_SHIFT_DISAGREEMENT_M = 10
+
+/** WKT that proj4 accepts but misreads, compared with PROJ. */
 const MISREAD_WKT_PATTERNS = [
   /^(LOCAL_CS|ENGCRS)/i,
   /South.Orientated|New.Zealand.Map.Grid|Stereographic_(North|South)_Pole/i,
   /"Mercator(_2SP)?".*"Standard_Parallel_1",\s*(?!0(\.0*)?\])/is,
   /"Krovak".*"X_Scale",1/s,
+  /(PROJECTION|METHOD)\s*\[\s*"[^"]*Orthographic/i,
+  /"Angle from Rectified to Skew Grid",\s*0(\.0*)?\s*[,\]]/i,
 ]
 
 /**
@@ -57,13 +63,27 @@ function createLocalDatumTransform(definition: string, { name, shifts }: LocalDa
   })
   return (x, y) => {
     const unshiftedPosition = getShiftedTransform("0,0,0")(x, y)
-    const shift = shifts.find((candidate) => isInShiftArea(unshiftedPosition, candidate))
+    const [shift, ...otherShifts] = shifts.filter((candidate) =>
+      isInShiftArea(unshiftedPosition, candidate),
+    )
     if (!shift) {
       throw new GeometryError(
         `Its datum, ${name}, cannot be converted accurately at this position. Export the file in WGS 84.`,
       )
     }
-    return getShiftedTransform(shift.toWgs84)(x, y)
+    const position = getShiftedTransform(shift.toWgs84)(x, y)
+    // A bounding box does not tell whether a position is at sea, where a more accurate shift applies.
+    const isAmbiguous = otherShifts.some(
+      ({ accuracyM, toWgs84 }) =>
+        accuracyM < shift.accuracyM &&
+        getLengthM([position, getShiftedTransform(toWgs84)(x, y)]) > MAX_SHIFT_DISAGREEMENT_M,
+    )
+    if (isAmbiguous) {
+      throw new GeometryError(
+        `Its datum, ${name}, has conversions that differ by over ${MAX_SHIFT_DISAGREEMENT_M} m at this position. Export the file in WGS 84.`,
+      )
+    }
+    return position
   }
 }
 
