@@ -354,10 +354,9 @@ service cloud.firestore {
         // 48,000 bytes are 64,000 characters of base64.
         allow create: if canWriteChild(id) && isContributor()
           && getMediaItem().createdBy == request.auth.uid
+          && getMediaItem().deletedAt == null
           && isText(request.resource.data.jpegBase64, 1, 64000)
           && isOwnCreate('createdBy', ['projectId', 'createdAt', 'jpegBase64']);
-        allow update: if canWriteChild(id) && isContributor()
-          && isOwnUpdate('createdBy', ['deletedAt']);
       }
 
       match /documents/{id} {

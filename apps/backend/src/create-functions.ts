@@ -6,6 +6,7 @@ import { createFormFunctions } from "./forms/functions"
 import { createIssueFunctions } from "./issues/functions"
 import { createLandFunctions } from "./land/functions"
 import { createLifecycleFunctions } from "./lifecycle/functions"
+import { createMediaFunctions } from "./media/functions"
 import { createOperationFunctions } from "./operation/functions"
 import { createScreeningFunctions } from "./screening/functions"
 import { createSummaryFunctions } from "./summaries/functions"
@@ -21,6 +22,7 @@ export function createFunctions(dependencies: BackendDependencies): object {
     ...createIssueFunctions(),
     ...createLifecycleFunctions(dependencies),
     ...createDocumentFunctions(),
+    ...createMediaFunctions(),
     ...createOperationFunctions(),
     ...createSummaryFunctions(),
   }

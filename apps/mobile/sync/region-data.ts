@@ -14,8 +14,8 @@ import type { SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
 const DOWNLOAD_KEY = "constraints"
-/** The response can be several megabytes. */
-const DOWNLOAD_TIMEOUT_MS = 60_000
+/** The function can run for a minute, and its response can be tens of megabytes. */
+const DOWNLOAD_TIMEOUT_MS = 180_000
 
 interface RegionData {
   constraints: Constraints
@@ -71,7 +71,12 @@ function createRegionDataStore(
       knownVersion: stored?.version ?? null,
     }
     const { version, constraintsJson } = await runWithTimeout(
-      () => services.functions.call<ProjectConstraintsResponse>("getProjectConstraints", request),
+      () =>
+        services.functions.call<ProjectConstraintsResponse>(
+          "getProjectConstraints",
+          request,
+          DOWNLOAD_TIMEOUT_MS,
+        ),
       DOWNLOAD_TIMEOUT_MS,
     )
     const constraints: Constraints =

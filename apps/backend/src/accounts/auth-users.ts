@@ -1,7 +1,10 @@
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { milliseconds } from "date-fns"
 import { getAuth, type UserRecord } from "firebase-admin/auth"
 import { type CallableRequest, HttpsError } from "firebase-functions/v2/https"
 import { requireAuth } from "../core/caller"
+
+const MAX_SIGN_IN_AGE_MS = milliseconds({ minutes: 5 })
 
 /** A signed-in user who has proved their address, and may belong to no organisation. */
 interface VerifiedUser {
@@ -31,6 +34,17 @@ export async function requireAccount(request: CallableRequest<unknown>): Promise
     throw new HttpsError("unauthenticated", `The session of user ${uid} has been revoked`)
   }
   return user
+}
+
+/** On this refusal, the app asks the user to confirm their identity and repeats the call. */
+export function requireRecentSignIn(request: CallableRequest<unknown>): void {
+  const signInAgeMs = Date.now() - requireAuth(request).token.auth_time * 1000
+  if (signInAgeMs <= MAX_SIGN_IN_AGE_MS) return
+  throw new HttpsError(
+    "failed-precondition",
+    `signInAgeMs must be at most ${MAX_SIGN_IN_AGE_MS}, received ${signInAgeMs}`,
+    { code: "requires-recent-login" },
+  )
 }
 
 export async function requireVerifiedUser(

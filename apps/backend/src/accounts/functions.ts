@@ -1,5 +1,5 @@
-import type { BackendDependencies } from "../dependencies"
-import { defineDeleteAccount } from "./delete-account"
+import type { AccountDependencies } from "../dependencies"
+import { deleteAccount } from "./delete-account"
 import { acceptInvitation } from "./invitations/accept-invitation"
 import { defineInviteMember } from "./invitations/invite-member"
 import { previewInvitation } from "./invitations/preview-invitation"
@@ -11,6 +11,7 @@ import { setMemberRole } from "./members/set-member-role"
 import { createOrganization } from "./organization/create-organization"
 import { renameOrganization } from "./organization/rename-organization"
 import { transferOrganization } from "./organization/transfer-organization"
+import { reconcileAccount } from "./reconcile-account"
 import { defineBeginPasskeyRegistration } from "./sign-in/begin-passkey-registration"
 import { defineBeginPasskeySignIn } from "./sign-in/begin-passkey-sign-in"
 import { confirmPhoneNumber } from "./sign-in/confirm-phone-number"
@@ -25,7 +26,7 @@ import { verifySignInCode } from "./sign-in/verify-sign-in-code"
 import { defineApplyPurchase } from "./subscription/apply-purchase"
 import { defineExpirePlans } from "./subscription/expire-plans"
 
-export function createAccountFunctions(dependencies: BackendDependencies): object {
+export function createAccountFunctions(dependencies: AccountDependencies): object {
   const { relyingParty, receiptVerifier } = dependencies
   return {
     requestSignInCode: defineRequestSignInCode(dependencies),
@@ -40,7 +41,8 @@ export function createAccountFunctions(dependencies: BackendDependencies): objec
     beginPasskeyRegistration: defineBeginPasskeyRegistration(relyingParty),
     finishPasskeyRegistration: defineFinishPasskeyRegistration(relyingParty),
     removePasskey,
-    deleteAccount: defineDeleteAccount(dependencies),
+    reconcileAccount,
+    deleteAccount,
 
     createOrganization,
     renameOrganization,

@@ -1,9 +1,5 @@
 import type { User } from "@acrewatt/domain/accounts/user"
-import {
-  type CollectionDocument,
-  getScopeId,
-  listSyncedCollections,
-} from "@acrewatt/domain/sync/collections"
+import { type CollectionDocument, listSyncedCollections } from "@acrewatt/domain/sync/collections"
 import {
   type DocumentWrite,
   getServerWriteFields,
@@ -19,7 +15,8 @@ import {
   type TransitionRequest,
   type TransitionResponse,
 } from "@acrewatt/domain/sync/transition"
-import { compact } from "es-toolkit"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { compact, keyBy, unionBy } from "es-toolkit"
 import { getFirestore, type Transaction } from "firebase-admin/firestore"
 import type { CallableOptions } from "firebase-functions/v2/https"
 import Joi from "joi"
@@ -27,6 +24,12 @@ import { buildAuditWrite } from "./audit"
 import { type Callable, defineCallable } from "./callable"
 import { requireAccess, requireProject } from "./caller"
 import { addWrites, queryDocuments, readDocument, type Scope } from "./documents"
+
+/** Firestore allows 10 MiB, and counts the documents and index entries that a transaction changes. */
+const MAX_TRANSACTION_BYTES = 9_000_000
+
+/** One call can hold several parsed outlines. The defaults are 256 MiB for 80 concurrent calls. */
+const DEFAULT_OPTIONS: CallableOptions = { memory: "512MiB", concurrency: 16 }
 
 interface TransitionCall<Input> {
   actor: User
@@ -48,27 +51,34 @@ async function runQuery(
   return documents.map((document) => ({ collection, document }))
 }
 
-/** Returns `stored` with `writes` applied, limited to the collections that phones cache. */
-function listResults(
+function getDocumentKey({ collection, document }: CollectionDocument): string {
+  return `${collection}/${document.id}`
+}
+
+function listWrittenDocuments(
   stored: CollectionDocument[],
   writes: DocumentWrite[],
-  { scope, stamp }: TransitionCall<unknown>,
+  stamp: CallStamp,
 ): CollectionDocument[] {
-  const results = new Map(
-    stored.map((entry) => [`${entry.collection}/${entry.document.id}`, entry]),
-  )
+  const storedByKey = keyBy(stored, getDocumentKey)
+  const writtenByKey = new Map<string, CollectionDocument>()
   for (const write of writes) {
-    const key = `${write.collection}/${write.documentId}`
-    const document = mergeFields(
-      write.documentId,
-      results.get(key)?.document,
-      getServerWriteFields(write, stamp),
-    )
-    results.set(key, { collection: write.collection, document })
+    const { collection, documentId } = write
+    const key = `${collection}/${documentId}`
+    const previous = (writtenByKey.get(key) ?? storedByKey[key])?.document
+    const document = mergeFields(documentId, previous, getServerWriteFields(write, stamp))
+    writtenByKey.set(key, { collection, document })
   }
-  return [...results.values()].filter(({ collection }) =>
-    listSyncedCollections(getScopeId(scope.projectId, collection)).includes(collection),
-  )
+  return [...writtenByKey.values()]
+}
+
+/** Omits reading blocks, which phones do not cache, and the templates and users that were read. */
+function selectResponseDocuments(
+  documents: CollectionDocument[],
+  { projectId }: Scope,
+): CollectionDocument[] {
+  const collections = ["projects", ...listSyncedCollections(projectId)]
+  return documents.filter(({ collection }) => collections.includes(collection))
 }
 
 async function commitTransition<Input>(
@@ -85,19 +95,24 @@ async function commitTransition<Input>(
   const documents = queryResults.flat()
   // The audit entry has the id of the mutation, so a repeated call finds its own result.
   if (earlierEntry)
-    return { outcome: earlierEntry.outcome, documents: listResults(documents, [], call) }
+    return { outcome: earlierEntry.outcome, documents: selectResponseDocuments(documents, scope) }
 
   try {
     const result = applyTransition(transition, input, { ...stamp, actor, project, documents })
     const writes = [...result.writes, buildAuditWrite(transition.name, actor, stamp, result)]
+    const stored = [...documents, { collection: "projects" as const, document: project }]
+    const written = listWrittenDocuments(stored, writes, stamp)
+    if (Buffer.byteLength(JSON.stringify(written)) > MAX_TRANSACTION_BYTES) {
+      throw new UserFacingError("This is too much to change at once. Split it into smaller parts.")
+    }
     addWrites(transaction, scope, writes, stamp)
     return {
       outcome: result.isSuperseded ? "superseded" : "applied",
-      documents: listResults(documents, writes, call),
+      documents: selectResponseDocuments(unionBy(written, documents, getDocumentKey), scope),
     }
   } catch (error) {
     if (!(error instanceof DeletedDocumentError)) throw error
-    return { outcome: "deleted", documents: listResults(documents, [], call) }
+    return { outcome: "deleted", documents: selectResponseDocuments(documents, scope) }
   }
 }
 
@@ -138,6 +153,6 @@ export function defineTransitionFunction<Input>(
       await afterCommit?.(scope)
       return response
     },
-    options,
+    { ...DEFAULT_OPTIONS, ...options },
   )
 }

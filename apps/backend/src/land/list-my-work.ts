@@ -10,14 +10,16 @@ import {
 } from "@acrewatt/domain/my-work/project-work"
 import type { CollectionName, DocumentTypes } from "@acrewatt/domain/sync/collections"
 import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
-import { chunk } from "es-toolkit"
+import { chunk, mapAsync, unionBy } from "es-toolkit"
 import type { Query } from "firebase-admin/firestore"
 import Joi from "joi"
 import { defineCallable } from "../core/callable"
 import { requireMember } from "../core/caller"
-import { getCollection, getOrganizationScope, queryDocuments, type Scope } from "../core/documents"
+import { getCollection, getOrganizationScope, type Scope } from "../core/documents"
 
-const PROJECTS_PER_BATCH = 20
+const PROJECT_CONCURRENCY = 20
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_IN_VALUE_COUNT = 30
 
 async function readLiveDocuments<Collection extends CollectionName>(
   query: Query,
@@ -49,15 +51,13 @@ async function readCorrectionRecords(scope: Scope, member: User): Promise<FieldR
       .where("authorId", "==", member.id)
       .where("review.outcome", "==", "correction_requested"),
   )
-  const corrections = await Promise.all(
-    requests.map(({ id }) =>
-      queryDocuments(scope, "records", { field: "correctsRecordId", value: id }),
+  const requestIds = requests.map(({ id }) => id)
+  const corrections = await mapAsync(chunk(requestIds, MAX_IN_VALUE_COUNT), (ids) =>
+    readLiveDocuments<"records">(
+      getCollection(scope, "records").where("correctsRecordId", "in", ids),
     ),
   )
-  return [
-    ...requests,
-    ...corrections.flat().filter(({ id }) => !requests.some((request) => request.id === id)),
-  ]
+  return unionBy(requests, corrections.flat(), ({ id }) => id)
 }
 
 async function countSubmittedRecords(scope: Scope): Promise<number> {
@@ -98,10 +98,10 @@ export const listMyWork = defineCallable(
       .where("deletedAt", "==", null)
       .select()
       .get()
-    const projects: ProjectWork[] = []
-    for (const batch of chunk(docs, PROJECTS_PER_BATCH)) {
-      projects.push(...(await Promise.all(batch.map(({ id }) => readProjectWork(member, id)))))
-    }
+    const projects = await mapAsync(docs, ({ id }) => readProjectWork(member, id), {
+      concurrency: PROJECT_CONCURRENCY,
+    })
     return { queriedAt, projects }
   },
+  { memory: "512MiB", concurrency: 16 },
 )

@@ -1,5 +1,6 @@
 import type { User } from "@acrewatt/domain/accounts/user"
 import { isSameName } from "@acrewatt/domain/lifecycle/typed-name"
+import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildDelete } from "@acrewatt/domain/sync/document-write"
 import { idSchema } from "@acrewatt/domain/sync/id-schema"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
@@ -9,10 +10,10 @@ import { buildAuditWrite, createServerStamp } from "../core/audit"
 import { buildRefusal, type Callable, defineCallable } from "../core/callable"
 import { requireAccess } from "../core/caller"
 import { addWrites, getOrganizationScope, readDocument, type Scope } from "../core/documents"
-import { getPendingPurge, type PurgeDependencies, purgeProject } from "./purge-project"
+import { getPendingPurge, PURGE_OPTIONS, type PurgeDependencies, purgeScope } from "./purge-scope"
 
 const schema = Joi.object<{ projectId: string; typedName: string }>({
-  projectId: idSchema,
+  projectId: idSchema.invalid(ORG_SCOPE),
   typedName: Joi.string().max(200),
 })
 
@@ -44,8 +45,8 @@ export function defineDeleteProject(dependencies: PurgeDependencies): Callable {
       const actor = await requireAccess(request, "deleteProject")
       const scope = { orgId: actor.orgId, projectId }
       await writeTombstone(actor, scope, typedName)
-      await purgeProject(scope, dependencies)
+      await purgeScope(scope, dependencies)
     },
-    { timeoutSeconds: 540 },
+    PURGE_OPTIONS,
   )
 }

@@ -8,7 +8,7 @@ import type { BackendDependencies } from "../dependencies"
 import { saveChecklistTotals } from "../summaries/count-checklist-progress"
 import { advancePhase } from "./advance-phase"
 import { defineDeleteProject } from "./delete-project"
-import { defineFinishProjectDeletions } from "./finish-project-deletions"
+import { defineFinishDeletions } from "./finish-deletions"
 import { revertPhase } from "./revert-phase"
 import { seedChecklist } from "./seed-checklist"
 
@@ -23,6 +23,6 @@ export function createLifecycleFunctions(dependencies: BackendDependencies): obj
     advancePhase,
     revertPhase,
     deleteProject: defineDeleteProject(dependencies),
-    finishProjectDeletions: defineFinishProjectDeletions(dependencies),
+    finishDeletions: defineFinishDeletions(dependencies),
   }
 }

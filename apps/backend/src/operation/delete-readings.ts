@@ -1,7 +1,4 @@
 import { deleteReadings as transition } from "@acrewatt/domain/operation/reading-transitions"
 import { defineTransitionFunction } from "../core/transition-function"
 
-export const deleteReadings = defineTransitionFunction(transition, {
-  memory: "512MiB",
-  concurrency: 4,
-})
+export const deleteReadings = defineTransitionFunction(transition, { concurrency: 4 })

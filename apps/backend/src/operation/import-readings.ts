@@ -1,7 +1,4 @@
 import { importReadings as transition } from "@acrewatt/domain/operation/reading-transitions"
 import { defineTransitionFunction } from "../core/transition-function"
 
-export const importReadings = defineTransitionFunction(transition, {
-  memory: "512MiB",
-  concurrency: 4,
-})
+export const importReadings = defineTransitionFunction(transition, { concurrency: 4 })

@@ -15,7 +15,7 @@ import { listDatasets } from "./regions/dataset"
 const METHOD_VERSION = 2
 const MAX_DIAGONAL_M = 150_000
 /** Leaves room for escaping within the 32 MB that a function may return. */
-const MAX_JSON_LENGTH = 24_000_000
+const MAX_JSON_BYTES = 24_000_000
 const TOO_LARGE_MESSAGE =
   "This project covers too much land to keep its constraints on a phone. Split it into smaller projects."
 
@@ -57,9 +57,10 @@ export function defineGetProjectConstraints(
       const constraintsJson = JSON.stringify(
         await readConstraints(datasets, boundingBox, MAX_SETBACK_M),
       )
-      if (constraintsJson.length > MAX_JSON_LENGTH) throw new UserFacingError(TOO_LARGE_MESSAGE)
+      if (Buffer.byteLength(constraintsJson) > MAX_JSON_BYTES)
+        throw new UserFacingError(TOO_LARGE_MESSAGE)
       return { version, constraintsJson }
     },
-    { memory: "1GiB", concurrency: 4 },
+    { memory: "1GiB", concurrency: 2 },
   )
 }

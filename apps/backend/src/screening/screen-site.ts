@@ -8,8 +8,9 @@ import { listDatasets } from "./regions/dataset"
 
 export function defineScreenSite(regionsDirectory: string): Callable<TransitionResponse> {
   return defineTransitionFunction(screenSiteTransition, {
-    memory: "512MiB",
-    concurrency: 4,
+    // Each call parses all of the project's constraint layers.
+    memory: "1GiB",
+    concurrency: 2,
     async completeInput(input, scope) {
       const [{ measureSite }, { boundary }, site, projectLayers, datasets] = await Promise.all([
         import("./measure-site"),

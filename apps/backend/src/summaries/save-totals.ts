@@ -1,18 +1,15 @@
 import { getProjectSummary, type ProjectSummary } from "@acrewatt/domain/dashboard/project-summary"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { isEqual } from "es-toolkit"
-import { GrpcStatus, type Query } from "firebase-admin/firestore"
+import type { Query } from "firebase-admin/firestore"
 import { getCollection, type Scope, toFirestoreData } from "../core/documents"
+import { ignoreFailedPrecondition } from "../core/update-matches"
 
 type ProjectTotals = ProjectSummary & Pick<Project, "openIssueCount">
 
 /** Firestore bills a count as one read for each 1,000 matches. */
 export async function countDocuments(query: Query): Promise<number> {
   return (await query.count().get()).data().count
-}
-
-function ignoreFailedPrecondition(error: Error & { code?: GrpcStatus }): void {
-  if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error
 }
 
 /**

@@ -89,6 +89,22 @@ test.each(difference(SIGNED_IN_FUNCTIONS, MEMBER_FUNCTIONS))(
   },
 )
 
+test.each([
+  "deleteAccount",
+  "transferOrganization",
+  "beginPasskeyRegistration",
+  "requestPhoneVerification",
+])("%s refuses a sign-in that is 6 minutes old", async (name) => {
+  const { id, orgId } = organization.members.owner
+  const auth = { uid: id, token: { orgId, auth_time: Date.now() / 1000 } }
+  const callable = createTestFunctions()[name] as Callable
+  advanceClock({ minutes: 6 })
+
+  const call = callable.run({ auth, data: buildRequest(name, organization) } as never)
+
+  await expect(call).rejects.toMatchObject({ details: { code: "requires-recent-login" } })
+})
+
 test.each(CALLABLES)("%s refuses an unknown key and a wrong type in each key", async (name) => {
   const request = buildRequest(name, organization)
 

@@ -154,7 +154,7 @@ describe("reassignDocuments", () => {
     expect(await queryDocuments(otherScope, "projects", ofAdmin)).toMatchObject([{ id: projectId }])
   })
 
-  test("changes more documents than fit one transaction", async () => {
+  test("changes more documents than fit one page", async () => {
     const organization = await seedOrganization()
     const scope = await seedProject(organization)
     const { owner, admin } = organization.members

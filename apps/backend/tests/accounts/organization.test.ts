@@ -1,6 +1,7 @@
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { getAuth } from "firebase-admin/auth"
 import { describe, expect, test } from "vitest"
-import { seedAccount } from "../../../../dev/seed/seed-account"
+import { createUnusedEmail, seedAccount } from "../../../../dev/seed/seed-account"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { findMembership } from "../../src/accounts/members/member-reads"
 import { commitMembershipChange } from "../../src/accounts/members/membership-change"
@@ -51,13 +52,13 @@ describe("an owner with no colleagues", () => {
     return { ...user, orgId: (await readClaims(user)).orgId }
   }
 
-  test("deletes an organisation that never had a plan by leaving it", async () => {
+  test("can leave an organisation that never had a plan", async () => {
     const owner = await seedSoleOwner()
 
     await callAccountFunction("leaveOrganization", owner)
 
     expect(await readClaims(owner)).toEqual({})
-    await expect(requireOrganization(owner.orgId)).rejects.toThrow("No organisation")
+    expect(await findMembership(owner.id)).toBeUndefined()
   })
 
   test("cannot leave an organisation whose plan has expired", async () => {
@@ -141,6 +142,48 @@ describe("transferOrganization", () => {
     const claimedRoles = (await Promise.all(recipients.map(readClaims))).map(({ role }) => role)
     expect(storedRoles.filter((role) => role === "owner")).toHaveLength(1)
     expect(claimedRoles).toEqual(storedRoles)
+  })
+})
+
+describe("reconcileAccount", () => {
+  test("restores the claims of a role change that was never committed", async () => {
+    const { orgId, members } = await seedOrganization()
+    await getAuth().setCustomUserClaims(members.owner.id, { orgId, role: "admin" })
+
+    await callAccountFunction("reconcileAccount", members.owner)
+
+    expect(await readClaims(members.owner)).toEqual({ orgId, role: "owner" })
+  })
+
+  test("removes the claims of an organisation that was never committed", async () => {
+    const user = await seedAccount()
+    await getAuth().setCustomUserClaims(user.id, { orgId: "uncommitted", role: "owner" })
+
+    await callAccountFunction("reconcileAccount", user)
+
+    expect(await readClaims(user)).toEqual({})
+  })
+
+  test("does not restore a removed member", async () => {
+    const { landman } = (await seedOrganization()).members
+    await callAccountFunction("leaveOrganization", landman)
+
+    await callAccountFunction("reconcileAccount", landman)
+
+    expect(await readClaims(landman)).toEqual({})
+  })
+
+  test.each([
+    ["copies a verified", true],
+    ["ignores an unverified", false],
+  ])("%s new address", async (_, emailVerified) => {
+    const { viewer } = (await seedOrganization()).members
+    const email = createUnusedEmail()
+    await getAuth().updateUser(viewer.id, { email, emailVerified })
+
+    await callAccountFunction("reconcileAccount", viewer)
+
+    expect(await readMember(viewer)).toHaveProperty("email", emailVerified ? email : viewer.email)
   })
 })
 

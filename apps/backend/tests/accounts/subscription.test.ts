@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { addDays } from "date-fns"
+import { Mutex } from "es-toolkit"
 import { execa } from "execa"
 import { describe, expect, test, vi } from "vitest"
 import { buildFakeReceipt } from "../../../../dev/fakes/fake-receipt"
@@ -125,6 +126,27 @@ describe("expirePlans", () => {
     await runScheduler(null)
 
     expect((await requireOrganization(orgId)).planStatus).toBe(expectedStatus)
+  })
+
+  test("updates other plans while the vendor has not answered about one", async () => {
+    const [stalled, other] = await Promise.all([seedSubscriber(), seedOrganization()])
+    await moveExpiryToPast(stalled.orgId, 2)
+    await moveExpiryToPast(other.orgId, 1)
+    const vendorLock = new Mutex()
+    await vendorLock.acquire()
+
+    const run = runScheduler({
+      async verifyReceipt(receipt) {
+        if (receipt.includes(stalled.subscription.subscriptionId)) await vendorLock.acquire()
+        return null
+      },
+    })
+
+    await expect
+      .poll(() => requireOrganization(other.orgId), { timeout: 30_000 })
+      .toHaveProperty("planStatus", "grace")
+    vendorLock.release()
+    await run
   })
 
   test("extends a plan that the vendor has renewed", async () => {

@@ -1,5 +1,4 @@
 import { type Duration, milliseconds } from "date-fns"
-import { asyncNoop } from "es-toolkit"
 import { getAuth } from "firebase-admin/auth"
 import { onTestFinished, vi } from "vitest"
 import { DEV_ACCOUNT_DEPENDENCIES } from "../../../../dev/backend/account-dependencies"
@@ -10,7 +9,7 @@ import type { SeededMember } from "../../../../dev/seed/seed-organization"
 import { createAccountFunctions } from "../../src/accounts/functions"
 import type { Callable } from "../../src/core/callable"
 import { getOrganizationScope, readDocument } from "../../src/core/documents"
-import type { BackendDependencies } from "../../src/dependencies"
+import type { AccountDependencies } from "../../src/dependencies"
 import { callFunction } from "../support/call-function"
 
 connectAdminToEmulators()
@@ -18,16 +17,16 @@ connectAdminToEmulators()
 type Caller = Partial<SeededMember> | null
 
 /** Returns the account functions by name, on the dev inbox and the fake receipt verifier. */
-export function createTestFunctions(overrides: Partial<BackendDependencies> = {}) {
-  const dependencies = { ...DEV_ACCOUNT_DEPENDENCIES, removeProjectMedia: asyncNoop, ...overrides }
-  return createAccountFunctions(dependencies as BackendDependencies) as Record<string, unknown>
+export function createTestFunctions(overrides: Partial<AccountDependencies> = {}) {
+  const dependencies = { ...DEV_ACCOUNT_DEPENDENCIES, ...overrides }
+  return createAccountFunctions(dependencies) as Record<string, unknown>
 }
 
 export function callAccountFunction<Result = Record<string, string>>(
   name: string,
   caller: Caller,
   data: unknown = {},
-  overrides?: Partial<BackendDependencies>,
+  overrides?: Partial<AccountDependencies>,
 ) {
   return callFunction(createTestFunctions(overrides)[name] as Callable<Result>, caller, data)
 }

@@ -110,6 +110,25 @@ test("assigns the remaining parcels when one of them was deleted", async () => {
   expect(await readDocument(scope, "parcels", deletedId)).toMatchObject({ assigneeId: null })
 })
 
+test("returns the changed parcel and the audit entry, but not the assignee", async () => {
+  const input = { parcelIds: [parcelId], assigneeId: members.landman.id }
+
+  const { documents } = await callAs(members.admin, assignParcels, input)
+
+  expect(documents.map(({ collection }) => collection)).toEqual(["parcels", "auditEntries"])
+})
+
+test("explains that one call cannot change more than a transaction holds", async () => {
+  const geometry = { type: "Polygon", coordinates: [Array(38_000).fill([-98.123456, 41.123456])] }
+  const parcelIds = await Promise.all(
+    Array.from({ length: 11 }, () => seedParcel(scope, { createdBy: members.admin.id, geometry })),
+  )
+
+  const call = callAs(members.admin, assignParcels, { parcelIds, assigneeId: null })
+
+  await expect(call).rejects.toThrow("too much to change at once")
+})
+
 test("refuses a landman of another organisation as the assignee", async () => {
   const call = callAs(members.admin, assignParcels, {
     parcelIds: [parcelId],

@@ -2,9 +2,10 @@ import { beforeAll, expect, test, vi } from "vitest"
 import { seedVersionedDocument } from "../../../../dev/seed/documents/seed-document"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
-import { getCollection, readDocument } from "../../src/core/documents"
+import { getCollection, getOrganizationScope, readDocument } from "../../src/core/documents"
 import { createLifecycleFunctions } from "../../src/lifecycle/functions"
-import { getPendingPurge } from "../../src/lifecycle/purge-project"
+import { getPendingPurge } from "../../src/lifecycle/purge-scope"
+import { callAccountFunction } from "../accounts/support"
 import { callFunction } from "../support/call-function"
 
 let organization
@@ -24,7 +25,7 @@ async function createProject() {
     removeProjectMedia,
     deleteProject: (typedName = "Cedar Ridge") =>
       callFunction(functions.deleteProject, organization.members.owner, { projectId, typedName }),
-    runSchedule: () => functions.finishProjectDeletions.run({}),
+    runSchedule: () => functions.finishDeletions.run({}),
     readDeletedAt: async () => (await readDocument(scope, "projects", projectId)).deletedAt,
     listCollections: () => getCollection(scope, "projects").doc(projectId).listCollections(),
     isPurgePending: async () => (await getPendingPurge(scope).get()).exists,
@@ -80,6 +81,25 @@ test("a repeated call finishes an interrupted deletion", async () => {
 
   expect(removeProjectMedia).toHaveBeenCalledOnce()
   expect(await isPurgePending()).toBe(false)
+})
+
+// It is in this file because the schedule also purges what concurrent test files have deleted.
+test("the schedule removes the organisation of a sole owner who deleted their account", async () => {
+  const closedOrganization = await seedOrganization()
+  const { orgId, projectId } = await seedProject(closedOrganization)
+  const { owner, ...colleagues } = closedOrganization.members
+  for (const member of Object.values(colleagues)) {
+    await callAccountFunction("leaveOrganization", member)
+  }
+  await callAccountFunction("deleteAccount", owner, { email: owner.email })
+  const removeProjectMedia = vi.fn(async () => {})
+
+  await createLifecycleFunctions({ removeProjectMedia }).finishDeletions.run({})
+
+  const scope = getOrganizationScope(orgId)
+  expect(await readDocument(scope, "orgs", orgId)).toBeUndefined()
+  expect(await readDocument(scope, "projects", projectId)).toBeUndefined()
+  expect(removeProjectMedia).toHaveBeenCalledWith(orgId, projectId)
 })
 
 test("the schedule finishes an interrupted deletion", async () => {

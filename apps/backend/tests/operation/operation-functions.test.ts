@@ -114,6 +114,14 @@ test("an operator sets the flight interval of the owner's project", async () => 
   expect((await readDocument(scope, "projects", scope.projectId)).flightIntervalDays).toBe(90)
 })
 
+test("setFlightInterval returns the whole project, for the phone's cache", async () => {
+  const scope = await seedPlant(organization)
+
+  const { documents } = await callAsOperator(setFlightInterval, scope, { intervalDays: 90 })
+
+  expect(documents[0].document).toMatchObject({ phase: "operation", flightIntervalDays: 90 })
+})
+
 describe("updateAssetHealth", () => {
   function seedInspection(scope, id, condition, createdAt) {
     const authorship = {

@@ -7,6 +7,7 @@ import { NEW_ASSET_STATE } from "@acrewatt/domain/operation/asset"
 import { NEW_PROJECT_STATE } from "@acrewatt/domain/projects/project"
 import { NEW_SITE_STATE } from "@acrewatt/domain/screening/candidate-site"
 import type { CollectionName } from "@acrewatt/domain/sync/collections"
+import { range } from "es-toolkit"
 import { COUNTY_CENTER, DEMO_PROJECTS } from "../../../../dev/seed/demo-projects"
 
 const geometry = DEMO_PROJECTS.cedarRidge.boundary
@@ -63,7 +64,12 @@ export const OWNED_COLLECTIONS: OwnedCollection[] = [
     edit: { name: "Cedar Ridge II", screening: { weights: {}, wind: {}, solar: {} } },
     isDeletable: false,
     serverChanges: [{ phase: "development" }, { openIssueCount: 3 }, { summary: {} }],
-    invalidValues: [{ name: buildText(81) }, { name: "" }, { capacityMw: 5001 }],
+    invalidValues: [
+      { name: buildText(81) },
+      { name: "" },
+      { capacityMw: 5001 },
+      { boundary: buildText(50_001) },
+    ],
   },
   {
     collection: "sites",
@@ -123,7 +129,11 @@ export const OWNED_COLLECTIONS: OwnedCollection[] = [
     edit: null,
     isDeletable: false,
     serverChanges: [{ status: "reviewed" }, { review: { outcome: "accepted" } }],
-    invalidValues: [{ templateId: buildText(129) }, { location: { latitude: 91, longitude: 0 } }],
+    invalidValues: [
+      { templateId: buildText(129) },
+      { location: { latitude: 91, longitude: 0 } },
+      { values: Object.fromEntries(range(201).map((index) => [`field${index}`, index])) },
+    ],
   },
   {
     collection: "issues",
@@ -184,7 +194,7 @@ export const OWNED_COLLECTIONS: OwnedCollection[] = [
     action: "addMedia",
     buildFields: buildChildFields({ jpegBase64: "/9j/" }),
     edit: null,
-    isDeletable: true,
+    isDeletable: false,
     serverChanges: [],
     invalidValues: [{ jpegBase64: buildText(64_001) }],
   },

@@ -23,10 +23,64 @@ const SERVER_WRITTEN_PATHS = [
   "projects/project/readingBlocks",
 ]
 
+const SERVER_ONLY_COLLECTIONS = [
+  "oneTimeCodes",
+  "rateLimits",
+  "phoneNumbers",
+  "passkeys",
+  "passkeyChallenges",
+  "invitationCodes",
+  "memberships",
+  "subscriptions",
+  "pendingProjectPurges",
+]
+
 let organization: RulesOrganization
+let expired: RulesOrganization
 
 beforeAll(async () => {
   organization = await seedRulesOrganization()
+  expired = await seedRulesOrganization({ planExpiresAt: 1 })
+})
+
+describe.each(SERVER_ONLY_COLLECTIONS)("the top-level collection %s", (name) => {
+  test("cannot be read by an owner", () =>
+    assertFails(getDoc(doc(getFirestoreAs(organization.members.owner), `${name}/owner`))))
+
+  test("cannot be written by an owner", () =>
+    assertFails(createAs(organization.members.owner, `${name}/owner`, { userId: "owner" })))
+})
+
+// Each organisation's owner has the same user id, so only the claims differ.
+describe.each([
+  { caller: "a signed-out user", getCaller: () => null },
+  {
+    caller: "another organisation",
+    getCaller: () => ({ ...organization.members.owner, orgId: "other" }),
+  },
+])("$caller", ({ getCaller }) => {
+  const getPath = (path: string) => `orgs/${organization.orgId}${path}`
+
+  test.each(SERVER_WRITTEN_PATHS)("cannot create in %s", (path) =>
+    assertFails(createAs(getCaller(), getPath(`/${path}/new`), { createdBy: "owner" })),
+  )
+
+  test("cannot rename the organisation", () =>
+    assertFails(updateAs(getCaller(), getPath(""), { name: "Sandhill" })))
+
+  test("cannot change a display name", () =>
+    assertFails(updateAs(getCaller(), getPath("/users/owner"), { displayName: "Sam" })))
+})
+
+describe("the owner of an expired plan", () => {
+  test("cannot extend it", () =>
+    assertFails(updateAs(expired.members.owner, `orgs/${expired.orgId}`, { planExpiresAt: 4e12 })))
+
+  test("can change their own display name", async () => {
+    const path = `orgs/${expired.orgId}/users/owner`
+
+    await assertSucceeds(updateAs(expired.members.owner, path, { displayName: "Sam" }))
+  })
 })
 
 describe.each(ROLES)("the %s", (role) => {
@@ -58,6 +112,9 @@ describe.each(ROLES)("the %s", (role) => {
     await assertFails(createAs(getMember(), "orgs/new", { name: "New", planExpiresAt: 4e12 }))
   })
 
+  test("cannot delete the organisation", () =>
+    assertFails(deleteDoc(doc(getFirestoreAs(getMember()), `orgs/${organization.orgId}`))))
+
   test("can change their own display name", async () => {
     await assertSucceeds(updateAs(getMember(), getPath(`users/${role}`), { displayName: "Sam" }))
   })
@@ -65,7 +122,10 @@ describe.each(ROLES)("the %s", (role) => {
   test.each([
     { role: role === "owner" ? "admin" : "owner" },
     { orgId: "other" },
+    { email: "sam@acrewatt.test" },
+    { isVerified: true },
     { displayName: "" },
+    { displayName: "x".repeat(81) },
   ])("cannot write %o to their own profile", async (fields) => {
     await assertFails(updateAs(getMember(), getPath(`users/${role}`), fields))
   })

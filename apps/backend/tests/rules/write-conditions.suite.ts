@@ -11,6 +11,7 @@ import {
   type RulesOrganization,
   seedRulesOrganization,
   updateAs,
+  writeAsServer,
 } from "./rules-environment"
 
 let active: RulesOrganization
@@ -121,6 +122,13 @@ describe("records and their files", () => {
     const path = await seedDocument(active, "media", "owner", { ownerType: "record" })
 
     await assertFails(markDeletedAs(active.members.owner, path))
+  })
+
+  test("denies the preview of a deleted image", async () => {
+    const { path, fields } = await prepareDocument(active, "mediaPreviews", "owner")
+    await writeAsServer(path.replace("mediaPreviews", "media"), { deletedAt: 1 })
+
+    await assertFails(createAs(active.members.owner, path, fields))
   })
 
   test("allows an https viewer link", async () => {

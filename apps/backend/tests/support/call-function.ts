@@ -17,6 +17,7 @@ export function callFunction<Result>(
     role: caller?.role,
     email: caller?.email,
     email_verified: true,
+    auth_time: Math.ceil(Date.now() / 1000),
   }
   const rawRequest = { headers: { "x-forwarded-for": ipAddress } }
   const request = { data, auth: caller ? { uid: caller.id, token } : undefined, rawRequest }

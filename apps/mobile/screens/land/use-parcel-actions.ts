@@ -1,12 +1,12 @@
 import type { Access } from "@acrewatt/domain/accounts/access"
-import { assignParcels, MAX_PARCELS_PER_ASSIGNMENT } from "@acrewatt/domain/land/assign-parcels"
+import { assignParcels, splitAssignment } from "@acrewatt/domain/land/assign-parcels"
 import type { LeaseFields, Parcel } from "@acrewatt/domain/land/parcel"
 import {
   canUpdateLease,
   LEASE_ACCESS_MESSAGE,
   updateLease,
 } from "@acrewatt/domain/land/update-lease"
-import { chunk, isEqual, pickBy } from "es-toolkit"
+import { isEqual, pickBy } from "es-toolkit"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useWorkspace } from "@/hooks/use-workspace"
 
@@ -38,9 +38,10 @@ export function useSaveLeases(): (
 export function useSaveAssignment(
   projectId: string,
 ): (parcelIds: string[], assigneeId: string | null) => Promise<void> {
-  const { writer } = useWorkspace()
+  const { view, writer } = useWorkspace()
   return async function saveAssignment(allParcelIds, assigneeId) {
-    for (const parcelIds of chunk(allParcelIds, MAX_PARCELS_PER_ASSIGNMENT)) {
+    const parcels = allParcelIds.flatMap((id) => view.getDocument(projectId, "parcels", id) ?? [])
+    for (const parcelIds of splitAssignment(parcels)) {
       await writer.saveTransition(assignParcels, projectId, { parcelIds, assigneeId })
     }
   }

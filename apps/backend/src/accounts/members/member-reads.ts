@@ -3,7 +3,7 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getAuth } from "firebase-admin/auth"
 import type { Transaction } from "firebase-admin/firestore"
 import { buildRefusal } from "../../core/callable"
-import { getOrganizationScope, queryDocuments, readDocument } from "../../core/documents"
+import { getCollection, getOrganizationScope, readDocument } from "../../core/documents"
 import { ignoreMissingUser } from "../auth-users"
 import { getServerDocument } from "../server-collections"
 
@@ -17,8 +17,8 @@ async function findMember(
 }
 
 export async function countMembers(orgId: string, transaction: Transaction): Promise<number> {
-  const filter = { field: "deletedAt", value: null }
-  return (await queryDocuments(getOrganizationScope(orgId), "users", filter, transaction)).length
+  const members = getCollection(getOrganizationScope(orgId), "users").where("deletedAt", "==", null)
+  return (await transaction.get(members.count())).data().count
 }
 
 /** Returns a present member of the actor's organisation. */

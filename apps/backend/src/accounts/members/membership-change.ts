@@ -12,9 +12,14 @@ import { findMembership } from "./member-reads"
 interface MembershipChange extends OrganizationChange {
   /** The role that `writes` gives each user. Null ends their membership. */
   rolesByUserId: Record<string, Role | null>
+  /** Adds writes to server-only collections. It is called after the transaction's last read. */
+  addServerWrites?: () => void
 }
 
-async function setClaims(userId: string, member?: Pick<User, "orgId" | "role">): Promise<void> {
+export async function setClaims(
+  userId: string,
+  member?: Pick<User, "orgId" | "role">,
+): Promise<void> {
   const claims = member ? { orgId: member.orgId, role: member.role } : null
   await getAuth().setCustomUserClaims(userId, claims).catch(ignoreMissingUser)
 }
@@ -33,6 +38,7 @@ async function planInviterRevocations(
 /**
  * Commits the change that `planChange` returns. Claims are set before the commit, because a phone
  * refreshes its token as soon as its user document changes. If the commit fails, they are reset.
+ * If that fails too, or the process ends in between, the phone calls `reconcileAccount`.
  */
 export async function commitMembershipChange(
   planChange: (transaction: Transaction) => Promise<MembershipChange>,
@@ -51,6 +57,7 @@ export async function commitMembershipChange(
         else transaction.delete(membership)
       }
       addOrganizationChange(transaction, { ...change, writes: [...change.writes, ...revocations] })
+      change.addServerWrites?.()
     })
   } catch (error) {
     for (const userId of changedUserIds) await setClaims(userId, await findMembership(userId))

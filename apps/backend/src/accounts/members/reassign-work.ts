@@ -3,22 +3,17 @@ import type { User } from "@acrewatt/domain/accounts/user"
 import { UNCLOSED_ISSUE_STATUSES } from "@acrewatt/domain/issues/issue"
 import type { CollectionName } from "@acrewatt/domain/sync/collections"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { sum } from "es-toolkit"
+import { mapAsync, sum } from "es-toolkit"
 import { FieldPath, getFirestore, type Query } from "firebase-admin/firestore"
 import { buildAuditWrite, createServerStamp } from "../../core/audit"
-import {
-  addWrites,
-  getCollection,
-  getOrganizationScope,
-  type Scope,
-  toFirestoreData,
-} from "../../core/documents"
+import { addWrites, getCollection, getOrganizationScope, type Scope } from "../../core/documents"
+import { updateMatches } from "../../core/update-matches"
 import { requireColleague } from "./member-reads"
 
 /** The options of a function that reassigns work, which can be tens of thousands of documents. */
 export const REASSIGNMENT_OPTIONS = { timeoutSeconds: 540 }
 
-const DOCUMENTS_PER_TRANSACTION = 400
+const PROJECT_CONCURRENCY = 10
 
 type UserField = "createdBy" | "assigneeId"
 
@@ -65,43 +60,23 @@ function queryReassignable(scope: Scope, collection: CollectionName): Query {
   }
 }
 
-/** Returns the number of changed documents. A changed one no longer matches, so it needs no cursor. */
-async function replaceUserId(
-  documents: Query,
-  field: UserField,
-  { member, successor }: Reassignment,
-): Promise<number> {
-  const page = documents.where(field, "==", member.id).select().limit(DOCUMENTS_PER_TRANSACTION)
-  let changedCount = 0
-  let pageSize: number
-  do {
-    pageSize = await getFirestore().runTransaction(async (transaction) => {
-      const { docs } = await transaction.get(page)
-      const change = toFirestoreData({ [field]: successor.id })
-      for (const { ref } of docs) transaction.update(ref, change)
-      return docs.length
-    })
-    changedCount += pageSize
-  } while (pageSize === DOCUMENTS_PER_TRANSACTION)
-  return changedCount
-}
-
 /** Returns the number of changes, and logs them in the project's history. It can be repeated. */
 export async function reassignProjectWork(
   scope: Scope,
-  reassignment: Reassignment,
+  { actor, member, successor }: Reassignment,
 ): Promise<number> {
   let changeCount = 0
-  // One field at a time, because both can lock the same parcels.
+  // One field at a time, because both can change the same parcels.
   for (const { field, collections } of REASSIGNED_FIELDS) {
     const replacements = collections.map((collection) =>
-      replaceUserId(queryReassignable(scope, collection), field, reassignment),
+      updateMatches(queryReassignable(scope, collection).where(field, "==", member.id), {
+        [field]: successor.id,
+      }),
     )
     changeCount += sum(await Promise.all(replacements))
   }
   if (changeCount === 0) return 0
 
-  const { actor, member, successor } = reassignment
   const stamp = createServerStamp()
   const auditWrite = buildAuditWrite("reassignDocuments", actor, stamp, {
     subjectIds: [scope.projectId],
@@ -119,8 +94,8 @@ export async function reassignAllWork(reassignment: Reassignment): Promise<numbe
   const projects = getCollection(getOrganizationScope(orgId), "projects")
   const { docs } = await projects.where("deletedAt", "==", null).select().get()
   return sum(
-    await Promise.all(
-      docs.map(({ id }) => reassignProjectWork({ orgId, projectId: id }, reassignment)),
-    ),
+    await mapAsync(docs, ({ id }) => reassignProjectWork({ orgId, projectId: id }, reassignment), {
+      concurrency: PROJECT_CONCURRENCY,
+    }),
   )
 }

@@ -4,6 +4,7 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import Joi from "joi"
 import { defineCallable } from "../../core/callable"
 import { requireAccess } from "../../core/caller"
+import { requireAccount, requireRecentSignIn } from "../auth-users"
 import { requireColleague, requireUnchangedRole } from "../members/member-reads"
 import { commitMembershipChange } from "../members/membership-change"
 
@@ -13,6 +14,8 @@ export const transferOrganization = defineCallable(
   async ({ userId }, request) => {
     const actor = await requireAccess(request, "transferOrganization")
     if (userId === actor.id) throw new UserFacingError("You are already the owner.")
+    await requireAccount(request)
+    requireRecentSignIn(request)
     await commitMembershipChange(async (transaction) => {
       await requireUnchangedRole(actor, transaction)
       const newOwner = await requireColleague(actor, userId, transaction)

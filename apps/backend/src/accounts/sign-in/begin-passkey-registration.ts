@@ -2,7 +2,7 @@ import type { PasskeyOptions } from "@acrewatt/domain/accounts/sign-in-methods"
 import { omit } from "es-toolkit"
 import Joi from "joi"
 import { type Callable, defineCallable } from "../../core/callable"
-import { requireVerifiedUser } from "../auth-users"
+import { requireRecentSignIn, requireVerifiedUser } from "../auth-users"
 import {
   CHALLENGE_LIFETIME_MS,
   queryPasskeys,
@@ -16,6 +16,7 @@ export function defineBeginPasskeyRegistration(
 ): Callable<PasskeyOptions> {
   return defineCallable(Joi.object({}), async (_, request) => {
     const user = await requireVerifiedUser(request)
+    requireRecentSignIn(request)
     const { generateRegistrationOptions } = await import("@simplewebauthn/server")
     const { docs } = await queryPasskeys(user.id).get()
     const options = await generateRegistrationOptions({

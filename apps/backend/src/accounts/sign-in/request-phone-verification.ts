@@ -2,7 +2,7 @@ import { phoneNumberSchema } from "@acrewatt/domain/accounts/account-fields"
 import { milliseconds } from "date-fns"
 import Joi from "joi"
 import { type Callable, defineCallable } from "../../core/callable"
-import { requireVerifiedUser } from "../auth-users"
+import { requireRecentSignIn, requireVerifiedUser } from "../auth-users"
 import { enforceRateLimit, type RateLimit } from "../rate-limit"
 import { buildCodeMessage, type CodeDelivery, getGatewayAddress } from "./code-messages"
 import { issueCode } from "./one-time-codes"
@@ -20,6 +20,7 @@ export function defineRequestPhoneVerification(delivery: CodeDelivery): Callable
     Joi.object<{ phoneNumber: string }>({ phoneNumber: phoneNumberSchema }),
     async ({ phoneNumber }, request) => {
       const user = await requireVerifiedUser(request)
+      requireRecentSignIn(request)
       const gatewayAddress = getGatewayAddress(delivery, phoneNumber)
       await enforceRateLimit(USER_LIMIT, user.id)
       const code = await issueCode({

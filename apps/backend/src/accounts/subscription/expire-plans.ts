@@ -1,12 +1,16 @@
 import { getPlanStatus } from "@acrewatt/domain/accounts/plan"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { addHours } from "date-fns"
+import { forEachAsync } from "es-toolkit"
 import { getFirestore } from "firebase-admin/firestore"
 import { logger } from "firebase-functions/logger"
 import { onSchedule, type ScheduleFunction } from "firebase-functions/v2/scheduler"
 import { addOrganizationChange, requireOrganization } from "../organization-writes"
 import { applySubscription, buildSystemOrigin, querySubscriptions } from "./plan-writes"
 import type { ReceiptVerifier } from "./receipt-verifier"
+
+/** A plan stays due for its 7 days of grace. In series, a run would time out before the newest. */
+const ORGANIZATION_CONCURRENCY = 20
 
 /** Asks the vendor about each stored receipt, since a renewal does not pass through the app. */
 async function applyRenewals(orgId: string, verifier: ReceiptVerifier): Promise<void> {
@@ -33,6 +37,13 @@ function updatePlanStatus(orgId: string): Promise<void> {
   })
 }
 
+async function updatePlan(orgId: string, verifier: ReceiptVerifier | null): Promise<void> {
+  const logFailure = (error: unknown): void =>
+    logger.error(`Cannot update the plan of organisation ${orgId}`, error)
+  if (verifier) await applyRenewals(orgId, verifier).catch(logFailure)
+  await updatePlanStatus(orgId).catch(logFailure)
+}
+
 /** Keeps `planStatus` current. Rules and functions decide from `planExpiresAt` and never wait. */
 export function defineExpirePlans(verifier: ReceiptVerifier | null): ScheduleFunction {
   return onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 540 }, async () => {
@@ -42,11 +53,8 @@ export function defineExpirePlans(verifier: ReceiptVerifier | null): ScheduleFun
       .where("planExpiresAt", "<=", addHours(Date.now(), 1).getTime())
       .get()
 
-    for (const { id } of dueOrganizations.docs) {
-      const logFailure = (error: unknown): void =>
-        logger.error(`Cannot update the plan of organisation ${id}`, error)
-      if (verifier) await applyRenewals(id, verifier).catch(logFailure)
-      await updatePlanStatus(id).catch(logFailure)
-    }
+    await forEachAsync(dueOrganizations.docs, ({ id }) => updatePlan(id, verifier), {
+      concurrency: ORGANIZATION_CONCURRENCY,
+    })
   })
 }

@@ -112,6 +112,11 @@ test("a project archive has a table of each asset's readings", async () => {
       label: "T01",
       location: { latitude: 41.2, longitude: -98.31 },
       ratedPowerKw: 4200,
+      readingSummary: {
+        lastDates: { power: { 2026: "2026-06-01" } },
+        recentValues: {},
+        revision: 1,
+      },
     }),
   ])
   await waitUntil(() => phone.client.workspace.view.getDocument(projectId, "assets", "t01"))
