@@ -11,6 +11,8 @@ export const DEV_CONFIG: AppConfig = {
     satellite: undefined,
   },
   salesEmail: "sales@acrewatt.test",
+  termsUrl: "https://acrewatt.test/terms",
+  privacyUrl: "https://acrewatt.test/privacy",
   codeChannels: ["email", "phone"],
   arePasskeysEnabled: true,
   identityProviders: [

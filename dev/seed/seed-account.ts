@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from "node:crypto"
+import { getUnixTime, subHours } from "date-fns"
 import { getAuth } from "firebase-admin/auth"
+import { DEV_PROJECT_ID, getDevUrl } from "../settings"
 import { TEST_PASSWORD } from "../test-logins"
 import { connectAdminToEmulators } from "./seed-documents"
 
@@ -10,6 +12,22 @@ export function createUnusedEmail(): string {
 /** 999 is not an assigned country code. */
 export function createUnusedPhoneNumber(): string {
   return `+999${randomInt(1e8, 1e9)}`
+}
+
+/** Makes the user's next ID token report a sign-in an hour ago. The Admin SDK cannot set this. */
+export async function backdateSignIn(userId: string): Promise<void> {
+  const signInTime = subHours(Date.now(), 1)
+  const path = `identitytoolkit.googleapis.com/v1/projects/${DEV_PROJECT_ID}/accounts:update`
+  const response = await fetch(`${getDevUrl("auth")}/${path}`, {
+    method: "POST",
+    headers: { Authorization: "Bearer owner", "Content-Type": "application/json" },
+    body: JSON.stringify({
+      localId: userId,
+      lastLoginAt: String(signInTime.getTime()),
+      validSince: String(getUnixTime(signInTime)),
+    }),
+  })
+  if (!response.ok) throw new Error(`accounts:update for ${userId} returned ${response.status}`)
 }
 
 /** Creates an account that belongs to no organisation. */

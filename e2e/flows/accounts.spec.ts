@@ -1,5 +1,5 @@
 import { subDays } from "date-fns"
-import { readFromLatestMessage } from "../../dev/fakes/sent-mail"
+import { readFromLatestMessage, readLatestAuthLink } from "../../dev/fakes/sent-mail"
 import { createUnusedEmail, createUnusedPhoneNumber } from "../../dev/seed/seed-account"
 import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
@@ -128,6 +128,24 @@ test("a member verifies a phone number and signs in with a code", async ({ app, 
   await account.enterCode(phoneNumber)
 
   await expect(app.getText("No projects yet")).toBeVisible()
+})
+
+test("a changed email appears in the member list", async ({ app, organization }) => {
+  const { viewer } = organization.members
+  const newEmail = createUnusedEmail()
+  await app.signIn(viewer)
+  await app.openPath("/settings/profile")
+  await app.pressButton(/^Email/)
+  await app.getField("New email").fill(newEmail)
+  await app.pressButton("Send link")
+  await app.pressButton("Done")
+
+  await fetch(await readLatestAuthLink(viewer.email))
+  await new AccountPage(app).signOut()
+  await app.signIn({ email: newEmail })
+  await app.openPath("/members")
+
+  await expect(app.getText(newEmail)).toBeVisible()
 })
 
 test("a member signs in through each identity provider", async ({ app, organization }) => {

@@ -1,6 +1,8 @@
+import { getAuth } from "firebase-admin/auth"
 import { readFromLatestMessage } from "../../dev/fakes/sent-mail"
 import { createUnusedEmail, createUnusedPhoneNumber } from "../../dev/seed/seed-account"
 import { seedOrganization } from "../../dev/seed/seed-organization"
+import { TEST_PASSWORD } from "../../dev/test-logins"
 import { AccountPage } from "../support/account-page"
 import type { AppPage } from "../support/app-page"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -36,19 +38,31 @@ test("signing up and subscribing", async ({ app, captureScreen }) => {
   await app.pressButton("Send code")
   await expect(app.getField("Code")).toBeVisible()
   await captureScreen("code-sign-in-code")
+  await app.getField("Code").fill("000000")
+  await expect(app.getText(/code is wrong/)).toBeVisible()
+  await captureScreen("code-sign-in-refused")
   await app.pressButton("Back")
   await app.pressButton("Back")
 
   await app.pressButton("Create an account")
   await captureScreen("sign-up")
+  await app.getField("Email").fill("ana")
+  await app.pressButton("Create account")
+  await captureScreen("sign-up-invalid")
   await account.signUp(email)
   await captureScreen("verify-email")
+  await app.pressButton("I have opened the link")
+  await expect(app.getText(/not verified yet/)).toBeVisible()
+  await captureScreen("verify-email-refused")
   await account.verifyEmail(email)
   await app.getField("Your name").fill("Ana Reyes")
   await app.getField("Organisation name").fill("Sandhill Energy")
   await captureScreen("welcome")
   await app.chooseOption("I was invited")
-  await captureScreen("welcome-join")
+  await app.getField("Invitation code").fill("0000-0000-0000")
+  await app.pressButton("Join organisation")
+  await expect(app.getText(/code is mistyped/)).toBeVisible()
+  await captureScreen("welcome-join-refused")
   await app.chooseOption("New organisation")
   await app.pressButton("Create organisation")
 
@@ -111,11 +125,66 @@ test("settings", async ({ app, demo, captureScreen }) => {
   await captureScreen("profile")
 })
 
+test("confirming identity", async ({ app, organization, captureScreen }) => {
+  const account = new AccountPage(app)
+  const { owner, admin } = organization.members
+  await app.signIn(owner)
+  await account.expireRecentSignIn(owner.id, "/settings/profile")
+  await app.pressButton(/^Delete account/)
+  await app.pressButton(/^Transfer ownership/)
+  await app.chooseOption(/^Daniel/)
+  await app.pressButton("Transfer")
+  await expect(app.getField("Password")).toBeVisible()
+  await captureScreen("confirm-identity")
+  await app.getField("Password").fill("not the password")
+  await app.pressButton("Continue")
+  await expect(app.getText(/password is wrong/)).toBeVisible()
+  await captureScreen("confirm-identity-refused")
+  await app.getField("Password").fill(TEST_PASSWORD)
+  await app.pressButton("Continue")
+  await expect(app.getText("Daniel Okafor is now the owner")).toBeVisible()
+
+  await app.pressButton("Back")
+  await app.pressButton(/^Email/)
+  await app.getField("New email").fill(admin.email)
+  await app.pressButton("Send link")
+  await expect(app.getText(/Another account/)).toBeVisible()
+  await captureScreen("change-email-refused")
+  await app.getField("New email").fill(createUnusedEmail())
+  await app.pressButton("Send link")
+  await expect(app.getButton("Done")).toBeVisible()
+  await captureScreen("change-email-sent")
+
+  await account.expireRecentSignIn(owner.id, "/settings/profile")
+  await app.pressButton("Delete account")
+  await app.getField("Type your email to confirm").fill(owner.email)
+  await app.pressButton("Delete for good")
+  await app.pressButton("Email me a code")
+  await expect(app.getField("Code")).toBeVisible()
+  await captureScreen("confirm-identity-code")
+  await account.enterCode(owner.email)
+
+  await expect(app.getButton("Sign in")).toBeVisible()
+  await app.signIn(admin)
+  await getAuth().updateUser(admin.id, { disabled: true })
+  await app.page.context().setOffline(true)
+  await app.goOnline()
+  await expect(app.getText(/^Sign in again/)).toBeVisible()
+  await captureScreen("sign-in-session-ended")
+})
+
 test("members", async ({ app, organization, openSecondApp, captureScreen }) => {
   const email = createUnusedEmail()
   await app.signIn(organization.members.owner)
   await app.openPath("/members")
   await app.pressButton("Invite")
+  await app.getField("Email").fill(organization.members.landman.email)
+  await app.pressButton("Send invitation")
+  await expect(app.getText(/already a member/)).toBeVisible()
+  await captureScreen("invite-member-refused")
+  await app.getField("Email").fill(email)
+  await app.pressButton("Send invitation")
+  await app.pressButton("Invite another")
   await app.getField("Email").fill(email)
   await captureScreen("invite-member")
   await app.pressButton("Send invitation")

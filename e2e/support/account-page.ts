@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test"
 import { readLatestAuthLink, readLatestCode } from "../../dev/fakes/sent-mail"
+import { backdateSignIn } from "../../dev/seed/seed-account"
 import { TEST_PASSWORD } from "../../dev/test-logins"
 import type { AppPage } from "./app-page"
 
@@ -25,8 +26,15 @@ export class AccountPage {
   async enterCode(recipient: string) {
     await expect(this.app.getField("Code")).toBeVisible()
     await this.app.getField("Code").fill(await readLatestCode(recipient))
-    await this.app.pressButton("Confirm code")
     await expect(this.app.getField("Code")).toBeHidden()
+  }
+
+  /** Makes the sign-in too old for a sensitive change, and restarts the app at `path`. */
+  async expireRecentSignIn(userId: string, path: string) {
+    await backdateSignIn(userId)
+    const tokenRefresh = this.app.page.waitForResponse(/securetoken/)
+    await this.app.page.goto(path)
+    await tokenRefresh
   }
 
   async signOut() {

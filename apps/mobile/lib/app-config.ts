@@ -19,6 +19,8 @@ export interface AppConfig {
   functionsUrl: string
   mapStyleUrls: MapStyleUrls
   salesEmail: string
+  termsUrl: string | null
+  privacyUrl: string | null
   codeChannels: CodeChannel[]
   arePasskeysEnabled: boolean
   identityProviders: IdentityProviderConfig[]
@@ -97,6 +99,8 @@ export function readAppConfig(): AppConfig {
       satellite: process.env.EXPO_PUBLIC_MAP_SATELLITE_STYLE_URL || undefined,
     },
     salesEmail: requireVariable("EXPO_PUBLIC_SALES_EMAIL", process.env.EXPO_PUBLIC_SALES_EMAIL),
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL || null,
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL || null,
     codeChannels: compact([
       process.env.EXPO_PUBLIC_EMAIL_CODES === "true" && "email",
       process.env.EXPO_PUBLIC_PHONE_CODES === "true" && "phone",

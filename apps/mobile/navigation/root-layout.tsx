@@ -1,5 +1,7 @@
 import { PortalHost } from "@rn-primitives/portal"
 import type { ReactElement, ReactNode } from "react"
+import { AccountReconciler } from "@/components/accounts/account-reconciler"
+import { ReauthenticationHost } from "@/components/accounts/reauthentication-host"
 import { ConfirmationHost } from "@/components/ui/confirmation-host"
 import { ToastHost } from "@/components/ui/toast-host"
 
@@ -8,7 +10,9 @@ export function renderRootLayout({ children }: { children: ReactNode }): ReactEl
   return (
     <>
       {children}
+      <AccountReconciler />
       <ConfirmationHost />
+      <ReauthenticationHost />
       <PortalHost />
       <ToastHost />
     </>

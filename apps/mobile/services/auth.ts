@@ -1,4 +1,5 @@
 import type { Role } from "@acrewatt/domain/accounts/user"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 
 export interface Membership {
   orgId: string
@@ -19,6 +20,13 @@ interface RefreshedUser {
   serverTimeMs: number
 }
 
+/** Auth or a function has refused a sensitive change, because the last sign-in is not recent. */
+export class StaleSignInError extends UserFacingError {
+  constructor(options?: ErrorOptions) {
+    super("Nothing was changed. Confirm that it is you to continue.", options)
+  }
+}
+
 export interface AuthService {
   /** Calls `listener` with the user restored at start, and after each sign-in. */
   subscribeToSignIn: (listener: (user: AuthUser) => void) => () => void
@@ -34,5 +42,12 @@ export interface AuthService {
   sendVerificationEmail: () => Promise<void>
   /** Resolves whether or not `email` has an account. */
   sendPasswordReset: (email: string) => Promise<void>
+  /** Returns the signed-in user's providers, such as "password" and "google.com". */
+  listProviderIds: () => string[]
+  reauthenticateWithPassword: (password: string) => Promise<void>
+  /** Rejects if `idToken` belongs to another user. */
+  reauthenticateWithIdToken: (providerId: string, idToken: string) => Promise<void>
+  /** Sends a link to `newEmail`. Opening it changes the address and ends every session. */
+  requestEmailChange: (newEmail: string) => Promise<void>
   signOut: () => Promise<void>
 }

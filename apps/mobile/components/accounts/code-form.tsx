@@ -2,8 +2,8 @@ import { oneTimeCodeSchema } from "@acrewatt/domain/accounts/account-fields"
 import { ONE_TIME_CODE_LIFETIME_MINUTES } from "@acrewatt/domain/accounts/sign-in-methods"
 import { joiResolver } from "@hookform/resolvers/joi"
 import Joi from "joi"
-import type { ReactNode } from "react"
-import { useForm } from "react-hook-form"
+import { type ReactNode, useEffect, useEffectEvent } from "react"
+import { useForm, useWatch } from "react-hook-form"
 import { View } from "react-native"
 import { ErrorBanner } from "@/components/error-banner"
 import { Button } from "@/components/ui/button"
@@ -19,7 +19,7 @@ interface CodeFormProps {
   onResend: () => Promise<void>
 }
 
-/** Takes a one-time code that has just been sent. */
+/** Takes a one-time code that has just been sent, and submits it once its last digit is entered. */
 export function CodeForm({ onSubmit, onResend }: CodeFormProps): ReactNode {
   const { control, handleSubmit } = useForm<{ code: string }>({
     resolver: joiResolver(formSchema),
@@ -30,6 +30,12 @@ export function CodeForm({ onSubmit, onResend }: CodeFormProps): ReactNode {
     await onResend()
     showToast("A new code is on its way")
   })
+
+  const isComplete = !oneTimeCodeSchema.validate(useWatch({ control, name: "code" })).error
+  const submitCode = useEffectEvent(() => submission.run())
+  useEffect(() => {
+    if (isComplete) submitCode()
+  }, [isComplete])
 
   return (
     <View className="gap-4">

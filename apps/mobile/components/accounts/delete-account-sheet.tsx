@@ -6,8 +6,10 @@ import { Banner } from "@/components/ui/banner"
 import { Sheet, type SheetProps } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useServices, useSession, useSessionState } from "@/hooks/use-services"
+import { runWithRecentSignIn } from "@/lib/recent-sign-in"
 import { showToast } from "@/lib/toast"
 import type { AuthUser } from "@/services/auth"
+import { LONG_CALL_TIMEOUT_MS } from "@/services/cloud-functions"
 import { EMAIL_FIELD_PROPS } from "./field-props"
 import { describeLocalOnlyWork } from "./unsent-work"
 
@@ -32,7 +34,9 @@ export function DeleteAccountSheet(props: Pick<SheetProps, "isOpen" | "onClose">
     .messages({ "*": "Enter the email address of this account" })
 
   async function deleteAccount({ id, email }: AuthUser): Promise<void> {
-    await functions.call("deleteAccount", { email })
+    await runWithRecentSignIn(() =>
+      functions.call("deleteAccount", { email }, LONG_CALL_TIMEOUT_MS),
+    )
     await session.signOut()
     await fileSystem.removePath(`users/${id}`)
     showToast("Your account has been deleted")

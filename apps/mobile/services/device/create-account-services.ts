@@ -11,6 +11,8 @@ export function createAccountServices(config: AppConfig): AccountServices {
   return {
     billing: null,
     salesEmail: config.salesEmail,
+    termsUrl: config.termsUrl,
+    privacyUrl: config.privacyUrl,
     codeChannels: config.codeChannels,
     identityProviders: config.identityProviders.map(createIdentityProvider),
     passkeys: config.arePasskeysEnabled ? createPlatformPasskeys() : null,

@@ -1,5 +1,6 @@
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { FirebaseError } from "firebase/app"
+import { StaleSignInError } from "@/services/auth"
 import { RemoteError, type RemoteErrorKind } from "@/services/remote-error"
 
 /** Firestore, Functions and Auth error codes without their prefix. Any other is `unavailable`. */
@@ -16,9 +17,11 @@ const ERROR_KINDS: Record<string, RemoteErrorKind> = {
 
 export function convertError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error
-  const { details } = error as { details?: { userMessage?: string } }
+  const { details } = error as { details?: { userMessage?: string; code?: string } }
   if (details?.userMessage) return new UserFacingError(details.userMessage, { cause: error })
-  const kind = ERROR_KINDS[error.code.replace(/^.*\//, "")] ?? "unavailable"
+  const code = details?.code ?? error.code.replace(/^.*\//, "")
+  if (code === "requires-recent-login") return new StaleSignInError({ cause: error })
+  const kind = ERROR_KINDS[code] ?? "unavailable"
   return new RemoteError(kind, `Firebase request failed with code ${error.code}`, { cause: error })
 }
 

@@ -4,9 +4,11 @@ import { FirebaseError } from "firebase/app"
 import {
   type Auth,
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   type IdTokenResult,
   OAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
@@ -14,6 +16,7 @@ import {
   signInWithEmailAndPassword,
   signOut,
   type User,
+  verifyBeforeUpdateEmail,
 } from "firebase/auth"
 import type { AuthService, AuthUser } from "@/services/auth"
 import { RemoteError } from "@/services/remote-error"
@@ -37,8 +40,25 @@ const SIGN_IN_MESSAGES: Record<string, string> = {
   "auth/too-many-requests": "Too many attempts. Wait a few minutes and try again.",
 }
 
-function throwSignInError(error: unknown): never {
-  const message = error instanceof FirebaseError ? SIGN_IN_MESSAGES[error.code] : undefined
+const PROVIDER_MESSAGES = {
+  "auth/invalid-credential": "That sign-in was not accepted. Try again.",
+  "auth/user-mismatch": "That is another account. Choose the one that you are signed in with.",
+}
+
+const WRONG_PASSWORD_MESSAGE = "That password is wrong. Check it and try again."
+const REAUTHENTICATION_MESSAGES = {
+  "auth/invalid-credential": WRONG_PASSWORD_MESSAGE,
+  "auth/wrong-password": WRONG_PASSWORD_MESSAGE,
+}
+
+const EMAIL_CHANGE_MESSAGES = {
+  "auth/email-already-in-use": "Another account already uses this email.",
+}
+
+/** `specificMessages` take precedence over `SIGN_IN_MESSAGES`. Both are keyed by error code. */
+function throwSignInError(error: unknown, specificMessages: Record<string, string> = {}): never {
+  const messages = { ...SIGN_IN_MESSAGES, ...specificMessages }
+  const message = error instanceof FirebaseError ? messages[error.code] : undefined
   if (message) throw new UserFacingError(message, { cause: error })
   throwConvertedError(error)
 }
@@ -50,7 +70,8 @@ function hasErrorCode(error: unknown, code: string): boolean {
 function toAuthUser(user: User, { claims }: IdTokenResult): AuthUser {
   return {
     id: user.uid,
-    email: user.email ?? "",
+    // `user.email` is not updated with the token, so it misses a changed address.
+    email: typeof claims.email === "string" ? claims.email : "",
     isEmailVerified: claims.email_verified === true,
     membership:
       typeof claims.orgId === "string" ? { orgId: claims.orgId, role: claims.role as Role } : null,
@@ -84,10 +105,9 @@ export function createFirebaseAuth(auth: Auth): AuthService {
 
     async signInWithIdToken(providerId, idToken) {
       const credential = new OAuthProvider(providerId).credential({ idToken })
-      const { user } = await signInWithCredential(auth, credential).catch((error) => {
-        if (!hasErrorCode(error, "auth/invalid-credential")) throwSignInError(error)
-        throw new UserFacingError("That sign-in was not accepted. Try again.", { cause: error })
-      })
+      const { user } = await signInWithCredential(auth, credential).catch((error) =>
+        throwSignInError(error, PROVIDER_MESSAGES),
+      )
       if (!user.emailVerified) await sendEmailVerification(user).catch(throwSignInError)
     },
 
@@ -107,6 +127,29 @@ export function createFirebaseAuth(auth: Auth): AuthService {
       await sendPasswordResetEmail(auth, email).catch((error) => {
         if (!hasErrorCode(error, "auth/user-not-found")) throwSignInError(error)
       })
+    },
+
+    listProviderIds: () => auth.currentUser?.providerData.map(({ providerId }) => providerId) ?? [],
+
+    async reauthenticateWithPassword(password) {
+      const user = await requireCurrentUser()
+      const credential = EmailAuthProvider.credential(user.email ?? "", password)
+      await reauthenticateWithCredential(user, credential).catch((error) =>
+        throwSignInError(error, REAUTHENTICATION_MESSAGES),
+      )
+    },
+
+    async reauthenticateWithIdToken(providerId, idToken) {
+      const credential = new OAuthProvider(providerId).credential({ idToken })
+      await reauthenticateWithCredential(await requireCurrentUser(), credential).catch((error) =>
+        throwSignInError(error, PROVIDER_MESSAGES),
+      )
+    },
+
+    async requestEmailChange(newEmail) {
+      await verifyBeforeUpdateEmail(await requireCurrentUser(), newEmail).catch((error) =>
+        throwSignInError(error, EMAIL_CHANGE_MESSAGES),
+      )
     },
 
     signOut: () => signOut(auth),

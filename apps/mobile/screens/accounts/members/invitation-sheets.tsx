@@ -23,17 +23,28 @@ export interface SentInvitation {
 }
 
 interface InvitationSentSheetProps extends SentInvitation {
+  onInviteAnother?: () => void
   onClose: () => void
 }
 
-export function InvitationSentSheet({ email, code, onClose }: InvitationSentSheetProps): ReactNode {
+export function InvitationSentSheet(props: InvitationSentSheetProps): ReactNode {
+  const { email, code, onInviteAnother, onClose } = props
+  const buttons = (
+    <>
+      {onInviteAnother && (
+        <Button
+          label="Invite another"
+          variant="secondary"
+          onPress={onInviteAnother}
+          className="flex-1"
+        />
+      )}
+      <Button label="Done" onPress={onClose} className="flex-1" />
+    </>
+  )
+
   return (
-    <Sheet
-      isOpen
-      title="Invitation sent"
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} className="flex-1" />}
-    >
+    <Sheet isOpen title="Invitation sent" onClose={onClose} footer={buttons}>
       <Text className="text-muted-foreground">
         {`${email} can join by the link in the email, or by signing up and entering this code.`}
       </Text>

@@ -28,7 +28,7 @@ export function InviteMemberScreen(): ReactNode {
   const { functions } = useServices()
   const access = useAccess("manageMembers")
   const [sentInvitation, setSentInvitation] = useState<SentInvitation>()
-  const { control, handleSubmit, setError, formState } = useForm<Invitee>({
+  const { control, handleSubmit, setError, reset, formState } = useForm<Invitee>({
     resolver: joiResolver(inviteeSchema),
     defaultValues: { email: "", role: "landman" },
   })
@@ -43,6 +43,12 @@ export function InviteMemberScreen(): ReactNode {
     }),
     (message) => setError("email", { message }, { shouldFocus: true }),
   )
+
+  /** Keeps the role, since a crew usually shares one. */
+  function startNextInvitation(): void {
+    reset({ email: "", role })
+    setSentInvitation(undefined)
+  }
 
   if (!access.isAllowed) return <NoAccessScreen title="Invite a member" reason={access.reason} />
 
@@ -70,7 +76,11 @@ export function InviteMemberScreen(): ReactNode {
         />
       </BottomBar>
       {sentInvitation && (
-        <InvitationSentSheet {...sentInvitation} onClose={() => navigation.goBack()} />
+        <InvitationSentSheet
+          {...sentInvitation}
+          onInviteAnother={startNextInvitation}
+          onClose={() => navigation.goBack()}
+        />
       )}
     </Screen>
   )

@@ -15,6 +15,7 @@ import { useAccess, useActor } from "@/hooks/use-access"
 import { useDocuments, useMembers } from "@/hooks/use-documents"
 import { useServices } from "@/hooks/use-services"
 import { showToast } from "@/lib/toast"
+import { LONG_CALL_TIMEOUT_MS } from "@/services/cloud-functions"
 
 const REASSIGNMENT_MESSAGE =
   "Their projects, sites, parcels, documents, assets and open assignments move. Field records keep their name."
@@ -50,11 +51,11 @@ export function MemberActions({ member }: { member: User }): ReactNode {
   const [projectId, setProjectId] = useState<string | null>(null)
 
   async function reassignWork(successor: User): Promise<void> {
-    const { changeCount } = await functions.call<{ changeCount: number }>("reassignDocuments", {
-      userId: member.id,
-      successorId: successor.id,
-      projectId,
-    })
+    const { changeCount } = await functions.call<{ changeCount: number }>(
+      "reassignDocuments",
+      { userId: member.id, successorId: successor.id, projectId },
+      LONG_CALL_TIMEOUT_MS,
+    )
     showToast(
       changeCount > 0
         ? `Handed over to ${successor.displayName}`
@@ -63,7 +64,8 @@ export function MemberActions({ member }: { member: User }): ReactNode {
   }
 
   async function removeMember(successor: User): Promise<void> {
-    await functions.call("removeMember", { userId: member.id, successorId: successor.id })
+    const removal = { userId: member.id, successorId: successor.id }
+    await functions.call("removeMember", removal, LONG_CALL_TIMEOUT_MS)
     showToast(`${member.displayName} has been removed`)
     navigation.goBack()
   }

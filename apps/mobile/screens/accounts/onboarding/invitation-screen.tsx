@@ -95,8 +95,15 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
       closeScreen()
       return undefined
     }
+    // Saved first, so that it survives a failed connection. A refused code is not kept.
+    const { pendingCode: previousCode } = store.getState()
     await store.saveChanges({ pendingCode: code })
-    return functions.call<InvitationPreview>("previewInvitation", { code })
+    try {
+      return await functions.call<InvitationPreview>("previewInvitation", { code })
+    } catch (failure) {
+      if (failure instanceof UserFacingError) await store.saveChanges({ pendingCode: previousCode })
+      throw failure
+    }
   }
 
   const { value: preview, errorMessage, reload } = useAsyncValue(openInvitation, route.params.code)
@@ -110,7 +117,10 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
         message={errorMessage}
         leading={closeButton}
       >
-        <Button label="Try again" variant="secondary" onPress={reload} />
+        <View className="gap-3">
+          <Button label="Continue to Acrewatt" onPress={closeScreen} />
+          <Button label="Try again" variant="secondary" onPress={reload} />
+        </View>
       </StepScreen>
     )
   }

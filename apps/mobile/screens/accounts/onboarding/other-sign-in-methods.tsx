@@ -1,34 +1,14 @@
 import type { CustomTokenResponse, PasskeyOptions } from "@acrewatt/domain/accounts/sign-in-methods"
-import Building from "lucide-react-native/icons/building"
-import Globe from "lucide-react-native/icons/globe"
 import KeyRound from "lucide-react-native/icons/key-round"
 import MessageSquare from "lucide-react-native/icons/message-square"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { ProviderButton } from "@/components/accounts/provider-button"
 import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { useAction } from "@/hooks/use-action"
 import { useServices } from "@/hooks/use-services"
-import type { IdentityProvider, Passkeys } from "@/services/account-services"
-
-function ProviderButton({ provider }: { provider: IdentityProvider }): ReactNode {
-  const { auth } = useServices()
-  const signIn = useAction(async () => {
-    const idToken = await provider.requestIdToken()
-    if (idToken !== null) await auth.signInWithIdToken(provider.providerId, idToken)
-  })
-
-  return (
-    <Button
-      label={`Continue with ${provider.name}`}
-      icon={provider.providerId === "google.com" ? Globe : Building}
-      variant="secondary"
-      size="small"
-      onPress={signIn.run}
-      isLoading={signIn.isPending}
-    />
-  )
-}
+import type { Passkeys } from "@/services/account-services"
 
 function PasskeyButton({ passkeys }: { passkeys: Passkeys }): ReactNode {
   const { auth, functions } = useServices()
@@ -52,10 +32,20 @@ function PasskeyButton({ passkeys }: { passkeys: Passkeys }): ReactNode {
   )
 }
 
+interface OtherSignInMethodsProps {
+  /** Omits the passkey, which only an existing account can have. */
+  isNewAccount?: boolean
+  onChooseCode: () => void
+}
+
 /** One button for each configured method besides the password. */
-export function OtherSignInMethods({ onChooseCode }: { onChooseCode: () => void }): ReactNode {
-  const { identityProviders, passkeys, codeChannels } = useServices()
-  if (identityProviders.length === 0 && !passkeys && codeChannels.length === 0) return null
+export function OtherSignInMethods({
+  isNewAccount,
+  onChooseCode,
+}: OtherSignInMethodsProps): ReactNode {
+  const { auth, identityProviders, passkeys, codeChannels } = useServices()
+  const canUsePasskey = passkeys !== null && !isNewAccount
+  if (identityProviders.length === 0 && !canUsePasskey && codeChannels.length === 0) return null
 
   return (
     <View className="gap-2">
@@ -65,9 +55,13 @@ export function OtherSignInMethods({ onChooseCode }: { onChooseCode: () => void 
         <View className="h-px flex-1 bg-border" />
       </View>
       {identityProviders.map((provider) => (
-        <ProviderButton key={provider.providerId} provider={provider} />
+        <ProviderButton
+          key={provider.providerId}
+          provider={provider}
+          onIdToken={auth.signInWithIdToken}
+        />
       ))}
-      {passkeys && <PasskeyButton passkeys={passkeys} />}
+      {canUsePasskey && <PasskeyButton passkeys={passkeys} />}
       {codeChannels.length > 0 && (
         <Button
           label="Continue with a code"

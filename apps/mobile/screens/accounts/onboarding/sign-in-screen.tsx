@@ -5,6 +5,7 @@ import Joi from "joi"
 import type { ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
+import { LegalLinks } from "@/components/accounts/legal-links"
 import { ErrorBanner } from "@/components/error-banner"
 import { Logo } from "@/components/logo"
 import { Banner } from "@/components/ui/banner"
@@ -85,6 +86,7 @@ export function SignInScreen({
             />
           </View>
           <OtherSignInMethods onChooseCode={() => navigateWithEmail("CodeSignIn")} />
+          <LegalLinks />
         </View>
       </ScreenScrollView>
     </Screen>

@@ -4,18 +4,20 @@ import {
   newPasswordSchema,
 } from "@acrewatt/domain/accounts/account-fields"
 import { joiResolver } from "@hookform/resolvers/joi"
-import type { StaticScreenProps } from "@react-navigation/native"
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Joi from "joi"
 import UserPlus from "lucide-react-native/icons/user-plus"
 import type { ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
+import { LegalLinks } from "@/components/accounts/legal-links"
 import { ErrorBanner } from "@/components/error-banner"
 import { Button } from "@/components/ui/button"
 import { useFormAction } from "@/hooks/use-form-action"
 import { useServices } from "@/hooks/use-services"
 import { showErrorToast } from "@/lib/toast"
 import { CredentialFields, type Credentials } from "./credential-fields"
+import { OtherSignInMethods } from "./other-sign-in-methods"
 import { BackToSignInButton, StepScreen } from "./step-screen"
 
 const accountSchema = Joi.object<Credentials>({ email: emailSchema, password: newPasswordSchema })
@@ -23,6 +25,7 @@ const accountSchema = Joi.object<Credentials>({ email: emailSchema, password: ne
 export function SignUpScreen({
   route,
 }: StaticScreenProps<{ email?: string } | undefined>): ReactNode {
+  const navigation = useNavigation()
   const { auth } = useServices()
   const form = useForm<Credentials>({
     resolver: joiResolver(accountSchema),
@@ -57,6 +60,11 @@ export function SignUpScreen({
         />
         <ErrorBanner message={signUp.errorMessage} />
         <Button label="Create account" onPress={signUp.run} isLoading={signUp.isPending} />
+        <OtherSignInMethods
+          isNewAccount
+          onChooseCode={() => navigation.navigate("CodeSignIn", { email: form.getValues("email") })}
+        />
+        <LegalLinks />
       </View>
     </StepScreen>
   )

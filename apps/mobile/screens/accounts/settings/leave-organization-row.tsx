@@ -8,6 +8,7 @@ import { useMembers } from "@/hooks/use-documents"
 import { useServices, useSession } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
+import { LONG_CALL_TIMEOUT_MS } from "@/services/cloud-functions"
 import { confirmLeaving } from "./confirm-leaving"
 import { SettingsRow } from "./settings-row"
 
@@ -31,7 +32,7 @@ export function LeaveOrganizationRow({ organization }: { organization: Organizat
   const leave = useAction(async () => {
     const isConfirmed = await (isOwner ? confirmDeletion(organization) : confirmLeaving(workspace))
     if (!isConfirmed) return
-    await functions.call("leaveOrganization", {})
+    await functions.call("leaveOrganization", {}, LONG_CALL_TIMEOUT_MS)
     await session.refreshUser()
     await session.leaveOrganization()
   })

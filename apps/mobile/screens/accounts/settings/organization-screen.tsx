@@ -18,6 +18,7 @@ import { useAccess, useOrganization } from "@/hooks/use-access"
 import { useMembers } from "@/hooks/use-documents"
 import { useServices, useSession } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { runWithRecentSignIn } from "@/lib/recent-sign-in"
 import { showToast } from "@/lib/toast"
 import { LeaveOrganizationRow } from "./leave-organization-row"
 import { SettingsRow } from "./settings-row"
@@ -42,7 +43,7 @@ export function OrganizationScreen(): ReactNode {
   }
 
   async function transferOrganization(newOwner: User): Promise<void> {
-    await functions.call("transferOrganization", { userId: newOwner.id })
+    await runWithRecentSignIn(() => functions.call("transferOrganization", { userId: newOwner.id }))
     await session.refreshUser()
     showToast(`${newOwner.displayName} is now the owner`)
   }
@@ -82,7 +83,7 @@ export function OrganizationScreen(): ReactNode {
 
       <Sheet title="Rename the organisation" isOpen={openSheet === "name"} onClose={closeSheet}>
         <SingleFieldForm
-          field={{ label: "Organisation name", autoCapitalize: "words" }}
+          field={{ label: "Organisation name", autoCapitalize: "words", autoFocus: true }}
           schema={organizationNameSchema}
           initialValue={organization.name}
           submitLabel="Save"

@@ -5,6 +5,7 @@ import type { ReactNode } from "react"
 import { useAction } from "@/hooks/use-action"
 import { useServices } from "@/hooks/use-services"
 import { formatDate } from "@/lib/format-date"
+import { runWithRecentSignIn } from "@/lib/recent-sign-in"
 import { showToast } from "@/lib/toast"
 import type { Passkeys } from "@/services/account-services"
 import { RemoveMethodButton } from "./remove-method-button"
@@ -42,7 +43,9 @@ export function AddPasskeyRow({ passkeys, onAdd }: AddPasskeyRowProps): ReactNod
   const { functions } = useServices()
 
   const addPasskey = useAction(async () => {
-    const options = await functions.call<PasskeyOptions>("beginPasskeyRegistration", {})
+    const options = await runWithRecentSignIn(() =>
+      functions.call<PasskeyOptions>("beginPasskeyRegistration", {}),
+    )
     const attestation = await passkeys.createCredential(options)
     if (!attestation) return
     const { deviceName } = passkeys

@@ -7,6 +7,7 @@ import { SingleFieldForm } from "@/components/single-field-form"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useServices } from "@/hooks/use-services"
+import { runWithRecentSignIn } from "@/lib/recent-sign-in"
 import { showToast } from "@/lib/toast"
 import { RemoveMethodButton } from "./remove-method-button"
 import { SettingsRow } from "./settings-row"
@@ -16,7 +17,9 @@ function PhoneVerificationForm({ onVerified }: { onVerified: () => void }): Reac
   const [phoneNumber, setPhoneNumber] = useState<string>()
 
   async function sendCode(enteredNumber: string): Promise<void> {
-    await functions.call("requestPhoneVerification", { phoneNumber: enteredNumber })
+    await runWithRecentSignIn(() =>
+      functions.call("requestPhoneVerification", { phoneNumber: enteredNumber }),
+    )
     setPhoneNumber(enteredNumber)
   }
 
@@ -28,7 +31,11 @@ function PhoneVerificationForm({ onVerified }: { onVerified: () => void }): Reac
   if (!phoneNumber) {
     return (
       <SingleFieldForm
-        field={{ ...PHONE_FIELD_PROPS, hint: "Only for signing in. Colleagues do not see it." }}
+        field={{
+          ...PHONE_FIELD_PROPS,
+          hint: "Only for signing in. Colleagues do not see it.",
+          autoFocus: true,
+        }}
         schema={phoneNumberSchema}
         submitLabel="Send code"
         onSubmit={sendCode}

@@ -2,7 +2,7 @@ import { displayNameSchema } from "@acrewatt/domain/accounts/account-fields"
 import { OWNER_CANNOT_LEAVE_MESSAGE } from "@acrewatt/domain/accounts/membership"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
-import Mail from "lucide-react-native/icons/mail"
+import { useNavigation } from "@react-navigation/native"
 import Trash from "lucide-react-native/icons/trash"
 import UserIcon from "lucide-react-native/icons/user"
 import { type ReactNode, useState } from "react"
@@ -16,10 +16,12 @@ import { Sheet } from "@/components/ui/sheet"
 import { useDocument, useMembers } from "@/hooks/use-documents"
 import { useSessionState } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { EmailRow } from "./email-row"
 import { SettingsRow } from "./settings-row"
 import { SignInMethodsSection } from "./sign-in-methods-section"
 
 export function ProfileScreen(): ReactNode {
+  const navigation = useNavigation()
   const { userId, writer, connection } = useWorkspace()
   const { role, isRemoved } = useStore(connection)
   const email = useSessionState().user?.email ?? ""
@@ -47,7 +49,7 @@ export function ProfileScreen(): ReactNode {
               onPress={isRemoved ? undefined : () => setOpenSheet("name")}
             />
           )}
-          <SettingsRow icon={Mail} title="Email" subtitle={email} />
+          <EmailRow email={email} />
         </Panel>
         <SignInMethodsSection email={email} />
         <Panel>
@@ -56,6 +58,7 @@ export function ProfileScreen(): ReactNode {
               icon={Trash}
               title="Delete account"
               subtitle={OWNER_CANNOT_LEAVE_MESSAGE}
+              onPress={() => navigation.navigate("Organization")}
             />
           ) : (
             <SettingsRow
@@ -70,7 +73,12 @@ export function ProfileScreen(): ReactNode {
 
       <Sheet title="Change your name" isOpen={openSheet === "name"} onClose={closeSheet}>
         <SingleFieldForm
-          field={{ label: "Your name", autoComplete: "name", autoCapitalize: "words" }}
+          field={{
+            label: "Your name",
+            autoComplete: "name",
+            autoCapitalize: "words",
+            autoFocus: true,
+          }}
           schema={displayNameSchema}
           initialValue={member?.displayName}
           submitLabel="Save"

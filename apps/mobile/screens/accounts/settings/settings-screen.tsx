@@ -11,6 +11,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import Users from "lucide-react-native/icons/users"
 import type { ReactNode } from "react"
 import { useStore } from "zustand"
+import { LegalLinks } from "@/components/accounts/legal-links"
 import { PlanStatusChip } from "@/components/accounts/plan-status-chip"
 import { useSignOut } from "@/components/accounts/use-sign-out"
 import { Avatar } from "@/components/ui/avatar"
@@ -118,6 +119,7 @@ export function SettingsScreen(): ReactNode {
 
         <PreferencesSection />
         <Button label="Sign out" icon={LogOut} variant="secondary" onPress={signOut} />
+        <LegalLinks />
       </ScreenScrollView>
     </Screen>
   )

@@ -6,6 +6,7 @@ import { useIsFocused, useNavigation, useNavigationState, useRoute } from "@reac
 import UserIcon from "lucide-react-native/icons/user"
 import { type ReactNode, useEffect, useRef } from "react"
 import { View } from "react-native"
+import { LegalLinks } from "@/components/accounts/legal-links"
 import { PlanStatusChip } from "@/components/accounts/plan-status-chip"
 import { MissingItemScreen } from "@/components/load-states"
 import { IconButton } from "@/components/ui/icon-button"
@@ -105,6 +106,7 @@ export function PaywallScreen(): ReactNode {
           {summary}
           {canBuy ? <SalesContactCard organization={organization} /> : <OwnerContactCard />}
           <FeatureList />
+          <LegalLinks />
         </ScreenScrollView>
       )}
     </Screen>

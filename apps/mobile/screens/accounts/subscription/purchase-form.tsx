@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react"
+import { LegalLinks } from "@/components/accounts/legal-links"
 import { ErrorBanner } from "@/components/error-banner"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
@@ -51,6 +52,7 @@ export function PurchaseForm({ billing, isActive, summary }: PurchaseFormProps):
         <Text variant="caption">
           A subscription renews by itself. Change or cancel it where you bought it.
         </Text>
+        <LegalLinks />
       </ScreenScrollView>
       <BottomBar className="flex-col gap-1">
         {purchase.notice && <Banner {...purchase.notice} className="mb-2" />}
