@@ -15,6 +15,7 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
+import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDocument, useDocuments, useProject } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { ApprovalBanner } from "./approval-banner"
@@ -36,6 +37,7 @@ function DocumentDetail({
 }): ReactNode {
   const actor = useActor()
   const access = useAccess("editDocuments")
+  const editAccess = useCreatorAccess("editDocuments", document.createdBy)
   const versions = listVersions(useDocuments(project.id, "documentVersions"), document.id)
   const mediaItems = useDocuments(project.id, "media").filter(
     (media) => media.ownerType === "document" && media.ownerId === document.id,
@@ -56,12 +58,11 @@ function DocumentDetail({
   const unsentMedia = [shownMedia, ...ownMediaItems].find(
     (media) => media?.uploadState === "pending",
   )
-  const isEditable = access.isAllowed && document.createdBy === actor.id
 
   const headerButtons = (
     <>
       {shownMedia && <ShareMediaButton media={shownMedia} />}
-      {isEditable && <DocumentMenu document={document} />}
+      {editAccess.isAllowed && <DocumentMenu document={document} />}
     </>
   )
 
@@ -111,7 +112,10 @@ function DocumentDetail({
             )}
           </Section>
         )}
-        <LinkedRecords document={document} isEditable={isEditable} />
+        <LinkedRecords document={document} isEditable={editAccess.isAllowed} />
+        {access.isAllowed && !editAccess.isAllowed && (
+          <Text variant="secondary">{`${editAccess.reason} You can add a version.`}</Text>
+        )}
         {!access.isAllowed && <Banner icon={Lock} message={access.reason} />}
       </ScreenScrollView>
       {access.isAllowed && (

@@ -18,7 +18,7 @@ import {
   ParcelHistoryRow,
   RecordHistoryRow,
 } from "./history-rows"
-import { useFlights } from "./use-flights"
+import { listFlightDates, useFlights } from "./use-flights"
 
 const PAGE_SIZE = 20
 
@@ -68,9 +68,9 @@ export function AssetHistory({
     ["desc"],
   )
 
-  const compareButton = flights.length > 1 && (
+  const compareButton = listFlightDates(flights).length > 1 && (
     <Button
-      label="Compare flights"
+      label="Compare dates"
       icon={Columns2}
       variant="ghost"
       size="small"

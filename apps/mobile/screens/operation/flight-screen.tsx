@@ -26,7 +26,7 @@ import { formatCount } from "@/lib/format-number"
 import { FlightMap } from "./flight-map"
 import { FlightMenu } from "./flight-menu"
 import { OperationGate } from "./operation-gate"
-import { type FlightWithImages, getImageAssetId, useFlights } from "./use-flights"
+import { type FlightWithImages, getImageAssetId, listFlightDates, useFlights } from "./use-flights"
 
 export function FlightScreen({
   route,
@@ -63,6 +63,7 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
       flight.images.filter((image) => assetId === undefined || getImageAssetId(image) === assetId),
     [flight.images, assetId],
   )
+  const hasOtherDates = listFlightDates(useFlights(projectId, assetId)).length > 1
   const assetOptions = sortBy(
     assets.filter(({ id }) => flownAssetIds.has(id)),
     [getLabelSortKey],
@@ -141,7 +142,7 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
           />
         </View>
       )}
-      {assetId !== undefined && !showsMap && (
+      {assetId !== undefined && hasOtherDates && !showsMap && (
         <FloatingButton
           label="Compare dates"
           icon={Columns2}

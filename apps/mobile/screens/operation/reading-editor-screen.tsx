@@ -79,7 +79,7 @@ function ReadingEditor({
     const runs = packReadings([toReading(values, timeZone)])
     await writer.saveTransition(queueReadings, projectId, { assetId: asset.id, metric, runs })
     playSuccessHaptic()
-    showToast("Reading saved. It appears in the chart once it has synced.")
+    showToast("Reading saved")
     markSaved()
     navigation.goBack()
   }

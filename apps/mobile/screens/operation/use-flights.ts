@@ -1,6 +1,7 @@
+import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import type { DroneFlight } from "@acrewatt/domain/operation/drone-flight"
-import { compact, keyBy, orderBy, sortBy } from "es-toolkit"
+import { compact, keyBy, orderBy, sortBy, uniq } from "es-toolkit"
 import { useMemo } from "react"
 import { useDocuments } from "@/hooks/use-documents"
 
@@ -11,6 +12,10 @@ export interface FlightWithImages extends DroneFlight {
 
 export function getImageAssetId({ ownerType, ownerId }: MediaItem): string | null {
   return ownerType === "asset" ? ownerId : null
+}
+
+export function listFlightDates(flights: DroneFlight[]): CalendarDate[] {
+  return uniq(flights.map(({ flownAt }) => flownAt))
 }
 
 /** Returns a project's flights, newest first. With `assetId`: only its images, and flights that have any. */
