@@ -8,7 +8,7 @@ const SURVEY = {
   parcelId: "north",
   assetId: "turbine",
   values: {
-    notes: "Culvert by Peña Road",
+    notes: "Culvert by Peña Road and Große Straße",
     landUse: ["Pasture"],
     roadWidthM: 6.5,
     photos: ["deadbeef"],
@@ -25,6 +25,7 @@ const searchRecords = createRecordSearch({
 test.each([
   "CULVERT",
   "pena",
+  "strasse",
   "pasture",
   "6.5",
   "site survey",

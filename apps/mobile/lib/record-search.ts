@@ -9,7 +9,10 @@ import {
 import { BUILT_IN_TEMPLATES } from "@acrewatt/domain/forms/template-catalog"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import type { Asset } from "@acrewatt/domain/operation/asset"
+import type { Computation } from "@acrewatt/geo/computation"
 import { createSearchMatcher, normalizeSearchText } from "./search"
+
+const ENTRIES_PER_STEP = 200
 
 /** The documents whose names a search also matches. */
 interface RecordSearchContext {
@@ -86,5 +89,16 @@ export function createRecordSearch(context: RecordSearchContext): RecordSearch {
     if (query.trim() === "") return entries
     const matchesQuery = createSearchMatcher(query)
     return entries.filter((entry) => matchesQuery(entryTexts.get(entry) ?? indexEntry(entry)))
+  }
+}
+
+/** Any query makes `searchRecords` index the entries that it is given. */
+export function* indexRecords(
+  searchRecords: RecordSearch,
+  entries: readonly RecordEntry[],
+): Computation<void> {
+  for (let start = 0; start < entries.length; start += ENTRIES_PER_STEP) {
+    searchRecords(entries.slice(start, start + ENTRIES_PER_STEP), "index")
+    yield
   }
 }

@@ -33,7 +33,7 @@ export function useRecordFilter(projectId: string, entries: readonly RecordEntry
   const deferredQuery = useDeferredValue(query)
 
   const { userId } = useWorkspace()
-  const searchRecords = useRecordSearch(projectId)
+  const searchRecords = useRecordSearch(projectId, entries)
 
   const results = useMemo(() => {
     const scopedEntries =

@@ -1,10 +1,11 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import type { ParcelCapacity } from "@acrewatt/geo/lease/lease-capacity"
 import { getDistanceM } from "@acrewatt/geo/measurement"
 import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
-import { round, sortBy } from "es-toolkit"
+import { round } from "es-toolkit"
 import { getParcelSearchText } from "@/lib/search-texts"
 
 export const PARCEL_ORDER_LABELS = {
@@ -55,16 +56,14 @@ export function listParcelItems(
   capacities: ReadonlyMap<string, ParcelCapacity> | null,
   position: GeoPoint | null,
 ): ParcelItem[] {
-  const entries = parcels.map((parcel) => {
-    const item = {
-      parcel,
-      searchText: getParcelSearchText(parcel),
-      capacity: capacities?.get(parcel.id),
-      distanceM: position ? getParcelDistanceM(parcel, position) : undefined,
-    }
-    const [primaryKey, secondaryKey] = getSortKeys(item, order)
-    const numberKey = getNaturalSortKey(parcel.parcelNumber)
-    return { item, primaryKey, secondaryKey, numberKey }
-  })
-  return sortBy(entries, ["primaryKey", "secondaryKey", "numberKey"]).map(({ item }) => item)
+  const items = parcels.map((parcel) => ({
+    parcel,
+    searchText: getParcelSearchText(parcel),
+    capacity: capacities?.get(parcel.id),
+    distanceM: position ? getParcelDistanceM(parcel, position) : undefined,
+  }))
+  return sortByKeys(items, (item) => [
+    ...getSortKeys(item, order),
+    getNaturalSortKey(item.parcel.parcelNumber),
+  ])
 }

@@ -9,7 +9,7 @@ import {
 import type { Production } from "@acrewatt/domain/operation/energy"
 import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import { getShortfallRatio } from "@acrewatt/domain/operation/underperformance"
-import { pick, sortBy } from "es-toolkit"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 
 export const HEALTH_STATES_BY_SEVERITY: readonly AssetHealth[] = ["fault", "offline", "watch", "ok"]
 
@@ -47,13 +47,12 @@ export function listAssetsBySeverity(
       production: fleetOutput?.productionByAssetId.get(asset.id) ?? null,
       shortfallRatio: underperformance ? getShortfallRatio(underperformance) : null,
       isFlightDue: dueAssetIds.has(asset.id),
-      sortKey: getLabelSortKey(asset),
     }
   })
-  return sortBy(items, [
-    ({ asset }) => HEALTH_STATES_BY_SEVERITY.indexOf(asset.health),
-    ({ shortfallRatio }) => -(shortfallRatio ?? 0),
-    "sortKey",
+  return sortByKeys(items, ({ asset, shortfallRatio }) => [
+    HEALTH_STATES_BY_SEVERITY.indexOf(asset.health),
+    -(shortfallRatio ?? 0),
+    getLabelSortKey(asset),
   ])
 }
 

@@ -1,7 +1,7 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import { type Asset, getLabelSortKey } from "@acrewatt/domain/operation/asset"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import { getDistanceM } from "@acrewatt/geo/measurement"
-import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
 import type { SelectOption } from "@/components/select-sheet"
 import { useUnitSystem } from "@/hooks/use-workspace"
@@ -31,7 +31,10 @@ export function AssetSelect({
   function listOptions(): SelectOption<string | null>[] {
     const getDistance = ({ location }: Asset): number =>
       origin ? getDistanceM(origin, location) : 0
-    const assetOptions = sortBy(assets, [getDistance, getLabelSortKey]).map((asset) => ({
+    const assetOptions = sortByKeys(assets, (asset) => [
+      getDistance(asset),
+      getLabelSortKey(asset),
+    ]).map((asset) => ({
       value: asset.id,
       label: asset.label,
       description: origin ? `${formatDistance(getDistance(asset), unitSystem)} away` : undefined,

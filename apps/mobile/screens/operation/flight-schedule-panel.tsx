@@ -1,8 +1,8 @@
 import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { setFlightInterval } from "@acrewatt/domain/operation/set-flight-interval"
 import type { Project } from "@acrewatt/domain/projects/project"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import { useNavigation } from "@react-navigation/native"
-import { sortBy } from "es-toolkit"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Repeat from "lucide-react-native/icons/repeat"
@@ -32,7 +32,9 @@ export function FlightSchedulePanel({ project }: { project: Project }): ReactNod
   const access = useAccess("addDroneFlights")
   const dueAssetIds = useDueAssetIds(project)
   const dueAssets = useDocuments(projectId, "assets").filter(({ id }) => dueAssetIds.has(id))
-  const dueLabels = sortBy(dueAssets, [getLabelSortKey]).map(({ label }) => label)
+  const dueLabels = sortByKeys(dueAssets, (asset) => [getLabelSortKey(asset)]).map(
+    ({ label }) => label,
+  )
   const [isChoosing, setIsChoosing] = useState(false)
   const saveInterval = useAction((intervalDays: number | null) =>
     writer.saveTransition(setFlightInterval, projectId, { intervalDays }),

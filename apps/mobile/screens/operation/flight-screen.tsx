@@ -1,8 +1,8 @@
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import { sortBy } from "es-toolkit"
 import Columns2 from "lucide-react-native/icons/columns-2"
 import Images from "lucide-react-native/icons/images"
 import MapIcon from "lucide-react-native/icons/map"
@@ -64,9 +64,9 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
     [flight.images, assetId],
   )
   const hasOtherDates = listFlightDates(useFlights(projectId, assetId)).length > 1
-  const assetOptions = sortBy(
+  const assetOptions = sortByKeys(
     assets.filter(({ id }) => flownAssetIds.has(id)),
-    [getLabelSortKey],
+    (asset) => [getLabelSortKey(asset)],
   ).map(({ id, label }) => ({ value: id, label }))
 
   function openImage({ id: mediaId }: MediaItem): void {

@@ -2,13 +2,14 @@ import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import { type Asset, getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { METRIC_DEFINITIONS } from "@acrewatt/domain/operation/metric"
 import type { Project } from "@acrewatt/domain/projects/project"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import type {
   PlannedSeries,
   ReadingImportPlan,
   SkipCause,
 } from "@acrewatt/formats/readings/plan-import"
 import { millisecondsInHour } from "date-fns/constants"
-import { compact, groupBy, sortBy, sumBy } from "es-toolkit"
+import { compact, groupBy, sumBy } from "es-toolkit"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { FormStep } from "@/components/import/form-step"
@@ -58,7 +59,7 @@ interface ReadingReviewStepProps {
 
 export function ReadingReviewStep({ project, plan, onImport }: ReadingReviewStepProps): ReactNode {
   const seriesByAssetId = groupBy(plan.series, ({ assetId }) => assetId)
-  const rows = sortBy(useDocuments(project.id, "assets"), [getLabelSortKey])
+  const rows = sortByKeys(useDocuments(project.id, "assets"), (asset) => [getLabelSortKey(asset)])
     .map((asset) => ({ asset, series: seriesByAssetId[asset.id] ?? [] }))
     .filter(({ series }) => series.length > 0)
   const assetOverRatedPower = rows.find(({ asset, series }) =>

@@ -48,7 +48,7 @@ export function RecordChoiceScreen({ route }: StaticScreenProps<{ projectId: str
   const [query, setQuery] = useState("")
   const deferredQuery = useDeferredValue(query)
   const entries = useRecordEntries(projectId)
-  const searchRecords = useRecordSearch(projectId)
+  const searchRecords = useRecordSearch(projectId, entries)
   const records = useMemo(() => entries.filter(({ status }) => status !== "draft"), [entries])
   const matches = useMemo(
     () => searchRecords(records, deferredQuery),

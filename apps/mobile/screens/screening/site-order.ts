@@ -5,7 +5,8 @@ import {
   type RankGroup,
   type SiteAssessment,
 } from "@acrewatt/domain/screening/site-assessment"
-import { groupBy, orderBy, sortBy } from "es-toolkit"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { groupBy, orderBy } from "es-toolkit"
 
 export const SITE_ORDER_LABELS = {
   score: "Best score",
@@ -31,7 +32,7 @@ const GROUP_HEADINGS: Record<RankGroup, string | null> = {
 }
 
 function sortByName(items: SiteItem[]): SiteItem[] {
-  return sortBy(items, [({ site }) => getNaturalSortKey(site.name)])
+  return sortByKeys(items, ({ site }) => [getNaturalSortKey(site.name)])
 }
 
 /** `assessments` are in rank order. The order by capacity keeps their groups. */

@@ -5,7 +5,8 @@ import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
-import { once, sortBy } from "es-toolkit"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { once } from "es-toolkit"
 import { buildDocumentEntries, type DocumentEntry } from "@/lib/document-entries"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
 import { getAssetSearchText, getIssueSearchText, getParcelSearchText } from "@/lib/search-texts"
@@ -28,11 +29,7 @@ function createListSearch<Item>(
 
 /** Sorts T2 before T10, which also puts an exact match before the labels that extend it. */
 function sortByLabel<Item>(items: readonly Item[], getLabel: (item: Item) => string): Item[] {
-  const keyedItems = items.map((item) => ({
-    item,
-    key: getNaturalSortKey(getLabel(item)),
-  }))
-  return sortBy(keyedItems, ["key"]).map(({ item }) => item)
+  return sortByKeys(items, (item) => [getNaturalSortKey(getLabel(item))])
 }
 
 export function createSiteSearch(sites: readonly CandidateSite[]): ListSearch<CandidateSite> {

@@ -32,7 +32,7 @@ export function useProjectSearch({ id, phase }: Project, query: string): SearchR
     () => createDocumentSearch(documents, versions),
     [documents, versions],
   )
-  const searchRecords = useRecordSearch(id)
+  const searchRecords = useRecordSearch(id, records)
 
   if (query.trim() === "") return null
   return {

@@ -1,10 +1,11 @@
 import { differenceInCalendarDays } from "date-fns"
-import { deburr, sortBy } from "es-toolkit"
+import { deburr } from "es-toolkit"
 import { type ChecklistProgress, getProjectSummary } from "../dashboard/project-summary"
 import { getPhaseStartTime } from "../lifecycle/phase-change"
 import { getNaturalSortKey } from "../natural-sort-key"
 import { isAssetPhase } from "../operation/asset"
 import { type Phase, PHASES, type Project, type Technology } from "../projects/project"
+import { sortByKeys } from "../sort-by-keys"
 
 /** The figures of one project. All of them come from the project document. */
 export interface PortfolioEntry {
@@ -90,10 +91,8 @@ export function sortEntries(
   entries: readonly PortfolioEntry[],
   order: PortfolioOrder,
 ): PortfolioEntry[] {
-  const keyedEntries = entries.map((entry) => ({
-    entry,
-    orderKey: SORT_KEYS[order](entry),
-    nameKey: getNaturalSortKey(deburr(entry.project.name)),
-  }))
-  return sortBy(keyedEntries, ["orderKey", "nameKey"]).map(({ entry }) => entry)
+  return sortByKeys(entries, (entry) => [
+    SORT_KEYS[order](entry),
+    getNaturalSortKey(deburr(entry.project.name)),
+  ])
 }

@@ -4,7 +4,8 @@ import {
   getLabelSortKey,
 } from "@acrewatt/domain/operation/asset"
 import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
-import { meanBy, sortBy } from "es-toolkit"
+import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { meanBy } from "es-toolkit"
 import { buildChartGeometry } from "@/components/charts/chart-geometry"
 import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
@@ -73,9 +74,9 @@ export function renderProduction(output: FleetOutput): Markup {
 export function renderAssetHealth({ assets, project }: ReportData): Markup | null {
   if (assets.length === 0) return null
   const uninspectedCount = assets.filter(({ healthSource }) => !healthSource).length
-  const unhealthyAssets = sortBy(
+  const unhealthyAssets = sortByKeys(
     assets.filter(({ health }) => health !== "ok"),
-    [({ health }) => health === "watch", getLabelSortKey],
+    (asset) => [asset.health === "watch", getLabelSortKey(asset)],
   )
   const table = renderTable(unhealthyAssets.slice(0, MAX_ASSET_COUNT), [
     { title: "Needs attention", renderCell: ({ label }) => html`<b>${label}</b>` },
