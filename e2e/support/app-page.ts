@@ -32,8 +32,13 @@ export class AppPage {
     await this.page.getByRole("tab", { name }).click()
   }
 
+  async openSignIn() {
+    await this.page.goto("/")
+    await expect(this.getField("Password")).toBeVisible()
+  }
+
   async signIn({ email }: { email: string }) {
-    if (this.page.url() === "about:blank") await this.page.goto("/")
+    if (this.page.url() === "about:blank") await this.openSignIn()
     await this.getField("Email").fill(email)
     await this.getField("Password").fill(TEST_PASSWORD)
     await this.pressButton("Sign in")

@@ -5,15 +5,35 @@ import { seedDemoData } from "../../dev/seed/seed-demo-data"
 import { seedOrganization, type SeededOrganization } from "../../dev/seed/seed-organization"
 import { expect, test as base } from "./fixtures"
 
-const REPAINT_DELAY_MS = 400
+/** For work that the browser does not report as pending, such as a debounce or a file read. */
+const SETTLE_DELAY_MS = 250
+const IDLE_TIMEOUT_MS = 2000
 
 /** Caused by the test set-up: offline mode, software WebGL, reduced motion and init scripts. */
 const EXPECTED_CONSOLE_MESSAGES =
   /Failed to load resource|@firebase\/firestore|GL Driver Message|rAF timed out|Reduced motion setting|Blocked script execution in .blob:/
 
+function waitForRepaint(page: Page) {
+  return page.evaluate(async (timeout) => {
+    await new Promise(requestAnimationFrame)
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout }))
+    await new Promise(requestAnimationFrame)
+  }, IDLE_TIMEOUT_MS)
+}
+
+async function waitForMaps(page: Page) {
+  if ((await page.locator("[data-map-loading]:visible").count()) === 0) return
+  // A map reports loading only after the app has read the style of the theme.
+  await page.waitForTimeout(SETTLE_DELAY_MS)
+  await expect(page.locator("[data-map-loading=true]:visible")).toHaveCount(0)
+}
+
 async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // AxeBuilder evaluates `axeSource` twice in each analysis, and the default one is 1.3 MB.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
     .withTags(["wcag2a", "wcag2aa"])
     .analyze()
   return violations
@@ -53,17 +73,22 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
         consoleMessages.add(message.text().slice(0, 300))
     })
 
+    const colorSchemes: ("dark" | "light")[] = ["dark", "light"]
     await provide(async (name) => {
-      for (const colorScheme of ["dark", "light"] as const) {
+      await page.waitForTimeout(SETTLE_DELAY_MS)
+      // Starting with the current scheme saves one render of the app and its maps.
+      colorSchemes.reverse()
+      for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme })
-        await page.waitForTimeout(REPAINT_DELAY_MS)
-        await expect(page.locator("[data-map-loading=true]:visible")).toHaveCount(0)
+        await waitForRepaint(page)
+        await waitForMaps(page)
         await page.screenshot({
           path: path.join(process.env.SCREENSHOT_DIRECTORY!, `${name}-${colorScheme}.png`),
           style: '[aria-label="Developer menu"] { display: none }',
         })
+        if (colorScheme === "light")
+          expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([])
       }
-      expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([])
     })
     expect([...consoleMessages]).toEqual([])
   },

@@ -1,3 +1,6 @@
+import { createHash, randomUUID } from "node:crypto"
+import { existsSync } from "node:fs"
+import { mkdir, readFile, rename } from "node:fs/promises"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import { buildStorageKey } from "@acrewatt/domain/media/media-writes"
 import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
@@ -13,6 +16,7 @@ const VARIANT_COUNT = 4
 const PREVIEW_WIDTH = 480
 /** Neighbouring seeds of the generator start with nearly equal numbers. */
 const SEED_STRIDE = 7919
+const CACHE_DIRECTORY = ".cache/demo-photos"
 
 interface RenderedPhoto {
   original: Buffer
@@ -25,15 +29,26 @@ function getChecksum(text: string): number {
   return sum(Array.from(Buffer.from(text)))
 }
 
+/** Rasterising is most of the seeding time, so the JPEG is cached by the hash of `svg`. */
+async function rasterizeSvg(svg: string, isMirrored: boolean): Promise<Buffer> {
+  const hash = createHash("sha256").update(`${isMirrored}${svg}`).digest("hex")
+  const cachePath = `${CACHE_DIRECTORY}/${hash}.jpg`
+  if (!existsSync(cachePath)) {
+    // Test workers seed concurrently, so the file appears atomically.
+    const temporaryPath = `${cachePath}.${randomUUID()}`
+    await mkdir(CACHE_DIRECTORY, { recursive: true })
+    await sharp(Buffer.from(svg)).flop(isMirrored).jpeg({ quality: 84 }).toFile(temporaryPath)
+    await rename(temporaryPath, cachePath)
+  }
+  return readFile(cachePath)
+}
+
 async function renderScene(scene: PhotoScene, variant: number): Promise<RenderedPhoto> {
   const content = SCENES[scene](createSeededRandom((getChecksum(scene) + variant) * SEED_STRIDE))
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}">${content}
     <radialGradient id="vignette" r=".75"><stop offset=".6" stop-opacity="0"/><stop offset="1" stop-opacity=".22"/></radialGradient>
     <rect width="100%" height="100%" fill="url(#vignette)"/></svg>`
-  const original = await sharp(Buffer.from(svg))
-    .flop(variant % 2 === 1)
-    .jpeg({ quality: 84 })
-    .toBuffer()
+  const original = await rasterizeSvg(svg, variant % 2 === 1)
   const preview = await sharp(original).resize(PREVIEW_WIDTH).jpeg({ quality: 66 }).toBuffer()
   return { original, preview }
 }
