@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require("expo/metro-config")
 const { withUniwindConfig } = require("uniwind/metro")
+const { resolveRequest } = require("./metro-resolver.cjs")
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname)
+config.resolver.resolveRequest = resolveRequest
+
+module.exports = withUniwindConfig(config, {
   cssEntryFile: "./global.css",
   dtsFile: "./uniwind-types.d.ts",
 })
