@@ -3,6 +3,7 @@ import { EMULATOR_OPTIONS } from "../emulator-clients"
 import { DEV_PROJECT_ID, getDevUrl } from "../settings"
 
 export const DEV_CONFIG: AppConfig = {
+  urlSchemes: { link: "acrewatt.dev", redirect: "com.acrewatt.app.dev" },
   firebase: EMULATOR_OPTIONS,
   functionsUrl: `${getDevUrl("functions")}/${DEV_PROJECT_ID}/us-central1`,
   mapStyleUrls: {

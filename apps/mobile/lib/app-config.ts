@@ -13,7 +13,15 @@ export interface IdentityProviderConfig {
   prompt: "select_account" | "login"
 }
 
+/** The schemes that the app config registers. */
+export interface UrlSchemes {
+  link: string
+  /** Receives an identity provider's response. Google requires a reverse-DNS scheme. */
+  redirect: string
+}
+
 export interface AppConfig {
+  urlSchemes: UrlSchemes
   firebase: { apiKey: string; projectId: string; appId: string }
   /** The base URL of the HTTP functions, without a trailing slash. */
   functionsUrl: string
@@ -77,6 +85,7 @@ export function readAppConfig(): AppConfig {
     process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   )
   return {
+    urlSchemes: { link: "acrewatt", redirect: "com.acrewatt.app" },
     firebase: {
       apiKey: requireVariable(
         "EXPO_PUBLIC_FIREBASE_API_KEY",

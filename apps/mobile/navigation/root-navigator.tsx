@@ -1,7 +1,7 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from "@react-navigation/native"
 import { type ReactNode, useEffect } from "react"
 import { Uniwind } from "uniwind"
-import { useSessionState } from "@/hooks/use-services"
+import { useServices, useSessionState } from "@/hooks/use-services"
 import { useIsDarkTheme, useThemeColors } from "@/hooks/use-theme-colors"
 import { RootStack } from "./root-stack"
 import { useCanOpenProjects } from "./use-route-guards"
@@ -26,6 +26,7 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator(): ReactNode {
   const { workspace } = useSessionState()
+  const { linkScheme } = useServices()
   const theme = useNavigationTheme()
   const canOpenProjects = useCanOpenProjects()
 
@@ -41,7 +42,7 @@ export function RootNavigator(): ReactNode {
       theme={theme}
       linking={{
         enabled: "auto",
-        prefixes: ["acrewatt://"],
+        prefixes: [`${linkScheme}://`],
         // A link is ignored if the route to put beneath it is not mounted.
         config: { initialRouteName: canOpenProjects ? "Projects" : undefined },
       }}

@@ -27,6 +27,8 @@ export interface AccountServices {
   /** Null in a build with no billing vendor: the paywall then shows `salesEmail`. */
   billing: Billing | null
   salesEmail: string
+  /** The URL scheme of invitations and other deep links. */
+  linkScheme: string
   termsUrl: string | null
   privacyUrl: string | null
   codeChannels: CodeChannel[]

@@ -30,7 +30,7 @@ export async function typeText(label: string, text: string) {
 /** Follows a deep link such as `/projects/cedar-ridge/field`. */
 export async function openPath(path: string) {
   const [, onUrl] = jest.mocked(Linking).addEventListener.mock.calls.at(-1)!
-  await act(async () => onUrl({ url: `acrewatt:/${path}` }))
+  await act(async () => onUrl({ url: `${DEV_CONFIG.urlSchemes.link}:/${path}` }))
 }
 
 /** Starts the app on a new phone and signs `member` in through the sign-in screen. */

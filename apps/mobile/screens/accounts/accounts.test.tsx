@@ -91,7 +91,7 @@ describe("signing in", () => {
     await pressButton("Continue with Company SSO")
 
     await waitFor(() =>
-      expect(openAuthSession.mock.lastCall?.[1]).toBe("com.acrewatt.app:/oauthredirect"),
+      expect(openAuthSession.mock.lastCall?.[1]).toBe("com.acrewatt.app.dev:/oauthredirect"),
     )
   })
 

@@ -13,8 +13,11 @@ export function createAccountServices(config: AppConfig): AccountServices {
     salesEmail: config.salesEmail,
     termsUrl: config.termsUrl,
     privacyUrl: config.privacyUrl,
+    linkScheme: config.urlSchemes.link,
     codeChannels: config.codeChannels,
-    identityProviders: config.identityProviders.map(createIdentityProvider),
+    identityProviders: config.identityProviders.map((provider) =>
+      createIdentityProvider(provider, config.urlSchemes.redirect),
+    ),
     passkeys: config.arePasskeysEnabled ? createPlatformPasskeys() : null,
   }
 }

@@ -10,13 +10,17 @@ import type { IdentityProviderConfig } from "@/lib/app-config"
 import type { IdentityProvider } from "@/services/account-services"
 
 const REDIRECT_PATH = "oauthredirect"
-/** Google requires a reverse-DNS scheme. app.json registers this one. */
-const NATIVE_REDIRECT_URI = `com.acrewatt.app:/${REDIRECT_PATH}`
 
-async function requestIdToken(config: IdentityProviderConfig): Promise<string | null> {
+async function requestIdToken(
+  config: IdentityProviderConfig,
+  redirectScheme: string,
+): Promise<string | null> {
   const { issuer, clientId, responseType, prompt } = config
   const isCodeFlow = responseType === "code"
-  const redirectUri = makeRedirectUri({ native: NATIVE_REDIRECT_URI, path: REDIRECT_PATH })
+  const redirectUri = makeRedirectUri({
+    native: `${redirectScheme}:/${REDIRECT_PATH}`,
+    path: REDIRECT_PATH,
+  })
   const discovery = await fetchDiscoveryAsync(issuer)
   const request = new AuthRequest({
     clientId,
@@ -42,13 +46,16 @@ async function requestIdToken(config: IdentityProviderConfig): Promise<string | 
   return idToken
 }
 
-export function createIdentityProvider(config: IdentityProviderConfig): IdentityProvider {
+export function createIdentityProvider(
+  config: IdentityProviderConfig,
+  redirectScheme: string,
+): IdentityProvider {
   const { providerId, name } = config
   return {
     providerId,
     name,
     requestIdToken: () =>
-      requestIdToken(config).catch((cause) => {
+      requestIdToken(config, redirectScheme).catch((cause) => {
         const message = `${name} did not sign you in. Check your connection and try again.`
         throw new UserFacingError(message, { cause })
       }),
