@@ -10,6 +10,7 @@ import type { Production } from "@acrewatt/domain/operation/energy"
 import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import { getShortfallRatio } from "@acrewatt/domain/operation/underperformance"
 import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { pick } from "es-toolkit"
 
 export const HEALTH_STATES_BY_SEVERITY: readonly AssetHealth[] = ["fault", "offline", "watch", "ok"]
 
