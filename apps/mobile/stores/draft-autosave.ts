@@ -13,7 +13,7 @@ export interface DraftAutosave {
   finishWith: (step: (draft: Draft) => Promise<void>) => Promise<void>
 }
 
-/** A GPS fix and its parcel arrive by themselves, so they are not the user's input. */
+/** A GPS `location` and its `parcelId` are set automatically, so they do not count as input. */
 function getUserInput({ answers, assetId, recordDate, location }: Draft): unknown[] {
   const manualPin = location?.source === "manual" ? location : null
   return [pickBy(answers, isAnswered), assetId, recordDate, manualPin]

@@ -38,7 +38,7 @@ export function defineGetProjectConstraints(
     async ({ boundingBox, knownVersion }, request) => {
       await requireMember(request)
       const [west, south, east, north] = boundingBox
-      // The midpoint keeps the path from taking the shorter way around the globe.
+      // With the midpoint, a box wider than 180° is not measured across the antimeridian.
       const diagonalM = getLengthM([
         [west, south],
         [(west + east) / 2, (south + north) / 2],

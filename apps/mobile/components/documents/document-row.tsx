@@ -13,7 +13,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { useDocument } from "@/hooks/use-documents"
 import type { DocumentEntry } from "@/lib/document-entries"
 import { formatDate } from "@/lib/format-date"
-import { StatusChip } from "./status-chip"
+import { DocumentStatusChip } from "./status-chip"
 
 export function DocumentRow({ entry }: { entry: DocumentEntry }): ReactNode {
   const { document, latestVersion, approvedVersion, changedAt } = entry
@@ -31,7 +31,7 @@ export function DocumentRow({ entry }: { entry: DocumentEntry }): ReactNode {
       onPress={() => navigation.navigate("Document", { projectId, documentId: id })}
     >
       <View className="mt-1 flex-row flex-wrap gap-1.5">
-        <StatusChip status={document.status} />
+        <DocumentStatusChip status={document.status} />
         {approvedVersion && approvedVersion !== latestVersion && (
           <Chip label={`Version ${approvedVersion.version} approved`} tone="success" />
         )}

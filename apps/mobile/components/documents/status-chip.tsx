@@ -3,6 +3,6 @@ import type { ReactNode } from "react"
 import { Chip } from "@/components/ui/chip"
 import { DOCUMENT_STATUS_TONES } from "@/lib/tones"
 
-export function StatusChip({ status }: { status: DocumentStatus }): ReactNode {
+export function DocumentStatusChip({ status }: { status: DocumentStatus }): ReactNode {
   return <Chip label={DOCUMENT_STATUS_LABELS[status]} tone={DOCUMENT_STATUS_TONES[status]} />
 }

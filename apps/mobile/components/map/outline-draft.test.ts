@@ -1,7 +1,7 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { expect, test } from "vitest"
 import {
-  createDraft,
+  createOutlineDraft,
   findNearestEdge,
   findNearestVertex,
   insertVertex,
@@ -21,7 +21,7 @@ const multiPolygon: AreaGeometry = {
   type: "MultiPolygon",
   coordinates: [[square, hole], [triangle]],
 }
-const draft = createDraft(multiPolygon)
+const draft = createOutlineDraft(multiPolygon)
 
 function getVertexAt(longitude: number, latitude: number) {
   return findNearestVertex(draft, { longitude, latitude }, 1)!
@@ -66,7 +66,7 @@ test("removes a part that is left with two points", () => {
 })
 
 test("keeps the remaining points of the only ring", () => {
-  const triangleDraft = createDraft({ type: "Polygon", coordinates: [triangle] })
+  const triangleDraft = createOutlineDraft({ type: "Polygon", coordinates: [triangle] })
 
   const nextDraft = removeVertex(triangleDraft, listVertices(triangleDraft)[0]!)
 

@@ -30,7 +30,7 @@ export interface DraftVertex {
 /** About one centimetre. */
 const COORDINATE_DECIMALS = 7
 
-export function createDraft(geometry: AreaGeometry | null): OutlineDraft {
+export function createOutlineDraft(geometry: AreaGeometry | null): OutlineDraft {
   if (!geometry) return [{ partIndex: 0, points: [] }]
   return getPolygons(geometry).flatMap((rings, partIndex) =>
     rings.map((ring) => ({ partIndex, points: getRingVertices(ring) })),

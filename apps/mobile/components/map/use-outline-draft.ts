@@ -2,7 +2,7 @@ import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
 import { useState } from "react"
 import { playSelectionHaptic } from "@/lib/haptics"
 import {
-  createDraft,
+  createOutlineDraft,
   type DraftVertex,
   findNearestEdge,
   insertVertex,
@@ -24,7 +24,7 @@ export interface OutlineDraftState {
 }
 
 export function useOutlineDraft(initialGeometry: AreaGeometry | null): OutlineDraftState {
-  const [initialDraft] = useState(() => createDraft(initialGeometry))
+  const [initialDraft] = useState(() => createOutlineDraft(initialGeometry))
   const [editedDrafts, setEditedDrafts] = useState<OutlineDraft[]>([])
   const [selectedVertex, selectVertex] = useState<DraftVertex | null>(null)
 

@@ -1,7 +1,7 @@
 import type { DocumentVersion } from "@acrewatt/domain/documents/document"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { StatusChip } from "@/components/documents/status-chip"
+import { DocumentStatusChip } from "@/components/documents/status-chip"
 import { SyncBadge } from "@/components/sync-badge"
 import { Text } from "@/components/ui/text"
 import { CheckRow } from "@/components/ui/toggle-rows"
@@ -22,7 +22,7 @@ export function VersionRow({ version, isSelected, onSelect }: VersionRowProps): 
       role="radio"
       title={`Version ${version.version}`}
       subtitle={uploaderName}
-      trailing={<StatusChip status={version.status} />}
+      trailing={<DocumentStatusChip status={version.status} />}
       isChecked={isSelected}
       onChange={onSelect}
     >

@@ -34,5 +34,7 @@ export function formatFilingTime({ createdAt, recordDate }: RecordEntry, timeZon
 
 export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
   const dayCount = differenceInCalendarDays(parseISO(today), parseISO(date))
-  return ["Today", "Yesterday"][dayCount] ?? `${format(parseISO(date), "EEEE")} ${formatDate(date)}`
+  if (dayCount === 0) return "Today"
+  if (dayCount === 1) return "Yesterday"
+  return `${format(parseISO(date), "EEEE")} ${formatDate(date)}`
 }

@@ -60,7 +60,7 @@ export function FormFields({
           <AnswerInput
             field={field}
             value={answers[field.key]}
-            error={files.refusals[field.key] || form.getError(`answers.${field.key}`)}
+            error={files.fileErrors[field.key] || form.getError(`answers.${field.key}`)}
             onChange={(value) => form.setValue(`answers.${field.key}`, value)}
             host={host}
           />

@@ -18,7 +18,7 @@ const FILE_LIMIT_MESSAGE = `A record holds at most ${MAX_FILES_PER_RECORD} files
 
 export interface DraftFiles extends Omit<FormHost, "openPinPicker"> {
   /** Why files of the latest pick were not added, by field key. */
-  refusals: Record<string, string>
+  fileErrors: Record<string, string>
 }
 
 export function useDraftFiles(project: Project, form: DraftForm): DraftFiles {
@@ -27,7 +27,7 @@ export function useDraftFiles(project: Project, form: DraftForm): DraftFiles {
   const { files } = useWorkspace()
   const attachFiles = useAttachFiles(project)
   const mediaItems = useDocuments(project.id, "media")
-  const [refusals, setRefusals] = useState<Record<string, string>>({})
+  const [fileErrors, setFileErrors] = useState<Record<string, string>>({})
 
   function findFile(mediaId: string): FormFile | undefined {
     const ownAttachment = draft.attachments.find(({ id }) => id === mediaId)
@@ -63,7 +63,7 @@ export function useDraftFiles(project: Project, form: DraftForm): DraftFiles {
         setValue("pickerFieldKey", field.key)
         await autosave.saveNow()
         const messages = await appendFiles(field, await pickFiles())
-        setRefusals({ [field.key]: messages.join("\n") })
+        setFileErrors({ [field.key]: messages.join("\n") })
       } finally {
         setValue("pickerFieldKey", null)
       }
@@ -99,7 +99,7 @@ export function useDraftFiles(project: Project, form: DraftForm): DraftFiles {
   return {
     projectId: project.id,
     attachingKey: draft.pickerFieldKey,
-    refusals,
+    fileErrors,
     findFile,
     addFiles: addFiles.run,
     removeFile: removeFile.run,

@@ -16,7 +16,7 @@ import { useAssetReadings } from "./use-asset-readings"
 import type { ChartSelection } from "./use-chart-selection"
 import { useWaitingReadingCount } from "./use-waiting-reading-count"
 
-/** Coverage that rounds to 100% is not worth a note. */
+/** The lowest coverage that rounds to 100%. Below it, a note states the coverage. */
 const FULL_COVERAGE = 0.995
 
 const NO_VALUE = { value: "–" }

@@ -78,7 +78,7 @@ function FlightEditor({
     images,
     removedImageIds,
     hasChanges,
-    refusals,
+    fileErrors,
     task,
     addFiles,
     assignImage,
@@ -152,8 +152,8 @@ function FlightEditor({
           />
         </View>
       </FormField>
-      {refusals.length > 0 && (
-        <Banner tone="danger" icon={CircleAlert} message={refusals.join("\n")} />
+      {fileErrors.length > 0 && (
+        <Banner tone="danger" icon={CircleAlert} message={fileErrors.join("\n")} />
       )}
     </View>
   )

@@ -19,7 +19,7 @@ interface FlightImages {
   removedImageIds: string[]
   hasChanges: boolean
   /** One message for each file of the last pick that was not added. */
-  refusals: string[]
+  fileErrors: string[]
   task: ProgressTask
   addFiles: (files: PickedFile[]) => void
   assignImage: (image: FlightImage, assetId: string | null) => void
@@ -46,7 +46,7 @@ export function useFlightImages(
   )
   const [images, setImages] = useState(savedImages)
   const [removedImageIds, setRemovedImageIds] = useState<string[]>([])
-  const [refusals, setRefusals] = useState<string[]>([])
+  const [fileErrors, setFileErrors] = useState<string[]>([])
   const [unsavedCopies] = useState(() => new Set<Attachment>())
 
   useEffect(() => {
@@ -67,7 +67,7 @@ export function useFlightImages(
     const { attachments, errorMessages } = images.some((image) => isSameFile(image, file))
       ? { attachments: [], errorMessages: [`${file.fileName} is already in this flight.`] }
       : await attachFiles([file], "drone")
-    setRefusals((current) => [...current, ...errorMessages])
+    setFileErrors((current) => [...current, ...errorMessages])
     for (const attachment of attachments) {
       unsavedCopies.add(attachment)
       setImages((current) => [
@@ -81,10 +81,10 @@ export function useFlightImages(
     images,
     removedImageIds,
     hasChanges: images !== savedImages,
-    refusals,
+    fileErrors,
     task,
     addFiles(pickedFiles) {
-      setRefusals([])
+      setFileErrors([])
       task.start(`Adding ${formatCount(pickedFiles.length, "image")}`, async (onProgress) => {
         if (images.length + pickedFiles.length > MAX_FLIGHT_IMAGE_COUNT) {
           throw new UserFacingError(

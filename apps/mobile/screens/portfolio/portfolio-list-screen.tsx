@@ -1,4 +1,7 @@
-import { type PortfolioFilter, sortEntries } from "@acrewatt/domain/portfolio/portfolio-entry"
+import {
+  type PortfolioFilter,
+  sortPortfolioEntries,
+} from "@acrewatt/domain/portfolio/portfolio-entry"
 import { sumCapacityMw } from "@acrewatt/domain/portfolio/portfolio-totals"
 import { PHASE_LABELS, TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
@@ -50,7 +53,7 @@ export function PortfolioListScreen({
 }: StaticScreenProps<PortfolioFilter | undefined>): ReactNode {
   const { technology, phase, problem } = route.params ?? {}
   const navigation = useNavigation()
-  const entries = sortEntries(
+  const entries = sortPortfolioEntries(
     usePortfolioEntries({ technology, phase, problem }),
     problem ?? "capacity",
   )

@@ -1,5 +1,8 @@
 import { fitCamera } from "@acrewatt/domain/maps/viewport"
-import { type PortfolioEntry, sortEntries } from "@acrewatt/domain/portfolio/portfolio-entry"
+import {
+  type PortfolioEntry,
+  sortPortfolioEntries,
+} from "@acrewatt/domain/portfolio/portfolio-entry"
 import { TECHNOLOGIES, type Technology, TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Scan from "lucide-react-native/icons/scan"
@@ -107,7 +110,7 @@ function PortfolioMap({ entries }: { entries: readonly PortfolioEntry[] }): Reac
         onClose={() => setSelectedIds([])}
         className="gap-0 px-0"
       >
-        {sortEntries(selectedEntries, "name").map((entry) => (
+        {sortPortfolioEntries(selectedEntries, "name").map((entry) => (
           <PortfolioRow key={entry.project.id} entry={entry} onPress={openProject} />
         ))}
       </Sheet>

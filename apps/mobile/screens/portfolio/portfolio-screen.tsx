@@ -1,9 +1,9 @@
 import {
-  filterEntries,
+  filterPortfolioEntries,
   PORTFOLIO_ORDER_LABELS,
   type PortfolioEntry,
   type PortfolioOrder,
-  sortEntries,
+  sortPortfolioEntries,
 } from "@acrewatt/domain/portfolio/portfolio-entry"
 import { getPortfolioTotals } from "@acrewatt/domain/portfolio/portfolio-totals"
 import { type Technology, TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
@@ -44,8 +44,11 @@ function Portfolio({ allEntries }: { allEntries: readonly PortfolioEntry[] }): R
   )
   // The last project of the selected technology can be deleted while this screen is open.
   const technology = hasProjects(selectedTechnology) ? selectedTechnology : undefined
-  const entries = useMemo(() => filterEntries(allEntries, { technology }), [allEntries, technology])
-  const sortedEntries = useMemo(() => sortEntries(entries, order), [entries, order])
+  const entries = useMemo(
+    () => filterPortfolioEntries(allEntries, { technology }),
+    [allEntries, technology],
+  )
+  const sortedEntries = useMemo(() => sortPortfolioEntries(entries, order), [entries, order])
   const mapContent = usePortfolioMap(entries)
 
   function openProject(projectId: string): void {

@@ -1,5 +1,8 @@
 import type { BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
-import { type PortfolioEntry, sortEntries } from "@acrewatt/domain/portfolio/portfolio-entry"
+import {
+  type PortfolioEntry,
+  sortPortfolioEntries,
+} from "@acrewatt/domain/portfolio/portfolio-entry"
 import type { Project } from "@acrewatt/domain/projects/project"
 import {
   getBoundingBox,
@@ -33,7 +36,7 @@ export function getEntriesBoundingBox(entries: readonly PortfolioEntry[]): Bound
 /** Largest first, so that a large project keeps its label and a small circle is drawn on top. */
 export function listProjectMarkers(entries: readonly PortfolioEntry[]): ProjectMarker[] {
   const maxCapacityMw = Math.max(...entries.map(({ project }) => project.capacityMw))
-  return sortEntries(entries, "capacity").map(({ project }) => ({
+  return sortPortfolioEntries(entries, "capacity").map(({ project }) => ({
     project,
     point: getBoundingBoxCenter(getProjectBoundingBox(project)),
     // The area of a circle is proportional to the capacity.

@@ -1,6 +1,6 @@
 import {
   buildPortfolioEntry,
-  filterEntries,
+  filterPortfolioEntries,
   type PortfolioEntry,
   type PortfolioFilter,
 } from "@acrewatt/domain/portfolio/portfolio-entry"
@@ -20,7 +20,7 @@ export function usePortfolioEntries({
   const todayMs = startOfDay(useNow()).getTime()
   return useMemo(
     () =>
-      filterEntries(
+      filterPortfolioEntries(
         projects.map((project) => buildPortfolioEntry(project, todayMs)),
         { technology, phase, problem },
       ),

@@ -38,8 +38,8 @@ import { showToast } from "@/lib/toast"
 import { getSiteAnalyzer } from "@/sync/site-assessments"
 import { ArrayControls, TurbineControls } from "./capacity-controls"
 import { SetbackControls } from "./setback-controls"
-import { useSiteOverlays } from "./site-overlays"
 import { useSaveSettings } from "./use-save-settings"
+import { useSiteOverlays } from "./use-site-overlays"
 import { YieldStats } from "./yield-stats"
 
 export function BuildableAreaScreen({

@@ -18,7 +18,7 @@ import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showToast } from "@/lib/toast"
 import { type DrawingParams, generateName, getStartBounds, getStartPoint } from "./drawing-start"
-import { useContextOverlays } from "./site-overlays"
+import { useContextOverlays } from "./use-site-overlays"
 
 const SKETCH_NAMES = { dwellings: "Home", exclusions: "Exclusion area" }
 

@@ -32,7 +32,7 @@ import { formatNumber } from "@/lib/format-number"
 import { parseNumber, toNumberText } from "@/lib/parse-number"
 import type { UnitSystem } from "@/lib/units"
 
-const METRIC_DEFINITIONS: Record<MetricKey, string> = {
+const METRIC_DESCRIPTIONS: Record<MetricKey, string> = {
   windSpeedMs: "The long-term mean over the site.",
   irradianceKwhM2: "The sunlight that reaches level ground in a year.",
   slopePct: "The mean slope of the ground.",
@@ -134,7 +134,7 @@ export function MetricSheet({
           className="flex-1"
         />
       </View>
-      <Text variant="secondary">{`${METRIC_DEFINITIONS[key]} It scores 100 at ${formatValue(best)} and 0 at ${formatValue(worst)}.`}</Text>
+      <Text variant="secondary">{`${METRIC_DESCRIPTIONS[key]} It scores 100 at ${formatValue(best)} and 0 at ${formatValue(worst)}.`}</Text>
       <Banner
         message={
           source

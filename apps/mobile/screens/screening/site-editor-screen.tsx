@@ -17,7 +17,7 @@ import { useThemeColors } from "@/hooks/use-theme-colors"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { type DrawingParams, generateName, getStartBounds, getStartPoint } from "./drawing-start"
-import { useContextOverlays } from "./site-overlays"
+import { useContextOverlays } from "./use-site-overlays"
 
 /** Draws a new site, or with `siteId` edits an outline. */
 export function SiteEditorScreen({ route }: StaticScreenProps<DrawingParams>): ReactNode {

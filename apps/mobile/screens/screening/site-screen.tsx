@@ -44,10 +44,10 @@ import { MetricSheet } from "./metric-sheet"
 import { NearbyConstraints } from "./nearby-constraints"
 import { SiteMenu } from "./site-menu"
 import { SiteNotices } from "./site-notices"
-import { useSiteOverlays } from "./site-overlays"
 import { SiteStatusButtons } from "./site-status-buttons"
 import { SiteSummary } from "./site-summary"
 import { useScoreCheck } from "./use-score-check"
+import { useSiteOverlays } from "./use-site-overlays"
 
 export function SiteScreen({
   route,

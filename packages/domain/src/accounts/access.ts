@@ -31,7 +31,7 @@ const SETUP_ACTIONS: readonly Action[] = [
   "transferOrganization",
 ]
 
-/** A read-only organisation can still renew, change its owner and end a leaver's access. */
+/** A read-only organisation can still renew, change its owner and remove a member. */
 const ACTIONS_WITHOUT_PLAN: readonly Action[] = ["buyPlan", "transferOrganization", "removeMembers"]
 
 /** Decides whether a screen offers `action`. The rules and functions enforce the same limits. */

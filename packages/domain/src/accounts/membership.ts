@@ -23,7 +23,7 @@ export function findOwnerLeavingProblem(
   return planExpiresAt === null ? null : "Invite someone and make them the owner first."
 }
 
-/** A successor must be able to edit every kind of document that they take over. */
+/** A successor must be able to edit every kind of document that is reassigned to them. */
 export function canBeSuccessor({ role }: Actor): boolean {
   return hasPermission(role, "editProjects")
 }

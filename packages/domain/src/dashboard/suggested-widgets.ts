@@ -1,7 +1,10 @@
 import type { Phase } from "../projects/project"
 import type { WidgetKey } from "./widget"
 
-/** What an empty dashboard offers. Small counters come in pairs, since two share a row. */
+/**
+ * The widgets that an empty dashboard suggests. Small counters come in pairs, since two share a
+ * row.
+ */
 export const SUGGESTED_WIDGETS: Record<Phase, readonly WidgetKey[]> = {
   screening: [
     { kind: "counter", source: "sites/shortlisted" },

@@ -1,7 +1,7 @@
 const GLB_MAGIC = 0x46546c67
 const GLB_HEADER_BYTES = 12
 
-/** A glTF file that refers to other files is small, so this much of its start reveals it. */
+/** The prefix that is searched for external URIs. A glTF file that has any is smaller than this. */
 export const MODEL_HEAD_BYTES = 1_000_000
 
 function findGlbProblem(header: DataView, sizeBytes: number): string | null {

@@ -128,15 +128,15 @@ function findPurposeProblem({ purpose, fields }: TemplateContent): string | null
   if (purpose !== "inspection" && fields.some(({ key }) => key === CONDITION_FIELD.key)) {
     return "Only an inspection can have the field that sets asset health"
   }
-  for (const expected of PURPOSE_FIELDS[purpose]) {
-    const field = fields.find(({ key }) => key === expected.key)
-    const isIntact =
-      field?.type === expected.type &&
-      isEqual(field.options, expected.options) &&
-      (field.required || !expected.required) &&
+  for (const expectedField of PURPOSE_FIELDS[purpose]) {
+    const field = fields.find(({ key }) => key === expectedField.key)
+    const isUnchanged =
+      field?.type === expectedField.type &&
+      isEqual(field.options, expectedField.options) &&
+      (field.required || !expectedField.required) &&
       !field.visibleWhen
-    if (!isIntact)
-      return `This template needs its “${expected.label}” field unchanged and always shown`
+    if (!isUnchanged)
+      return `This template needs its “${expectedField.label}” field unchanged and always shown`
   }
   return null
 }

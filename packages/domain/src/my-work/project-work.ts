@@ -20,7 +20,7 @@ export const PARCEL_SUMMARY_FIELDS = [
 /** A parcel without its outline. */
 export type ParcelSummary = Pick<Parcel, "id" | (typeof PARCEL_SUMMARY_FIELDS)[number]>
 
-/** What one project holds for one member. It is serializable as JSON. */
+/** One member's open work in one project. It is serializable as JSON. */
 export interface ProjectWork {
   projectId: string
   parcelCount: number

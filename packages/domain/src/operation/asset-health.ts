@@ -20,16 +20,16 @@ export function getInspectionResult({ values }: Pick<FieldRecord, "values">): As
  */
 export function getAssetHealth(records: AssetRecord[]): HealthFields {
   const observationTimes = new Map<string | null, number>()
-  let newest: HealthFields = { health: "ok", healthSource: null }
+  let latestResult: HealthFields = { health: "ok", healthSource: null }
   for (const record of sortBy(records, ["createdAt", "id"])) {
     const observedAt = observationTimes.get(record.correctsRecordId) ?? record.createdAt
     observationTimes.set(record.id, observedAt)
     const health = getInspectionResult(record)
-    if (health !== null && observedAt >= (newest.healthSource?.observedAt ?? -Infinity)) {
-      newest = { health, healthSource: { recordId: record.id, observedAt } }
+    if (health !== null && observedAt >= (latestResult.healthSource?.observedAt ?? -Infinity)) {
+      latestResult = { health, healthSource: { recordId: record.id, observedAt } }
     }
   }
-  return newest
+  return latestResult
 }
 
 /** Returns `assets` with the health that the server will compute once it has all of `records`. */

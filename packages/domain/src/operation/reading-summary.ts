@@ -38,8 +38,8 @@ export function updateReadingSummary(
   const otherYears = omit(summary.lastDates[metric] ?? {}, [year])
   const metricLastDates = lastDate ? { ...otherYears, [year]: lastDate } : otherYears
 
-  const knownDays = replacePeriod(decodeYearValues(summary.recentValues[metric]), year, aggregates)
-  const recentDays = pick(knownDays, Object.keys(knownDays).sort().slice(-RECENT_DAY_COUNT))
+  const mergedDays = replacePeriod(decodeYearValues(summary.recentValues[metric]), year, aggregates)
+  const recentDays = pick(mergedDays, Object.keys(mergedDays).sort().slice(-RECENT_DAY_COUNT))
 
   return {
     lastDates: omitBy({ ...summary.lastDates, [metric]: metricLastDates }, isEmptyObject),

@@ -28,7 +28,9 @@ function getRunEndTime([startAt, durationMs, values]: ReadingRun): number {
   return startAt + Math.max(1, durationMs * values.length)
 }
 
-/** Checked by hand, because a joi schema for each of 60,000 values would take seconds on a phone. */
+/**
+ * Validated without joi, because a schema for each of 60,000 values would take seconds on a phone.
+ */
 function isValidRun(run: unknown, metric: Metric): run is ReadingRun {
   if (!Array.isArray(run) || run.length !== 3) return false
   const [startAt, durationMs, values] = run

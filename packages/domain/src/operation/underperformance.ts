@@ -9,7 +9,7 @@ const MIN_SHORTFALL_RATIO = 0.15
 const MIN_PEER_COUNT = 2
 const MIN_DAY_COUNT = 5
 
-/** On a day with fewer hours of readings, an asset may have seen other weather than its peers. */
+/** On a day with fewer hours of readings, an asset's output is not comparable with its peers'. */
 const MIN_COVERED_HOURS = 22
 
 export interface Underperformance {

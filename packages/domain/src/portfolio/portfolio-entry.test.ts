@@ -1,7 +1,7 @@
 import { subDays } from "date-fns"
 import { expect, test } from "vitest"
 import { countChecklistItems } from "../dashboard/project-summary"
-import { filterEntries, sortEntries } from "./portfolio-entry"
+import { filterPortfolioEntries, sortPortfolioEntries } from "./portfolio-entry"
 import { buildEntry, NOW_MS } from "./test-support/build-entry"
 
 const SUMMARY = {
@@ -62,7 +62,7 @@ test.each([
   [{ problem: "openIssues" }, ["D"]],
   [{ problem: "unhealthyAssets" }, ["B"]],
 ])("the filter %j selects %j", (filter, expectedNames) => {
-  expect(listNames(filterEntries(ENTRIES, filter))).toEqual(expectedNames)
+  expect(listNames(filterPortfolioEntries(ENTRIES, filter))).toEqual(expectedNames)
 })
 
 test.each([
@@ -73,11 +73,11 @@ test.each([
   ["openIssues", ["D", "A", "B", "C"]],
   ["unhealthyAssets", ["B", "A", "C", "D"]],
 ])("the order %s gives %j", (order, expectedNames) => {
-  expect(listNames(sortEntries(ENTRIES, order))).toEqual(expectedNames)
+  expect(listNames(sortPortfolioEntries(ENTRIES, order))).toEqual(expectedNames)
 })
 
 test("names sort naturally, whatever their case and accents", () => {
   const entries = ["Zeta 10", "zeta 2", "Éole"].map((name) => buildEntry({ name }))
 
-  expect(listNames(sortEntries(entries, "name"))).toEqual(["Éole", "zeta 2", "Zeta 10"])
+  expect(listNames(sortPortfolioEntries(entries, "name"))).toEqual(["Éole", "zeta 2", "Zeta 10"])
 })

@@ -73,7 +73,7 @@ function matchesPhase(project: Project, phase: Phase | "active"): boolean {
 }
 
 /** Selects the projects of a figure, both to compute it and to list them. */
-export function filterEntries(
+export function filterPortfolioEntries(
   entries: readonly PortfolioEntry[],
   { technology, phase, problem }: PortfolioFilter,
 ): PortfolioEntry[] {
@@ -87,7 +87,7 @@ export function filterEntries(
 }
 
 /** Sorts `entries` by `order`, and ties by project name. */
-export function sortEntries(
+export function sortPortfolioEntries(
   entries: readonly PortfolioEntry[],
   order: PortfolioOrder,
 ): PortfolioEntry[] {

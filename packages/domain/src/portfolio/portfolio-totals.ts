@@ -1,6 +1,6 @@
 import { median, sumBy } from "es-toolkit"
 import { type Phase, PHASES, TECHNOLOGIES, type Technology } from "../projects/project"
-import { filterEntries, type PortfolioEntry } from "./portfolio-entry"
+import { filterPortfolioEntries, type PortfolioEntry } from "./portfolio-entry"
 
 export interface TechnologyTotal {
   technology: Technology
@@ -38,7 +38,7 @@ export function sumCapacityMw(entries: readonly PortfolioEntry[]): number {
 function getCapacityTotal(entries: readonly PortfolioEntry[]): CapacityTotal {
   const technologies = TECHNOLOGIES.map((technology) => ({
     technology,
-    capacityMw: sumCapacityMw(filterEntries(entries, { technology })),
+    capacityMw: sumCapacityMw(filterPortfolioEntries(entries, { technology })),
   }))
   return {
     projectCount: entries.length,
@@ -48,7 +48,7 @@ function getCapacityTotal(entries: readonly PortfolioEntry[]): CapacityTotal {
 }
 
 function getPhaseTotal(entries: readonly PortfolioEntry[], phase: Phase): PhaseTotal {
-  const phaseEntries = filterEntries(entries, { phase })
+  const phaseEntries = filterPortfolioEntries(entries, { phase })
   const dayCounts = phaseEntries.map((entry) => entry.phaseDayCount)
   return {
     ...getCapacityTotal(phaseEntries),
@@ -59,8 +59,8 @@ function getPhaseTotal(entries: readonly PortfolioEntry[], phase: Phase): PhaseT
 
 export function getPortfolioTotals(entries: readonly PortfolioEntry[]): PortfolioTotals {
   return {
-    active: getCapacityTotal(filterEntries(entries, { phase: "active" })),
-    operatingMw: sumCapacityMw(filterEntries(entries, { phase: "operation" })),
+    active: getCapacityTotal(filterPortfolioEntries(entries, { phase: "active" })),
+    operatingMw: sumCapacityMw(filterPortfolioEntries(entries, { phase: "operation" })),
     phases: PHASES.map((phase) => getPhaseTotal(entries, phase)).filter(
       ({ phase, projectCount }) => phase !== "decommissioned" || projectCount > 0,
     ),

@@ -199,7 +199,7 @@ test("keeps a morning's rising values when the user says they are per interval",
   expect(listValues(plan)).toEqual([["first", "energy", range(8)]])
 })
 
-test("does not take insolation for energy", async () => {
+test("does not map an insolation column to energy", async () => {
   const plan = await planImport("Time,Ch303_Avg_kWh/m^2", "2024-03-24 14:00,1")
 
   expect(plan.series).toEqual([])

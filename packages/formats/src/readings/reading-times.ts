@@ -174,7 +174,8 @@ function resolveInstants(
       )
     }
     if (later === undefined) return earlier
-    // The hour in which the clocks go back occurs twice, and only the row order tells them apart.
+    // The hour in which the clocks go back occurs twice, and only the row order distinguishes the
+    // two.
     const key = `${wallTimeMs} ${parsedRow.assetLabel}`
     const isSecondOccurrence = seenRepeatedTimes.has(key)
     seenRepeatedTimes.add(key)

@@ -66,11 +66,11 @@ function findDatePartColumns(samples: ColumnSample[]): TimestampColumns | null {
 
 /** Finds a column of times such as `14:10`. A range such as `14:00-15:00` gives its start. */
 function findClockColumn(samples: ColumnSample[], date: TimestampColumns): TimestampColumns | null {
-  const isBesideDate = ({ columnIndex }: ColumnSample): boolean =>
+  const isAdjacentToDate = ({ columnIndex }: ColumnSample): boolean =>
     date.columns.some((dateColumn) => Math.abs(dateColumn.columnIndex - columnIndex) === 1)
   const column = samples.find(
     (sample) =>
-      (isBesideDate(sample) || TIME_HEADING_PATTERN.test(sample.heading)) &&
+      (isAdjacentToDate(sample) || TIME_HEADING_PATTERN.test(sample.heading)) &&
       matchesMostCells(sample, /^\d\d?:\d\d/),
   )
   if (!column) return null
