@@ -13,6 +13,9 @@ import { requireAccess } from "../core/caller"
 import { addWrites, getOrganizationScope } from "../core/documents"
 import { readLatestTemplate } from "./latest-template"
 
+/** Below Firestore's 1 MiB. The limits on fields and options count characters, not bytes. */
+const MAX_CONTENT_BYTES = 900_000
+
 interface PublishRequest {
   templateId: string
   /** One more than the version that the caller edited. */
@@ -33,6 +36,9 @@ export const publishTemplate = defineCallable(
     const member = await requireAccess(request, "manageTemplates")
     if (isBuiltInTemplate(templateId)) {
       throw new UserFacingError("A built-in template cannot be changed. Clone it instead.")
+    }
+    if (Buffer.byteLength(JSON.stringify(content)) > MAX_CONTENT_BYTES) {
+      throw new UserFacingError("This template is too large. Remove some fields or options.")
     }
     const problem = findTemplateProblem(content)
     if (problem) throw buildRefusal("invalid-argument", problem.message)

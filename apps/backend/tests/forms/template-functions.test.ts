@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { range } from "es-toolkit"
 import { beforeAll, describe, expect, test } from "vitest"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { queryDocuments } from "../../src/core/documents"
@@ -66,6 +67,24 @@ describe("publishTemplate", () => {
     await expect(callFunction(publishTemplate, members.owner, request)).rejects.toThrow(
       "another version",
     )
+  })
+
+  test("explains that a template does not fit one document", async () => {
+    const options = range(50).map((index) => String(index).padEnd(80, "杭"))
+    const fields = range(100).map((index) => ({
+      ...DEPTH,
+      key: `pile${index}`,
+      type: "choice",
+      options,
+    }))
+
+    const call = callFunction(
+      publishTemplate,
+      members.admin,
+      buildRequest({ content: { ...CONTENT, fields } }),
+    )
+
+    await expect(call).rejects.toThrow("template is too large")
   })
 
   test("refuses the id of a built-in template", async () => {

@@ -2,9 +2,10 @@ import {
   CONSTRAINT_KIND_LABELS,
   type ConstraintLayer,
   MAX_LAYER_NAME_LENGTH,
+  MAX_LAYER_PARTS_PER_MUTATION,
 } from "@acrewatt/domain/screening/constraint-layer"
-import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
-import { sumBy } from "es-toolkit"
+import { buildDelete, buildUpdate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import { chunk, sumBy } from "es-toolkit"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useState } from "react"
@@ -33,7 +34,7 @@ export function LayerRow({
   parts: ConstraintLayer[]
 }): ReactNode {
   const { projectId, name, kind } = layer
-  const { writer } = useWorkspace()
+  const { services, writer } = useWorkspace()
   const access = useCreatorAccess("editConstraintLayers", layer.createdBy)
   const creatorName = useMemberName(layer.createdBy)
   const [openSheet, setOpenSheet] = useState<"actions" | "rename" | null>(null)
@@ -45,9 +46,16 @@ export function LayerRow({
           "feature",
         )
 
+  async function savePartWrites(label: string, partWrites: DocumentWrite[]): Promise<void> {
+    const groupId = services.createId()
+    for (const writes of chunk(partWrites, MAX_LAYER_PARTS_PER_MUTATION)) {
+      await writer.saveWrites({ projectId, groupId, label, writes })
+    }
+  }
+
   async function renameLayer(newName: string): Promise<void> {
     const writes = parts.map(({ id }) => buildUpdate("constraintLayers", id, { name: newName }))
-    await writer.saveWrites({ projectId, label: `Renamed ${name} to ${newName}`, writes })
+    await savePartWrites(`Renamed ${name} to ${newName}`, writes)
     setOpenSheet(null)
   }
 
@@ -59,11 +67,8 @@ export function LayerRow({
       isDestructive: true,
     })
     if (!isConfirmed) return
-    await writer.saveWrites({
-      projectId,
-      label: `Deleted ${name}`,
-      writes: parts.map(({ id }) => buildDelete("constraintLayers", id)),
-    })
+    const writes = parts.map(({ id }) => buildDelete("constraintLayers", id))
+    await savePartWrites(`Deleted ${name}`, writes)
   })
 
   return (

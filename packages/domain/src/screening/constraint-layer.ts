@@ -1,6 +1,8 @@
 import type { Feature, Geometry } from "geojson"
 import type { CreatedByUser, ProjectChild } from "../sync/synced-document"
 
+/** A part holds up to 700 KB, and a transaction 10 MiB of changed documents. */
+export const MAX_LAYER_PARTS_PER_MUTATION = 12
 export const MAX_LAYER_NAME_LENGTH = 80
 
 export const CONSTRAINT_KINDS = [

@@ -37,6 +37,16 @@ test("importing again replaces the layer of the same name", async () => {
   ])
 })
 
+test("replacing a layer of 20 parts changes at most 12 in one batch", async () => {
+  const features = [buildFeature(buildArea(0, 0))]
+  const [layer] = applyBatches((await planImport(features)).batches)
+  const parts = range(20).map((index) => ({ ...layer, id: `part-${index}` }))
+
+  const plan = await planImport(features, parts)
+
+  expect(plan.batches.map((writes) => writes.length)).toEqual([12, 9])
+})
+
 test("a colleague's layer of the same name is not replaced", async () => {
   const features = [buildFeature(buildArea(0, 0))]
   const [layer] = applyBatches((await planImport(features)).batches)

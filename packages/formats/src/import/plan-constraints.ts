@@ -1,8 +1,9 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
-import type {
-  ConstraintFeature,
-  ConstraintKind,
-  ConstraintLayer,
+import {
+  type ConstraintFeature,
+  type ConstraintKind,
+  type ConstraintLayer,
+  MAX_LAYER_PARTS_PER_MUTATION,
 } from "@acrewatt/domain/screening/constraint-layer"
 import {
   buildCreate,
@@ -18,7 +19,7 @@ import {
 import { getGeometryParts } from "@acrewatt/geo/positions"
 import { repairGeometry } from "@acrewatt/geo/repair"
 import { simplifyToVertexLimit } from "@acrewatt/geo/simplification"
-import { windowed } from "es-toolkit"
+import { chunk, windowed } from "es-toolkit"
 import { strToU8 } from "fflate"
 import type { Geometry } from "geojson"
 import type { LayerFeature, SkippedFeature } from "../features/feature-layer"
@@ -129,6 +130,7 @@ function createPartWriter(parts: ConstraintFeature[][]): (feature: ConstraintFea
 /**
  * Screening takes an imported layer as complete. So the further parts of a large layer are saved as
  * `partial` first, and the last batch completes the new layer and deletes the old one in one step.
+ * That batch is split only if it would exceed a transaction.
  */
 function buildBatches(
   [firstPart, ...furtherParts]: ConstraintFeature[][],
@@ -156,5 +158,8 @@ function buildBatches(
     ),
     ...replacedLayers.map(({ id }) => buildDelete("constraintLayers", id)),
   ]
-  return [...partialWrites.map((write) => [write]), lastBatch]
+  return [
+    ...partialWrites.map((write) => [write]),
+    ...chunk(lastBatch, MAX_LAYER_PARTS_PER_MUTATION),
+  ]
 }
