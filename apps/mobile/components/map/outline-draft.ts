@@ -1,6 +1,7 @@
 import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
 import { projectPoint } from "@acrewatt/domain/maps/viewport"
 import { getDistanceM } from "@acrewatt/geo/measurement"
+import { getDistanceToLine } from "@acrewatt/geo/planar"
 import {
   getPolygons,
   getRingVertices,
@@ -8,7 +9,7 @@ import {
   toAreaGeometry,
   toPosition,
 } from "@acrewatt/geo/positions"
-import { clamp, groupBy, minBy, round } from "es-toolkit"
+import { groupBy, minBy, round } from "es-toolkit"
 
 /** An open ring. The first ring with a given `partIndex` is an exterior, and the others are holes. */
 interface DraftRing {
@@ -69,15 +70,10 @@ export function findNearestVertex(
 
 /** Returns the vertex at which the edge nearest to `point` starts. */
 export function findNearestEdge(draft: OutlineDraft, point: GeoPoint): DraftVertex | undefined {
-  const { x, y } = projectPoint(point, 0)
-  return minBy(listVertices(draft), (vertex) => {
-    const start = projectPoint(vertex.point, 0)
-    const end = projectPoint(vertex.next, 0)
-    const [deltaX, deltaY] = [end.x - start.x, end.y - start.y]
-    const squaredLength = deltaX ** 2 + deltaY ** 2 || 1
-    const fraction = clamp(((x - start.x) * deltaX + (y - start.y) * deltaY) / squaredLength, 0, 1)
-    return Math.hypot(start.x + fraction * deltaX - x, start.y + fraction * deltaY - y)
-  })
+  const pixel = projectPoint(point, 0)
+  return minBy(listVertices(draft), (vertex) =>
+    getDistanceToLine(pixel, [projectPoint(vertex.point, 0), projectPoint(vertex.next, 0)]),
+  )
 }
 
 /** Inserts `point` after `edgeStart`. Returns `draft` itself if it already has that point. */
