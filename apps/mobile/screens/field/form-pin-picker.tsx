@@ -2,7 +2,7 @@ import { isLocationAnswer } from "@acrewatt/domain/forms/answers"
 import { toManualLocation } from "@acrewatt/domain/forms/field-record"
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import type { Project } from "@acrewatt/domain/projects/project"
-import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
+import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
 import { type ReactNode, useEffect, useMemo } from "react"
 import { Keyboard } from "react-native"
 import { createParcelOverlay } from "@/components/map/overlays/parcel-overlay"
@@ -32,6 +32,10 @@ export function FormPinPicker({ project, form, path, onClose }: FormPinPickerPro
 
   const value = form.getValues(path)
   const subjectPoint = asset?.location ?? (parcel ? getInteriorPoint(parcel.geometry) : null)
+  const currentPoint = isLocationAnswer(value) ? value : draft.location
+  // A visit that is written up at a desk has a GPS fix far from its parcel.
+  const isOffSiteFix =
+    parcel && currentPoint?.source === "gps" && !isPointInArea(currentPoint, parcel.geometry)
 
   function confirmPin(point: GeoPoint): void {
     form.setValue(path, toManualLocation(point))
@@ -41,7 +45,7 @@ export function FormPinPicker({ project, form, path, onClose }: FormPinPickerPro
   return (
     <PinPicker
       boundary={project.boundary}
-      initialPoint={isLocationAnswer(value) ? value : (draft.location ?? subjectPoint)}
+      initialPoint={isOffSiteFix ? subjectPoint : (currentPoint ?? subjectPoint)}
       overlays={[parcelOverlay]}
       onConfirm={confirmPin}
       onCancel={onClose}

@@ -27,6 +27,10 @@ test("does not offer a visit to another parcel as the previous report", () => {
   expect(findPreviousRecord(records, VISIT, { authorId: "ray", parcelId: "south" })).toBeUndefined()
 })
 
+test("does not repeat the access notes of an earlier visit", () => {
+  expect(getRepeatableAnswers(VISIT, { accessNotes: "North gate" })).toEqual({})
+})
+
 test("repeats the crew and the activities", () => {
   const previous = { crewCount: 42, activities: ["Piles"] }
 

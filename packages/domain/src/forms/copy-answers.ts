@@ -33,7 +33,8 @@ function pickValidAnswers(fields: TemplateField[], values: FieldValues): FieldVa
 
 /**
  * Returns the answers that a new report takes over from the previous one. Yes-or-no answers and
- * conditional fields describe one event, such as an incident, so they are asked again.
+ * conditional fields describe one event, such as an incident, so they are asked again. Access notes
+ * would replace the parcel's current ones.
  */
 export function getRepeatableAnswers(
   { fields, purpose }: TemplateContent,
@@ -41,7 +42,10 @@ export function getRepeatableAnswers(
 ): FieldValues {
   const repeatableFields = fields.filter(
     ({ key, type, visibleWhen }) =>
-      REPEATABLE_TYPES.includes(type) && !visibleWhen && !isPurposeField(purpose, key),
+      REPEATABLE_TYPES.includes(type) &&
+      !visibleWhen &&
+      !isPurposeField(purpose, key) &&
+      key !== "accessNotes",
   )
   return pickValidAnswers(repeatableFields, previous)
 }

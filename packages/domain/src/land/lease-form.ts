@@ -23,7 +23,7 @@ export function isFollowUpCompleted(
  */
 export function buildLeaseUpdate(
   record: RecordOrigin & Pick<FieldRecord, "id" | "parcelId" | "values">,
-  parcel: Pick<LeaseFields, "followUpDate"> = { followUpDate: null },
+  parcel: Pick<LeaseFields, "followUpDate">,
 ): LeaseUpdate | null {
   const { id, parcelId, values } = record
   const { followUpDate, accessNotes } = values
