@@ -20,7 +20,7 @@ const LINKS = [
   { route: "Export", title: "Export data", subtitle: "For spreadsheets and GIS", icon: Share },
   {
     route: "OfflineDownload",
-    title: "Download for offline use",
+    title: "Download for offline",
     subtitle: "Before you leave signal",
     icon: CloudDownload,
   },

@@ -33,7 +33,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
           onPress: () => navigation.navigate("ProjectEditor", params),
         },
         {
-          label: "Use offline",
+          label: "Download for offline",
           icon: CloudDownload,
           onPress: () => navigation.navigate("OfflineDownload", params),
         },

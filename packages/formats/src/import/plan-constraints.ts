@@ -66,8 +66,8 @@ export async function planConstraints(
       getMatchKey(layer.name) === getMatchKey(layerName),
   )
   const otherOwnerId = replacedLayers.find((layer) => layer.createdBy !== context.userId)?.createdBy
-  const reachM = kind === "powerLines" ? POWER_LINE_MARGIN_M : SETBACK_MARGIN_M
-  const reachBox = expandBoundingBox(getBoundingBox(boundary), reachM)
+  const marginM = kind === "powerLines" ? POWER_LINE_MARGIN_M : SETBACK_MARGIN_M
+  const importBox = expandBoundingBox(getBoundingBox(boundary), marginM)
 
   const features: PlannedFeature[] = []
   const skippedFeatures: SkippedFeature[] = []
@@ -79,7 +79,7 @@ export async function planConstraints(
     const label = name || feature.id
     if (otherOwnerId !== undefined) {
       skippedFeatures.push({ label, reason: describeOtherOwner(otherOwnerId, context) })
-    } else if (!doBoundingBoxesIntersect(reachBox, getBoundingBox(geometry))) {
+    } else if (!doBoundingBoxesIntersect(importBox, getBoundingBox(geometry))) {
       skippedFeatures.push({ label, reason: "It is too far from the project to affect it." })
     } else {
       features.push({ label, geometry, action: replacedLayers.length > 0 ? "update" : "create" })
@@ -133,7 +133,7 @@ function createPartWriter(parts: ConstraintFeature[][]): (feature: ConstraintFea
  * That batch is split only if it would exceed a transaction.
  */
 function buildBatches(
-  [firstPart, ...furtherParts]: ConstraintFeature[][],
+  [firstPart, ...remainingParts]: ConstraintFeature[][],
   replacedLayers: ConstraintLayer[],
   { layerName, kind }: ConstraintImportSettings,
   context: PlanContext,
@@ -150,7 +150,7 @@ function buildBatches(
       origin,
       features,
     })
-  const partialWrites = furtherParts.map((features) => buildPart(features, "partial"))
+  const partialWrites = remainingParts.map((features) => buildPart(features, "partial"))
   const lastBatch = [
     buildPart(firstPart, "import"),
     ...partialWrites.map(({ documentId }) =>
