@@ -1,6 +1,7 @@
 import type { ScopeId } from "@acrewatt/domain/sync/collections"
 import { useNavigation } from "@react-navigation/native"
 import { upperFirst } from "es-toolkit"
+import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactNode } from "react"
@@ -8,32 +9,30 @@ import { useStore } from "zustand"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { ListSkeleton } from "@/components/ui/skeleton"
+import { DetailSkeleton, ListSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useLoadStatus } from "@/hooks/use-documents"
-import { useWorkspace } from "@/hooks/use-workspace"
+import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 
-/**
- * Renders `children` once `scopeId` is loaded. It renders a skeleton while the scope loads, and a
- * retry button if the scope has never been downloaded and there is no connection.
- */
-export function WhenLoaded({
-  scopeId,
-  children,
-}: {
-  scopeId: ScopeId
-  children: ReactNode
-}): ReactNode {
-  const loadStatus = useLoadStatus(scopeId)
+const OFFLINE_CONTENT = {
+  icon: CloudOff,
+  title: "Not on this phone yet",
+  message: "This will download when you have a connection. Anything that you add is kept.",
+}
+
+const FAILURE_CONTENT = {
+  icon: CloudAlert,
+  title: "This did not download",
+  message:
+    "The server is not answering. Your work is safe on this phone, and the app keeps trying.",
+}
+
+function DownloadProblem(): ReactNode {
+  const isOffline = useIsOffline()
   const retry = useAction(useWorkspace().connection.refreshConnection)
-
-  if (loadStatus === "ready") return children
-  if (loadStatus === "loading") return <ListSkeleton />
   return (
     <EmptyState
-      icon={CloudOff}
-      title="Not on this phone yet"
-      message="This will download when you have a connection. Anything that you add is kept."
+      {...(isOffline ? OFFLINE_CONTENT : FAILURE_CONTENT)}
       action={{
         label: "Try again",
         variant: "secondary",
@@ -44,29 +43,46 @@ export function WhenLoaded({
   )
 }
 
+interface LoadStateProps {
+  scopeId: ScopeId
+  /** Shown while the scope loads. */
+  skeleton?: ReactNode
+}
+
+/** Renders `children` once `scopeId` is loaded, or a retry button if its first download stalls. */
+export function WhenLoaded({
+  scopeId,
+  skeleton = <ListSkeleton />,
+  children,
+}: LoadStateProps & { children: ReactNode }): ReactNode {
+  const loadStatus = useLoadStatus(scopeId)
+  if (loadStatus === "ready") return children
+  return loadStatus === "loading" ? skeleton : <DownloadProblem />
+}
+
 /** The fallback of a screen whose document is loading or deleted. `noun` is singular: "parcel". */
 export function MissingItemScreen({
   scopeId,
+  skeleton = <DetailSkeleton />,
   noun,
-}: {
-  scopeId: ScopeId
-  noun: string
-}): ReactNode {
+}: LoadStateProps & { noun: string }): ReactNode {
   const navigation = useNavigation()
   // A link can name a document that the running pull has not brought yet.
   const pullStatus = useStore(useWorkspace().pull, (state) => state.statuses[scopeId] ?? "pulling")
+  const cause =
+    pullStatus === "live" ? "It has been deleted." : "It has been deleted, or has yet to download."
 
   return (
     <Screen>
       <ScreenHeader title={upperFirst(noun)} />
-      <WhenLoaded scopeId={scopeId}>
+      <WhenLoaded scopeId={scopeId} skeleton={skeleton}>
         {pullStatus === "pulling" ? (
-          <ListSkeleton />
+          skeleton
         ) : (
           <EmptyState
             icon={SearchX}
             title={`This ${noun} is no longer here`}
-            message="It has been deleted. Any unsent work of yours is still on this phone."
+            message={`${cause} Any unsent work of yours is still on this phone.`}
             action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
           />
         )}

@@ -35,16 +35,51 @@ export function SkeletonGroup({
   )
 }
 
+function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
+  return range(rowCount).map((index) => (
+    <View key={index} className="flex-row items-center gap-3">
+      <Skeleton className="size-11" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-1/2" />
+        <Skeleton className="h-3 w-3/4" />
+      </View>
+    </View>
+  ))
+}
+
 export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
   return (
     <SkeletonGroup className="gap-6 p-4">
-      {range(rowCount).map((index) => (
-        <View key={index} className="flex-row items-center gap-3">
-          <Skeleton className="size-11" />
-          <View className="flex-1 gap-2">
-            <Skeleton className="h-4 w-1/2" />
-            <Skeleton className="h-3 w-3/4" />
+      <SkeletonRows rowCount={rowCount} />
+    </SkeletonGroup>
+  )
+}
+
+/** A map or a chart, a row of figures, and rows. */
+export function DetailSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="gap-6 px-4 pt-2">
+      <Skeleton className="h-48" />
+      <View className="flex-row gap-6">
+        {range(3).map((index) => (
+          <View key={index} className="flex-1 gap-2">
+            <Skeleton className="h-3 w-2/3" />
+            <Skeleton className="h-7" />
           </View>
+        ))}
+      </View>
+      <SkeletonRows rowCount={4} />
+    </SkeletonGroup>
+  )
+}
+
+export function FormSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="gap-6 px-4 pt-2">
+      {range(4).map((index) => (
+        <View key={index} className="gap-3">
+          <Skeleton className="h-4 w-1/3" />
+          <Skeleton className="h-13" />
         </View>
       ))}
     </SkeletonGroup>
