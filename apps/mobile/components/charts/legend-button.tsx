@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
 import type { Tone } from "@/lib/tones"
 
@@ -11,7 +12,11 @@ interface LegendButtonProps {
   onPress: () => void
 }
 
-/** One row of the legend beside a donut chart. */
+/** Follows a donut chart in a wrapping row: beside it if the text fits, and otherwise below. */
+export function Legend({ children }: { children: ReactNode }): ReactNode {
+  return <View className={useIsTextLarge() ? "w-full" : "grow basis-40"}>{children}</View>
+}
+
 export function LegendButton({ label, valueText, tone, onPress }: LegendButtonProps): ReactNode {
   const colors = useThemeColors()
   return (

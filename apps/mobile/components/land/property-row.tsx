@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 
 interface PropertyRowProps {
   label: string
@@ -18,10 +19,11 @@ export function PropertyRow({
   isEnabled = true,
   onPress,
 }: PropertyRowProps): ReactNode {
+  const rowProps = { title: label, onPress: isEnabled ? onPress : undefined }
+  if (useIsTextLarge()) return <ListRow {...rowProps} subtitle={value} />
   return (
     <ListRow
-      title={label}
-      onPress={isEnabled ? onPress : undefined}
+      {...rowProps}
       trailing={
         <>
           <Text numberOfLines={2} className="max-w-[50%] text-right text-muted-foreground">

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { HEADER_MAX_FONT_SCALE } from "@/components/ui/screen-header"
 import { Text } from "@/components/ui/text"
 import { PassThroughView } from "./pass-through-view"
 
@@ -23,7 +24,12 @@ export function MapHeader({ title, leading, trailing, children }: MapHeaderProps
       <PassThroughView className="flex-row items-center justify-between gap-3">
         {leading}
         <View className="min-h-12 shrink justify-center rounded-full bg-card px-5 shadow-md dark:border dark:border-input">
-          <Text role="heading" numberOfLines={1} className="font-semibold">
+          <Text
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            className="font-semibold"
+          >
             {title}
           </Text>
         </View>

@@ -28,6 +28,9 @@ const CONTENT_CLASSES = {
   ghost: "text-foreground",
 }
 
+/** Two buttons share a bar that does not scroll. */
+const MAX_FONT_SCALE = 1.5
+
 export interface ButtonProps {
   label: string
   onPress: () => void
@@ -69,6 +72,7 @@ export function Button({
       )}
       {icon && !isLoading && <Icon as={icon} className={CONTENT_CLASSES[variant]} />}
       <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className={cn(
           "shrink text-center font-semibold",
           size === "small" && "text-sm",

@@ -18,7 +18,7 @@ export function Chip({ label, tone = "neutral", icon, className }: ChipProps): R
   return (
     <View
       className={cn(
-        "max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1",
+        "max-w-full flex-row items-center gap-1 rounded-3xl px-2.5 py-1",
         TONE_SOFT_CLASSES[tone],
         className,
       )}

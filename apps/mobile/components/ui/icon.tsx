@@ -13,12 +13,8 @@ interface IconProps {
   className?: string
 }
 
-export function Icon({
-  as: Glyph,
-  size = 20,
-  className = "text-foreground",
-}: IconProps): ReactNode {
-  const { color } = useResolveClassNames(className)
+export function Icon({ as: Glyph, size = 20, className }: IconProps): ReactNode {
+  const { color } = useResolveClassNames(className || "text-foreground")
   return (
     <View aria-hidden>
       <Glyph size={size} color={color} />

@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
 import { Text } from "./text"
+import { useIsTextLarge } from "./use-is-text-large"
 
 export interface ListRowProps {
   title: string
@@ -30,17 +31,30 @@ export function ListRow({
   className,
 }: ListRowProps): ReactNode {
   const rowClassName = cn("min-h-14 flex-row items-center gap-3 px-4 py-3", className)
+  const canTrailingWrap = useIsTextLarge() && Boolean(trailing)
+  const body = (
+    <View className={cn("gap-0.5", canTrailingWrap ? "grow basis-2/3" : "flex-1")}>
+      <Text numberOfLines={2} className={cn("font-medium", isDestructive && "text-danger-text")}>
+        {title}
+      </Text>
+      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      {children}
+    </View>
+  )
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
-        <Text numberOfLines={2} className={cn("font-medium", isDestructive && "text-danger-text")}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children}
-      </View>
-      {trailing}
+      {canTrailingWrap ? (
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+          {body}
+          <View className="max-w-full flex-row items-center gap-2">{trailing}</View>
+        </View>
+      ) : (
+        <>
+          {body}
+          {trailing}
+        </>
+      )}
     </>
   )
 

@@ -7,6 +7,8 @@ import { IconButton } from "./icon-button"
 import { Text } from "./text"
 
 const BUTTON_WIDTH = 48
+/** A header does not scroll, and its title must fit between the buttons. */
+export const HEADER_MAX_FONT_SCALE = 1.3
 
 interface ScreenHeaderProps {
   title: string
@@ -47,11 +49,16 @@ export function ScreenHeader({
     <View className="min-h-14 flex-row items-center px-1">
       <View className="min-w-12 grow basis-0 flex-row">{leading}</View>
       <View className="shrink items-center py-1">
-        <Text role="heading" numberOfLines={1} className="text-lg leading-6 font-bold">
+        <Text
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          className="text-lg leading-6 font-bold"
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

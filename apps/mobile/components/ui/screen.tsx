@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -39,6 +39,8 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      // A browser's keyboard can then scroll content that has no control.
+      tabIndex={Platform.select({ web: 0 })}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}

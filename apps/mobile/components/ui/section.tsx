@@ -18,7 +18,7 @@ interface SectionProps extends ContainerProps {
 export function Section({ title, trailing, children, className }: SectionProps): ReactNode {
   return (
     <View className={cn("gap-2", className)}>
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" variant="heading" className="shrink">
           {title}
         </Text>

@@ -1,6 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority"
+import { clamp } from "es-toolkit"
 import type { ReactNode } from "react"
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 import { cn } from "@/lib/cn"
 
 const textVariants = cva("font-normal text-foreground", {
@@ -20,10 +21,25 @@ const textVariants = cva("font-normal text-foreground", {
 
 type TextProps = NativeTextProps & VariantProps<typeof textVariants>
 
-export function Text({ variant, className, ...props }: TextProps): ReactNode {
+/** As in the phones' own type scales, text that is large already grows less. */
+function getMaxFontScale(variant: TextProps["variant"]): number {
+  if (variant === "display") return 1.3
+  return variant === "title" ? 1.5 : 2
+}
+
+/** `numberOfLines` grows with the font, so that large text shows as many words as normal text. */
+export function Text({
+  variant,
+  className,
+  numberOfLines,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
+  ...props
+}: TextProps & { maxFontSizeMultiplier?: number }): ReactNode {
+  const fontScale = clamp(PixelRatio.getFontScale(), 1, maxFontSizeMultiplier)
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={numberOfLines && Math.floor(numberOfLines * fontScale)}
       className={cn(textVariants({ variant }), className)}
       {...props}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { DonutChart } from "@/components/charts/donut-chart"
-import { LegendButton } from "@/components/charts/legend-button"
+import { Legend, LegendButton } from "@/components/charts/legend-button"
 import { formatNumber } from "@/lib/format-number"
 import type { DonutContent } from "./catalog/widget-content"
 import type { OpenLink } from "./use-open-link"
@@ -27,7 +27,7 @@ export function StatusBreakdown({ content, onOpenLink }: StatusBreakdownProps): 
           centerText={totalText}
         />
       </Pressable>
-      <View className="grow basis-40">
+      <Legend>
         {content.statusCounts.map(({ label, count, tone, link }) => (
           <LegendButton
             key={label}
@@ -37,7 +37,7 @@ export function StatusBreakdown({ content, onOpenLink }: StatusBreakdownProps): 
             onPress={() => onOpenLink(link)}
           />
         ))}
-      </View>
+      </Legend>
     </View>
   )
 }

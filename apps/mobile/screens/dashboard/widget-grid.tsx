@@ -1,24 +1,20 @@
 import type { DashboardWidget, WidgetKey, WidgetKind } from "@acrewatt/domain/dashboard/widget"
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { ReactNode } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { ScreenScrollView } from "@/components/ui/screen"
 import { Card } from "@/components/ui/section"
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { findDefinition } from "./catalog/widget-catalog"
 import { useWidgetCatalog } from "./use-widget-catalog"
 import { useWidgetInputs } from "./use-widget-inputs"
 import { WidgetCard } from "./widget-card"
 import { UNAVAILABLE_WIDGET_TITLE } from "./widget-display"
 
-/** Above this text size, a counter needs a whole row. */
-const MAX_HALF_WIDTH_FONT_SCALE = 1.4
-
-function isHalfWidth({ kind, source }: WidgetKey, fontScale: number): boolean {
-  return (
-    kind === "counter" && source !== "secured-capacity" && fontScale <= MAX_HALF_WIDTH_FONT_SCALE
-  )
+function isHalfWidth({ kind, source }: WidgetKey): boolean {
+  return kind === "counter" && source !== "secured-capacity"
 }
 
 function UnavailableCard({ kind }: { kind: WidgetKind }): ReactNode {
@@ -55,7 +51,7 @@ interface WidgetGridProps {
 export function WidgetGrid({ project, widgets }: WidgetGridProps): ReactNode {
   const catalog = useWidgetCatalog(project.id)
   const inputs = useWidgetInputs(project)
-  const { fontScale } = useWindowDimensions()
+  const isTextLarge = useIsTextLarge()
 
   return (
     <ScreenScrollView>
@@ -65,7 +61,7 @@ export function WidgetGrid({ project, widgets }: WidgetGridProps): ReactNode {
           return (
             <View
               key={widget.id}
-              className={isHalfWidth(widget, fontScale) ? "grow basis-[40%]" : "w-full"}
+              className={isHalfWidth(widget) && !isTextLarge ? "grow basis-[40%]" : "w-full"}
             >
               {definition ? (
                 <WidgetCard project={project} definition={definition} inputs={inputs} />

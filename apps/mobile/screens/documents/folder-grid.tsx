@@ -61,12 +61,17 @@ export function FolderGrid({ entries, openDiscipline, onChange }: FolderGridProp
               <Text
                 variant="label"
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
                 adjustsFontSizeToFit
                 className={cn(isOpen && "text-background")}
               >
                 {DISCIPLINE_LABELS[discipline]}
               </Text>
-              <Text variant="caption" className={cn(isOpen && "text-background")}>
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.5}
+                className={cn(isOpen && "text-background")}
+              >
                 {count > 0 ? formatCount(count, "document") : "None"}
               </Text>
             </View>

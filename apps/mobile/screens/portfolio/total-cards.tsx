@@ -6,7 +6,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { BarButton } from "@/components/charts/bar-button"
 import { DonutChart } from "@/components/charts/donut-chart"
-import { LegendButton } from "@/components/charts/legend-button"
+import { Legend, LegendButton } from "@/components/charts/legend-button"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Card } from "@/components/ui/section"
 import { Stat } from "@/components/ui/stat"
@@ -77,7 +77,7 @@ function TechnologyCard({ totals: { active }, onOpenList }: TotalCardProps): Rea
           slices={toChartSegments(active.technologies)}
           centerText={getCapacityQuantity(active.capacityMw).value}
         />
-        <View className="grow basis-40">
+        <Legend>
           {active.technologies.map(({ technology, capacityMw }) => (
             <LegendButton
               key={technology}
@@ -87,7 +87,7 @@ function TechnologyCard({ totals: { active }, onOpenList }: TotalCardProps): Rea
               onPress={() => onOpenList({ technology, phase: "active" })}
             />
           ))}
-        </View>
+        </Legend>
       </View>
     </Card>
   )

@@ -27,6 +27,9 @@ import { formatArea, formatCapacity } from "@/lib/units"
 
 export const MAX_COMPARED_SITE_COUNT = 3
 
+/** A word must fit a third of a phone's width. */
+const COLUMN_MAX_FONT_SCALE = 1.3
+
 interface ComparisonCell {
   text: string
   /** The cell with the highest value is marked as the best. */
@@ -48,6 +51,7 @@ function ComparisonRow({ label, cells }: { label: string; cells: ComparisonCell[
           return (
             <View key={index} className="flex-1 flex-row items-center gap-1">
               <Text
+                maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}
                 className={cn(
                   "shrink font-medium tabular-nums",
                   isBest && "font-bold text-success-text",
@@ -85,10 +89,10 @@ export function ComparisonHeader({ assessments }: { assessments: SiteAssessment[
               <OutlineThumbnail geometry={geometry} size={44} />
               <ScoreBadge assessment={assessment} />
             </View>
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
               {name}
             </Text>
-            <Text variant="caption">
+            <Text variant="caption" maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
               {assessment.score === null ? "Not enough data" : describeMetricCount(assessment)}
             </Text>
           </Pressable>

@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { cn } from "@/lib/cn"
 import { formatMetric } from "@/lib/format-metric"
@@ -23,6 +24,12 @@ export function MetricRow({
   const { key, value, weight } = metric
   const subScore = metric.subScore === null ? null : Math.round(metric.subScore)
   const valueText = formatMetric(key, value, useUnitSystem())
+  const isTextLarge = useIsTextLarge()
+  const valueElement = (
+    <Text variant="secondary" className="tabular-nums">
+      {valueText}
+    </Text>
+  )
   const label = compact([
     METRIC_LABELS[key],
     valueText,
@@ -42,11 +49,10 @@ export function MetricRow({
           {METRIC_LABELS[key]}
           {weight !== 1 && <Text variant="secondary">{`  ×${formatNumber(weight, 2)}`}</Text>}
         </Text>
-        <Text variant="secondary" className="tabular-nums">
-          {valueText}
-        </Text>
+        {!isTextLarge && valueElement}
         <Text className="min-w-9 text-right font-semibold tabular-nums">{subScore ?? "–"}</Text>
       </View>
+      {isTextLarge && valueElement}
       <View aria-hidden>
         <ProgressBar
           label={METRIC_LABELS[key]}

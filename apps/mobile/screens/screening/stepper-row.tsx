@@ -6,6 +6,7 @@ import { TextInput, View } from "react-native"
 import { FieldError } from "@/components/ui/form-field"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { cn } from "@/lib/cn"
 import { formatNumber } from "@/lib/format-number"
 import { playSelectionHaptic } from "@/lib/haptics"
@@ -39,6 +40,8 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactNode {
   const [entry, setEntry] = useState<{ text: string; initialValue: number } | null>(null)
+  const isTextLarge = useIsTextLarge()
+  const maxFontScale = isTextLarge ? 2 : 1.1
 
   function parseEntry(text: string): number | null {
     const number = parseNumber(text)
@@ -60,7 +63,12 @@ export function StepperRow({
   return (
     <View className="gap-1 py-1.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
-        <View className="min-w-24 flex-1 flex-row items-center gap-2.5">
+        <View
+          className={cn(
+            "flex-row items-center gap-2.5",
+            isTextLarge ? "w-full" : "min-w-24 flex-1",
+          )}
+        >
           {leading}
           <View className="flex-1">
             <Text className="font-medium">{label}</Text>
@@ -87,14 +95,15 @@ export function StepperRow({
             keyboardType="decimal-pad"
             selectTextOnFocus
             maxLength={7}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={maxFontScale}
             className={cn(
               "h-12 w-12 rounded-md p-0 text-[16px] font-semibold text-foreground tabular-nums",
               unit ? "text-right" : "text-center",
+              isTextLarge && "w-24",
             )}
           />
           {unit ? (
-            <Text variant="secondary" maxFontSizeMultiplier={1.1} className="min-w-8 pl-1">
+            <Text variant="secondary" maxFontSizeMultiplier={maxFontScale} className="min-w-8 pl-1">
               {unit}
             </Text>
           ) : null}
