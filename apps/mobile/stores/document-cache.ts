@@ -9,7 +9,6 @@ import Joi from "joi"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { FileSystem } from "@/services/file-system"
-import type { PullCursor } from "./cursor-store"
 import type { ItemStore } from "./item-store"
 import { getCacheDirectory } from "./local-paths"
 import { readVersionedFile, writeVersionedFile } from "./versioned-file"
@@ -38,6 +37,8 @@ export interface DocumentCache extends StoreApi<DocumentCacheState> {
   /** Stores `entries`. The scope need not be loaded. */
   mergeDocuments: (scopeId: ScopeId, entries: CollectionDocument[]) => Promise<void>
   clearScope: (scopeId: ScopeId) => Promise<void>
+  /** Resolves to a signal that aborts when the scope is next cleared or found to be damaged. */
+  getInvalidationSignal: (scopeId: ScopeId) => Promise<AbortSignal>
 }
 
 function isNewer(scope: ScopeDocuments, { collection, document }: CollectionDocument): boolean {
@@ -58,14 +59,29 @@ function addEntries(scope: ScopeDocuments, entries: CollectionDocument[]): Scope
 /**
  * Each merge writes one new segment file, so its cost does not depend on the size of the project.
  * Segments need no order: of several versions of a document, the latest `syncedAt` counts.
+ * `progressStores` record by scope id what has been pulled, and are reset when documents are lost.
  */
 export function createDocumentCache(
   files: FileSystem,
-  cursors: ItemStore<PullCursor>,
+  progressStores: Pick<ItemStore<unknown>, "removeItem">[],
   createId: () => string,
 ): DocumentCache {
   const store = createStore<DocumentCacheState>(() => ({ scopes: {} }))
   const runSerially = pLimit(1)
+  const invalidationControllers = new Map<ScopeId, AbortController>()
+
+  function getInvalidationSignal(scopeId: ScopeId): AbortSignal {
+    const controller = invalidationControllers.get(scopeId) ?? new AbortController()
+    invalidationControllers.set(scopeId, controller)
+    return controller.signal
+  }
+
+  /** Makes the next pull of the scope a full one. */
+  async function invalidateScope(scopeId: ScopeId): Promise<void> {
+    invalidationControllers.get(scopeId)?.abort()
+    invalidationControllers.delete(scopeId)
+    for (const progressStore of progressStores) await progressStore.removeItem(scopeId)
+  }
 
   function setScope(scopeId: ScopeId, scope: ScopeDocuments): void {
     store.setState(({ scopes }) => ({ scopes: { ...scopes, [scopeId]: scope } }))
@@ -81,8 +97,7 @@ export function createDocumentCache(
     try {
       return await readVersionedFile(files, path, segmentSchema)
     } catch {
-      // Without its cursor, the scope is pulled again in full.
-      await cursors.removeItem(scopeId)
+      await invalidateScope(scopeId)
       await files.removePath(path)
       return []
     }
@@ -126,7 +141,7 @@ export function createDocumentCache(
   }
 
   async function clearScope(scopeId: ScopeId): Promise<void> {
-    await cursors.removeItem(scopeId)
+    await invalidateScope(scopeId)
     await files.removePath(getCacheDirectory(scopeId))
     if (store.getState().scopes[scopeId]) setScope(scopeId, {})
   }
@@ -141,5 +156,6 @@ export function createDocumentCache(
     unloadScope: (scopeId) => runSerially(unloadScope, scopeId),
     mergeDocuments: (scopeId, entries) => runSerially(mergeDocuments, scopeId, entries),
     clearScope: (scopeId) => runSerially(clearScope, scopeId),
+    getInvalidationSignal: (scopeId) => runSerially(getInvalidationSignal, scopeId),
   }
 }

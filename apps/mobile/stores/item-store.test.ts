@@ -1,7 +1,7 @@
 import Joi from "joi"
-import { expect, test } from "vitest"
+import { afterEach, beforeEach, expect, test, vi } from "vitest"
 import { createMemoryFileSystem } from "../../../dev/fakes/memory-file-system"
-import { openItemStore } from "./item-store"
+import { FLUSH_DELAY_MS, openItemStore } from "./item-store"
 import { StorageError } from "./versioned-file"
 
 const noteSchema = Joi.object({ id: Joi.string(), text: Joi.string() })
@@ -17,6 +17,9 @@ async function openSavedStore() {
 
 const rejectAsFull = () => Promise.reject(new Error("ENOSPC"))
 
+beforeEach(() => void vi.useFakeTimers({ toFake: ["performance"] }))
+afterEach(() => void vi.useRealTimers())
+
 test("loads the last saved version after a restart", async () => {
   const { store, reopenStore } = await openSavedStore()
 
@@ -25,12 +28,76 @@ test("loads the last saved version after a restart", async () => {
   expect((await reopenStore()).listItems()).toEqual([{ id: "a", text: "second" }])
 })
 
-test("keeps one file for an item that was saved twice", async () => {
+test("deletes a generation once the next one has been flushed", async () => {
   const { files, store } = await openSavedStore()
+  await store.saveItem({ id: "a", text: "second" })
+  vi.advanceTimersByTime(FLUSH_DELAY_MS)
+
+  await store.saveItem({ id: "a", text: "third" })
+
+  expect(await files.listNames("notes")).toEqual(["a.2.json", "a.3.json"])
+})
+
+test("loads the last flushed version after a power loss has emptied several saves", async () => {
+  const { files, store, reopenStore } = await openSavedStore()
+  vi.advanceTimersByTime(FLUSH_DELAY_MS)
+  await store.saveItem({ id: "a", text: "second" })
+  vi.advanceTimersByTime(FLUSH_DELAY_MS - 1)
+  await store.saveItem({ id: "a", text: "third" })
+  await (await reopenStore()).saveItem({ id: "a", text: "fourth" })
+
+  for (const generation of [2, 3, 4]) await files.writeFile(`notes/a.${generation}.json`, "")
+
+  expect((await reopenStore()).getItem("a").text).toBe("first")
+})
+
+test("does not restore a soft-removed item after a restart", async () => {
+  const { store, reopenStore } = await openSavedStore()
+
+  await store.softRemoveItem("a")
+
+  expect((await reopenStore()).listItems()).toEqual([])
+})
+
+test("restores a soft-removed item after a power loss, and reports no damage", async () => {
+  const { files, store, reopenStore } = await openSavedStore()
+  await store.softRemoveItem("a")
+
+  await files.writeFile("notes/a.2.removed", "")
+
+  expect((await reopenStore()).getState()).toEqual({
+    items: new Map([["a", { id: "a", text: "first" }]]),
+    unreadablePaths: [],
+  })
+})
+
+test("loads an item that was saved again after its soft removal", async () => {
+  const { store, reopenStore } = await openSavedStore()
+  await store.softRemoveItem("a")
 
   await store.saveItem({ id: "a", text: "second" })
 
-  expect(await files.listNames("notes")).toHaveLength(1)
+  expect((await reopenStore()).getItem("a").text).toBe("second")
+})
+
+test("purges the files of an item that an earlier run soft-removed", async () => {
+  const { files, store, reopenStore } = await openSavedStore()
+  await store.softRemoveItem("a")
+  const reopenedStore = await reopenStore()
+  vi.advanceTimersByTime(FLUSH_DELAY_MS)
+
+  await reopenedStore.purgeObsoleteFiles()
+
+  expect(await files.listNames("notes")).toEqual([])
+})
+
+test("soft-removes an item when storage is full", async () => {
+  const { files, store, reopenStore } = await openSavedStore()
+  files.writeFile = rejectAsFull
+
+  await store.softRemoveItem("a")
+
+  expect((await reopenStore()).listItems()).toEqual([])
 })
 
 test("does not restore an item whose removal followed an unfinished save", async () => {

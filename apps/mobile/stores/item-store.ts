@@ -1,9 +1,16 @@
-import { sortBy } from "es-toolkit"
+import { remove } from "es-toolkit"
 import type Joi from "joi"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { FileSystem } from "@/services/file-system"
-import { readVersionedFile, validateContent, writeVersionedFile } from "./versioned-file"
+import { type ItemFile, readItemFiles } from "./item-files"
+import { validateContent, writeVersionedFile } from "./versioned-file"
+
+/**
+ * expo-file-system has no fsync, so a power loss can leave a new file empty until the operating
+ * system has flushed it. That takes about 30 seconds; this allows twice as long.
+ */
+export const FLUSH_DELAY_MS = 60_000
 
 export interface ItemStoreState<Item> {
   items: ReadonlyMap<string, Item>
@@ -17,67 +24,89 @@ export interface ItemStore<Item> extends StoreApi<ItemStoreState<Item>> {
   listItems: () => Item[]
   saveItem: (item: Item) => Promise<void>
   removeItem: (id: string) => Promise<void>
-}
-
-interface ItemFile {
-  id: string
-  generation: number
-  path: string
-}
-
-async function listItemFiles(files: FileSystem, directory: string): Promise<ItemFile[]> {
-  const itemFiles = (await files.listNames(directory)).flatMap((name) => {
-    const [, id, generation] = /^(.+)\.(\d+)\.json$/.exec(name) ?? []
-    return id ? [{ id, generation: Number(generation), path: `${directory}/${name}` }] : []
-  })
-  return sortBy(itemFiles, ["generation"])
+  /**
+   * Removes an item whose work has just been saved in other files, such as a submitted draft. A power
+   * loss that empties those files restores the item.
+   */
+  softRemoveItem: (id: string) => Promise<void>
+  /** Deletes the files that have been obsolete for `FLUSH_DELAY_MS`, as each save does. It never rejects. */
+  purgeObsoleteFiles: () => Promise<void>
 }
 
 /**
- * Loads the items in `directory`. File writes are not atomic, so each save writes a new numbered
- * generation and then removes the older ones; the newest readable generation is the item.
+ * Loads the items in `directory`. File writes are neither atomic nor durable at once, so each change
+ * writes a new numbered generation, and the older ones stay for `FLUSH_DELAY_MS`.
  */
 export async function openItemStore<Item extends { id: string }>(
   files: FileSystem,
   directory: string,
   schema: Joi.ObjectSchema<Item>,
 ): Promise<ItemStore<Item>> {
-  const itemFiles = await listItemFiles(files, directory)
-  const loadedItems = new Map<string, Item>()
-  const unreadablePaths: string[] = []
-  /** The readable files of each item, oldest first. */
-  const pathsById = new Map<string, string[]>()
-
-  for (const { id, path } of itemFiles) {
-    try {
-      loadedItems.set(id, await readVersionedFile(files, path, schema))
-      pathsById.set(id, [...(pathsById.get(id) ?? []), path])
-    } catch {
-      unreadablePaths.push(path)
-    }
-  }
-
-  const store = createStore<ItemStoreState<Item>>(() => ({ items: loadedItems, unreadablePaths }))
+  const loaded = await readItemFiles(files, directory, schema)
+  const { pathsById, unreadablePaths } = loaded
+  const store = createStore<ItemStoreState<Item>>(() => ({ items: loaded.items, unreadablePaths }))
   const runSerially = pLimit(1)
-  let lastGeneration = itemFiles.at(-1)?.generation ?? 0
+  /** Oldest first, so that an interrupted deletion cannot expose an older generation. */
+  const obsoleteFiles: (ItemFile & { expiresAtMs: number })[] = []
+  let { lastGeneration } = loaded
+  loaded.obsoleteFiles.forEach(markObsolete)
 
-  async function saveItem(item: Item): Promise<void> {
-    const path = `${directory}/${item.id}.${++lastGeneration}.json`
-    const olderPaths = pathsById.get(item.id) ?? []
-    // An item that `schema` refuses would be saved now and unreadable after the next start.
-    validateContent(item, schema)
-    await writeVersionedFile(files, path, item)
-    pathsById.set(item.id, [...olderPaths, path])
-    store.setState(({ items }) => ({ items: new Map(items).set(item.id, item) }))
-    for (const olderPath of olderPaths) await files.removePath(olderPath)
-    pathsById.set(item.id, [path])
+  function markObsolete(file: ItemFile): void {
+    obsoleteFiles.push({ ...file, expiresAtMs: performance.now() + FLUSH_DELAY_MS })
   }
 
-  async function removeItem(id: string): Promise<void> {
-    for (const path of pathsById.get(id) ?? []) await files.removePath(path)
+  function markCurrentFileObsolete(id: string): void {
+    const path = pathsById.get(id)
+    if (path) markObsolete({ id, path })
+  }
+
+  function removeFromState(id: string): void {
     pathsById.delete(id)
     const items = new Map(store.getState().items)
     if (items.delete(id)) store.setState({ items })
+  }
+
+  async function purgeObsoleteFiles(): Promise<void> {
+    try {
+      while (obsoleteFiles[0] && obsoleteFiles[0].expiresAtMs <= performance.now()) {
+        await files.removePath(obsoleteFiles[0].path)
+        obsoleteFiles.shift()
+      }
+    } catch (error) {
+      console.warn(`Cannot delete the obsolete files in directory ${directory}`, error)
+    }
+  }
+
+  async function saveItem(item: Item): Promise<void> {
+    // An item that `schema` refuses would be saved now and unreadable after the next start.
+    validateContent(item, schema)
+    await purgeObsoleteFiles()
+    const path = `${directory}/${item.id}.${++lastGeneration}.json`
+    await writeVersionedFile(files, path, item)
+    markCurrentFileObsolete(item.id)
+    pathsById.set(item.id, path)
+    store.setState(({ items }) => ({ items: new Map(items).set(item.id, item) }))
+  }
+
+  async function removeItem(id: string): Promise<void> {
+    for (const file of obsoleteFiles) if (file.id === id) await files.removePath(file.path)
+    remove(obsoleteFiles, (file) => file.id === id)
+    const path = pathsById.get(id)
+    if (path) await files.removePath(path)
+    removeFromState(id)
+  }
+
+  async function softRemoveItem(id: string): Promise<void> {
+    const markerPath = `${directory}/${id}.${++lastGeneration}.removed`
+    try {
+      await files.writeFile(markerPath, "removed")
+    } catch {
+      // Full storage must not prevent a removal.
+      await removeItem(id)
+    }
+    markCurrentFileObsolete(id)
+    markObsolete({ id, path: markerPath })
+    removeFromState(id)
   }
 
   return {
@@ -86,5 +115,7 @@ export async function openItemStore<Item extends { id: string }>(
     listItems: () => [...store.getState().items.values()],
     saveItem: (item) => runSerially(saveItem, item),
     removeItem: (id) => runSerially(removeItem, id),
+    softRemoveItem: (id) => runSerially(softRemoveItem, id),
+    purgeObsoleteFiles: () => runSerially(purgeObsoleteFiles),
   }
 }

@@ -1,4 +1,5 @@
 import type { FileSystem } from "@/services/file-system"
+import { openCheckpointStore, type PullCheckpoint } from "./checkpoint-store"
 import { openCursorStore, type PullCursor } from "./cursor-store"
 import { createDocumentCache, type DocumentCache } from "./document-cache"
 import { createDownloadCache, type DownloadCache } from "./download-cache"
@@ -20,6 +21,7 @@ export interface UserStores {
   uploads: ItemStore<Upload>
   notices: ItemStore<Notice>
   cursors: ItemStore<PullCursor>
+  checkpoints: ItemStore<PullCheckpoint>
   preferences: ValueStore<Preferences>
   cache: DocumentCache
   downloads: DownloadCache
@@ -30,15 +32,17 @@ export async function openUserStores(
   files: FileSystem,
   createId: () => string,
 ): Promise<UserStores> {
-  const [drafts, mutations, uploads, notices, cursors, preferences] = await Promise.all([
-    openDraftStore(files),
-    openMutationStore(files),
-    openUploadStore(files),
-    openNoticeStore(files),
-    openCursorStore(files),
-    openPreferenceStore(files),
-  ])
-  const cache = createDocumentCache(files, cursors, createId)
+  const [drafts, mutations, uploads, notices, cursors, checkpoints, preferences] =
+    await Promise.all([
+      openDraftStore(files),
+      openMutationStore(files),
+      openUploadStore(files),
+      openNoticeStore(files),
+      openCursorStore(files),
+      openCheckpointStore(files),
+      openPreferenceStore(files),
+    ])
+  const cache = createDocumentCache(files, [cursors, checkpoints], createId)
   const view = createLocalView(cache, mutations)
   const downloads = createDownloadCache(files)
   return {
@@ -48,6 +52,7 @@ export async function openUserStores(
     uploads,
     notices,
     cursors,
+    checkpoints,
     preferences,
     cache,
     downloads,

@@ -20,3 +20,17 @@ test("connects when the network is back although no event reported it", async ()
 
   expect(connection.getState().status).toBe("online")
 })
+
+test("rejects a calibration that ends after the user has signed out", async () => {
+  const services = {
+    network: { getState: async () => ({ isConnected: false }), subscribe: () => () => {} },
+    auth: { refreshUser: async () => ({ user: { id: "luis" } }) },
+  }
+  const clock = { isCalibrated: () => false, calibrate: async () => {} }
+  const connection = openConnection({ services, userId: "luis", clock }, {})
+
+  const calibration = connection.ensureCalibrated()
+  connection.close()
+
+  await expect(calibration).rejects.toThrow("is closed")
+})

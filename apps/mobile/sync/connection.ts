@@ -136,7 +136,11 @@ export function openConnection(context: SyncContext, options: ConnectionOptions)
       if (store.getState().status === "online") await applyRefresh(hasMembershipChanged)
     },
     async ensureCalibrated() {
-      if (!clock.isCalibrated()) await refreshUser()
+      if (clock.isCalibrated()) return
+      await refreshUser()
+      // The caller's next request would carry the token of whoever has signed in since.
+      if (isClosed)
+        throw new RemoteError("unavailable", `The connection of user ${context.userId} is closed`)
     },
     close() {
       isClosed = true

@@ -1,15 +1,12 @@
 import type { ScopeId } from "@acrewatt/domain/sync/collections"
-import { debounce } from "es-toolkit"
 import { isRemoteError } from "@/services/remote-error"
 import { getRetryDelayMs } from "./backoff"
 import type { Connection } from "./connection"
-import { listenToScope, pullScope } from "./pull-scope"
+import { listenToScope } from "./listen-to-scope"
+import { pullScope } from "./pull-scope"
 import type { SyncContext } from "./sync-context"
 
-/** Lets a burst of changes, such as an import, end before it is pulled in pages. */
-const OVERFLOW_PULL_DELAY_MS = 3000
-
-/** `stalled` means offline, or waiting to retry after an error. */
+/** `stalled` means offline, or retrying after an error. */
 export type PullStatus = "pulling" | "live" | "stalled"
 
 export interface ScopeFollower {
@@ -30,17 +27,17 @@ export function followScope(
     cancelAttempt?.()
     let isCancelled = false
     let stopListening: (() => void) | undefined
-    const schedulePull = debounce(() => void startAttempt(0), OVERFLOW_PULL_DELAY_MS)
+    const initialCheckpoint = context.checkpoints.getItem(scopeId)
     cancelAttempt = () => {
       isCancelled = true
-      schedulePull.cancel()
       stopListening?.()
     }
 
     function handleError(error: unknown): void {
       if (isCancelled) return
       cancelAttempt?.()
-      const nextFailureCount = stopListening ? 1 : failureCount + 1
+      const hasProgressed = context.checkpoints.getItem(scopeId) !== initialCheckpoint
+      const nextFailureCount = stopListening || hasProgressed ? 1 : failureCount + 1
       const timer = setTimeout(
         () => startAttempt(nextFailureCount),
         getRetryDelayMs(nextFailureCount),
@@ -51,7 +48,7 @@ export function followScope(
     }
 
     const { status } = connection.getState()
-    onStatus(status === "offline" ? "stalled" : "pulling")
+    onStatus(status === "offline" || failureCount > 0 ? "stalled" : "pulling")
     try {
       await context.cache.loadScope(scopeId)
       if (status !== "online") return
@@ -62,7 +59,7 @@ export function followScope(
       })
       if (isCancelled) return
       stopListening = listenToScope(context, scopeId, pullStartedAt, {
-        onOverflow: schedulePull,
+        onPullNeeded: restartPull,
         onError: handleError,
       })
       onStatus("live")

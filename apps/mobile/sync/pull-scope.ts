@@ -4,22 +4,18 @@ import {
   listSyncedCollections,
   type ScopeId,
 } from "@acrewatt/domain/sync/collections"
-import { compact, minBy } from "es-toolkit"
-import {
-  type ChangePage,
-  LISTENER_WINDOW_SIZE,
-  type RemoteDocument,
-} from "@/services/remote-database"
+import { compact } from "es-toolkit"
+import type { ChangePage, RemoteDocument } from "@/services/remote-database"
 import { isProjectDeleted, type SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
 /** `syncedAt` precedes the commit, so a pull also reads this much before its cursor. */
-const CURSOR_OVERLAP_MS = 3 * 60_000
+export const CURSOR_OVERLAP_MS = 3 * 60_000
 /** Small, so that the first rows appear quickly. */
 const FIRST_PAGE_SIZE = 100
 const MAX_PAGE_SIZE = 500
 
-async function cacheDocuments(
+export async function cacheDocuments(
   context: SyncContext,
   scopeId: ScopeId,
   collection: CollectionName,
@@ -39,12 +35,17 @@ export interface PullOptions {
   isCancelled: () => boolean
 }
 
+interface CollectionPullOptions extends PullOptions {
+  sinceMs: number
+  /** Called after each cached page with its last `syncedAt`, which is Infinity for the last page. */
+  onProgress: (syncedAt: number) => Promise<void>
+}
+
 async function pullCollection(
   context: SyncContext,
   scopeId: ScopeId,
   collection: CollectionName,
-  sinceMs: number,
-  { failureCount, isCancelled }: PullOptions,
+  { sinceMs, failureCount, isCancelled, onProgress }: CollectionPullOptions,
 ): Promise<void> {
   const { services, orgId, requestTimeoutMs } = context
   const path = getCollectionPath(orgId, scopeId, collection)
@@ -64,6 +65,8 @@ async function pullCollection(
     const page: ChangePage = await runWithTimeout(() => request, requestTimeoutMs)
     await cacheDocuments(context, scopeId, collection, page.documents)
     getPage = page.getNextPage
+    const lastDocument = page.documents.at(-1)
+    if (lastDocument) await onProgress(getPage ? lastDocument.syncedAt : Infinity)
   }
 }
 
@@ -81,67 +84,47 @@ export function saveCursor(
 }
 
 /**
- * Copies what changed since the scope's cursor and returns the server time at which it began. The
- * cursor is saved after the data. The clock must be calibrated.
+ * Copies what changed since the scope's cursor, or since the checkpoint of an interrupted pull, and
+ * returns the server time at which it began. Both are saved after their data. The clock must be
+ * calibrated.
  */
 export async function pullScope(
   context: SyncContext,
   scopeId: ScopeId,
   options: PullOptions,
 ): Promise<number> {
-  const cursor = context.cursors.getItem(scopeId)
-  const sinceMs = cursor ? cursor.pullStartedAt - CURSOR_OVERLAP_MS : 0
-  const pullStartedAt = context.clock.getTimeMs()
+  const { cache, cursors, checkpoints, clock } = context
+  const pullStartedAt = clock.getTimeMs()
+  const invalidation = await cache.getInvalidationSignal(scopeId)
+  const isCancelled = (): boolean => options.isCancelled() || invalidation.aborted
+  const cursor = cursors.getItem(scopeId)
+  let resumeTimes = checkpoints.getItem(scopeId)?.resumeTimes ?? {}
+
+  function getSinceMs(collection: CollectionName): number {
+    const cursorMs = cursor ? cursor.pullStartedAt - CURSOR_OVERLAP_MS : 0
+    return Math.max(cursorMs, resumeTimes[collection] ?? 0)
+  }
+
+  async function saveCheckpoint(collection: CollectionName, syncedAt: number): Promise<void> {
+    const resumeTimeMs = Math.min(syncedAt, pullStartedAt - CURSOR_OVERLAP_MS)
+    if (isCancelled() || resumeTimeMs <= getSinceMs(collection)) return
+    resumeTimes = { ...resumeTimes, [collection]: resumeTimeMs }
+    await checkpoints.saveItem({ id: scopeId, resumeTimes })
+  }
+
   await Promise.all(
     listSyncedCollections(scopeId).map((collection) =>
-      pullCollection(context, scopeId, collection, sinceMs, options),
+      pullCollection(context, scopeId, collection, {
+        ...options,
+        isCancelled,
+        sinceMs: getSinceMs(collection),
+        onProgress: (syncedAt) => saveCheckpoint(collection, syncedAt),
+      }),
     ),
   )
-  // A cursor that vanished during the pull means that the older documents are gone too.
-  const isCopyComplete = !cursor || context.cursors.getItem(scopeId) !== undefined
-  if (isCopyComplete && !options.isCancelled()) await saveCursor(context, scopeId, pullStartedAt)
+  if (!isCancelled()) {
+    await saveCursor(context, scopeId, pullStartedAt)
+    await checkpoints.removeItem(scopeId)
+  }
   return pullStartedAt
-}
-
-/** Returns true if `documents` fill a listener's window and even the oldest is not cached yet. */
-function hasWindowOverflowed(
-  context: SyncContext,
-  scopeId: ScopeId,
-  collection: CollectionName,
-  documents: RemoteDocument[],
-): boolean {
-  const oldest = minBy(documents, (document) => document.syncedAt)
-  if (!oldest || documents.length < LISTENER_WINDOW_SIZE) return false
-  const cached = context.cache.getState().scopes[scopeId]?.[collection]?.get(oldest.id)
-  return oldest.syncedAt > (cached?.syncedAt ?? 0) && !isProjectDeleted(context, scopeId)
-}
-
-interface ScopeListener {
-  /** Changes may have been left out, so the scope must be pulled again. */
-  onOverflow: () => void
-  onError: (error: unknown) => void
-}
-
-/** Caches every change after `pullStartedAt` as it happens. Returns a function that stops it. */
-export function listenToScope(
-  context: SyncContext,
-  scopeId: ScopeId,
-  pullStartedAt: number,
-  { onOverflow, onError }: ScopeListener,
-): () => void {
-  const { database } = context.services
-  const unsubscribers = listSyncedCollections(scopeId).map((collection) => {
-    const path = getCollectionPath(context.orgId, scopeId, collection)
-    const listener = {
-      onDocuments: (documents: RemoteDocument[]) => {
-        if (hasWindowOverflowed(context, scopeId, collection, documents)) onOverflow()
-        cacheDocuments(context, scopeId, collection, documents).catch(onError)
-      },
-      onError,
-    }
-    return collection === "orgs"
-      ? database.subscribeToDocument(`${path}/${context.orgId}`, listener)
-      : database.subscribeToChanges(path, pullStartedAt - CURSOR_OVERLAP_MS, listener)
-  })
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
 }

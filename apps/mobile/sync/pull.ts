@@ -38,8 +38,7 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
   const { cache, cursors, files, clock } = context
   const store = createStore<PullState>(() => ({ statuses: {} }))
   const retainedScopes = new Map<ScopeId, RetainedScope>()
-  /** Clearing a project cancels its download, whose cursor would otherwise cover removed pages. */
-  const clearCounts = new Map<ScopeId, number>()
+  let isClosed = false
 
   function startFollowing(scopeId: ScopeId): RetainedScope {
     const follower = followScope(context, connection, scopeId, (status) =>
@@ -71,9 +70,7 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
 
   async function downloadScope(scopeId: ScopeId): Promise<void> {
     await connection.ensureCalibrated()
-    const clearCount = clearCounts.get(scopeId)
-    const isCancelled = (): boolean => clearCounts.get(scopeId) !== clearCount
-    await pullScope(context, scopeId, { failureCount: 0, isCancelled })
+    await pullScope(context, scopeId, { failureCount: 0, isCancelled: () => isClosed })
   }
 
   async function refreshOldCopies(): Promise<void> {
@@ -102,7 +99,6 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
     },
 
     async clearProject(projectId) {
-      clearCounts.set(projectId, (clearCounts.get(projectId) ?? 0) + 1)
       const scope = retainedScopes.get(projectId)
       if (scope?.retainCount === 0) stopFollowing(scope, projectId)
       await cache.clearScope(projectId)
@@ -113,6 +109,9 @@ export function startPull(context: SyncContext, connection: Connection): Pull {
       await context.services.map.offlineMaps?.remove(projectId)
     },
 
-    close: () => retainedScopes.forEach(stopFollowing),
+    close() {
+      isClosed = true
+      retainedScopes.forEach(stopFollowing)
+    },
   }
 }

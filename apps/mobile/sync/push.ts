@@ -81,7 +81,7 @@ export function startPush(context: SyncContext, connection: Connection): TaskRun
         outcome,
       })
     }
-    await context.mutations.removeItem(mutation.id)
+    await context.mutations.softRemoveItem(mutation.id)
   }
 
   const runner = createTaskRunner({

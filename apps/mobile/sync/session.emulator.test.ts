@@ -86,6 +86,20 @@ test("stays signed out after a sign-out with full storage and a restart offline"
   expect(client.session.getState().user).toBeNull()
 })
 
+test("stays signed out after a power loss has emptied the files of the sign-out", async () => {
+  const { client } = await startProjectClient("surveyor")
+  const { contents } = client.fileSystem
+  client.goOffline()
+  const flushedPaths = new Set(contents.keys())
+  await client.session.signOut()
+
+  for (const path of contents.keys())
+    if (!flushedPaths.has(path)) contents.set(path, new Uint8Array())
+  await client.restartApp()
+
+  expect(client.session.getState().user).toBeNull()
+})
+
 describe("a second user on a phone with the first user's queued work", () => {
   async function switchUserWithQueuedRecord() {
     const context = await startProjectClient("surveyor")

@@ -42,14 +42,13 @@ export async function openSession(
 
   async function saveSession(session: SavedSession): Promise<void> {
     if (isEqual(session, savedSession.getState())) return
-    try {
-      await savedSession.saveChanges(session)
-    } catch (error) {
-      // Full storage must not block signing in or out, nor reopen the previous user's data.
-      console.warn("Cannot save the session", error)
-      const savedUser = savedSession.getState().user
-      if (savedUser && savedUser.id !== session.user?.id) await savedSession.resetValue()
-    }
+    const savedUser = savedSession.getState().user
+    // A save that fails, or that a power loss undoes, must not reopen the previous user's data.
+    if (savedUser && savedUser.id !== session.user?.id) await savedSession.resetValue()
+    // Full storage must not block signing in or out.
+    await savedSession
+      .saveChanges(session)
+      .catch((error) => console.warn("Cannot save the session", error))
   }
 
   async function getWorkspace(user: AuthUser): Promise<Workspace | null> {

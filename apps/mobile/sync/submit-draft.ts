@@ -62,12 +62,12 @@ function getLeaseUpdate(
   const newAnswers = Object.entries(entry.values).filter(
     ([key, value]) => value !== appliedValues[key],
   )
-  return buildLeaseUpdate({ ...entry, values: Object.fromEntries(newAnswers) })
+  return buildLeaseUpdate({ ...entry, values: Object.fromEntries(newAnswers) }, parcel)
 }
 
 /**
- * Every step can be repeated. The record is queued after the lease update, so once it exists only
- * the draft remains to be removed.
+ * Every step can be repeated. The record is queued after the lease update, so once it exists the
+ * lease is not updated again.
  */
 async function completeSubmission(
   context: SubmitContext,
@@ -83,18 +83,25 @@ async function completeSubmission(
   )
 
   await context.cache.loadScope(projectId)
-  if (!view.getDocument(projectId, "records", id)) {
-    const leaseUpdate = template.purpose === "lease" ? getLeaseUpdate(context, entry) : null
-    if (leaseUpdate) {
-      // Not in the record's group: the record must sync even if the parcel has been reassigned.
-      const options = { mutationId: `${draft.submissionId}-lease` }
-      await writer.saveTransition(updateLease, projectId, leaseUpdate, options)
-    }
+  const isNew = !view.getDocument(projectId, "records", id)
+  const leaseUpdate = isNew && template.purpose === "lease" ? getLeaseUpdate(context, entry) : null
+  if (leaseUpdate) {
+    // Not in the record's group: the record must sync even if the parcel has been reassigned.
+    const options = { mutationId: `${draft.submissionId}-lease` }
+    await writer.saveTransition(updateLease, projectId, leaseUpdate, options)
+  }
+  // A power loss can remove the mutation after the server has stored it, before its uploads are queued.
+  const hasUnqueuedFile = attachments.some(
+    (attachment) =>
+      !context.uploads.getItem(attachment.id) &&
+      view.getDocument(projectId, "media", attachment.id)?.uploadState !== "done",
+  )
+  if (isNew || hasUnqueuedFile) {
     const writes = buildRecordWrites(entry, template, attachments)
     await writer.saveWrites({ mutationId: id, projectId, label: template.name, writes })
   }
   await removeAttachmentFiles(context.files, projectId, hiddenAttachments)
-  await context.drafts.removeItem(id)
+  await context.drafts.softRemoveItem(id)
 }
 
 /** Queues a validated draft as a record, with its files and its effect on a parcel or issue. */

@@ -90,7 +90,7 @@ export function startUploads(
       }
       const writes = [buildUpdate("media", id, { uploadState: "done" })]
       await writer.saveWrites({ mutationId: `${id}-uploaded`, projectId, groupId, label, writes })
-      await uploads.removeItem(id)
+      await uploads.softRemoveItem(id)
     }
   }
 

@@ -2,6 +2,7 @@ import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { createScopedFileSystem } from "@/services/file-system"
 import type { SyncServices } from "@/services/services"
 import { readDeviceId } from "@/stores/device-id"
+import { FLUSH_DELAY_MS } from "@/stores/item-store"
 import { SCOPES_DIRECTORY } from "@/stores/local-paths"
 import { openUserStores } from "@/stores/user-stores"
 import { type Connection, type ConnectionOptions, openConnection } from "./connection"
@@ -83,6 +84,10 @@ export async function openWorkspace(
   const pull = startPull(context, connection)
   pull.retainScope(ORG_SCOPE)
   watchOrganization(context, connection, pull)
+  const purgeTimer = setInterval(() => {
+    for (const store of [stores.drafts, stores.mutations, stores.uploads])
+      void store.purgeObsoleteFiles()
+  }, FLUSH_DELAY_MS / 4)
 
   return {
     ...context,
@@ -93,6 +98,7 @@ export async function openWorkspace(
     uploadRunner: startUploads(context, connection, writer),
     offlineDocuments: await openOfflineDocuments(context, connection),
     close() {
+      clearInterval(purgeTimer)
       pull.close()
       connection.close()
     },

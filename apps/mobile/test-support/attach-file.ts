@@ -1,10 +1,11 @@
 import type { MediaKind } from "@acrewatt/domain/media/media-item"
 import { createAttachment } from "@/sync/attachments"
-import type { startTestClient } from "./test-client"
+import type { Workspace } from "@/sync/workspace"
+import type { MemoryFileSystem } from "../../../dev/fakes/memory-file-system"
 
 /** Copies a file with `content` into the project, as if the client's user had picked it. */
 export function attachFile(
-  { workspace, fileSystem }: Awaited<ReturnType<typeof startTestClient>>,
+  { workspace, fileSystem }: { workspace: Workspace; fileSystem: MemoryFileSystem },
   projectId: string,
   kind: MediaKind,
   content = new Uint8Array(100),
@@ -21,7 +22,7 @@ export function attachFile(
   const file = {
     uri: "memory://picked",
     fileName: "upload.bin",
-    mimeType: "application/octet-stream",
+    mimeType: kind === "photo" ? "image/jpeg" : "application/octet-stream",
     sizeBytes: content.length,
   }
   return createAttachment(context, file, kind)

@@ -21,7 +21,13 @@ export function mergeEdits<Fields extends object>(
     (name) => isEditSuperseded(stored.fieldEdits[name], context),
   )
   const supersededNames = olderNames.filter((name) => !isEqual(changes[name], stored[name]))
-  const newEdits = Object.fromEntries(newerNames.map((name) => [name, buildFieldEdit(context)]))
+  const newEdits = Object.fromEntries(
+    newerNames.map((name) => {
+      // One queue's times can fall. If the field's did, an edit could win after a later one had lost.
+      const editedAt = Math.max(context.editedAt, stored.fieldEdits[name]?.editedAt ?? 0)
+      return [name, buildFieldEdit({ ...context, editedAt })]
+    }),
+  )
   return {
     update: {
       ...(pick(changes, newerNames) as Partial<Fields>),
