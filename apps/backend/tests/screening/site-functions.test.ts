@@ -213,6 +213,21 @@ describe("setSiteStatus", () => {
     expect((await site.readStored()).status).toBe("shortlisted")
   })
 
+  test("changes the other sites of a call when one has a later decision", async () => {
+    const site = await createSite()
+    const otherSiteId = await seedSite(site.scope, members.surveyor.id)
+    await site.call(setSiteStatus, members.owner, { status: "shortlisted" })
+    const request = buildTransitionRequest(
+      site.scope.projectId,
+      { siteIds: [site.siteId, otherSiteId], status: "rejected" },
+      { editedAt: Date.now() - 60_000 },
+    )
+
+    await callFunction(setSiteStatus, members.admin, request)
+
+    expect((await readDocument(site.scope, "sites", otherSiteId)).status).toBe("rejected")
+  })
+
   test("refuses an unknown status", async () => {
     const site = await createSite()
 

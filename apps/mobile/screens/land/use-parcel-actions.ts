@@ -1,11 +1,12 @@
 import type { Access } from "@acrewatt/domain/accounts/access"
-import { assignParcels, splitAssignment } from "@acrewatt/domain/land/assign-parcels"
+import { assignParcels } from "@acrewatt/domain/land/assign-parcels"
 import type { LeaseFields, Parcel } from "@acrewatt/domain/land/parcel"
 import {
   canUpdateLease,
   LEASE_ACCESS_MESSAGE,
   updateLease,
 } from "@acrewatt/domain/land/update-lease"
+import { splitIntoCalls } from "@acrewatt/domain/sync/split-into-calls"
 import { isEqual, pickBy } from "es-toolkit"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useWorkspace } from "@/hooks/use-workspace"
@@ -41,7 +42,7 @@ export function useSaveAssignment(
   const { view, writer } = useWorkspace()
   return async function saveAssignment(allParcelIds, assigneeId) {
     const parcels = allParcelIds.flatMap((id) => view.getDocument(projectId, "parcels", id) ?? [])
-    for (const parcelIds of splitAssignment(parcels)) {
+    for (const parcelIds of splitIntoCalls(parcels)) {
       await writer.saveTransition(assignParcels, projectId, { parcelIds, assigneeId })
     }
   }

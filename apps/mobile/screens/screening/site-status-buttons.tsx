@@ -1,5 +1,8 @@
 import type { CandidateSite, SiteStatus } from "@acrewatt/domain/screening/candidate-site"
-import { MAX_REJECTION_REASON_LENGTH } from "@acrewatt/domain/screening/set-site-status"
+import {
+  describeSites,
+  MAX_REJECTION_REASON_LENGTH,
+} from "@acrewatt/domain/screening/set-site-status"
 import Star from "lucide-react-native/icons/star"
 import { type ReactNode, useState } from "react"
 import { TextPromptSheet } from "@/components/text-prompt-sheet"
@@ -24,8 +27,9 @@ export function SiteStatusButtons({
   onSaved,
 }: SiteStatusButtonsProps): ReactNode {
   const access = useAccess("shortlistSites")
-  const { sitesLabel, saveStatus } = useSiteActions(projectId, sites)
+  const { saveStatus } = useSiteActions(projectId, sites)
   const [isRejecting, setIsRejecting] = useState(false)
+  const sitesLabel = describeSites(sites)
   const firstStatus = sites[0]?.status
   const commonStatus = sites.every(({ status }) => status === firstStatus) ? firstStatus : undefined
 

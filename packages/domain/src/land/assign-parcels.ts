@@ -2,33 +2,10 @@ import Joi from "joi"
 import { buildUpdate } from "../sync/document-write"
 import { idSchema } from "../sync/id-schema"
 import { mergeEdits } from "../sync/merge-edits"
+import { MAX_DOCUMENTS_PER_CALL } from "../sync/split-into-calls"
 import { DeletedDocumentError, type Transition } from "../sync/transition"
 import { listAssigneeQueries, requireAssignee } from "./assignee"
 import type { Parcel } from "./parcel"
-
-const MAX_PARCELS_PER_ASSIGNMENT = 200
-/** The response holds each parcel whole. A weak link carries this much within the request timeout. */
-const MAX_ASSIGNMENT_JSON_LENGTH = 200_000
-
-/** Returns the parcel ids of each call that assigns `parcels`. */
-export function splitAssignment(parcels: readonly Parcel[]): string[][] {
-  const calls: { parcelIds: string[]; jsonLength: number }[] = []
-  for (const parcel of parcels) {
-    const jsonLength = JSON.stringify(parcel).length
-    const call = calls.at(-1)
-    const hasCapacity =
-      call !== undefined &&
-      call.parcelIds.length < MAX_PARCELS_PER_ASSIGNMENT &&
-      call.jsonLength + jsonLength <= MAX_ASSIGNMENT_JSON_LENGTH
-    if (hasCapacity) {
-      call.parcelIds.push(parcel.id)
-      call.jsonLength += jsonLength
-    } else {
-      calls.push({ parcelIds: [parcel.id], jsonLength })
-    }
-  }
-  return calls.map(({ parcelIds }) => parcelIds)
-}
 
 interface ParcelAssignment {
   parcelIds: string[]
@@ -40,7 +17,7 @@ export const assignParcels: Transition<ParcelAssignment> = {
   name: "assignParcels",
   action: "assignParcels",
   inputSchema: Joi.object({
-    parcelIds: Joi.array().items(idSchema).min(1).max(MAX_PARCELS_PER_ASSIGNMENT).unique(),
+    parcelIds: Joi.array().items(idSchema).min(1).max(MAX_DOCUMENTS_PER_CALL).unique(),
     assigneeId: idSchema.allow(null),
   }),
   listQueries: ({ parcelIds, assigneeId }) => [
