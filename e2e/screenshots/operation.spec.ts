@@ -114,6 +114,11 @@ test("importing readings", async ({ app, organization, captureScreen }) => {
   await expect(app.getText(/^No column of this file holds dates/)).toBeVisible()
   await captureScreen("reading-import-refused")
 
+  await chooseFile(app, "status-log.csv", "Time (UTC),Code\n2025-01-02 08:42,10")
+  await expect(app.getText(/^No column is named like a reading/)).toBeVisible()
+  await captureScreen("reading-import-no-columns")
+  await app.pressButton("Back")
+
   await chooseFile(app, "scada-january.csv", buildScadaExport(["T-1", "T-2", "WTG 3"]))
   await app.chooseOption(/^Month first/)
   await captureScreen("reading-import-date-order")
@@ -153,7 +158,7 @@ test("readings that wait to sync", async ({ app, organization, captureScreen }) 
   await app.pressButton("Enter a reading")
   await app.getField("Total for the day").fill("35")
   await app.pressButton("Save reading")
-  await expect(app.getText(/^Not in these figures yet: 1 reading/)).toBeVisible()
+  await expect(app.getText(/^1 reading is waiting to sync/)).toBeVisible()
   await captureScreen("asset-readings-waiting")
 })
 
@@ -178,7 +183,8 @@ test("drone flights", async ({ app, demo, captureScreen }) => {
   await captureScreen("flight-map")
   await app.pressButton("Show images")
   await app.chooseOption("T17")
-  await app.pressButton("Compare dates")
+  await app.pressButton("Compare flights")
+  await expect(app.getButton(/T17 from the south/).locator("img")).toHaveCount(2)
   await captureScreen("flight-comparison")
 
   await app.openPath(`${PLANT_PATH}/edit-flight`)
@@ -186,9 +192,12 @@ test("drone flights", async ({ app, demo, captureScreen }) => {
     ...location,
     latitude: location.latitude + 0.0004,
   }))
-  await addDroneImages(app, [...nearbyPoints, COUNTY_CENTER])
-  await expect(app.getText(/^2 of 3 images matched/)).toBeVisible()
+  await addDroneImages(app, [...nearbyPoints, COUNTY_CENTER, COUNTY_CENTER])
+  await expect(app.getText(/^2 of 4 images matched/)).toBeVisible()
   await captureScreen("flight-editor")
+  await app.pressButton(/^Asset in the unmatched images/)
+  await app.chooseOption(/^T03/)
+  await expect(app.getText(/^4 of 4 images matched/)).toBeVisible()
 })
 
 test("a colleague's flight", async ({ app, demo, captureScreen }) => {
@@ -197,5 +206,6 @@ test("a colleague's flight", async ({ app, demo, captureScreen }) => {
   await app.pressButton(/^Drone flights/)
   await app.pressButton(/23 assets/)
   await expect(app.getText(/who added this, can edit or delete it/)).toBeVisible()
+  await expect(app.getButton(/T10 from above/).locator("img")).toBeVisible()
   await captureScreen("flight-read-only")
 })

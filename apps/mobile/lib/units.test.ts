@@ -1,5 +1,9 @@
 import { expect, test } from "vitest"
-import { formatArea, formatDistance } from "./units"
+import { formatArea, formatDistance, formatPower } from "./units"
+
+test("keeps every digit of a rated power", () => {
+  expect(formatPower(2050)).toBe("2.05 MW")
+})
 
 test.each([
   [28.14, "metric", "28.1 ha"],

@@ -66,7 +66,7 @@ export function formatCoordinates({ latitude, longitude }: GeoPoint): string {
 export function formatPower(powerKw: number): string {
   return Math.abs(powerKw) < 1000
     ? `${formatNumber(powerKw, 1)} kW`
-    : formatCapacity(powerKw / 1000)
+    : `${formatNumber(powerKw / 1000, 3)} MW`
 }
 
 export function getEnergyQuantity(energyKwh: number): Quantity {

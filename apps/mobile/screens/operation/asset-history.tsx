@@ -70,7 +70,7 @@ export function AssetHistory({
 
   const compareButton = listFlightDates(flights).length > 1 && (
     <Button
-      label="Compare dates"
+      label="Compare flights"
       icon={Columns2}
       variant="ghost"
       size="small"
@@ -82,7 +82,7 @@ export function AssetHistory({
   return (
     <Section title="History" trailing={compareButton} className="gap-1">
       {events.length === 0 && (
-        <Text variant="secondary">Inspections, issues and drone images will appear here.</Text>
+        <Text variant="secondary">No inspections, issues or drone images yet.</Text>
       )}
       <View className="-mx-4">
         {events.slice(0, visibleCount).map(({ row }) => row)}

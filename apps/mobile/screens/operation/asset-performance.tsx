@@ -74,18 +74,20 @@ export function AssetPerformance({ asset, timeZone, selection }: AssetPerformanc
       {metrics.includes("energy") && (
         <ProductionStats production={production} dayCount={dayCount} />
       )}
-      <View className="-mx-4">
-        <FilterPills
-          label="Metric"
-          options={METRIC_OPTIONS.filter(({ value }) => metrics.includes(value))}
-          value={metric}
-          onChange={selection.selectMetric}
-        />
-      </View>
+      {metrics.some((name) => name !== "energy") && (
+        <View className="-mx-4">
+          <FilterPills
+            label="Metric"
+            options={METRIC_OPTIONS.filter(({ value }) => metrics.includes(value))}
+            value={metric}
+            onChange={selection.selectMetric}
+          />
+        </View>
+      )}
       {waitingCount > 0 && (
         <Banner
           icon={CloudUpload}
-          message={`Not in these figures yet: ${formatCount(waitingCount, "reading")} waiting to sync`}
+          message={`${formatCount(waitingCount, "reading is", "readings are")} waiting to sync and not in these figures yet.`}
         />
       )}
       <View>

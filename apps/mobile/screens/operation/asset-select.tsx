@@ -15,6 +15,8 @@ interface AssetSelectProps {
   onChange: (assetId: string | null) => void
   /** Names the choice of no asset. */
   noneLabel: string
+  /** Shown in place of `noneLabel` while the list is closed. */
+  placeholder?: string
   /** Lists the assets by their distance from this position, and otherwise by label. */
   origin?: GeoPoint | null
   className?: string
@@ -23,6 +25,7 @@ interface AssetSelectProps {
 export function AssetSelect({
   assets,
   noneLabel,
+  placeholder = noneLabel,
   origin,
   ...fieldProps
 }: AssetSelectProps): ReactNode {
@@ -42,6 +45,6 @@ export function AssetSelect({
     return [{ value: null, label: noneLabel }, ...assetOptions]
   }
 
-  const valueLabel = assets.find(({ id }) => id === fieldProps.value)?.label ?? noneLabel
+  const valueLabel = assets.find(({ id }) => id === fieldProps.value)?.label ?? placeholder
   return <SelectField valueLabel={valueLabel} listOptions={listOptions} {...fieldProps} />
 }

@@ -26,6 +26,7 @@ import { useWorkspace } from "@/hooks/use-workspace"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
+import { AssetSelect } from "./asset-select"
 import { FlightImageRow } from "./flight-image-row"
 import { buildFlightWrites, type FlightImage } from "./flight-writes"
 import { OperationGate } from "./operation-gate"
@@ -82,6 +83,7 @@ function FlightEditor({
     task,
     addFiles,
     assignImage,
+    assignUnmatchedImages,
     removeImage,
   } = useFlightImages(project, flight)
   const flownAt =
@@ -117,6 +119,7 @@ function FlightEditor({
     navigation.goBack()
   })
 
+  const unmatchedCount = images.filter(({ assetId }) => assetId === null).length
   const sourceButtonProps = { variant: "secondary", size: "small", className: "flex-1" } as const
   const fields = (
     <View className="gap-5 px-4 pt-2 pb-1">
@@ -152,6 +155,16 @@ function FlightEditor({
           />
         </View>
       </FormField>
+      {unmatchedCount > 1 && assets.length > 0 && (
+        <AssetSelect
+          label="Asset in the unmatched images"
+          assets={assets}
+          value={null}
+          onChange={assignUnmatchedImages}
+          noneLabel="No asset"
+          placeholder={`Assign the ${formatCount(unmatchedCount, "unmatched image")}`}
+        />
+      )}
       {fileErrors.length > 0 && (
         <Banner tone="danger" icon={CircleAlert} message={fileErrors.join("\n")} />
       )}

@@ -144,7 +144,7 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
       )}
       {assetId !== undefined && hasOtherDates && !showsMap && (
         <FloatingButton
-          label="Compare dates"
+          label="Compare flights"
           icon={Columns2}
           onPress={() => navigation.navigate("FlightComparison", { projectId, assetId })}
         />

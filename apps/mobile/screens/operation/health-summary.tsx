@@ -2,10 +2,12 @@ import { ASSET_HEALTH_LABELS } from "@acrewatt/domain/operation/asset"
 import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
 import { useNavigation } from "@react-navigation/native"
 import ChartLine from "lucide-react-native/icons/chart-line"
+import TrendingDown from "lucide-react-native/icons/trending-down"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { SegmentedBar } from "@/components/charts/segmented-bar"
 import { Button } from "@/components/ui/button"
+import { Icon } from "@/components/ui/icon"
 import { Card } from "@/components/ui/section"
 import { Stat } from "@/components/ui/stat"
 import { Text } from "@/components/ui/text"
@@ -30,6 +32,7 @@ export function HealthSummary({ projectId, items, fleetOutput }: HealthSummaryPr
   const attentionCount = items.filter(
     ({ asset, shortfallRatio }) => asset.health !== "ok" || shortfallRatio !== null,
   ).length
+  const lowOutputCount = items.filter((item) => matchesFilter(item, "low_output")).length
   const segments = HEALTH_STATES_BY_SEVERITY.map((health) => ({
     health,
     value: items.filter((item) => matchesFilter(item, health)).length,
@@ -64,6 +67,12 @@ export function HealthSummary({ projectId, items, fleetOutput }: HealthSummaryPr
             <Text className="text-sm">{`${formatNumber(value)} ${ASSET_HEALTH_LABELS[health]}`}</Text>
           </View>
         ))}
+        {lowOutputCount > 0 && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon as={TrendingDown} size={14} className="text-warning-text" />
+            <Text className="text-sm">{`${formatNumber(lowOutputCount)} with low output`}</Text>
+          </View>
+        )}
       </View>
       {canAddReadings && (
         <Button

@@ -12,6 +12,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useState } from "react"
 import { FormStep } from "@/components/import/form-step"
 import { SelectSheet } from "@/components/select-sheet"
+import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { ListRow } from "@/components/ui/list-row"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
@@ -21,6 +22,7 @@ import { useDocuments } from "@/hooks/use-documents"
 import { formatCount } from "@/lib/format-number"
 import { showErrorToast } from "@/lib/toast"
 import { AssetSelect } from "./asset-select"
+import { changeColumn } from "./change-column"
 import { ColumnMappingCard, formatColumnSample } from "./column-mapping-card"
 import { SelectField } from "./select-field"
 
@@ -59,7 +61,8 @@ export function ReadingMappingStep({
   const hasRowAssets = assetIdsByLabel.size > 0
   const addDefaultAsset = (column: ColumnMapping): ColumnMapping =>
     hasRowAssets ? column : { ...column, assetId: column.assetId ?? defaultAssetId }
-  const [columns, setColumns] = useState(() => suggestColumns(source, assets).map(addDefaultAsset))
+  const [suggestedColumns] = useState(() => suggestColumns(source, assets).map(addDefaultAsset))
+  const [columns, setColumns] = useState(suggestedColumns)
   const [energyKind, setEnergyKind] = useState<EnergyKind>("detect")
   const [isAddingColumn, setIsAddingColumn] = useState(false)
   const [isSubmitted, setIsSubmitted] = useState(false)
@@ -74,18 +77,6 @@ export function ReadingMappingStep({
       layout.valueColumnIndexes.includes(value) &&
       !columns.some(({ columnIndex }) => columnIndex === value),
   )
-
-  /** A file with a column for each asset has one unit, so a chosen unit carries to the later ones. */
-  function changeColumn(column: ColumnMapping, changed: ColumnMapping): void {
-    const sharesUnit = ({ columnIndex, metric, unit }: ColumnMapping): boolean =>
-      columnIndex > column.columnIndex && metric === changed.metric && unit === column.unit
-    setColumns(
-      columns.map((other) => {
-        if (other === column) return changed
-        return sharesUnit(other) ? { ...other, unit: changed.unit } : other
-      }),
-    )
-  }
 
   function findColumnProblem({ unit, assetId }: ColumnMapping): string | undefined {
     if (!hasRowAssets && assetId === null) return "Choose the asset"
@@ -113,6 +104,9 @@ export function ReadingMappingStep({
       onSubmit={submitMapping}
     >
       <Section title="Readings" className="gap-3">
+        {suggestedColumns.length === 0 && columns.length === 0 && (
+          <Banner message="No column is named like a reading, such as power or wind speed. If one holds readings, add it. Status and alarm logs can’t be imported." />
+        )}
         {columns.map((column) => (
           <ColumnMappingCard
             key={column.columnIndex}
@@ -120,7 +114,7 @@ export function ReadingMappingStep({
             column={column}
             assets={hasRowAssets ? null : assets}
             error={isSubmitted ? findColumnProblem(column) : undefined}
-            onChange={(changed) => changeColumn(column, changed)}
+            onChange={(changed) => setColumns(changeColumn(columns, column, changed))}
             onRemove={() => setColumns(columns.filter((other) => other !== column))}
           />
         ))}

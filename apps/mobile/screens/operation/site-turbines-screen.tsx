@@ -141,7 +141,7 @@ function LayoutPreview({
         <Text variant="secondary">
           {newTurbines.length === 0
             ? "Every position of this site already has a turbine."
-            : `Each position with no turbine yet gets one of ${formatCapacity(ratedPowerMw)}. You can then move it to where it was built.`}
+            : `Each free position gets a turbine of ${formatCapacity(ratedPowerMw)}. You can then move it to where it was built.`}
         </Text>
       </ScreenScrollView>
       <BottomBar>

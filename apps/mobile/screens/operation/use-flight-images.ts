@@ -23,6 +23,7 @@ interface FlightImages {
   task: ProgressTask
   addFiles: (files: PickedFile[]) => void
   assignImage: (image: FlightImage, assetId: string | null) => void
+  assignUnmatchedImages: (assetId: string | null) => void
   removeImage: (image: FlightImage) => void
 }
 
@@ -99,6 +100,8 @@ export function useFlightImages(
     },
     assignImage: (image, assetId) =>
       setImages(images.map((other) => (other === image ? { ...image, assetId } : other))),
+    assignUnmatchedImages: (assetId) =>
+      setImages(images.map((image) => (image.assetId === null ? { ...image, assetId } : image))),
     removeImage(image) {
       setImages(images.filter((other) => other !== image))
       setRemovedImageIds([...removedImageIds, image.attachment.id])

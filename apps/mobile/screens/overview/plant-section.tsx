@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { Card, Panel, Section } from "@/components/ui/section"
 import { Stat } from "@/components/ui/stat"
 import { useFleetOutput } from "@/hooks/use-assets"
-import { useDocuments } from "@/hooks/use-documents"
+import { useDocuments, useLoadStatus } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { formatEnergy, getEnergyQuantity } from "@/lib/units"
@@ -41,6 +41,8 @@ export function PlantSection({ project }: { project: Project }): ReactNode {
   const projectId = project.id
   const navigation = useNavigation()
   const fleetOutput = useFleetOutput(project)
+  // Figures from a partial download would be wrong.
+  const isComplete = useLoadStatus(projectId) === "ready"
   const lowOutputCount = fleetOutput?.underperformanceByAssetId.size ?? 0
   const lastFlightDate = useDocuments(projectId, "droneFlights")
     .map(({ flownAt }) => flownAt)
@@ -49,9 +51,9 @@ export function PlantSection({ project }: { project: Project }): ReactNode {
 
   return (
     <Section title="Plant">
-      {fleetOutput && <OutputCard fleetOutput={fleetOutput} />}
+      {isComplete && fleetOutput && <OutputCard fleetOutput={fleetOutput} />}
       <Panel>
-        {lowOutputCount > 0 && (
+        {isComplete && lowOutputCount > 0 && (
           <ListRow
             title="Low output"
             subtitle={`${formatCount(lowOutputCount, "asset")} well below the others`}
