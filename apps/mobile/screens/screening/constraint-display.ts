@@ -30,6 +30,6 @@ export function describeExclusion(
 ): string {
   const areaHa = round(findExclusion(layout, cause)?.areaHa ?? 0, 2)
   const isUncovered = uncoveredCauses.includes(cause)
-  if (areaHa === 0) return isUncovered ? "No data here" : "Removes nothing"
+  if (areaHa === 0) return isUncovered ? "No data" : "Removes nothing"
   return `Removes ${formatArea(areaHa, unitSystem)}${isUncovered ? " or more" : ""}`
 }

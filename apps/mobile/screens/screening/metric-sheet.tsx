@@ -129,12 +129,12 @@ export function MetricSheet({
       <View className="flex-row gap-3">
         <Stat label="Value" value={formatValue(value)} className="flex-2" />
         <Stat
-          label="Scores"
+          label="Score"
           value={subScore === null ? "–" : formatNumber(subScore)}
           className="flex-1"
         />
       </View>
-      <Text variant="secondary">{`${METRIC_DESCRIPTIONS[key]} It scores 100 at ${formatValue(best)} and 0 at ${formatValue(worst)}.`}</Text>
+      <Text variant="secondary">{`${METRIC_DESCRIPTIONS[key]}\nIt scores 100 at ${formatValue(best)} and 0 at ${formatValue(worst)}.`}</Text>
       <Banner
         message={
           source

@@ -64,7 +64,7 @@ export function SiteList({ project, initialStatus, floatingButton }: SiteListPro
         {visibleItems.length < items.length ? `${formatNumber(visibleItems.length)} of ` : ""}
         {formatCount(items.length, "site")}
       </Text>
-      {!selection.ids && sites.length > 1 && (
+      {!selection.ids && (
         <Button
           label="Select"
           icon={ListChecks}
@@ -109,7 +109,7 @@ export function SiteList({ project, initialStatus, floatingButton }: SiteListPro
           scrollResetKey={`${status}/${query}`}
           data={visibleItems}
           keyExtractor={({ site }) => site.id}
-          ListHeaderComponent={listHeader}
+          ListHeaderComponent={sites.length > 1 ? listHeader : null}
           renderItem={({ item, index }) => (
             <>
               {item.heading !== null && item.heading !== visibleItems[index - 1]?.heading && (

@@ -31,7 +31,7 @@ export function SiteNotices({ assessment }: { assessment: SiteAssessment }): Rea
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={`No data covers this site for ${gapNames.join(", ")}. Less land may be buildable than shown.`}
+          message={`Not mapped here: ${gapNames.join(", ")}. Less land may be buildable than shown.`}
           onPress={() => navigation.navigate("ConstraintLayers", { projectId })}
         />
       )}

@@ -49,6 +49,9 @@ import { SiteSummary } from "./site-summary"
 import { useScoreCheck } from "./use-score-check"
 import { useSiteOverlays } from "./use-site-overlays"
 
+/** The bottom keeps the outline clear of the turbine count and the attribution. */
+const MAP_PADDING = { top: 14, bottom: 42, horizontal: 16 }
+
 export function SiteScreen({
   route,
 }: StaticScreenProps<{ projectId: string; siteId: string }>): ReactNode {
@@ -95,7 +98,8 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
               bounds={getBoundingBox(site.geometry)}
               overlays={overlays}
               onPress={openBuildableArea}
-              className="md:h-80"
+              padding={MAP_PADDING}
+              className="h-52 md:h-80"
             />
             <View className="pointer-events-none absolute top-2 left-2 items-start gap-1.5">
               {site.status !== "candidate" && (

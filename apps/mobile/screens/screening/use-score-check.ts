@@ -3,7 +3,7 @@ import { screenSiteTransition } from "@acrewatt/domain/screening/screen-site"
 import { isSiteScreened, type SiteAssessment } from "@acrewatt/domain/screening/site-assessment"
 import { useEffect, useRef } from "react"
 import { useAccess } from "@/hooks/use-access"
-import { useIsPending } from "@/hooks/use-documents"
+import { useIsPending, useLoadStatus } from "@/hooks/use-documents"
 import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 
 /**
@@ -16,10 +16,12 @@ export function useScoreCheck(site: CandidateSite, assessment: SiteAssessment | 
   const { isAllowed } = useAccess("editSites")
   const isOffline = useIsOffline()
   const isPending = useIsPending(projectId, "sites", siteId)
+  // The phone's score differs from the stored one until the project's layers have arrived.
+  const isLoaded = useLoadStatus(projectId) === "ready"
   const hasQueued = useRef(false)
   const isOutdated =
     assessment?.site === site && (!isSiteScreened(site) || assessment.score !== site.score)
-  const shouldQueue = isOutdated && isAllowed && !isOffline && !isPending
+  const shouldQueue = isLoaded && isOutdated && isAllowed && !isOffline && !isPending
 
   useEffect(() => {
     if (!shouldQueue || hasQueued.current) return
