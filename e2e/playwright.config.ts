@@ -3,9 +3,16 @@ import which from "which"
 import { exitWithMessage } from "../dev/scripts/prerequisites"
 import { APP_PORT } from "../dev/settings"
 
+/** The headless shell comes first, because it opens a page in much less time. */
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+]
+
 function findChromium() {
-  const commands = [process.env.CHROMIUM_PATH, "chromium", "chromium-browser", "google-chrome"]
-  const executablePath = commands
+  const executablePath = [process.env.CHROMIUM_PATH, ...CHROMIUM_COMMANDS]
     .map((command) => command && which.sync(command, { nothrow: true }))
     .find(Boolean)
   return (
