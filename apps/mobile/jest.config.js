@@ -1,18 +1,24 @@
-/** Large CommonJS packages. Many of the others ship only ES modules, JSX or TypeScript. */
-const PACKAGES_WITHOUT_TRANSFORM = [
-  "@?firebase(-admin)?",
-  "@google-cloud",
-  "@grpc",
-  "@babel",
-  "@react-native/babel-preset",
-  "google-[^/]+",
-  "protobufjs",
-  "date-fns",
-  "es-toolkit",
-  "joi",
-  "react",
-  "react-test-renderer",
-  "sharp",
+/** Prefixes of the packages that ship Flow, JSX, TypeScript or only ES modules. */
+const PACKAGES_TO_TRANSFORM = [
+  "react-native/(?!Libraries/Renderer/implementations)",
+  "react-native-(gesture-handler|keyboard-controller|reanimated|safe-area|worklets|zoom-toolkit)",
+  "@react-native/(?!babel-preset)",
+  "@?expo",
+  "jest-expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@rn-primitives",
+  "uniwind",
+  "@exodus",
+  "@formatjs",
+  "clipper2-ts",
+  "d3-",
+  "flatbush",
+  "kdbush",
+  "supercluster",
+  "p-limit",
+  "yocto-queue",
+  "quick-lru",
 ]
 
 function buildProject(platform) {
@@ -24,16 +30,19 @@ function buildProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: `${import.meta.dirname}/../..`,
     roots: ["<rootDir>/apps/mobile"],
-    testMatch: ["**/*.test.tsx"],
+    testMatch: ["**/tests/component-tests.ts"],
     // Resolves Firebase to its Node build, which can reach the emulators from Jest.
     testEnvironment: "node",
+    clearMocks: true,
     transform: {
       "\\.mjs$": babelTransform,
       "\\.[jt]sx?$": babelTransform,
     },
-    transformIgnorePatterns: [`/node_modules/(${PACKAGES_WITHOUT_TRANSFORM.join("|")})/`],
+    transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/apps/mobile/$1",
+      // The build that listens over WebChannel. vitest.config.ts gives the reason.
+      "^firebase/firestore$": "<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js",
       // The build that Metro picks. The Node build needs more than Expo's UTF-8-only TextDecoder.
       "^@exodus/bytes/utf16.js$": "<rootDir>/node_modules/@exodus/bytes/utf16.native.js",
     },
@@ -49,8 +58,8 @@ process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "1"
 export default {
   projects: [buildProject("ios"), buildProject("android")],
   testTimeout: 180_000,
-  // Each test file leaves a copy of the app in memory, which would exhaust a single worker's heap.
-  workerIdleMemoryLimit: "1500MB",
+  // One for each platform.
+  maxWorkers: 2,
   // The Firebase clients keep their connections open.
   forceExit: true,
 }

@@ -4,8 +4,8 @@ import { configure } from "@testing-library/react-native"
 
 configure({ asyncUtilTimeout: 40_000 })
 
-// The Firestore emulator sometimes corrupts a gRPC listen stream, which then stalls for a minute.
-jest.retryTimes(2, { logErrorsBeforeRetry: true })
+// Jest raises this to 100, and React's development build captures a stack for each element.
+Error.stackTraceLimit = 15
 
 // Where `Buffer` exists, this library takes Expo's TextDecoder for Node's. A phone has no `Buffer`.
 const nodeBuffer = globalThis.Buffer

@@ -19,13 +19,6 @@ import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 import { readDocument } from "../../../backend/src/core/documents"
 
-jest.mock("expo-web-browser")
-jest.mock("expo-auth-session", () => ({
-  ...jest.requireActual("expo-auth-session"),
-  // As in a development or release build.
-  makeRedirectUri: ({ native }: { native: string }) => native,
-}))
-
 const REQUIRED_VARIABLES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: "unused",
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: "unused",
@@ -55,11 +48,13 @@ async function seedMembersWithoutPlan() {
 test.each(Object.keys(REQUIRED_VARIABLES))(
   "a build without %s shows the missing variable at start",
   async (name) => {
+    const logError = jest.spyOn(console, "error").mockImplementation(() => {})
     const App = createApp(() => createUnconfiguredServices({ [name]: "" }) as Services)
 
     render(<App />)
 
     expect(await screen.findByText(new RegExp(`^${name} is not set`))).toBeOnTheScreen()
+    logError.mockRestore()
   },
 )
 

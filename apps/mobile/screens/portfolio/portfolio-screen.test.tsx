@@ -6,8 +6,6 @@ import { openPath, pressButton, pressControl, renderApp } from "@/test-support/r
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }))
-
 let organization
 
 beforeAll(async () => {

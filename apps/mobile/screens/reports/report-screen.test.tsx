@@ -8,8 +8,6 @@ import { openPath, pressButton, renderApp } from "@/test-support/render-app"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }))
-
 async function openStatusReport() {
   const organization = await seedOrganization()
   const { projectId } = await seedProject(organization)

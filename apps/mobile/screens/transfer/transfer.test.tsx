@@ -6,8 +6,6 @@ import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }))
-
 const UTM_LAYOUT = "Name;Easting;Northing\nT01;557856;4561187"
 
 async function pickAssetFile(content) {

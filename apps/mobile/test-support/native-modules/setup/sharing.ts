@@ -1,0 +1,1 @@
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }))
