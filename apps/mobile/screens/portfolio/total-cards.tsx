@@ -94,7 +94,6 @@ function TechnologyCard({ totals: { active }, onOpenList }: TotalCardProps): Rea
 }
 
 function describePhase({ projectCount, medianDayCount }: PhaseTotal): string {
-  if (medianDayCount === null) return "No projects"
   const duration = `${formatDayCount(medianDayCount)} in phase`
   return projectCount === 1
     ? `1 project · ${duration}`

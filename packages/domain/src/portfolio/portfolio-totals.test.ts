@@ -41,8 +41,8 @@ test("time in phase is the median of the phase's projects", () => {
   expect(getPortfolioTotals(entries).phases[0].medianDayCount).toBe(30)
 })
 
-test("a phase without projects has no time in phase", () => {
-  expect(getPortfolioTotals([buildEntry()]).phases[1].medianDayCount).toBeNull()
+test("a phase without projects is left out", () => {
+  expect(getPortfolioTotals([buildEntry()]).phases).toMatchObject([{ phase: "screening" }])
 })
 
 test("issues and assets are summed over the projects", () => {

@@ -16,15 +16,14 @@ interface CapacityTotal {
 
 export interface PhaseTotal extends CapacityTotal {
   phase: Phase
-  /** Null if the phase has no project. */
-  medianDayCount: number | null
+  medianDayCount: number
 }
 
 export interface PortfolioTotals {
   /** Leaves decommissioned projects out. */
   active: CapacityTotal
   operatingMw: number
-  /** Every phase in order. `decommissioned` is listed only if it has a project. */
+  /** The phases that have a project, in order. */
   phases: PhaseTotal[]
   openIssueCount: number
   assetCount: number
@@ -53,7 +52,7 @@ function getPhaseTotal(entries: readonly PortfolioEntry[], phase: Phase): PhaseT
   return {
     ...getCapacityTotal(phaseEntries),
     phase,
-    medianDayCount: dayCounts.length > 0 ? Math.round(median(dayCounts)) : null,
+    medianDayCount: Math.round(median(dayCounts)),
   }
 }
 
@@ -61,8 +60,8 @@ export function getPortfolioTotals(entries: readonly PortfolioEntry[]): Portfoli
   return {
     active: getCapacityTotal(filterPortfolioEntries(entries, { phase: "active" })),
     operatingMw: sumCapacityMw(filterPortfolioEntries(entries, { phase: "operation" })),
-    phases: PHASES.map((phase) => getPhaseTotal(entries, phase)).filter(
-      ({ phase, projectCount }) => phase !== "decommissioned" || projectCount > 0,
+    phases: PHASES.filter((phase) => entries.some(({ project }) => project.phase === phase)).map(
+      (phase) => getPhaseTotal(entries, phase),
     ),
     openIssueCount: sumBy(entries, ({ project }) => project.openIssueCount),
     assetCount: sumBy(entries, (entry) => entry.assetCount),
