@@ -6,6 +6,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off"
 import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactNode } from "react"
 import { useStore } from "zustand"
+import { Banner } from "@/components/ui/banner"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -23,8 +24,7 @@ const OFFLINE_CONTENT = {
 const FAILURE_CONTENT = {
   icon: CloudAlert,
   title: "This did not download",
-  message:
-    "The server is not answering. Your work is safe on this phone, and the app keeps trying.",
+  message: "The server is not answering. Your work is safe on this phone.",
 }
 
 function DownloadProblem(): ReactNode {
@@ -39,6 +39,32 @@ function DownloadProblem(): ReactNode {
         onPress: retry.run,
         isLoading: retry.isPending,
       }}
+    />
+  )
+}
+
+/** Offers a retry while the first download of `scopeId` stalls, on a screen that works without it. */
+export function DownloadBanner({
+  scopeId,
+  className,
+}: {
+  scopeId: ScopeId
+  className?: string
+}): ReactNode {
+  const isOffline = useIsOffline()
+  const retry = useAction(useWorkspace().connection.refreshConnection)
+  if (useLoadStatus(scopeId) !== "unavailable") return null
+  return (
+    <Banner
+      tone="warning"
+      icon={isOffline ? CloudOff : CloudAlert}
+      message={
+        isOffline
+          ? "Not all on this phone yet"
+          : "Some of this did not download. Your work is safe. Tap to try again."
+      }
+      onPress={isOffline ? undefined : retry.run}
+      className={className}
     />
   )
 }
@@ -65,7 +91,8 @@ export function MissingItemScreen({
   scopeId,
   skeleton = <DetailSkeleton />,
   noun,
-}: LoadStateProps & { noun: string }): ReactNode {
+  title = upperFirst(noun),
+}: LoadStateProps & { noun: string; title?: string }): ReactNode {
   const navigation = useNavigation()
   // A link can name a document that the running pull has not brought yet.
   const pullStatus = useStore(useWorkspace().pull, (state) => state.statuses[scopeId] ?? "pulling")
@@ -74,7 +101,7 @@ export function MissingItemScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={upperFirst(noun)} />
+      <ScreenHeader title={title} />
       <WhenLoaded scopeId={scopeId} skeleton={skeleton}>
         {pullStatus === "pulling" ? (
           skeleton

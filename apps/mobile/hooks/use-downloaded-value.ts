@@ -1,6 +1,7 @@
 import type { ScopeId } from "@acrewatt/domain/sync/collections"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useStore } from "zustand"
+import { isRemoteError } from "@/services/remote-error"
 import { runWithTimeout } from "@/sync/timeout"
 import { useWorkspace } from "./use-workspace"
 
@@ -51,7 +52,7 @@ export function useDownloadedValue<Value>(options: DownloadOptions<Value>): Down
         value = await runWithTimeout(fetchValue)
         if (value !== undefined && !isCancelled) await downloads.writeValue(scopeId, key, value)
       } catch (error) {
-        console.warn(`Cannot download ${key}`, error)
+        if (!isRemoteError(error, "unavailable")) console.warn(`Cannot download ${key}`, error)
       }
       if (!isCancelled) setResult({ key, value, isLoading: false })
     }

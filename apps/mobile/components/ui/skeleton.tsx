@@ -73,6 +73,32 @@ export function DetailSkeleton(): ReactNode {
   )
 }
 
+export function GridSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="gap-2 p-4">
+      <Skeleton className="mb-2 h-5 w-1/4" />
+      {range(3).map((rowIndex) => (
+        <View key={rowIndex} className="flex-row gap-2">
+          {range(3).map((columnIndex) => (
+            <Skeleton key={columnIndex} className="aspect-square flex-1" />
+          ))}
+        </View>
+      ))}
+    </SkeletonGroup>
+  )
+}
+
+/** A photo, a map or a chart, with its caption. */
+export function FigureSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="px-4 pt-2">
+      <Skeleton className="h-80" />
+      <Skeleton className="h-4 w-1/2" />
+      <Skeleton className="h-3 w-3/4" />
+    </SkeletonGroup>
+  )
+}
+
 export function FormSkeleton(): ReactNode {
   return (
     <SkeletonGroup className="gap-6 px-4 pt-2">

@@ -12,6 +12,7 @@ import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Card, Section } from "@/components/ui/section"
+import { DetailSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useProject } from "@/hooks/use-documents"
@@ -91,7 +92,7 @@ export function DocumentAnalyticsScreen({
     <Screen>
       <ScreenHeader title="Document analytics" subtitle={project.name} />
       <StatusBanners className="mx-4 mb-2" />
-      <WhenLoaded scopeId={projectId}>
+      <WhenLoaded scopeId={projectId} skeleton={<DetailSkeleton />}>
         {entries.length > 0 ? (
           <DocumentAnalytics project={project} entries={entries} />
         ) : (

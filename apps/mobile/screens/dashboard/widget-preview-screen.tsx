@@ -15,6 +15,7 @@ import { Button } from "@/components/ui/button"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { FigureSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
@@ -60,7 +61,7 @@ function WidgetPreview({ project, definition, onChangeStatistic }: WidgetPreview
         title="Preview"
         subtitle={`${WIDGET_KIND_LABELS[definition.kind]} · ${definition.group}`}
       />
-      <WhenLoaded scopeId={project.id}>
+      <WhenLoaded scopeId={project.id} skeleton={<FigureSkeleton />}>
         <ScreenScrollView className="gap-4">
           {definition.statistic && (
             <ChoicePills

@@ -15,6 +15,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { useProject } from "@/hooks/use-documents"
 import { formatAnswer } from "@/lib/format-answer"
 import { formatDate } from "@/lib/format-date"
@@ -44,7 +45,7 @@ function WidgetRecords({ project, definition, option }: WidgetRecordsProps): Rea
   const records = definition.listRecords?.(inputs, option) ?? []
   const subtitleParts = [
     option,
-    formatCount(records.length, "record"),
+    records.length > 0 && formatCount(records.length, "record"),
     definition.kind === "timeseries" && `last ${SERIES_DAY_COUNT} days`,
   ]
 
@@ -90,6 +91,7 @@ export function WidgetRecordsScreen({
   const definition = findDefinition(useWidgetCatalog(projectId), route.params)
 
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
-  if (!definition) return <MissingItemScreen scopeId={projectId} noun="question" />
+  if (!definition)
+    return <MissingItemScreen scopeId={projectId} noun="question" skeleton={<ListSkeleton />} />
   return <WidgetRecords project={project} definition={definition} option={option} />
 }

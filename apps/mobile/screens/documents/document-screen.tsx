@@ -13,6 +13,7 @@ import { Banner } from "@/components/ui/banner"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel, Section } from "@/components/ui/section"
+import { FigureSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
@@ -136,6 +137,7 @@ export function DocumentScreen({
   const { projectId, documentId } = route.params
   const project = useProject(projectId)
   const document = useDocument(projectId, "documents", documentId)
-  if (!project || !document) return <MissingItemScreen scopeId={projectId} noun="document" />
+  if (!project || !document)
+    return <MissingItemScreen scopeId={projectId} noun="document" skeleton={<FigureSkeleton />} />
   return <DocumentDetail project={project} document={document} />
 }

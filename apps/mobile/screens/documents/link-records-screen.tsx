@@ -14,6 +14,7 @@ import { List } from "@/components/ui/list"
 import { BottomBar, Screen } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { CheckRow } from "@/components/ui/toggle-rows"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
@@ -133,7 +134,8 @@ export function LinkRecordsScreen({
   const { projectId, documentId } = route.params
   const document = useDocument(projectId, "documents", documentId)
   const access = useCreatorAccess("editDocuments", document?.createdBy)
-  if (!document) return <MissingItemScreen scopeId={projectId} noun="document" />
+  if (!document)
+    return <MissingItemScreen scopeId={projectId} noun="document" skeleton={<ListSkeleton />} />
   if (!access.isAllowed) return <NoAccessScreen title="Link records" reason={access.reason} />
   return <RecordSelection document={document} />
 }

@@ -14,6 +14,7 @@ import { Button } from "@/components/ui/button"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useProject } from "@/hooks/use-documents"
@@ -142,6 +143,7 @@ export function FormFillScreen({ route }: StaticScreenProps<FormFillParams>): Re
   const template = useTemplate(draft)
 
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
-  if (!draft || !template) return <MissingItemScreen scopeId={project.id} noun="form" />
+  if (!draft || !template)
+    return <MissingItemScreen scopeId={project.id} noun="form" skeleton={<FormSkeleton />} />
   return <DraftEditor key={draft.id} project={project} template={template} initialDraft={draft} />
 }

@@ -22,6 +22,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Section } from "@/components/ui/section"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useMemberName, useProject } from "@/hooks/use-documents"
@@ -160,7 +161,7 @@ export function RecordScreen({
   const template = useTemplate(record)
 
   if (!project || !record || !template)
-    return <MissingItemScreen scopeId={projectId} noun="record" />
+    return <MissingItemScreen scopeId={projectId} noun="record" skeleton={<ListSkeleton />} />
   return (
     <RecordDetail
       key={recordId}

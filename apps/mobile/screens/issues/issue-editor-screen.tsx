@@ -26,6 +26,7 @@ import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
@@ -128,7 +129,8 @@ export function IssueEditorScreen({
   const issue = useDocument(projectId, "issues", issueId)
   const access = useCreatorAccess("editIssues", issue?.createdBy)
 
-  if (!project || !issue) return <MissingItemScreen scopeId={projectId} noun="issue" />
+  if (!project || !issue)
+    return <MissingItemScreen scopeId={projectId} noun="issue" skeleton={<FormSkeleton />} />
   if (!access.isAllowed) return <NoAccessScreen title="Edit issue" reason={access.reason} />
   return <IssueForm project={project} issue={issue} />
 }

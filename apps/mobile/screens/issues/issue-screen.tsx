@@ -12,6 +12,7 @@ import { Banner } from "@/components/ui/banner"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Section } from "@/components/ui/section"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useDocument, useProject } from "@/hooks/use-documents"
@@ -87,6 +88,7 @@ export function IssueScreen({
   const project = useProject(projectId)
   const issue = useDocument(projectId, "issues", issueId)
 
-  if (!project || !issue) return <MissingItemScreen scopeId={projectId} noun="issue" />
+  if (!project || !issue)
+    return <MissingItemScreen scopeId={projectId} noun="issue" skeleton={<ListSkeleton />} />
   return <IssueDetail key={issueId} project={project} issue={issue} />
 }

@@ -17,6 +17,7 @@ import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocument } from "@/hooks/use-documents"
@@ -127,6 +128,6 @@ export function ParcelContactScreen({
   return parcel ? (
     <ContactForm parcel={parcel} />
   ) : (
-    <MissingItemScreen scopeId={projectId} noun="parcel" />
+    <MissingItemScreen scopeId={projectId} noun="parcel" skeleton={<FormSkeleton />} />
   )
 }

@@ -24,6 +24,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
@@ -159,7 +160,7 @@ export function ParcelEditorScreen({
   const access = useCreatorAccess("editParcels", parcel?.createdBy)
 
   if (!project || (parcelId && !parcel))
-    return <MissingItemScreen scopeId={projectId} noun="parcel" />
+    return <MissingItemScreen scopeId={projectId} noun="parcel" skeleton={<FormSkeleton />} />
   if (!access.isAllowed) return <NoAccessScreen title="Parcel" reason={access.reason} />
   return <ParcelForm project={project} parcel={parcel} />
 }

@@ -1,5 +1,5 @@
-import CloudOff from "lucide-react-native/icons/cloud-off"
 import type { ReactNode } from "react"
+import { DownloadBanner } from "@/components/load-states"
 import { StatusBanners } from "@/components/status-banners"
 import { Chip } from "@/components/ui/chip"
 import { useLoadStatus } from "@/hooks/use-documents"
@@ -13,14 +13,7 @@ export function MapStatus({ projectId }: { projectId: string }): ReactNode {
       {loadStatus === "loading" && (
         <Chip label="Loading the project…" className="self-center bg-card shadow-md" />
       )}
-      {loadStatus === "unavailable" && (
-        <Chip
-          tone="warning"
-          icon={CloudOff}
-          label="Not all on this phone yet"
-          className="self-center shadow-md"
-        />
-      )}
+      <DownloadBanner scopeId={projectId} className="w-full max-w-xl self-center shadow-md" />
     </>
   )
 }

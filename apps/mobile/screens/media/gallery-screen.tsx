@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { GridSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments, useProject } from "@/hooks/use-documents"
@@ -74,7 +75,9 @@ export function GalleryScreen({
           }
         />
       ) : (
-        <WhenLoaded scopeId={projectId}>{emptyState}</WhenLoaded>
+        <WhenLoaded scopeId={projectId} skeleton={<GridSkeleton />}>
+          {emptyState}
+        </WhenLoaded>
       )}
       {access.isAllowed && (
         <AddMediaButton project={project} initialSheet={add} onQueued={() => setFilter("all")} />

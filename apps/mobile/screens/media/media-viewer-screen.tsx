@@ -10,6 +10,7 @@ import { MissingItemScreen } from "@/components/load-states"
 import { ShareMediaButton } from "@/components/share-media-button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { FigureSkeleton } from "@/components/ui/skeleton"
 import { useDocument, useDocuments, useProject } from "@/hooks/use-documents"
 import { formatNumber } from "@/lib/format-number"
 import { FileViewer } from "./file-viewer"
@@ -104,7 +105,8 @@ function ImageViewer({
 export function MediaViewerScreen({ route }: StaticScreenProps<ViewerParams>): ReactNode {
   const { projectId, mediaId, galleryFilter, flightId } = route.params
   const media = useDocument(projectId, "media", mediaId)
-  if (!media) return <MissingItemScreen scopeId={projectId} noun="file" />
+  if (!media)
+    return <MissingItemScreen scopeId={projectId} noun="file" skeleton={<FigureSkeleton />} />
 
   return (
     <Screen className="max-w-none">

@@ -25,6 +25,7 @@ import { FormField } from "@/components/ui/form-field"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useAssets } from "@/hooks/use-assets"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
@@ -42,7 +43,8 @@ export function AssetEditorScreen({
 }: StaticScreenProps<{ projectId: string; assetId?: string }>): ReactNode {
   const { projectId, assetId } = route.params
   const asset = useDocument(projectId, "assets", assetId)
-  if (assetId && !asset) return <MissingItemScreen scopeId={projectId} noun="asset" />
+  if (assetId && !asset)
+    return <MissingItemScreen scopeId={projectId} noun="asset" skeleton={<FormSkeleton />} />
   return (
     <OperationGate
       projectId={projectId}

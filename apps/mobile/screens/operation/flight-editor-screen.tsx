@@ -16,6 +16,7 @@ import { FormField } from "@/components/ui/form-field"
 import { List } from "@/components/ui/list"
 import { BottomBar, Screen } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { TextField } from "@/components/ui/text-field"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
@@ -39,7 +40,8 @@ export function FlightEditorScreen({
 }: StaticScreenProps<{ projectId: string; flightId?: string }>): ReactNode {
   const { projectId, flightId } = route.params
   const flight = useFlights(projectId).find(({ id }) => id === flightId)
-  if (flightId && !flight) return <MissingItemScreen scopeId={projectId} noun="flight" />
+  if (flightId && !flight)
+    return <MissingItemScreen scopeId={projectId} noun="flight" skeleton={<FormSkeleton />} />
   return (
     <OperationGate
       projectId={projectId}

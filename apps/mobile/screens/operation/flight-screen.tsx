@@ -18,6 +18,7 @@ import { List } from "@/components/ui/list"
 import { FilterPills } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { GridSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDocument, useDocuments, useMemberName } from "@/hooks/use-documents"
@@ -33,7 +34,8 @@ export function FlightScreen({
 }: StaticScreenProps<{ projectId: string; flightId: string; assetId?: string }>): ReactNode {
   const { projectId, flightId, assetId } = route.params
   const flight = useFlights(projectId).find(({ id }) => id === flightId)
-  if (!flight) return <MissingItemScreen scopeId={projectId} noun="flight" />
+  if (!flight)
+    return <MissingItemScreen scopeId={projectId} noun="flight" skeleton={<GridSkeleton />} />
   return (
     <OperationGate projectId={projectId} title="Flight">
       {(project) => <FlightDetail project={project} flight={flight} initialAssetId={assetId} />}

@@ -17,6 +17,7 @@ import { FormField } from "@/components/ui/form-field"
 import { ChoicePills } from "@/components/ui/pills"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocument } from "@/hooks/use-documents"
@@ -37,7 +38,8 @@ export function ReadingEditorScreen({
 }: StaticScreenProps<{ projectId: string; assetId: string }>): ReactNode {
   const { projectId, assetId } = route.params
   const asset = useDocument(projectId, "assets", assetId)
-  if (!asset) return <MissingItemScreen scopeId={projectId} noun="asset" />
+  if (!asset)
+    return <MissingItemScreen scopeId={projectId} noun="asset" skeleton={<FormSkeleton />} />
   return (
     <OperationGate projectId={projectId} title={TITLE} action="addReadings">
       {(project) => <ReadingEditor project={project} asset={asset} />}

@@ -16,7 +16,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
-import { ListSkeleton } from "@/components/ui/skeleton"
+import { FigureSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { CheckRow } from "@/components/ui/toggle-rows"
 import { useAction } from "@/hooks/use-action"
@@ -51,12 +51,12 @@ function SiteChoice({ project }: { project: Project }): ReactNode {
   const layouts = useSiteAssessments(project.id)?.filter(
     ({ site, turbinePositions }) => site.status !== "rejected" && turbinePositions.length > 0,
   )
-  if (!layouts) return <ListSkeleton />
+  if (!layouts) return <FigureSkeleton />
 
   const layout = layouts.find(({ site }) => site.id === chosenSiteId) ?? layouts[0]
   if (!layout) {
     return (
-      <WhenLoaded scopeId={project.id}>
+      <WhenLoaded scopeId={project.id} skeleton={<FigureSkeleton />}>
         <EmptyState
           icon={Wind}
           title="No site has turbine positions"

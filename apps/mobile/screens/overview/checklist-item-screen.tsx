@@ -19,6 +19,7 @@ import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
@@ -101,6 +102,9 @@ export function ChecklistItemScreen({
   const item = useDocument(projectId, "checklistItems", itemId)
   const access = useAccess("manageChecklists")
   if (!access.isAllowed) return <NoAccessScreen title="Checklist item" reason={access.reason} />
-  if (itemId && !item) return <MissingItemScreen scopeId={projectId} noun="checklist item" />
+  if (itemId && !item)
+    return (
+      <MissingItemScreen scopeId={projectId} noun="checklist item" skeleton={<FormSkeleton />} />
+    )
   return <ItemForm projectId={projectId} phase={phase} item={item} />
 }

@@ -25,9 +25,7 @@ export function ChecklistPanel({
   const doneCount = items.length - openItems.length
 
   if (!isAvailable && (isOffline || isStalled)) {
-    return (
-      <Banner icon={CloudOff} message="The checklist will arrive when you have a connection." />
-    )
+    return <Banner icon={CloudOff} message="The checklist is not on this phone yet." />
   }
   if (!isAvailable) {
     return (

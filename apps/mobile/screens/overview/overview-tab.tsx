@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import Search from "lucide-react-native/icons/search"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { DownloadBanner } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
 import { SectionLink } from "@/components/section-link"
 import { IconButton } from "@/components/ui/icon-button"
@@ -54,6 +55,7 @@ export function OverviewTab({ project }: ProjectTabProps): ReactNode {
       <ProjectTabHeader project={project} trailing={headerButtons} />
       <ScreenScrollView>
         <View className="gap-2">
+          <DownloadBanner scopeId={project.id} />
           <PhaseCard project={project} />
           <FigureCards projectId={project.id} figures={keyFigures} />
         </View>

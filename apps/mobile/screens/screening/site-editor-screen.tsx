@@ -11,6 +11,7 @@ import { MissingItemScreen } from "@/components/load-states"
 import { OutlineEditor } from "@/components/map/outline-editor"
 import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"
 import { NoAccessScreen } from "@/components/no-access-screen"
+import { FigureSkeleton } from "@/components/ui/skeleton"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDocument, useDocuments, useProject } from "@/hooks/use-documents"
 import { useThemeColors } from "@/hooks/use-theme-colors"
@@ -26,7 +27,13 @@ export function SiteEditorScreen({ route }: StaticScreenProps<DrawingParams>): R
   const site = useDocument(projectId, "sites", siteId)
   const access = useCreatorAccess("editSites", site?.createdBy)
   if (!project || (siteId && !site))
-    return <MissingItemScreen scopeId={projectId} noun={project ? "site" : "project"} />
+    return (
+      <MissingItemScreen
+        scopeId={projectId}
+        noun={project ? "site" : "project"}
+        skeleton={<FigureSkeleton />}
+      />
+    )
   if (!access.isAllowed)
     return <NoAccessScreen title={site?.name ?? "New site"} reason={access.reason} />
   return <SiteEditor project={project} site={site} startPoint={getStartPoint(route.params)} />

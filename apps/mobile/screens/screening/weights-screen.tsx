@@ -16,6 +16,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
@@ -37,7 +38,13 @@ export function WeightsScreen({
   const project = useProject(projectId)
   const site = useDocument(projectId, "sites", siteId)
   if (!project || (siteId && !site))
-    return <MissingItemScreen scopeId={projectId} noun={project ? "site" : "project"} />
+    return (
+      <MissingItemScreen
+        scopeId={projectId}
+        noun={project ? "site" : "project"}
+        skeleton={<ListSkeleton />}
+      />
+    )
   return <WeightsEditor project={project} site={site} />
 }
 

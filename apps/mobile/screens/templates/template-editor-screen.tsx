@@ -5,6 +5,7 @@ import { pick } from "es-toolkit"
 import type { ReactNode } from "react"
 import { MissingItemScreen } from "@/components/load-states"
 import { NoAccessScreen } from "@/components/no-access-screen"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAccess } from "@/hooks/use-access"
 import { TemplateEditor } from "./template-editor"
 import { useLatestTemplate } from "./use-latest-template"
@@ -26,7 +27,8 @@ export function TemplateEditorScreen({
 
   if (!access.isAllowed) return <NoAccessScreen title="Templates" reason={access.reason} />
   if (!sourceId) return <TemplateEditor initialContent={BLANK_CONTENT} />
-  if (!source) return <MissingItemScreen scopeId={ORG_SCOPE} noun="template" />
+  if (!source)
+    return <MissingItemScreen scopeId={ORG_SCOPE} noun="template" skeleton={<FormSkeleton />} />
 
   const name = templateId ? source.name : `${source.name} (copy)`
   const content = { ...pick(source, ["discipline", "purpose", "fields"]), name }

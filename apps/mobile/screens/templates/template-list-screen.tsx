@@ -6,6 +6,7 @@ import { partition, sortBy } from "es-toolkit"
 import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
 import { TemplateSection } from "@/components/form/template-section"
+import { DownloadBanner } from "@/components/load-states"
 import { Banner } from "@/components/ui/banner"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
@@ -32,6 +33,7 @@ export function TemplateListScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Templates" />
       <ScreenScrollView className="pb-24">
+        <DownloadBanner scopeId={ORG_SCOPE} />
         {!access.isAllowed && (
           <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
         )}

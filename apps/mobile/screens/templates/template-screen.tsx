@@ -16,6 +16,7 @@ import { Button } from "@/components/ui/button"
 import { Chip } from "@/components/ui/chip"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useServices } from "@/hooks/use-services"
@@ -34,7 +35,8 @@ export function TemplateScreen({ route }: StaticScreenProps<{ templateId: string
     await runWithTimeout(() => functions.call("setTemplateArchived", { templateId, isArchived }))
     showToast(isArchived ? "Template archived" : "Template restored")
   })
-  if (!template) return <MissingItemScreen scopeId={ORG_SCOPE} noun="template" />
+  if (!template)
+    return <MissingItemScreen scopeId={ORG_SCOPE} noun="template" skeleton={<FormSkeleton />} />
 
   const isOwn = "isArchived" in template
   const isArchived = isOwn && template.isArchived

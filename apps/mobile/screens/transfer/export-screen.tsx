@@ -12,6 +12,7 @@ import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { CheckRow, SwitchRow } from "@/components/ui/toggle-rows"
 import { useDocuments, useLoadStatus, useProject } from "@/hooks/use-documents"
@@ -147,7 +148,14 @@ export function ExportScreen({
   const loadStatus = useLoadStatus(projectId)
 
   if (!project || loadStatus !== "ready")
-    return <MissingItemScreen scopeId={projectId} noun="project" />
+    return (
+      <MissingItemScreen
+        scopeId={projectId}
+        noun="project"
+        title="Export"
+        skeleton={<ListSkeleton />}
+      />
+    )
   return (
     <ExportForm
       key={subject}

@@ -8,6 +8,7 @@ import type { ReactNode } from "react"
 import { useStepStack } from "@/components/import/step-stack"
 import { MissingItemScreen } from "@/components/load-states"
 import { NoAccessScreen } from "@/components/no-access-screen"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { useAccess } from "@/hooks/use-access"
 import { useLoadStatus, useProject } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
@@ -97,7 +98,14 @@ export function ImportScreen({
 
   // Matching against an incomplete copy of the project would create duplicates.
   if (!project || loadStatus !== "ready")
-    return <MissingItemScreen scopeId={projectId} noun="project" />
+    return (
+      <MissingItemScreen
+        scopeId={projectId}
+        noun="project"
+        title={title}
+        skeleton={<ListSkeleton />}
+      />
+    )
   if (!access.isAllowed) return <NoAccessScreen title={title} reason={access.reason} />
   if (target === "assets" && !isAssetPhase(project.phase)) {
     return <NoAccessScreen title={title} reason={ASSETS_CLOSED_MESSAGE} />

@@ -18,6 +18,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
@@ -88,6 +89,7 @@ function MemberDetails({ member }: { member: User }): ReactNode {
 
 export function MemberScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   const member = useDocument(ORG_SCOPE, "users", route.params.userId)
-  if (!member) return <MissingItemScreen scopeId={ORG_SCOPE} noun="membership" />
+  if (!member)
+    return <MissingItemScreen scopeId={ORG_SCOPE} noun="membership" skeleton={<ListSkeleton />} />
   return <MemberDetails key={member.id} member={member} />
 }

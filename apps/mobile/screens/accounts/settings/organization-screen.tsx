@@ -13,6 +13,7 @@ import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
 import { Sheet } from "@/components/ui/sheet"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess, useOrganization } from "@/hooks/use-access"
 import { useMembers } from "@/hooks/use-documents"
@@ -48,7 +49,8 @@ export function OrganizationScreen(): ReactNode {
     showToast(`${newOwner.displayName} is now the owner`)
   }
 
-  if (!organization) return <MissingItemScreen scopeId={ORG_SCOPE} noun="organisation" />
+  if (!organization)
+    return <MissingItemScreen scopeId={ORG_SCOPE} noun="organisation" skeleton={<ListSkeleton />} />
 
   return (
     <Screen>

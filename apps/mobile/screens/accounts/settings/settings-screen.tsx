@@ -75,7 +75,9 @@ export function SettingsScreen(): ReactNode {
               <SettingsRow
                 icon={Users}
                 title="Members and roles"
-                trailing={<Text variant="secondary">{formatNumber(memberCount)}</Text>}
+                trailing={
+                  <Text variant="secondary">{memberCount > 0 && formatNumber(memberCount)}</Text>
+                }
                 onPress={() => navigation.navigate("Members")}
               />
               <SettingsRow

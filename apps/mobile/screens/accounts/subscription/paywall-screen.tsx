@@ -12,6 +12,7 @@ import { MissingItemScreen } from "@/components/load-states"
 import { IconButton } from "@/components/ui/icon-button"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useActor, useOrganization, usePlanStatus } from "@/hooks/use-access"
 import { useServices } from "@/hooks/use-services"
@@ -75,7 +76,7 @@ export function PaywallScreen(): ReactNode {
   useReturnOnActivation(planStatus)
 
   if (!organization || !planStatus) {
-    return <MissingItemScreen scopeId={ORG_SCOPE} noun="subscription" />
+    return <MissingItemScreen scopeId={ORG_SCOPE} noun="subscription" skeleton={<ListSkeleton />} />
   }
 
   const { title, message } = describePlan(organization, planStatus)
