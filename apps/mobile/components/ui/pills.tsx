@@ -1,10 +1,13 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down"
-import type { ReactNode } from "react"
-import { Pressable, ScrollView, View } from "react-native"
+import { type ReactNode, type Ref, useRef } from "react"
+import { type LayoutChangeEvent, Pressable, ScrollView, View } from "react-native"
 import { cn } from "@/lib/cn"
 import { playSelectionHaptic } from "@/lib/haptics"
 import { Icon } from "./icon"
 import { Text } from "./text"
+
+/** How much of the row shows after a selected pill that was scrolled into view. */
+const SELECTED_PILL_MARGIN = 40
 
 export interface PillOption<Value> {
   value: Value
@@ -24,10 +27,11 @@ interface PillProps {
   onPress: () => void
   /** A `button` opens a sheet of options. */
   role?: "radio" | "checkbox" | "button"
+  ref?: Ref<View>
 }
 
 /** Looks 40 points high inside a 48-point touch target. */
-export function Pill({ label, isSelected, onPress, role = "radio" }: PillProps): ReactNode {
+export function Pill({ label, isSelected, onPress, role = "radio", ref }: PillProps): ReactNode {
   function handlePress(): void {
     playSelectionHaptic()
     onPress()
@@ -35,6 +39,7 @@ export function Pill({ label, isSelected, onPress, role = "radio" }: PillProps):
 
   return (
     <Pressable
+      ref={ref}
       role={role}
       aria-checked={role === "button" ? undefined : isSelected}
       aria-label={label}
@@ -66,9 +71,15 @@ interface PillGroupProps<Value> {
   onChange: (value: Value) => void
 }
 
-function PillOptions<Value>({ options, value, onChange }: PillGroupProps<Value>): ReactNode {
+function PillOptions<Value>({
+  options,
+  value,
+  onChange,
+  selectedRef,
+}: PillGroupProps<Value> & { selectedRef?: Ref<View> }): ReactNode {
   return options.map((option) => (
     <Pill
+      ref={option.value === value ? selectedRef : undefined}
       key={String(option.value)}
       label={option.label}
       isSelected={option.value === value}
@@ -91,18 +102,35 @@ export function FilterPills<Value>({
   leading,
   ...props
 }: PillGroupProps<Value> & { leading?: ReactNode }): ReactNode {
+  const containerRef = useRef<View>(null)
+  const scrollRef = useRef<ScrollView>(null)
+  const selectedRef = useRef<View>(null)
+
+  /** A screen can open with a filter whose pill is beyond the edge. */
+  function revealSelectedPill(event: LayoutChangeEvent): void {
+    const visibleWidth = event.nativeEvent.layout.width
+    if (!containerRef.current) return
+    selectedRef.current?.measureLayout(containerRef.current, (left, _top, width) => {
+      const overflow = left + width - visibleWidth
+      if (overflow > 0)
+        scrollRef.current?.scrollTo({ x: overflow + SELECTED_PILL_MARGIN, animated: false })
+    })
+  }
+
   return (
-    <View>
+    <View onLayout={revealSelectedPill}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="items-center gap-2 px-4"
       >
-        {leading}
-        {leading ? <View className="h-6 w-px bg-border" /> : null}
-        <View role="radiogroup" aria-label={props.label} className="flex-row gap-2">
-          <PillOptions {...props} />
+        <View ref={containerRef} className="flex-row items-center gap-2 px-4">
+          {leading}
+          {leading ? <View className="h-6 w-px bg-border" /> : null}
+          <View role="radiogroup" aria-label={props.label} className="flex-row gap-2">
+            <PillOptions {...props} selectedRef={selectedRef} />
+          </View>
         </View>
       </ScrollView>
     </View>
