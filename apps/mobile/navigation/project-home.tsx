@@ -39,6 +39,8 @@ const TABS = [
 
 type Tab = (typeof TABS)[number]
 
+export type TabName = Tab["name"]
+
 export const PROJECT_HOME_LINKING = {
   path: "projects/:projectId",
   screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])),
@@ -75,7 +77,7 @@ function getLinkId(params: { linkId?: string } | undefined): string | undefined 
 
 export function ProjectHome({
   route,
-}: StaticScreenProps<{ projectId: string; screen?: Tab["name"]; params?: object }>): ReactNode {
+}: StaticScreenProps<{ projectId: string; screen?: TabName; params?: object }>): ReactNode {
   const { projectId } = route.params
   const project = useProject(projectId)
   const { width } = useWindowDimensions()
