@@ -1,24 +1,24 @@
-import { PortalHost } from "@rn-primitives/portal"
-import { act, render, screen } from "@testing-library/react-native"
-import { BackHandler } from "react-native"
+import { act, render, screen, waitFor } from "@testing-library/react-native"
+import { AccessibilityInfo, BackHandler } from "react-native"
 import { Sheet } from "./sheet"
+import { SheetHost } from "./sheet-host"
 import { Text } from "./text"
 
-function Sheets({ openTitle, onClose = jest.fn() }) {
+function Sheets({ openTitles, onClose = jest.fn() }) {
   return (
-    <>
+    <SheetHost>
+      <Text role="heading">Screen</Text>
       {["Actions", "Delete?"].map((title) => (
         <Sheet
           key={title}
           title={title}
-          isOpen={title === openTitle}
+          isOpen={openTitles.includes(title)}
           onClose={() => onClose(title)}
         >
           <Text>Content</Text>
         </Sheet>
       ))}
-      <PortalHost />
-    </>
+    </SheetHost>
   )
 }
 
@@ -29,8 +29,8 @@ function listAncestors(element) {
 test("the back button closes a sheet that has replaced another", () => {
   const addBackListener = jest.spyOn(BackHandler, "addEventListener")
   const onClose = jest.fn()
-  render(<Sheets openTitle="Actions" onClose={onClose} />)
-  screen.rerender(<Sheets openTitle="Delete?" onClose={onClose} />)
+  render(<Sheets openTitles={["Actions"]} onClose={onClose} />)
+  screen.rerender(<Sheets openTitles={["Delete?"]} onClose={onClose} />)
   const [, pressBack] = addBackListener.mock.lastCall
 
   act(() => void pressBack())
@@ -38,8 +38,34 @@ test("the back button closes a sheet that has replaced another", () => {
   expect(onClose.mock.calls).toEqual([["Delete?"]])
 })
 
+test("a screen reader reaches only the topmost sheet", () => {
+  render(<Sheets openTitles={["Actions", "Delete?"]} />)
+
+  expect(screen.getByRole("heading")).toHaveTextContent("Delete?")
+})
+
+test("a screen reader reaches the screen again once the sheet has closed", () => {
+  render(<Sheets openTitles={["Actions"]} />)
+
+  screen.rerender(<Sheets openTitles={[]} />)
+
+  expect(screen.getByRole("heading")).toHaveTextContent("Screen")
+})
+
+test("the title takes the screen reader's focus", async () => {
+  const sendEvent = jest.mocked(AccessibilityInfo).sendAccessibilityEvent.mockClear()
+
+  render(<Sheets openTitles={["Actions"]} />)
+
+  await waitFor(() =>
+    expect(sendEvent.mock.calls.map(([view, type]) => [view.props.role, type])).toEqual([
+      ["heading", "focus"],
+    ]),
+  )
+})
+
 test("no ancestor of the content intercepts a scroll gesture", () => {
-  render(<Sheets openTitle="Actions" />)
+  render(<Sheets openTitles={["Actions"]} />)
 
   const responders = listAncestors(screen.getByText("Content")).filter(({ props }) =>
     props.onStartShouldSetResponder?.(),

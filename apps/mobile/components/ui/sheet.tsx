@@ -1,7 +1,15 @@
 import * as Dialog from "@rn-primitives/dialog"
 import X from "lucide-react-native/icons/x"
-import { type ReactNode, useEffect, useId } from "react"
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
+import { type ReactNode, type Ref, useEffect, useId, useRef } from "react"
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller"
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
@@ -9,6 +17,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { scheduleOnRN } from "react-native-worklets"
 import { cn } from "@/lib/cn"
 import { IconButton } from "./icon-button"
+import { useIsSheetCovered } from "./open-sheets"
 import { Text } from "./text"
 
 const SPRING = { duration: 250, dampingRatio: 1 }
@@ -30,6 +39,41 @@ export interface SheetProps {
   footer?: ReactNode
   /** Applies to the content. Use `gap-0 px-0` for list rows. */
   className?: string
+}
+
+/** Takes the screen reader's focus. `Dialog.Content` requests it too, but is not focusable. */
+function SheetTitle({ title }: { title: string }): ReactNode {
+  const titleRef = useRef<Dialog.TitleRef>(null)
+
+  useEffect(() => {
+    if (Platform.OS === "web") return undefined
+    // A view takes the focus only once it is on screen.
+    const timer = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, "focus")
+    }, SPRING.duration)
+    return () => clearTimeout(timer)
+  }, [])
+
+  return (
+    <Dialog.Title ref={titleRef} asChild numberOfLines={3}>
+      <Text variant="heading">{title}</Text>
+    </Dialog.Title>
+  )
+}
+
+/** In a browser, `Dialog.Portal` passes `ref`. */
+function SheetBackdrop({ children, ref }: { children: ReactNode; ref?: Ref<View> }): ReactNode {
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      aria-hidden={useIsSheetCovered()}
+      className="absolute inset-0 justify-end overflow-hidden bg-black/50"
+    >
+      <Dialog.Overlay tabIndex={-1} style={StyleSheet.absoluteFill} />
+      {children}
+    </View>
+  )
 }
 
 function SheetPanel({ onClose, title, children, footer, className }: SheetProps): ReactNode {
@@ -62,9 +106,7 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
               <View collapsable={false} className="pt-2">
                 <View className="h-1 w-10 self-center rounded-full bg-border" />
                 <View className="min-h-14 justify-center py-2 pr-16 pl-4">
-                  <Dialog.Title asChild numberOfLines={3}>
-                    <Text variant="heading">{title}</Text>
-                  </Dialog.Title>
+                  <SheetTitle title={title} />
                 </View>
               </View>
             </GestureDetector>
@@ -104,10 +146,9 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Dialog.Root open onOpenChange={() => onClose()} style={styles.root}>
       <Dialog.Portal>
-        <View key={portalKey} className="absolute inset-0 justify-end overflow-hidden bg-black/50">
-          <Dialog.Overlay tabIndex={-1} style={StyleSheet.absoluteFill} />
+        <SheetBackdrop key={portalKey}>
           <SheetPanel {...props} />
-        </View>
+        </SheetBackdrop>
       </Dialog.Portal>
     </Dialog.Root>
   )
