@@ -25,6 +25,11 @@ test("field records and review", async ({ app, demo, captureScreen }) => {
   await app.pressButton("Ask for correction")
   await app.pressButton("Send request")
   await captureScreen("record-ask-correction")
+  await app.pressButton("Close")
+  await app.pressButton("Mark reviewed")
+  await app.getText(/^Reviewed by/).scrollIntoViewIfNeeded()
+  await expect(app.getButton(/^Review next/)).toBeVisible()
+  await captureScreen("record-reviewed")
 })
 
 test("form fill", async ({ app, demo, captureScreen }) => {

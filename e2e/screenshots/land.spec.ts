@@ -1,9 +1,10 @@
-import { subDays } from "date-fns"
+import { formatISO, subDays } from "date-fns"
 import { seedIssue } from "../../dev/seed/issues/seed-issue"
 import { listDemoParcels } from "../../dev/seed/land/demo-parcels"
 import { seedParcel } from "../../dev/seed/land/seed-parcel"
 import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
+import { FormPage } from "../support/form-page"
 import { expect, test } from "../support/screenshot-fixtures"
 
 const PARCELS_PATH = "/projects/cedar-ridge/parcels"
@@ -28,8 +29,10 @@ test("parcel list", async ({ app, demo, captureScreen }) => {
   await captureScreen("parcels-assumptions")
   await app.pressButton("Close")
 
-  await app.pressButton("More actions")
-  await app.pressButton("Assign parcels")
+  await app.pressButton("Assignee")
+  await captureScreen("parcels-assignee-filter")
+  await app.chooseOption(/^Unassigned/)
+  await app.pressButton("Select parcels")
   await app.page
     .getByRole("checkbox", { name: /^Parcel/ })
     .first()
@@ -77,6 +80,30 @@ test("parcel", async ({ app, demo, captureScreen }) => {
   await captureScreen("parcel-contact")
 })
 
+test("one owner with several parcels", async ({ app, organization, captureScreen }) => {
+  const { landman } = organization.members
+  const scope = await seedProject(organization)
+  const followUpDate = formatISO(subDays(Date.now(), 3), { representation: "date" })
+  for (const parcelNumber of ["14-220", "14-221", "14-222", "14-223", "14-224", "14-225"])
+    await seedParcel(scope, { createdBy: landman.id, parcelNumber, followUpDate })
+  await app.signIn(landman)
+  await app.openPath(`/projects/${scope.projectId}/parcels`)
+
+  for (const name of ["Select parcels", "Select all", "Set status"]) await app.pressButton(name)
+  await app.chooseOption("Contacted")
+  await captureScreen("parcels-confirm-status")
+  await app.pressButton("Change status")
+  await app.pressButton(/14-220.*Contacted/)
+  await expect(app.getText("6 parcels marked as contacted")).toBeHidden()
+  await app.pressButton(/^Lease status/)
+  await captureScreen("parcel-status")
+  await app.pressButton("Close")
+
+  await app.pressButton("Log a visit")
+  await new FormPage(app).setGpsPosition()
+  await captureScreen("form-visit-follow-up")
+})
+
 test("empty parcel and issue lists", async ({ app, organization, captureScreen }) => {
   const { projectId } = await seedProject(organization)
   await app.signIn(organization.members.landman)
@@ -102,6 +129,14 @@ test("issues and my work", async ({ app, demo, captureScreen }) => {
   await app.openPath("/projects/willow-flats/issues")
   await expect(app.getButton(/Pile refusal/)).toBeVisible()
   await captureScreen("issues")
+
+  await app.pressButton("Select issues")
+  await app.pressButton("Select all")
+  await captureScreen("issues-selection")
+  await app.pressButton("Stop selecting")
+  await app.getField("Search issues").fill("harbour")
+  await captureScreen("issues-no-match")
+  await app.pressButton("Show all issues")
 
   await app.pressButton(/Silt fence/)
   await expect(
@@ -187,6 +222,8 @@ test("long names offline on a narrow phone", async ({ app, organization, capture
   await app.pressButton("Ready for review")
   await expect(app.getButton("Send back")).toBeEnabled()
   await captureScreen("issue-offline")
+  await app.pressButton("Send back")
+  await captureScreen("issue-send-back")
 })
 
 test("land and issues on an expired plan", async ({ app, captureScreen }) => {

@@ -38,18 +38,20 @@ export function PermissionNotice({
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        {openSystemSettings && (
-          <Button
-            label="Open Settings"
-            variant="secondary"
-            size="small"
-            onPress={openSettings.run}
-            className="grow"
-          />
-        )}
-        {alternative && <Button size="small" className="grow" {...alternative} />}
-      </View>
+      {(openSystemSettings || alternative) && (
+        <View className="flex-row flex-wrap gap-2">
+          {openSystemSettings && (
+            <Button
+              label="Open Settings"
+              variant="secondary"
+              size="small"
+              onPress={openSettings.run}
+              className="grow"
+            />
+          )}
+          {alternative && <Button size="small" className="grow" {...alternative} />}
+        </View>
+      )}
     </View>
   )
 }

@@ -118,7 +118,9 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
               leading={<Avatar name={authorName} />}
               className="min-w-44 flex-1 p-0"
             />
-            <RecordStatusChip entry={record} />
+            <View className="items-end gap-1">
+              <RecordStatusChip entry={record} />
+            </View>
           </View>
           {review && <ReviewBanner review={review} />}
           <RecordLinks record={record} correction={correction} timeZone={project.timeZone} />

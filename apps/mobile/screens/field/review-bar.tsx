@@ -80,13 +80,13 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
         label="Ask for correction"
         variant="secondary"
         onPress={() => setIsSheetOpen(true)}
-        className="flex-1 px-2"
+        className="shrink grow px-1.5"
       />
       <Button
         label="Mark reviewed"
         isLoading={accept.isPending}
         onPress={accept.run}
-        className="flex-1 px-2"
+        className="shrink grow px-1.5"
       />
       <Sheet
         isOpen={isSheetOpen}

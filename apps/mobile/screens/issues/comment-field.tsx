@@ -33,6 +33,7 @@ export function CommentField({ issue, onDraftChange }: CommentFieldProps): React
       label="Add a comment"
       value={input}
       onChangeText={changeInput}
+      className="mt-2"
       multiline
       maxLength={MAX_ISSUE_TEXT_LENGTH}
       trailing={

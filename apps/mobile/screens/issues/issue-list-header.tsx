@@ -1,8 +1,8 @@
 import { isOpenIssue, type Issue } from "@acrewatt/domain/issues/issue"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
+import CopyCheck from "lucide-react-native/icons/copy-check"
 import FileText from "lucide-react-native/icons/file-text"
-import ListChecks from "lucide-react-native/icons/list-checks"
 import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
@@ -45,7 +45,7 @@ export function IssueListHeader({
       trailing={
         <>
           {access.isAllowed && (
-            <IconButton icon={ListChecks} label="Select issues" onPress={onStartSelecting} />
+            <IconButton icon={CopyCheck} label="Select issues" onPress={onStartSelecting} />
           )}
           <MenuButton
             title="Issues"

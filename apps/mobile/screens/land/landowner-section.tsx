@@ -62,7 +62,7 @@ export function LandownerSection({ parcel }: { parcel: Parcel }): ReactNode {
         {contact?.email ? (
           <ListRow
             title={contact.email}
-            subtitle="Write"
+            subtitle="Send an email"
             leading={<IconTile icon={Mail} />}
             trailing={null}
             onPress={() => openUrl(buildEmailUrl(contact.email))}

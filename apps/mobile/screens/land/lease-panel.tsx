@@ -77,6 +77,7 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
       >
         <SameOwnerOption
           parcels={sameOwnerParcels}
+          fieldName="status"
           isChecked={includesSameOwner}
           onChange={setIncludesSameOwner}
           className="mx-4 mb-2"

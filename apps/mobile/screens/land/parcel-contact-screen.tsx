@@ -101,6 +101,7 @@ function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
         />
         <SameOwnerOption
           parcels={sameOwnerParcels}
+          fieldName="contact"
           isChecked={includesSameOwner}
           onChange={setIncludesSameOwner}
         />

@@ -1,7 +1,7 @@
 import type { Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
+import CopyCheck from "lucide-react-native/icons/copy-check"
 import FileUp from "lucide-react-native/icons/file-up"
-import ListChecks from "lucide-react-native/icons/list-checks"
 import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
 import { MenuButton } from "@/components/ui/action-sheet"
@@ -40,7 +40,7 @@ export function ParcelListHeader({ project, onStartSelecting }: ParcelListHeader
       trailing={
         <>
           {canUpdateLeases && (
-            <IconButton icon={ListChecks} label="Select parcels" onPress={onStartSelecting} />
+            <IconButton icon={CopyCheck} label="Select parcels" onPress={onStartSelecting} />
           )}
           <MenuButton title="Parcels" actions={actions} note={note} />
         </>

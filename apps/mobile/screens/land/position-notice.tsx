@@ -23,7 +23,7 @@ export function PositionNotice({ status }: Pick<LocationState, "status">): React
       <PermissionNotice
         icon={LocateOff}
         title={status === "denied" ? "Location access is off" : "Location is switched off"}
-        message="Acrewatt uses your position to put the nearest parcels first. You can also sort another way."
+        message="Sort another way, or let Acrewatt use your position to put the nearest parcels first."
       />
     </Card>
   )

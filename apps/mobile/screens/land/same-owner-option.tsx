@@ -16,6 +16,7 @@ export function useSameOwnerParcels(parcel: Parcel): Parcel[] {
 
 interface SameOwnerOptionProps {
   parcels: Parcel[]
+  fieldName: "status" | "contact"
   isChecked: boolean
   onChange: (isChecked: boolean) => void
   className?: string
@@ -24,6 +25,7 @@ interface SameOwnerOptionProps {
 /** Offers to repeat a change on the landowner's other `parcels`. */
 export function SameOwnerOption({
   parcels,
+  fieldName,
   className,
   ...rowProps
 }: SameOwnerOptionProps): ReactNode {
@@ -32,7 +34,7 @@ export function SameOwnerOption({
   return (
     <Panel className={className}>
       <CheckRow
-        title={`Also this owner's ${formatCount(parcels.length, "other parcel")}`}
+        title={`Same ${fieldName} for this owner's other ${parcels.length === 1 ? "parcel" : formatCount(parcels.length, "parcel")}`}
         {...rowProps}
       >
         <Text variant="secondary" numberOfLines={2}>

@@ -7,10 +7,10 @@ import { Pill } from "@/components/ui/pills"
 import { getFormFieldProps, type InputProps } from "./input-props"
 
 export function MultiChoiceInput(props: InputProps): ReactNode {
-  const { label, options = [] } = props.field
+  const { label, options = [], hint = "Choose all that apply." } = props.field
   const selectedOptions = toAnswerList(props.value)
   return (
-    <FormField {...getFormFieldProps(props)} className="gap-1">
+    <FormField {...getFormFieldProps(props)} hint={hint} className="gap-1">
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2">
         {options.map((option) => (
           <Pill
