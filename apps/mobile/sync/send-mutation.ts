@@ -9,6 +9,7 @@ import type {
   TransitionRequest,
   TransitionResponse,
 } from "@acrewatt/domain/sync/transition"
+import { LONG_CALL_TIMEOUT_MS } from "@/services/cloud-functions"
 import type { RemoteDocument, RemoteWrite } from "@/services/remote-database"
 import { isRemoteError, RemoteError } from "@/services/remote-error"
 import type { Mutation, QueuedWrite } from "@/stores/mutation-store"
@@ -119,5 +120,6 @@ export async function sendMutation(
     projectId: mutation.projectId,
     input,
   }
-  return context.services.functions.call<TransitionResponse>(name, request)
+  // The caller's timeout grows with the request, and can exceed the SDK's default.
+  return context.services.functions.call<TransitionResponse>(name, request, LONG_CALL_TIMEOUT_MS)
 }

@@ -4,6 +4,7 @@ import { getMediaDirectory } from "@/stores/local-paths"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { waitUntil } from "@/test-support/test-client"
+import { seedDocuments } from "../../../dev/seed/seed-documents"
 import { discardQueueItem, listQueueItems } from "./queue-items"
 
 test("a failed upload is sent by a retry", async () => {
@@ -35,6 +36,21 @@ test("deleting a photo during its upload reports no conflict", async () => {
   await client.waitUntilSynced()
 
   expect(workspace.notices.listItems()).toEqual([])
+})
+
+test("a photo that the server deletes before its preview is sent leaves the queue", async () => {
+  const { client, scope, projectId, listServerDocuments } = await startProjectClient("surveyor")
+  client.goOffline()
+  const { mediaIds } = await queueRecord(client.workspace, projectId, 1)
+  vi.spyOn(client.workspace.files, "readBase64").mockImplementation(async () => {
+    await seedDocuments(scope, [buildDelete("media", mediaIds[0])])
+    return "/9j/"
+  })
+
+  client.goOnline()
+  await client.waitUntilSynced()
+
+  expect(await listServerDocuments("mediaPreviews")).toEqual([])
 })
 
 test("a file that has become empty is reported and not uploaded", async () => {

@@ -1,7 +1,9 @@
+import { getCollectionPath } from "@acrewatt/domain/sync/collections"
 import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { sortBy } from "es-toolkit"
 import type { MediaStore } from "@/services/media-store"
+import { isRemoteError } from "@/services/remote-error"
 import { getOriginalPath, getPreviewPath } from "@/stores/local-paths"
 import type { Upload } from "@/stores/upload-store"
 import type { Connection } from "./connection"
@@ -28,7 +30,13 @@ export function startUploads(
   writer: Writer,
 ): TaskRunner {
   const { files, uploads, mutations, preferences, clock, requestTimeoutMs } = context
-  const { mediaStore } = context.services
+  const { mediaStore, database } = context.services
+
+  async function isDeletedOnServer(projectId: string, mediaId: string): Promise<boolean> {
+    const path = `${getCollectionPath(context.orgId, projectId, "media")}/${mediaId}`
+    const media = await runWithTimeout(() => database.getDocument(path), requestTimeoutMs)
+    return Boolean(media?.deletedAt)
+  }
 
   async function uploadPreview({ id, projectId }: Upload): Promise<void> {
     const path = getPreviewPath(projectId, id)
@@ -44,10 +52,16 @@ export function startUploads(
       jpegBase64,
     })
     const writes = [{ ...write, baseMutationId: null }]
-    await runWithTimeout(
-      () => sendDirectWrites(context, { projectId, writes }, { mutationId: id, editedAt }),
-      requestTimeoutMs,
-    )
+    try {
+      await runWithTimeout(
+        () => sendDirectWrites(context, { projectId, writes }, { mutationId: id, editedAt }),
+        requestTimeoutMs,
+      )
+    } catch (error) {
+      // The rules refuse the preview of a deleted MediaItem.
+      if (!isRemoteError(error, "refused") || !(await isDeletedOnServer(projectId, id))) throw error
+      await uploads.removeItem(id)
+    }
   }
 
   async function uploadOriginal(
