@@ -130,7 +130,7 @@ test("confirming identity", async ({ app, organization, captureScreen }) => {
   const { owner, admin } = organization.members
   await app.signIn(owner)
   await account.expireRecentSignIn(owner.id, "/settings/profile")
-  await app.pressButton(/^Delete account/)
+  await app.pressButton(/Transfer ownership first/)
   await app.pressButton(/^Transfer ownership/)
   await app.chooseOption(/^Daniel/)
   await app.pressButton("Transfer")

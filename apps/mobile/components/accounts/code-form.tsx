@@ -21,21 +21,22 @@ interface CodeFormProps {
 
 /** Takes a one-time code that has just been sent, and submits it once its last digit is entered. */
 export function CodeForm({ onSubmit, onResend }: CodeFormProps): ReactNode {
-  const { control, handleSubmit } = useForm<{ code: string }>({
+  const { control, handleSubmit, reset } = useForm<{ code: string }>({
     resolver: joiResolver(formSchema),
     defaultValues: { code: "" },
   })
   const submission = useFormAction(handleSubmit(({ code }) => onSubmit(code)))
   const resend = useAction(async () => {
     await onResend()
+    reset()
     showToast("A new code is on its way")
   })
 
-  const isComplete = !oneTimeCodeSchema.validate(useWatch({ control, name: "code" })).error
+  const enteredCode = useWatch({ control, name: "code" })
   const submitCode = useEffectEvent(() => submission.run())
   useEffect(() => {
-    if (isComplete) submitCode()
-  }, [isComplete])
+    if (!oneTimeCodeSchema.validate(enteredCode).error) submitCode()
+  }, [enteredCode])
 
   return (
     <View className="gap-4">

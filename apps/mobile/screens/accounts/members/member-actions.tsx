@@ -18,7 +18,7 @@ import { showToast } from "@/lib/toast"
 import { LONG_CALL_TIMEOUT_MS } from "@/services/cloud-functions"
 
 const REASSIGNMENT_MESSAGE =
-  "Their projects, sites, parcels, documents, assets and open assignments move. Field records keep their name."
+  "Their projects, sites, parcels, documents, assets and open assignments pass to the person you choose. Field records still show who wrote them."
 
 interface ProjectChoiceProps {
   projectId: string | null
