@@ -42,6 +42,7 @@ export interface LeaseCalculator {
 }
 
 interface CachedModel extends CapacityModel {
+  searchRegions: BoundsSearch<{ bounds: Rect64 }>
   /** The last result for a region or a parcel, and the signed parcels on which it depends. */
   results: WeakMap<Rect64, { neighbors: ProjectedParcel[]; capacityMw: number }>
 }
@@ -79,6 +80,7 @@ function getAddedMw(
   searchSigned: BoundsSearch<ProjectedParcel>,
 ): number {
   const region = expandBounds(parcel.bounds, model.clearanceCm)
+  if (model.searchRegions(region).length === 0) return 0
   const neighbors = searchSigned(expandBounds(region, model.clearanceCm))
   return getCachedMw(
     model,
@@ -106,7 +108,11 @@ export function* createLeaseCalculator(
     createSolarModel(solarTiles, settings.solar),
   ]
     .filter((model) => model.estimatedMw > 0)
-    .map((model): CachedModel => ({ ...model, results: new WeakMap() }))
+    .map((model): CachedModel => ({
+      ...model,
+      searchRegions: createBoundsSearch(model.regions.map((bounds) => ({ bounds }))),
+      results: new WeakMap(),
+    }))
 
   const getProjectedParcel = memoize((geometry: AreaGeometry) =>
     projectParcel(geometry, projection),

@@ -4,14 +4,18 @@ import {
 } from "@acrewatt/domain/screening/screening-settings"
 import type { SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import { getBounds, type Paths64, type Point64, type Rect64 } from "clipper2-ts"
-import { orderBy } from "es-toolkit"
+import { orderBy, range } from "es-toolkit"
 import { getDistanceToLine, isWithinDistance } from "../planar"
 import { toPosition } from "../positions"
 import { CENTIMETRES_PER_METRE, type Projection } from "../projection"
 import { expandBounds, getBoundsDistance } from "../shapes"
 import { createBoundsSearch } from "./bounds-index"
 import type { CapacityModel } from "./capacity-model"
-import { GAP_MARGIN_CM, mergeParcels } from "./projected-parcel"
+import { GAP_MARGIN_CM, mergeParcels, type ProjectedParcel } from "./projected-parcel"
+
+const SAMPLE_ANGLES = range(16).map((index) => (index * Math.PI) / 8)
+/** Keeps a sample inside the clearance whatever the rounding. */
+const SAMPLE_RADIUS_RATIO = 0.99
 
 interface Turbine {
   point: Point64
@@ -34,6 +38,19 @@ function mergeLayouts(layouts: SiteLayout[], spacingCm: number, projection: Proj
     turbines = [...turbines, ...spacedTurbines]
   }
   return turbines
+}
+
+/** A necessary condition of `hasClearance`. It spares most unions where the parcels are small. */
+function isSurrounded({ x, y }: Point64, parcels: ProjectedParcel[], clearanceCm: number): boolean {
+  const radiusCm = SAMPLE_RADIUS_RATIO * clearanceCm
+  return SAMPLE_ANGLES.every((angle) => {
+    const sampleX = x + radiusCm * Math.cos(angle)
+    const sampleY = y + radiusCm * Math.sin(angle)
+    return parcels.some(
+      ({ bounds: { left, right, top, bottom } }) =>
+        sampleX >= left && sampleX <= right && sampleY >= top && sampleY <= bottom,
+    )
+  })
 }
 
 function hasClearance(point: Point64, rings: Paths64, clearanceCm: number): boolean {
@@ -63,7 +80,9 @@ export function createWindModel(
     clearanceCm,
     regions: turbines.map((turbine) => turbine.bounds),
     getSecuredMw(region, signedParcels) {
-      const regionTurbines = searchTurbines(region)
+      const regionTurbines = searchTurbines(region).filter(({ point }) =>
+        isSurrounded(point, signedParcels, clearanceCm),
+      )
       if (regionTurbines.length === 0) return 0
       const signedLand = mergeParcels(signedParcels)
       return (
