@@ -20,7 +20,7 @@ export async function updateMatches(
   let updatedCount = 0
   for (;;) {
     const { docs } = await query.select().limit(PAGE_SIZE).get()
-    if (docs.length === 0) return updatedCount
+    const expectedCount = updatedCount + docs.length
     const writer = getFirestore().bulkWriter()
     const updates = docs.map(({ ref, updateTime }) =>
       writer
@@ -28,5 +28,6 @@ export async function updateMatches(
         .then(() => updatedCount++, ignoreFailedPrecondition),
     )
     await Promise.all([...updates, writer.close()])
+    if (docs.length < PAGE_SIZE && updatedCount === expectedCount) return updatedCount
   }
 }

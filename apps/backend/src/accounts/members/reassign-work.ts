@@ -18,20 +18,15 @@ const PROJECT_CONCURRENCY = 10
 type UserField = "createdBy" | "assigneeId"
 
 /** Records, issues, comments and media keep their author, since they state who observed what. */
-const REASSIGNED_FIELDS: { field: UserField; collections: CollectionName[] }[] = [
-  {
-    field: "createdBy",
-    collections: [
-      "projects",
-      "sites",
-      "constraintLayers",
-      "parcels",
-      "documents",
-      "assets",
-      "droneFlights",
-    ],
-  },
-  { field: "assigneeId", collections: ["parcels", "issues"] },
+const REASSIGNED_FIELDS: [CollectionName, UserField[]][] = [
+  ["projects", ["createdBy"]],
+  ["sites", ["createdBy"]],
+  ["constraintLayers", ["createdBy"]],
+  ["parcels", ["createdBy", "assigneeId"]],
+  ["documents", ["createdBy"]],
+  ["assets", ["createdBy"]],
+  ["droneFlights", ["createdBy"]],
+  ["issues", ["assigneeId"]],
 ]
 
 interface Reassignment {
@@ -66,15 +61,14 @@ export async function reassignProjectWork(
   { actor, member, successor }: Reassignment,
 ): Promise<number> {
   let changeCount = 0
-  // One field at a time, because both can change the same parcels.
-  for (const { field, collections } of REASSIGNED_FIELDS) {
-    const replacements = collections.map((collection) =>
-      updateMatches(queryReassignable(scope, collection).where(field, "==", member.id), {
-        [field]: successor.id,
-      }),
-    )
-    changeCount += sum(await Promise.all(replacements))
-  }
+  await mapAsync(REASSIGNED_FIELDS, async ([collection, fields]) => {
+    // One field at a time, because both can change the same document.
+    for (const field of fields) {
+      const matches = queryReassignable(scope, collection).where(field, "==", member.id)
+      const updatedCount = await updateMatches(matches, { [field]: successor.id })
+      changeCount += updatedCount
+    }
+  })
   if (changeCount === 0) return 0
 
   const stamp = createServerStamp()
