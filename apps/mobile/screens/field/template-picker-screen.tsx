@@ -5,10 +5,10 @@ import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { compact, uniq } from "es-toolkit"
 import type { ReactNode } from "react"
-import { TemplateSection } from "@/components/form/template-section"
+import { TemplateList } from "@/components/form/template-list"
 import { MissingItemScreen } from "@/components/load-states"
 import { NoAccessScreen } from "@/components/no-access-screen"
-import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { Screen } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Text } from "@/components/ui/text"
 import { useAccess, useActor } from "@/hooks/use-access"
@@ -70,15 +70,17 @@ export function TemplatePickerScreen({
         subtitle={asset?.label ?? project.name}
         leading={<CloseButton />}
       />
-      <ScreenScrollView>
-        <TemplateSection title="Recently used" templates={recentTemplates} onSelect={openForm} />
-        <TemplateSection
-          title={recentTemplates.length > 0 ? "Other forms" : "Choose a form"}
-          templates={otherTemplates}
-          onSelect={openForm}
-        />
-        {inspectionNote ? <Text variant="secondary">{inspectionNote}</Text> : null}
-      </ScreenScrollView>
+      <TemplateList
+        sections={[
+          { title: "Recently used", templates: recentTemplates },
+          {
+            title: recentTemplates.length > 0 ? "Other forms" : "Choose a form",
+            templates: otherTemplates,
+          },
+        ]}
+        onSelect={openForm}
+        footer={inspectionNote ? <Text variant="secondary">{inspectionNote}</Text> : null}
+      />
     </Screen>
   )
 }

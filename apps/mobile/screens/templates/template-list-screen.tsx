@@ -5,11 +5,11 @@ import { useNavigation } from "@react-navigation/native"
 import { partition, sortBy } from "es-toolkit"
 import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
-import { TemplateSection } from "@/components/form/template-section"
+import { TemplateList } from "@/components/form/template-list"
 import { DownloadBanner } from "@/components/load-states"
 import { Banner } from "@/components/ui/banner"
 import { FloatingButton } from "@/components/ui/floating-button"
-import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAccess } from "@/hooks/use-access"
 import { useLoadStatus } from "@/hooks/use-documents"
@@ -32,26 +32,26 @@ export function TemplateListScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Templates" />
-      <ScreenScrollView className="pb-24">
-        <DownloadBanner scopeId={ORG_SCOPE} />
-        {!access.isAllowed && (
-          <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
-        )}
-        {access.isAllowed && isLoaded && ownTemplates.length === 0 && (
-          <Banner message="Make a form of your own: clone a built-in template, or build one field by field." />
-        )}
-        <TemplateSection
-          title="Your organisation"
-          templates={activeTemplates}
-          onSelect={openTemplate}
-        />
-        <TemplateSection
-          title="Built in"
-          templates={listLatestVersions(BUILT_IN_TEMPLATES)}
-          onSelect={openTemplate}
-        />
-        <TemplateSection title="Archived" templates={archivedTemplates} onSelect={openTemplate} />
-      </ScreenScrollView>
+      <TemplateList
+        sections={[
+          { title: "Your organisation", templates: activeTemplates },
+          { title: "Built in", templates: listLatestVersions(BUILT_IN_TEMPLATES) },
+          { title: "Archived", templates: archivedTemplates },
+        ]}
+        onSelect={openTemplate}
+        header={
+          <>
+            {" "}
+            <DownloadBanner scopeId={ORG_SCOPE} />
+            {!access.isAllowed && (
+              <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
+            )}
+            {access.isAllowed && isLoaded && ownTemplates.length === 0 && (
+              <Banner message="Make a form of your own: clone a built-in template, or build one field by field." />
+            )}
+          </>
+        }
+      />
       {access.isAllowed && (
         <FloatingButton
           label="New template"
