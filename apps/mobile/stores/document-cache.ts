@@ -4,7 +4,7 @@ import type {
   DocumentTypes,
   ScopeId,
 } from "@acrewatt/domain/sync/collections"
-import { chunk, omit } from "es-toolkit"
+import { chunk, omit, sumBy } from "es-toolkit"
 import Joi from "joi"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
@@ -45,14 +45,19 @@ function isNewer(scope: ScopeDocuments, { collection, document }: CollectionDocu
   return document.syncedAt > (scope[collection]?.get(document.id)?.syncedAt ?? 0)
 }
 
+function insertEntries(scope: ScopeDocuments, entries: CollectionDocument[]): void {
+  for (const entry of entries) {
+    const documents = (scope[entry.collection] ??= new Map())
+    if (isNewer(scope, entry)) documents.set(entry.document.id, entry.document)
+  }
+}
+
+/** Returns a copy of `scope` with `entries`. The other collections keep their identity. */
 function addEntries(scope: ScopeDocuments, entries: CollectionDocument[]): ScopeDocuments {
   const result = { ...scope }
-  for (const entry of entries) {
-    if (!isNewer(result, entry)) continue
-    const { collection, document } = entry
-    if (result[collection] === scope[collection]) result[collection] = new Map(scope[collection])
-    result[collection]?.set(document.id, document)
-  }
+  for (const collection of new Set(entries.map((entry) => entry.collection)))
+    result[collection] = new Map(scope[collection])
+  insertEntries(result, entries)
   return result
 }
 
@@ -120,15 +125,20 @@ export function createDocumentCache(
     if (store.getState().scopes[scopeId]) return
     const directory = getCacheDirectory(scopeId)
     const paths = (await files.listNames(directory)).map((name) => `${directory}/${name}`)
-    const segments = await pLimit(READ_CONCURRENCY).map(paths, (path) => readSegment(scopeId, path))
-    const entries = segments.flat()
-    const scope = addEntries({}, entries)
+    const scope: ScopeDocuments = {}
+    // Each segment is indexed as it arrives, so that no task grows with the size of the project.
+    const segments = await pLimit(READ_CONCURRENCY).map(paths, async (path) => {
+      const entries = await readSegment(scopeId, path)
+      insertEntries(scope, entries)
+      return entries
+    })
     setScope(scopeId, scope)
 
-    const latestEntries = entries.filter(
-      ({ collection, document }) => scope[collection]?.get(document.id) === document,
-    )
-    if (paths.length > latestEntries.length / DOCUMENTS_PER_SEGMENT + MAX_SURPLUS_SEGMENTS) {
+    const documentCount = sumBy(Object.values(scope), (documents) => documents.size)
+    if (paths.length > documentCount / DOCUMENTS_PER_SEGMENT + MAX_SURPLUS_SEGMENTS) {
+      const latestEntries = segments
+        .flat()
+        .filter(({ collection, document }) => scope[collection]?.get(document.id) === document)
       await replaceSegments(scopeId, paths, latestEntries)
     }
   }

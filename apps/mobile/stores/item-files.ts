@@ -1,10 +1,13 @@
 import { sortBy } from "es-toolkit"
 import type Joi from "joi"
+import pLimit from "p-limit"
 import type { FileSystem } from "@/services/file-system"
 import { readVersionedFile } from "./versioned-file"
 
 /** `{id}.{generation}.json` holds an item, and a non-empty `{id}.{generation}.removed` removes it. */
 const FILE_NAME_PATTERN = /^(.+)\.(\d+)\.(json|removed)$/
+
+const READ_CONCURRENCY = 32
 
 export interface ItemFile {
   id: string
@@ -40,6 +43,9 @@ export async function readItemFiles<Item>(
       removalGenerations.set(id, generation)
   }
 
+  const contents = await pLimit(READ_CONCURRENCY).map(sortedFiles, ({ path }) =>
+    readVersionedFile(files, path, schema).catch(() => undefined),
+  )
   const loaded: LoadedItems<Item> = {
     items: new Map(),
     pathsById: new Map(),
@@ -47,18 +53,17 @@ export async function readItemFiles<Item>(
     unreadablePaths: [],
     lastGeneration: sortedFiles.at(-1)?.generation ?? 0,
   }
-  for (const { id, path, generation, extension } of sortedFiles) {
+  for (const [index, { id, path, generation, extension }] of sortedFiles.entries()) {
+    const item = contents[index]
     if (extension === "removed" || generation < (removalGenerations.get(id) ?? 0)) {
       loaded.obsoleteFiles.push({ id, path })
-      continue
-    }
-    try {
-      loaded.items.set(id, await readVersionedFile(files, path, schema))
+    } else if (item === undefined) {
+      loaded.unreadablePaths.push(path)
+    } else {
+      loaded.items.set(id, item)
       const olderPath = loaded.pathsById.get(id)
       if (olderPath) loaded.obsoleteFiles.push({ id, path: olderPath })
       loaded.pathsById.set(id, path)
-    } catch {
-      loaded.unreadablePaths.push(path)
     }
   }
   return loaded

@@ -48,15 +48,23 @@ interface CollectionView {
   listDocuments: () => DocumentTypes[CollectionName][]
 }
 
+const NO_MUTATIONS: Mutation[] = []
+
+/** Continues from `previous` if mutations have only been appended since, as in an import. */
 function buildCollectionView(
   collection: CollectionName,
   cached: DocumentsById | undefined,
   mutations: Mutation[],
+  previous: CollectionView | undefined,
 ): CollectionView {
-  const edited: DocumentsById = new Map()
-  const pendingMutations = new Map<string, Mutation>()
+  const isAppended =
+    previous?.cached === cached &&
+    previous?.mutations.every((mutation, index) => mutation === mutations[index])
+  const base = isAppended ? previous : undefined
+  const edited: DocumentsById = new Map(base?.edited)
+  const pendingMutations = new Map(base?.pendingMutations)
 
-  for (const mutation of mutations) {
+  for (const mutation of mutations.slice(base?.mutations.length)) {
     const getFields = mutation.call ? getServerWriteFields : getOwnerWriteFields
     const stamp = { mutationId: mutation.id, editedAt: mutation.editedAt }
     for (const write of mutation.writes) {
@@ -82,9 +90,10 @@ export function createLocalView(
   mutationStore: ItemStore<Mutation>,
 ): LocalView {
   const viewsByScope = new Map<ScopeId, Partial<Record<CollectionName, CollectionView>>>()
-  let mutationsByKey = groupMutations()
+  let mutationsByKey = groupMutations(new Map())
 
-  function groupMutations(): Map<string, Mutation[]> {
+  /** An unchanged group keeps its identity, so that a read need not compare its mutations. */
+  function groupMutations(previousGroups: Map<string, Mutation[]>): Map<string, Mutation[]> {
     const groups = new Map<string, Mutation[]>()
     for (const mutation of listInQueueOrder(mutationStore)) {
       for (const collection of new Set(mutation.writes.map((write) => write.collection))) {
@@ -93,25 +102,27 @@ export function createLocalView(
         groups.get(key)?.push(mutation)
       }
     }
+    for (const [key, previousGroup] of previousGroups) {
+      if (shallow(previousGroup, groups.get(key))) groups.set(key, previousGroup)
+    }
     return groups
   }
 
   function getView(projectId: ScopeId, collection: CollectionName): CollectionView {
     const scopeId = getScopeId(projectId, collection)
     const cached = cache.getState().scopes[scopeId]?.[collection]
-    const mutations = mutationsByKey.get(`${scopeId}/${collection}`) ?? []
+    const mutations = mutationsByKey.get(`${scopeId}/${collection}`) ?? NO_MUTATIONS
     const views = viewsByScope.get(scopeId)
     const previous = views?.[collection]
-    if (previous && previous.cached === cached && shallow(previous.mutations, mutations))
-      return previous
+    if (previous && previous.cached === cached && previous.mutations === mutations) return previous
 
-    const view = buildCollectionView(collection, cached, mutations)
+    const view = buildCollectionView(collection, cached, mutations, previous)
     viewsByScope.set(scopeId, { ...views, [collection]: view })
     return view
   }
 
   mutationStore.subscribe(() => {
-    mutationsByKey = groupMutations()
+    mutationsByKey = groupMutations(mutationsByKey)
   })
 
   cache.subscribe(({ scopes }, previous) => {

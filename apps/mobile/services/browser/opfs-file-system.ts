@@ -10,11 +10,24 @@ function splitPath(path: string): { parentNames: string[]; name: string } {
   return { parentNames: names.slice(0, -1), name: names.at(-1) ?? "" }
 }
 
-async function getDirectory(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+async function openDirectory(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
   await ensureTabLock()
   let directory = await navigator.storage.getDirectory()
   for (const name of names) directory = await directory.getDirectoryHandle(name, { create })
   return directory
+}
+
+/** Each name in a path is a call to the browser's process, so concurrent reads share one look-up. */
+const pendingLookups = new Map<string, Promise<FileSystemDirectoryHandle>>()
+
+function getDirectory(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
+  if (create) return openDirectory(names, true)
+  const path = names.join("/")
+  const lookup =
+    pendingLookups.get(path) ??
+    openDirectory(names, false).finally(() => pendingLookups.delete(path))
+  pendingLookups.set(path, lookup)
+  return lookup
 }
 
 async function getFileHandle(path: string, create = false): Promise<FileSystemFileHandle> {
