@@ -2,7 +2,9 @@ import type { Asset } from "@acrewatt/domain/operation/asset"
 import { applyInspections } from "@acrewatt/domain/operation/asset-health"
 import { type FleetOutput, getFleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import type { Project } from "@acrewatt/domain/projects/project"
+import { memoize } from "es-toolkit"
 import { useMemo } from "react"
+import { memoizeByIdentity } from "@/lib/memoize-by-identity"
 import { useDocuments } from "./use-documents"
 
 /** Returns a project's assets. Their health includes inspections that have not synced yet. */
@@ -12,7 +14,10 @@ export function useAssets(projectId: string): readonly Asset[] {
   return useMemo(() => applyInspections(assets, records), [assets, records])
 }
 
+const getOutputByTimeZone = memoizeByIdentity((assets: readonly Asset[]) =>
+  memoize((timeZone: string) => getFleetOutput(assets, timeZone)),
+)
+
 export function useFleetOutput({ id, timeZone }: Project): FleetOutput | null {
-  const assets = useDocuments(id, "assets")
-  return useMemo(() => getFleetOutput(assets, timeZone), [assets, timeZone])
+  return getOutputByTimeZone(useDocuments(id, "assets"))(timeZone)
 }

@@ -10,6 +10,7 @@ import {
 import { useEffect, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
 import { getDisplayName } from "@/stores/member-name"
+import { useFocusedSubscription } from "./use-focused-subscription"
 import { useWorkspace } from "./use-workspace"
 
 /**
@@ -44,7 +45,8 @@ export function useDocuments<Collection extends CollectionName>(
 ): readonly DocumentTypes[Collection][] {
   const { view } = useWorkspace()
   useRetainedScope(getScopeId(projectId, collection))
-  return useSyncExternalStore(view.subscribe, () => view.listDocuments(projectId, collection))
+  const subscribe = useFocusedSubscription(view.subscribe)
+  return useSyncExternalStore(subscribe, () => view.listDocuments(projectId, collection))
 }
 
 /** Returns undefined while the document is loading, and if it is missing or deleted. */

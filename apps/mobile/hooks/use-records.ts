@@ -1,7 +1,6 @@
 import { listMediaIds } from "@acrewatt/domain/forms/answers"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
-import { useIsFocused } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import { useCallback, useMemo, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
@@ -10,20 +9,18 @@ import { getRecordSources, listRecordEntries } from "@/lib/record-entries"
 import type { Draft } from "@/stores/draft-store"
 import { subscribeToAll } from "@/stores/subscribe-to-all"
 import { useLoadStatus } from "./use-documents"
+import { useFocusedSubscription } from "./use-focused-subscription"
 import { useTemplate } from "./use-templates"
 import { useWorkspace } from "./use-workspace"
 
 /** Returns a project's records with the user's drafts and queued records, newest first. */
 export function useRecordEntries(projectId: string): readonly RecordEntry[] {
   const { view, drafts } = useWorkspace()
-  const isFocused = useIsFocused()
   // Keeps the project in memory and up to date.
   useLoadStatus(projectId)
 
-  // A draft changes on every keystroke, which must not recompute the screens under its form.
-  const subscribe = useCallback(
-    (listener: () => void) => subscribeToAll(isFocused ? [view, drafts] : [view], listener),
-    [view, drafts, isFocused],
+  const subscribe = useFocusedSubscription(
+    useCallback((listener: () => void) => subscribeToAll([view, drafts], listener), [view, drafts]),
   )
   const getSources = useShallow((id: string) => getRecordSources({ view, drafts }, id))
   const sources = useSyncExternalStore(subscribe, () => getSources(projectId))

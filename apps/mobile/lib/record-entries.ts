@@ -10,6 +10,7 @@ import type { Draft } from "@/stores/draft-store"
 import type { Mutation } from "@/stores/mutation-store"
 import type { UserStores } from "@/stores/user-stores"
 import { toRecordEntry } from "./drafts"
+import { memoizeByIdentity } from "./memoize-by-identity"
 
 /** Each property keeps its identity until it changes. */
 interface RecordSources {
@@ -33,6 +34,10 @@ export function getRecordSources(
   }
 }
 
+const sortRecords = memoizeByIdentity((records: readonly FieldRecord[]) =>
+  [...records].sort(compareRecordRecency),
+)
+
 /** Returns a project's records with the user's drafts and queued records, newest first. */
 export function listRecordEntries({
   projectId,
@@ -41,7 +46,7 @@ export function listRecordEntries({
   drafts,
   templates,
 }: RecordSources): RecordEntry[] {
-  const entries = records.map((record): RecordEntry => {
+  const entries = sortRecords(records).map((record): RecordEntry => {
     // A pending call is a review. The record itself is then already on the server.
     const isQueued = pendingMutations.get(record.id)?.call === null
     return isQueued ? { ...record, status: "queued" } : record
@@ -49,9 +54,11 @@ export function listRecordEntries({
   for (const draft of drafts.values()) {
     const isSubmitted = draft.submissionId !== null && records.some(({ id }) => id === draft.id)
     if (draft.projectId !== projectId || isSubmitted) continue
-    entries.push(toRecordEntry(draft, findTemplate(templates, draft)?.fields ?? []))
+    const entry = toRecordEntry(draft, findTemplate(templates, draft)?.fields ?? [])
+    const index = entries.findIndex((other) => compareRecordRecency(entry, other) < 0)
+    entries.splice(index === -1 ? entries.length : index, 0, entry)
   }
-  return entries.sort(compareRecordRecency)
+  return entries
 }
 
 export function countRecordsByStatus(

@@ -1,5 +1,4 @@
 // Results are cached by the identity of their inputs, so screens that show the same site share them.
-import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import type { ConstraintLayer } from "@acrewatt/domain/screening/constraint-layer"
@@ -15,21 +14,17 @@ import {
   type SiteAssessment,
 } from "@acrewatt/domain/screening/site-assessment"
 import { type Computation, runInSlices } from "@acrewatt/geo/computation"
-import { createSiteAnalyzer, type SiteAnalyzer } from "@acrewatt/geo/site-analyzer"
+import { createSiteAnalyzer } from "@acrewatt/geo/site-analyzer"
+import { memoizeByIdentity } from "@/lib/memoize-by-identity"
 import { getRegionDataStore } from "./region-data"
 import type { SyncContext } from "./sync-context"
 
-const analyzers = new WeakMap<AreaGeometry, SiteAnalyzer>()
 const combinedConstraints = new WeakMap<
   Constraints,
   { layers: readonly ConstraintLayer[]; constraints: Constraints }
 >()
 
-export function getSiteAnalyzer(geometry: AreaGeometry): SiteAnalyzer {
-  const analyzer = analyzers.get(geometry) ?? createSiteAnalyzer(geometry)
-  analyzers.set(geometry, analyzer)
-  return analyzer
-}
+export const getSiteAnalyzer = memoizeByIdentity(createSiteAnalyzer)
 
 export function combineConstraints(
   layers: readonly ConstraintLayer[],

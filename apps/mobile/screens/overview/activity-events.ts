@@ -26,15 +26,35 @@ export interface ActivityEvent
   record?: FieldRecord
 }
 
+/** Returns the `count` latest of `items`, without sorting them all. */
+function selectLatest<Item>(
+  items: readonly Item[],
+  count: number,
+  getTime: (item: Item) => number,
+): readonly Item[] {
+  if (items.length <= count) return items
+  let latest: Item[] = []
+  // Documents are stored roughly oldest first.
+  for (const item of [...items].reverse()) {
+    const oldest = latest[count - 1]
+    if (!oldest || getTime(item) > getTime(oldest))
+      latest = [...latest, item]
+        .sort((first, second) => getTime(second) - getTime(first))
+        .slice(0, count)
+  }
+  return latest
+}
+
 /** Returns the audit log with the direct writes that the team expects in it, newest first. */
 export function listActivityEvents(
   project: Pick<Project, "id" | "createdAt" | "createdBy">,
   auditEntries: readonly AuditEntry[],
   records: readonly FieldRecord[],
+  maxCount: number,
 ): ActivityEvent[] {
   const events: ActivityEvent[] = [
-    ...auditEntries,
-    ...records.map((record) => ({
+    ...selectLatest(auditEntries, maxCount, (entry) => entry.at),
+    ...selectLatest(records, maxCount, (record) => record.createdAt).map((record) => ({
       id: `record-${record.id}`,
       at: record.createdAt,
       actorId: record.authorId,
@@ -50,7 +70,7 @@ export function listActivityEvents(
       summary: "Created the project",
     },
   ]
-  return events.sort((first, second) => second.at - first.at)
+  return events.sort((first, second) => second.at - first.at).slice(0, maxCount)
 }
 
 export function hasTopic(

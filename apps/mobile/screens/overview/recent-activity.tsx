@@ -13,7 +13,7 @@ import { useActivity } from "./use-activity"
 const RECENT_EVENT_COUNT = 4
 
 function RecentEvents({ project }: { project: Project }): ReactNode {
-  const events = useActivity(project).slice(0, RECENT_EVENT_COUNT)
+  const events = useActivity(project, RECENT_EVENT_COUNT)
   const nowMs = useNow()
   return (
     <Panel>

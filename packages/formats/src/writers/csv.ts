@@ -1,7 +1,6 @@
 import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
 import { getGeometryParts, toAreaGeometry, toPosition } from "@acrewatt/geo/positions"
 import { geoJSONToWkt } from "betterknown"
-import { uniq } from "es-toolkit"
 import type { Geometry, Position } from "geojson"
 import Papa from "papaparse"
 import type { PropertyValue } from "../features/feature-layer"
@@ -17,7 +16,7 @@ export async function writeCsv(
   { features }: ExportLayer,
   onProgress?: ReportProgress,
 ): Promise<string> {
-  const propertyNames = uniq(features.flatMap(({ properties }) => Object.keys(properties)))
+  const propertyNames = listPropertyNames(features)
   const hasPositions = features.some(({ geometry }) => geometry !== null)
   const hasShapes = features.some(({ geometry }) => geometry !== null && geometry.type !== "Point")
 
@@ -25,14 +24,21 @@ export async function writeCsv(
   if (hasPositions) headings.push("Latitude", "Longitude")
   if (hasShapes) headings.push("WKT")
   const rows = await mapInSteps(features, onProgress, ({ properties, geometry }) => {
-    const values = new Map(Object.entries(properties))
-    const cells = propertyNames.map((name) => values.get(name) ?? null)
+    const cells = propertyNames.map((name) =>
+      Object.hasOwn(properties, name) ? (properties[name] ?? null) : null,
+    )
     const [longitude = null, latitude = null] = geometry ? getLabelPosition(geometry) : []
     if (hasPositions) cells.push(latitude, longitude)
     if (hasShapes) cells.push(geometry && geoJSONToWkt(geometry))
     return formatRow(cells)
   })
   return BYTE_ORDER_MARK + formatRow(headings) + rows.join("")
+}
+
+function listPropertyNames(features: ExportLayer["features"]): string[] {
+  const names = new Set<string>()
+  for (const { properties } of features) for (const name in properties) names.add(name)
+  return [...names]
 }
 
 function formatRow(cells: PropertyValue[]): string {
