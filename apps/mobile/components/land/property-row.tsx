@@ -1,5 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
@@ -26,9 +27,11 @@ export function PropertyRow({
       {...rowProps}
       trailing={
         <>
-          <Text numberOfLines={2} className="max-w-[50%] text-right text-muted-foreground">
-            {value}
-          </Text>
+          <View className="max-w-[50%]">
+            <Text numberOfLines={2} className="text-right text-muted-foreground">
+              {value}
+            </Text>
+          </View>
           {isEnabled && <Icon as={ChevronRight} className="text-muted-foreground" />}
         </>
       }

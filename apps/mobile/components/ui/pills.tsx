@@ -1,3 +1,4 @@
+import truncate from "es-toolkit/compat/truncate"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { type ReactNode, type Ref, useRef } from "react"
 import { type LayoutChangeEvent, Pressable, ScrollView, View } from "react-native"
@@ -8,6 +9,7 @@ import { Text } from "./text"
 
 /** How much of the row shows after a selected pill that was scrolled into view. */
 const SELECTED_PILL_MARGIN = 40
+const MAX_FILTER_LABEL_LENGTH = 28
 
 export interface PillOption<Value> {
   value: Value
@@ -27,11 +29,20 @@ interface PillProps {
   onPress: () => void
   /** A `button` opens a sheet of options. */
   role?: "radio" | "checkbox" | "button"
+  /** True in a scrolling row, where a long label is truncated and does not wrap. */
+  isFilter?: boolean
   ref?: Ref<View>
 }
 
 /** Looks 40 points high inside a 48-point touch target. */
-export function Pill({ label, isSelected, onPress, role = "radio", ref }: PillProps): ReactNode {
+export function Pill({
+  label,
+  isSelected,
+  onPress,
+  role = "radio",
+  isFilter = role === "button",
+  ref,
+}: PillProps): ReactNode {
   function handlePress(): void {
     playSelectionHaptic()
     onPress()
@@ -53,7 +64,7 @@ export function Pill({ label, isSelected, onPress, role = "radio", ref }: PillPr
         )}
       >
         <Text className={cn("shrink text-sm font-medium", isSelected && "text-background")}>
-          {label}
+          {isFilter ? truncate(label, { length: MAX_FILTER_LABEL_LENGTH, omission: "…" }) : label}
         </Text>
         {role === "button" && (
           <Icon as={ChevronDown} size={16} className={cn(isSelected && "text-background")} />
@@ -75,13 +86,15 @@ function PillOptions<Value>({
   options,
   value,
   onChange,
+  isFilter,
   selectedRef,
-}: PillGroupProps<Value> & { selectedRef?: Ref<View> }): ReactNode {
+}: PillGroupProps<Value> & { isFilter?: boolean; selectedRef?: Ref<View> }): ReactNode {
   return options.map((option) => (
     <Pill
       ref={option.value === value ? selectedRef : undefined}
       key={String(option.value)}
       label={option.label}
+      isFilter={isFilter}
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}
     />
@@ -129,7 +142,7 @@ export function FilterPills<Value>({
           {leading}
           {leading ? <View className="h-6 w-px bg-border" /> : null}
           <View role="radiogroup" aria-label={props.label} className="flex-row gap-2">
-            <PillOptions {...props} selectedRef={selectedRef} />
+            <PillOptions {...props} isFilter selectedRef={selectedRef} />
           </View>
         </View>
       </ScrollView>

@@ -3,6 +3,7 @@ import { setFlightInterval } from "@acrewatt/domain/operation/set-flight-interva
 import type { Project } from "@acrewatt/domain/projects/project"
 import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import { useNavigation } from "@react-navigation/native"
+import truncate from "es-toolkit/compat/truncate"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Repeat from "lucide-react-native/icons/repeat"
@@ -19,7 +20,7 @@ import { formatCount } from "@/lib/format-number"
 import { useDueAssetIds } from "./use-due-asset-ids"
 
 const INTERVALS_DAYS = [30, 60, 90, 180, 365, 730, null]
-const MAX_NAMED_ASSET_COUNT = 4
+const MAX_DUE_LABELS_LENGTH = 48
 
 function describeInterval(intervalDays: number | null): string {
   return intervalDays === null ? "No schedule" : `Every ${intervalDays} days`
@@ -52,7 +53,11 @@ export function FlightSchedulePanel({ project }: { project: Project }): ReactNod
         {dueLabels.length > 0 && (
           <ListRow
             title={`${formatCount(dueLabels.length, "asset is", "assets are")} due`}
-            subtitle={`${dueLabels.slice(0, MAX_NAMED_ASSET_COUNT).join(", ")}${dueLabels.length > MAX_NAMED_ASSET_COUNT ? "…" : ""}`}
+            subtitle={truncate(dueLabels.join(", "), {
+              length: MAX_DUE_LABELS_LENGTH,
+              separator: " ",
+              omission: "…",
+            })}
             leading={<IconTile icon={CalendarClock} tone="warning" />}
             onPress={() => navigation.navigate("Assets", { projectId, filter: "flight_due" })}
           />

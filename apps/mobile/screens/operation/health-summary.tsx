@@ -41,18 +41,18 @@ export function HealthSummary({ projectId, items, fleetOutput }: HealthSummaryPr
 
   return (
     <Card className="mx-4 my-2">
-      <View className="flex-row items-end gap-4">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         <Stat
           label="Need attention"
           value={formatNumber(attentionCount)}
           unit={`of ${formatNumber(items.length)}`}
-          className="flex-1"
+          className="grow"
         />
         {fleetOutput && (
           <Stat
             label={`${fleetOutput.dailyTotals.length} days to ${formatDate(fleetOutput.dateRange.endDate)}`}
             {...getEnergyQuantity(sumEnergyKwh(fleetOutput))}
-            className="flex-1"
+            className="grow"
           />
         )}
       </View>

@@ -29,11 +29,11 @@ export function SelectField<Value>({
         aria-label={`${label}: ${valueLabel}`}
         onPress={() => setIsOpen(true)}
         className={cn(
-          "min-h-12 flex-row items-center gap-2 rounded-xl border border-input bg-card px-3.5 active:bg-muted",
+          "min-h-12 flex-row items-center gap-2 rounded-xl border border-input bg-card px-3.5 py-1.5 active:bg-muted",
           className,
         )}
       >
-        <Text numberOfLines={1} className={cn("flex-1", !hasValue && "text-muted-foreground")}>
+        <Text numberOfLines={2} className={cn("flex-1", !hasValue && "text-muted-foreground")}>
           {valueLabel}
         </Text>
         <Icon as={ChevronDown} size={18} className="text-muted-foreground" />

@@ -3,7 +3,7 @@ import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Lock from "lucide-react-native/icons/lock"
 import { type ReactNode, useState } from "react"
-import { MissingItemScreen } from "@/components/load-states"
+import { DownloadBanner, MissingItemScreen } from "@/components/load-states"
 import { Banner } from "@/components/ui/banner"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
@@ -34,6 +34,7 @@ function PhaseChecklists({
       <ScreenHeader title="Checklists" subtitle={project.name} />
       <FilterPills label="Phase" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
       <ScreenScrollView className="gap-4 pt-3 pb-24">
+        <DownloadBanner scopeId={project.id} />
         <ChecklistPanel project={project} checklist={checklist} />
         {!access.isAllowed && (
           <Banner icon={Lock} message={`You cannot change the checklists. ${access.reason}`} />

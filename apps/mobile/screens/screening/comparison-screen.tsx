@@ -53,6 +53,7 @@ export function ComparisonScreen({
           renderItem={({ item: { site } }) => (
             <Pill
               role="checkbox"
+              isFilter
               label={site.name}
               isSelected={selectedIds.includes(site.id)}
               onPress={() => toggleSite(site.id)}
