@@ -47,7 +47,12 @@ export default defineConfig({
         exclude: NON_UNIT_TESTS,
       },
       { name: "emulator-backend", include: BACKEND_TESTS, isolate: false },
-      { name: "emulator-sync", include: SYNC_TESTS, alias: [WEB_CHANNEL_ALIAS] },
+      {
+        name: "emulator-sync",
+        include: SYNC_TESTS,
+        alias: [WEB_CHANNEL_ALIAS],
+        setupFiles: ["apps/mobile/test-support/web-channel-setup.ts"],
+      },
       { name: "reference", include: REFERENCE_TESTS },
     ].map((test) => ({ extends: true, test })),
   },
