@@ -59,7 +59,7 @@ async function removeDeletedMedia(
   }
 }
 
-/** A request reports no progress, so a large one is given the time that a weak link needs. */
+/** A request reports no progress, so its timeout grows with its size. */
 function getTransferTimeMs(mutation: Mutation): number {
   return (JSON.stringify(mutation.call ?? mutation.writes).length / MIN_BYTES_PER_SECOND) * 1000
 }

@@ -3,7 +3,7 @@ import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { differenceInCalendarDays, parseISO } from "date-fns"
-import { uniq, zip } from "es-toolkit"
+import { zip } from "es-toolkit"
 import Columns2 from "lucide-react-native/icons/columns-2"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
@@ -20,9 +20,9 @@ import { formatCount } from "@/lib/format-number"
 import { getAssetTitle } from "./asset-display"
 import { OperationGate } from "./operation-gate"
 import { SelectField } from "./select-field"
-import { useFlights } from "./use-flights"
+import { listFlightDates, useFlights } from "./use-flights"
 
-const TITLE = "Compare dates"
+const TITLE = "Compare flights"
 
 export function FlightComparisonScreen({
   route,
@@ -44,7 +44,7 @@ export function FlightComparisonScreen({
 
 function Comparison({ asset }: { asset: Asset }): ReactNode {
   const flights = useFlights(asset.projectId, asset.id)
-  const dates = uniq(flights.map(({ flownAt }) => flownAt))
+  const dates = listFlightDates(flights)
   const [leftDate = dates[1], setLeftDate] = useState<CalendarDate>()
   const [rightDate = dates[0], setRightDate] = useState<CalendarDate>()
 

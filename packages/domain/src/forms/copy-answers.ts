@@ -32,7 +32,7 @@ function pickValidAnswers(fields: TemplateField[], values: FieldValues): FieldVa
 }
 
 /**
- * Returns the answers that a new report takes over from the previous one. Yes-or-no answers and
+ * Returns the answers that a new report copies from the previous one. Yes-or-no answers and
  * conditional fields describe one event, such as an incident, so they are asked again. Access notes
  * would replace the parcel's current ones.
  */
