@@ -1,4 +1,5 @@
 // Each file in native-modules/setup replaces the native code beneath one group of services.
+import "./web-channel-setup"
 import { readdirSync } from "node:fs"
 import { configure } from "@testing-library/react-native"
 
