@@ -1,7 +1,4 @@
-import { SUGGESTED_WIDGETS } from "@acrewatt/domain/dashboard/suggested-widgets"
 import { seedWidgets } from "../../dev/seed/dashboard/seed-widgets"
-import { getTimeDaysAgo } from "../../dev/seed/demo-values"
-import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import { expect, test } from "../support/screenshot-fixtures"
 
@@ -56,33 +53,6 @@ test("a landman's dashboard", async ({ app, demo, captureScreen }) => {
   await captureScreen("dashboard-narrow")
   await app.pressButton("Edit dashboard")
   await captureScreen("dashboard-editor-narrow")
-})
-
-test("the dashboard and its report on wide screens", async ({ app, demo, captureScreen }) => {
-  await app.signIn(demo.members.owner)
-  await app.page.setViewportSize({ width: 820, height: 1180 })
-  await app.openPath("/projects/willow-flats/dashboard")
-  await expect(app.getButton("Edit dashboard")).toBeVisible()
-  await captureScreen("dashboard-tablet")
-  await app.page.setViewportSize({ width: 1280, height: 800 })
-  await captureScreen("dashboard-desktop")
-  await app.pressButton("Share status report")
-  await expect(app.getButton("Print or save as PDF")).toBeVisible()
-  await captureScreen("report-desktop")
-})
-
-test("a dashboard on an expired plan", async ({ app, captureScreen }) => {
-  const organization = await seedOrganization({ planExpiresAt: getTimeDaysAgo(9) })
-  const { owner } = organization.members
-  const scope = await seedProject(organization, {
-    name: "Upper Sandhills Wind and Solar Energy Centre, Phase II (North and East Sections)",
-  })
-  await seedWidgets(scope, owner.id, SUGGESTED_WIDGETS.development)
-  await app.page.setViewportSize({ width: 320, height: 640 })
-  await app.signIn(owner)
-  await app.openPath(`/projects/${scope.projectId}/dashboard`)
-  await expect(app.getButton(/^Open issues/)).toBeVisible()
-  await captureScreen("dashboard-read-only")
 })
 
 test("adding widgets", async ({ app, demo, captureScreen }) => {

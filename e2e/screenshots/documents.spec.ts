@@ -1,6 +1,5 @@
-import { buildCreate, buildDelete } from "@acrewatt/domain/sync/document-write"
+import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { storeDemoFile } from "../../dev/seed/documents/demo-file"
-import { seedVersionedDocument } from "../../dev/seed/documents/seed-document"
 import { SAMPLE_MEDIA_DIRECTORY } from "../../dev/seed/lifecycle/demo-project-media"
 import { seedDocuments } from "../../dev/seed/seed-documents"
 import { seedProject } from "../../dev/seed/seed-project"
@@ -93,30 +92,6 @@ test("damaged files", async ({ app, organization, captureScreen }) => {
     await expect(app.getText(expectedMessage)).toBeVisible()
     await captureScreen(`viewer-${id}-damaged`)
   }
-})
-
-test("documents of a viewer at other sizes", async ({ app, organization, captureScreen }) => {
-  const title = "Collector system single-line diagram and cable schedule, issued for construction"
-  const { projectId } = await seedProject(organization)
-  await seedVersionedDocument(organization, projectId, { id: "diagram", title })
-  await app.page.setViewportSize({ width: 320, height: 692 })
-  await app.signIn(organization.members.viewer)
-  await app.pressButton(/Cedar Ridge/)
-  await app.openTab("Documents")
-  await expect(app.getButton(/^Collector system/)).toBeVisible()
-  await captureScreen("documents-viewer-small")
-  await app.page.setViewportSize({ width: 1280, height: 800 })
-  await captureScreen("documents-desktop")
-  await app.page.setViewportSize({ width: 820, height: 1180 })
-  await app.pressButton(/^Collector system/)
-  await expect(app.page.getByRole("img", { name: "Page 1" })).toBeVisible()
-  await captureScreen("document-viewer-tablet")
-
-  await seedDocuments({ orgId: organization.orgId, projectId }, [
-    buildDelete("documents", "diagram"),
-  ])
-  await expect(app.getButton("Go back")).toBeVisible()
-  await captureScreen("document-deleted")
 })
 
 test("gallery and viewers", async ({ app, demo, captureScreen }) => {

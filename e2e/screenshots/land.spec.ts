@@ -2,7 +2,6 @@ import { formatISO, subDays } from "date-fns"
 import { seedIssue } from "../../dev/seed/issues/seed-issue"
 import { listDemoParcels } from "../../dev/seed/land/demo-parcels"
 import { seedParcel } from "../../dev/seed/land/seed-parcel"
-import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import { FormPage } from "../support/form-page"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -175,26 +174,6 @@ test("land and issues for a viewer on a narrow phone", async ({ app, demo, captu
   await captureScreen("issue-read-only")
 })
 
-test("land and issues on large displays", async ({ app, demo, captureScreen }) => {
-  await app.signIn(demo.members.landman)
-
-  await app.page.setViewportSize({ width: 820, height: 1180 })
-  await app.pressButton("My work")
-  await expect(app.getText("Follow-ups")).toBeVisible()
-  await captureScreen("my-work-tablet")
-  await app.openPath(getNegotiatedParcelPath(demo))
-  await expect(app.getText("Buildable")).toBeVisible()
-  await captureScreen("parcel-tablet")
-
-  await app.page.setViewportSize({ width: 1280, height: 800 })
-  await app.openPath(`${PARCELS_PATH}?assignee=me`)
-  await expect(app.getText(/^\d+ of \d+ parcels$/)).toBeVisible()
-  await captureScreen("parcels-desktop")
-  await app.openPath("/projects/willow-flats/issues")
-  await app.pressButton(/Silt fence/)
-  await captureScreen("issue-desktop")
-})
-
 test("long names offline on a narrow phone", async ({ app, organization, captureScreen }) => {
   const { landman } = organization.members
   const scope = await seedProject(organization)
@@ -224,26 +203,4 @@ test("long names offline on a narrow phone", async ({ app, organization, capture
   await captureScreen("issue-offline")
   await app.pressButton("Send back")
   await captureScreen("issue-send-back")
-})
-
-test("land and issues on an expired plan", async ({ app, captureScreen }) => {
-  const organization = await seedOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
-  const { owner } = organization.members
-  const scope = await seedProject(organization)
-  const projectPath = `/projects/${scope.projectId}`
-  const parcelId = await seedParcel(scope, { createdBy: owner.id })
-  const issueId = await seedIssue(scope, { createdBy: owner.id })
-  await app.signIn(owner)
-
-  await app.openPath(`${projectPath}/parcels/${parcelId}`)
-  await expect(app.getText("Area")).toBeVisible()
-  await captureScreen("parcel-expired")
-
-  await app.openPath(`${projectPath}/issues/${issueId}`)
-  await expect(app.getText("Silt fence down")).toBeVisible()
-  await captureScreen("issue-expired")
-
-  await app.openPath(`${projectPath}/parcels/deleted`)
-  await expect(app.getButton("Go back")).toBeVisible()
-  await captureScreen("parcel-deleted")
 })

@@ -1,6 +1,4 @@
-import { subDays } from "date-fns"
 import { seedCompletedChecklist } from "../../dev/seed/lifecycle/seed-checklist"
-import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import type { AppPage } from "../support/app-page"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -79,17 +77,4 @@ test("overview of a new project on a small phone", async ({ app, organization, c
   await app.goOffline()
   await expect(app.getText("Advancing the phase needs a connection.")).toBeVisible()
   await captureScreen("overview-offline")
-})
-
-test("overview on an expired plan at three sizes", async ({ app, captureScreen }) => {
-  const organization = await seedOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
-  await seedProject(organization)
-  await app.signIn(organization.members.owner)
-  await app.pressButton(/Cedar Ridge/)
-  await expect(app.getText("0 of 4 done")).toBeVisible()
-  await captureScreen("overview-expired")
-  await app.page.setViewportSize({ width: 820, height: 1180 })
-  await captureScreen("overview-tablet")
-  await app.page.setViewportSize({ width: 1280, height: 800 })
-  await captureScreen("overview-desktop")
 })

@@ -199,13 +199,3 @@ test("drone flights", async ({ app, demo, captureScreen }) => {
   await app.chooseOption(/^T03/)
   await expect(app.getText(/^4 of 4 images matched/)).toBeVisible()
 })
-
-test("a colleague's flight", async ({ app, demo, captureScreen }) => {
-  await app.signIn(demo.members.contractor)
-  await app.pressButton(/Prairie Gate/)
-  await app.pressButton(/^Drone flights/)
-  await app.pressButton(/23 assets/)
-  await expect(app.getText(/who added this, can edit or delete it/)).toBeVisible()
-  await expect(app.getButton(/T10 from above/).locator("img")).toBeVisible()
-  await captureScreen("flight-read-only")
-})

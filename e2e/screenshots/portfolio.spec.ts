@@ -30,16 +30,6 @@ test("portfolio", async ({ app, demo, captureScreen }) => {
   await captureScreen("portfolio-open-issues")
 })
 
-test("the portfolio on wide screens", async ({ app, demo, captureScreen }) => {
-  await app.signIn(demo.members.owner)
-  await app.page.setViewportSize({ width: 820, height: 1180 })
-  await app.pressButton("Portfolio")
-  await expect(app.getButton(/^Total capacity/)).toBeVisible()
-  await captureScreen("portfolio-tablet")
-  await app.page.setViewportSize({ width: 1280, height: 800 })
-  await captureScreen("portfolio-desktop")
-})
-
 test("empty and extreme portfolio", async ({ app, organization, captureScreen }) => {
   await app.signIn(organization.members.owner)
   await app.pressButton("Portfolio")

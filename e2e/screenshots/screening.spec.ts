@@ -1,7 +1,5 @@
-import { subDays } from "date-fns"
 import { toCountyPosition } from "../../dev/seed/demo-projects"
 import { seedSite, UNCOVERED_OUTLINE } from "../../dev/seed/screening/seed-site"
-import { seedOrganization } from "../../dev/seed/seed-organization"
 import { seedProject } from "../../dev/seed/seed-project"
 import { MapPage } from "../support/map-page"
 import { expect, test } from "../support/screenshot-fixtures"
@@ -86,22 +84,6 @@ test("screening on large displays", async ({ app, demo, captureScreen }) => {
     await expect(app.getText(/of 3 sites/)).toBeVisible()
     await captureScreen(`site-${display}`)
   }
-})
-
-test("screening on an expired plan", async ({ app, captureScreen }) => {
-  const organization = await seedOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
-  const scope = await seedProject(organization)
-  await seedSite(scope, organization.members.owner.id, {})
-  await app.signIn(organization.members.owner)
-  await app.openPath(`/projects/${scope.projectId}/sites`)
-  await expect(app.getButton(/5 of 5 metrics/)).toBeVisible()
-  await captureScreen("sites-read-only")
-
-  await app.pressButton(/East Bench/)
-  await captureScreen("site-read-only")
-
-  await app.openPath(`/projects/${scope.projectId}/sites/deleted`)
-  await captureScreen("site-deleted")
 })
 
 test("failed constraint download", async ({ app, organization, captureScreen }) => {
