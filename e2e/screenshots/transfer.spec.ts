@@ -91,6 +91,15 @@ test("import questions", async ({ app, organization, captureScreen }) => {
   await chooseLayer(app, /Homes/)
   await captureScreen("import-constraints")
 
+  // oxfmt-ignore
+  const remoteSite = toCountyPolygon([[40, 0], [41, 0], [41, 1]])
+  await app.openPath(`/projects/${projectId}/import/sites`)
+  await expect(app.getText("Import sites")).toBeVisible()
+  await chooseFile(app, "Other county.geojson", JSON.stringify(remoteSite))
+  await app.pressButton("Preview")
+  await expect(app.getButton("Nothing new to import")).toBeDisabled()
+  await captureScreen("import-all-skipped")
+
   const outline = range(900).map((index) => {
     const angle = (index / 450) * Math.PI
     const radiusKm = 2.4 + 0.3 * Math.sin(angle * 5)
