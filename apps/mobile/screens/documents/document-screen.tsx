@@ -114,9 +114,6 @@ function DocumentDetail({
           </Section>
         )}
         <LinkedRecords document={document} isEditable={editAccess.isAllowed} />
-        {access.isAllowed && !editAccess.isAllowed && (
-          <Text variant="secondary">{`${editAccess.reason} You can add a version.`}</Text>
-        )}
         {!access.isAllowed && <Banner icon={Lock} message={access.reason} />}
       </ScreenScrollView>
       {access.isAllowed && (

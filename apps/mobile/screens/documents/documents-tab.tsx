@@ -1,7 +1,7 @@
 import { DOCUMENT_STATUS_LABELS, DOCUMENT_STATUSES } from "@acrewatt/domain/documents/document"
 import { type Discipline, DISCIPLINE_LABELS, DISCIPLINES } from "@acrewatt/domain/forms/template"
 import { CommonActions, useNavigation, useRoute } from "@react-navigation/native"
-import ChartBarStacked from "lucide-react-native/icons/chart-bar-stacked"
+import ChartPie from "lucide-react-native/icons/chart-pie"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useState } from "react"
@@ -53,7 +53,7 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
 
   const analyticsButton = (
     <IconButton
-      icon={ChartBarStacked}
+      icon={ChartPie}
       label="Document analytics"
       onPress={() => navigation.navigate("DocumentAnalytics", { projectId: project.id })}
     />
@@ -75,9 +75,9 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
     <View className="gap-5 pt-2">
       <FolderGrid entries={matches} openDiscipline={discipline} onChange={setDiscipline} />
       <Section
-        title={discipline ? DISCIPLINE_LABELS[discipline] : "All folders"}
+        title={discipline ? DISCIPLINE_LABELS[discipline] : "All documents"}
         trailing={
-          discipline && <SectionLink label="All folders" onPress={() => setDiscipline(null)} />
+          discipline && <SectionLink label="Show all" onPress={() => setDiscipline(null)} />
         }
         className="px-4"
       >

@@ -1,4 +1,4 @@
-import Wifi from "lucide-react-native/icons/wifi"
+import Settings2 from "lucide-react-native/icons/settings-2"
 import { type ReactNode, useState } from "react"
 import { IconButton } from "@/components/ui/icon-button"
 import { Sheet } from "@/components/ui/sheet"
@@ -9,7 +9,7 @@ export function UploadSettingsButton(): ReactNode {
 
   return (
     <>
-      <IconButton icon={Wifi} label="Upload settings" onPress={() => setIsOpen(true)} />
+      <IconButton icon={Settings2} label="Upload settings" onPress={() => setIsOpen(true)} />
       <Sheet
         title="Upload settings"
         isOpen={isOpen}

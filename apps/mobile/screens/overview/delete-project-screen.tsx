@@ -41,8 +41,8 @@ function DeletionForm({ project }: { project: Project }): ReactNode {
       <ScreenScrollView className="gap-4">
         <Banner tone="danger" icon={TriangleAlert} message="This cannot be undone." />
         <Text className="text-muted-foreground">
-          Every site, parcel, field record, issue, document, photo and video of this project will be
-          removed for the whole team and from their phones.
+          Every site, parcel, field record, issue, asset, reading, document, photo and video of this
+          project will be removed for the whole team and from their phones.
         </Text>
         <Panel>
           <ListRow

@@ -2,19 +2,29 @@ import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import { getPhaseStartTime } from "@acrewatt/domain/lifecycle/phase-change"
 import { type Phase, PHASE_LABELS, PHASES, type Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
+import { clamp } from "es-toolkit"
 import Check from "lucide-react-native/icons/check"
-import { type ReactNode, useRef } from "react"
+import { type ReactNode, useRef, useState } from "react"
 import { Pressable, ScrollView, View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
 import { formatDate } from "@/lib/format-date"
 
+const GUTTER = 16
+const MIN_STEP_WIDTH = 100
+
 type StepState = "completed" | "current" | "upcoming"
 
 function getStepState(phase: Phase, currentPhase: Phase): StepState {
   if (phase === currentPhase) return "current"
   return PHASES.indexOf(phase) < PHASES.indexOf(currentPhase) ? "completed" : "upcoming"
+}
+
+/** A whole number of steps fills the timeline, so that no label is cut off at its edge. */
+function getStepWidth(timelineWidth: number): number {
+  const width = Math.max(timelineWidth - GUTTER, 0)
+  return width / clamp(Math.floor(width / MIN_STEP_WIDTH), 3, PHASES.length)
 }
 
 function StepMarker({ state }: { state: StepState }): ReactNode {
@@ -32,7 +42,15 @@ function StepMarker({ state }: { state: StepState }): ReactNode {
   )
 }
 
-function PhaseStep({ project, phase }: { project: Project; phase: Phase }): ReactNode {
+function PhaseStep({
+  project,
+  phase,
+  minWidth,
+}: {
+  project: Project
+  phase: Phase
+  minWidth: number
+}): ReactNode {
   const navigation = useNavigation()
   const state = getStepState(phase, project.phase)
   const startedAt = getPhaseStartTime(project, phase)
@@ -44,7 +62,8 @@ function PhaseStep({ project, phase }: { project: Project; phase: Phase }): Reac
       role="button"
       aria-label={`${PHASE_LABELS[phase]}, ${state}${startDate && `, started ${startDate}`}`}
       onPress={() => navigation.navigate("Checklist", { projectId: project.id, phase })}
-      className="min-w-25 md:min-w-29 active:opacity-70"
+      className="active:opacity-70"
+      style={{ minWidth }}
     >
       <View className="mb-2 flex-row items-center">
         <StepMarker state={state} />
@@ -73,9 +92,10 @@ function PhaseStep({ project, phase }: { project: Project; phase: Phase }): Reac
 /** All phases with their start dates, scrolled so that the current one is second from the left. */
 export function PhaseTimeline({ project }: { project: Project }): ReactNode {
   const scrollView = useRef<ScrollView>(null)
+  const [stepWidth, setStepWidth] = useState(MIN_STEP_WIDTH)
   const hiddenStepCount = Math.max(PHASES.indexOf(project.phase) - 1, 0)
   const renderStep = (phase: Phase): ReactNode => (
-    <PhaseStep key={phase} project={project} phase={phase} />
+    <PhaseStep key={phase} project={project} phase={phase} minWidth={stepWidth} />
   )
 
   return (
@@ -83,7 +103,8 @@ export function PhaseTimeline({ project }: { project: Project }): ReactNode {
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="px-4"
+      contentContainerStyle={{ paddingLeft: GUTTER }}
+      onLayout={({ nativeEvent }) => setStepWidth(getStepWidth(nativeEvent.layout.width))}
     >
       <View
         onLayout={({ nativeEvent }) =>

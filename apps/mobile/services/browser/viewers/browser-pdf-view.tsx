@@ -29,8 +29,8 @@ export function BrowserPdfView({
 
   useEffect(() => {
     let isCancelled = false
-    const loadingTask = import("unpdf/pdfjs").then(({ getDocument }) =>
-      getDocument({ url: uri, useSystemFonts: true }),
+    const loadingTask = import("unpdf/pdfjs").then(({ getDocument, VerbosityLevel }) =>
+      getDocument({ url: uri, useSystemFonts: true, verbosity: VerbosityLevel.ERRORS }),
     )
 
     async function loadPdf(): Promise<void> {
