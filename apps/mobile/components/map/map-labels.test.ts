@@ -19,6 +19,12 @@ test("moves the label of an area off a pin", () => {
   expect(layOutLabels([label], [label.point], viewport)).toMatchObject([{ offsetY: -32 }])
 })
 
+test("omits a label while the map is zoomed out beyond its limit", () => {
+  const label = { ...createLabel("Town Quarter", 6), maxMetresPerPoint: 5 }
+
+  expect(layOutLabels([label], [], viewport)).toEqual([])
+})
+
 test("omits a label outside the view", () => {
   expect(layOutLabels([createLabel("T1", 6.1)], [], viewport)).toEqual([])
 })

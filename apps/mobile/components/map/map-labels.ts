@@ -1,5 +1,5 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
-import { type MapViewport, toViewPixel } from "@acrewatt/domain/maps/viewport"
+import { getMetresPerPoint, type MapViewport, toViewPixel } from "@acrewatt/domain/maps/viewport"
 import type { LucideIcon } from "lucide-react-native"
 import type { Tone } from "@/lib/tones"
 
@@ -11,6 +11,8 @@ export interface MapLabel {
   iconTone?: Tone
   /** The distance below `point`, in points, for a label that names a dot. */
   offsetY?: number
+  /** The label is hidden while the map is zoomed out further than this. */
+  maxMetresPerPoint?: number
   onPress?: () => void
 }
 
@@ -18,6 +20,7 @@ export interface MapLabel {
 const MAX_LABEL_COUNT = 40
 const LABEL_HEIGHT = 26
 const LABEL_PADDING = 20
+const ICON_WIDTH = 16
 const MAX_LABEL_WIDTH = 160
 const MEAN_CHARACTER_WIDTH = 7
 const PIN_SIZE = 32
@@ -53,11 +56,13 @@ export function layOutLabels(
   }))
   const labelBoxes: Box[] = []
   const visibleLabels = []
+  const metresPerPoint = getMetresPerPoint(viewport)
   for (const label of labels) {
+    if (metresPerPoint > (label.maxMetresPerPoint ?? Infinity)) continue
     const { x, y } = toViewPixel(label.point, viewport)
     if (x < 0 || x > viewport.width || y < 0 || y > viewport.height) continue
     const width = Math.min(
-      label.text.length * MEAN_CHARACTER_WIDTH + LABEL_PADDING,
+      label.text.length * MEAN_CHARACTER_WIDTH + LABEL_PADDING + (label.icon ? ICON_WIDTH : 0),
       MAX_LABEL_WIDTH,
     )
     const getBox = (offset: number): Box => ({ x, y: y + offset, width, height: LABEL_HEIGHT })

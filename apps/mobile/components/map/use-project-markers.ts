@@ -14,6 +14,11 @@ import { createPins, type MapPin } from "./pin-clusters"
 import type { MapData } from "./use-map-data"
 
 const ASSET_LABEL_OFFSET = 22
+/** A rejected site is labelled only once it is about this wide on screen, in points. */
+const MIN_REJECTED_SITE_WIDTH = 64
+const HECTARE_SIDE_M = 100
+/** Of two overlapping labels, the one with the lower value is shown. */
+const SITE_LABEL_ORDER = { shortlisted: 0, candidate: 1, rejected: 2 }
 const SITE_ICONS = { candidate: undefined, shortlisted: Star, rejected: Ban }
 const ASSET_ICONS = { ok: undefined, watch: Eye, fault: TriangleAlert, offline: PowerOff }
 
@@ -52,11 +57,16 @@ export function useProjectLabels(
         onPress: () => onSelect({ kind: "asset", id }),
       }),
     )
-    const siteLabels = (showsSites ? sites : []).map(({ id, geometry, name, status }) => ({
+    const sortedSites = sortBy(showsSites ? sites : [], [({ status }) => SITE_LABEL_ORDER[status]])
+    const siteLabels = sortedSites.map(({ id, geometry, areaHa, name, status }) => ({
       id: `site-${id}`,
       point: getInteriorPoint(geometry),
       text: name,
       icon: SITE_ICONS[status],
+      maxMetresPerPoint:
+        status === "rejected"
+          ? (Math.sqrt(areaHa) * HECTARE_SIDE_M) / MIN_REJECTED_SITE_WIDTH
+          : undefined,
       onPress: () => onSelect({ kind: "site", id }),
     }))
     return [...assetLabels, ...siteLabels]

@@ -106,23 +106,25 @@ function ExportForm({
               />
             </FormField>
           ) : (
-            <Panel>
-              <SwitchRow
-                title="Include photos and files"
-                subtitle={`${formatCount(media.length, "file")} · ${formatBytes(sumBy(media, (item) => item.sizeBytes))}`}
-                isChecked={includesFiles}
-                onChange={setIncludesFiles}
-              />
-              {hasAssets && (
+            (media.length > 0 || hasAssets) && (
+              <Panel>
                 <SwitchRow
-                  title="Include asset readings"
-                  subtitle={isOffline ? "This needs a connection" : "One table for each asset"}
-                  isChecked={includesReadings}
-                  isDisabled={isOffline}
-                  onChange={setIsReadingsSwitchOn}
+                  title="Include photos and files"
+                  subtitle={`${formatCount(media.length, "file")} · ${formatBytes(sumBy(media, (item) => item.sizeBytes))}`}
+                  isChecked={includesFiles}
+                  onChange={setIncludesFiles}
                 />
-              )}
-            </Panel>
+                {hasAssets && (
+                  <SwitchRow
+                    title="Include asset readings"
+                    subtitle={isOffline ? "This needs a connection" : "One table for each asset"}
+                    isChecked={includesReadings}
+                    isDisabled={isOffline}
+                    onChange={setIsReadingsSwitchOn}
+                  />
+                )}
+              </Panel>
+            )
           )}
         </ScreenScrollView>
         <BottomBar>

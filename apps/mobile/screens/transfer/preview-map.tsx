@@ -2,13 +2,16 @@ import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { ImportAction, PlannedFeature } from "@acrewatt/formats/import/import-plan"
 import { getBoundingBox, mergeBoundingBoxes } from "@acrewatt/geo/bounding-box"
 import { type ReactNode, useMemo } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"
 import { createOverlayData } from "@/components/map/overlays/overlay-data"
 import { ThemedMap } from "@/components/map/themed-map"
 import { getToneColor, type ThemeColors, useThemeColors } from "@/hooks/use-theme-colors"
 import type { Tone } from "@/lib/tones"
 import type { MapOverlay } from "@/services/map-services"
+
+/** The bottom keeps the features clear of the scale bar. */
+const MAP_PADDING = { top: 20, bottom: 44, horizontal: 20 }
 
 export const IMPORT_ACTION_TONES: Record<ImportAction, Tone> = {
   create: "success",
@@ -65,6 +68,7 @@ interface PreviewMapProps {
 /** Opens on `features`, or on `boundary` where there are none. */
 export function PreviewMap({ features, boundary, className }: PreviewMapProps): ReactNode {
   const colors = useThemeColors()
+  const { width: windowWidth } = useWindowDimensions()
   const overlays = useMemo(
     () => [createPreviewOverlay(features, colors), createBoundaryOverlay(boundary, colors)],
     [features, boundary, colors],
@@ -80,7 +84,12 @@ export function PreviewMap({ features, boundary, className }: PreviewMapProps): 
   return (
     <View className={className}>
       <View className="mx-4 flex-1 overflow-hidden rounded-xl">
-        <ThemedMap initialBounds={bounds} overlays={overlays} />
+        <ThemedMap
+          key={windowWidth}
+          initialBounds={bounds}
+          padding={MAP_PADDING}
+          overlays={overlays}
+        />
       </View>
     </View>
   )
