@@ -185,7 +185,7 @@ test("long names offline on a narrow phone", async ({ app, organization, capture
   await app.openPath(`/projects/${scope.projectId}/parcels`)
   await expect(app.getText("Capacity under signed lease")).toBeVisible()
   await app.pressButton(/14-220/)
-  await expect(app.getText("Area")).toBeVisible()
+  await expect(app.page.locator("[data-map-loading=false]")).toBeVisible()
   await app.goOffline()
 
   await app.pressButton(/^Follow-up date/)

@@ -16,7 +16,7 @@ interface Assignable {
 
 const FILTER_LABELS: Record<AssigneeFilter, string> = {
   anyone: "Anyone",
-  me: "Assigned to me",
+  me: "Mine",
   unassigned: "Unassigned",
 }
 

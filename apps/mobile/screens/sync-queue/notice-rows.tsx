@@ -1,6 +1,6 @@
 import FileExclamationPoint from "lucide-react-native/icons/file-exclamation-point"
 import FilePen from "lucide-react-native/icons/file-pen"
-import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows"
+import PenOff from "lucide-react-native/icons/pen-off"
 import Trash from "lucide-react-native/icons/trash"
 import X from "lucide-react-native/icons/x"
 import type { ReactNode } from "react"
@@ -29,7 +29,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
     <ListRow
       title={notice.label}
       subtitle={originText}
-      leading={<IconTile icon={GitCompareArrows} tone="danger" />}
+      leading={<IconTile icon={PenOff} tone="danger" />}
       trailing={<IconButton icon={X} label="Dismiss" onPress={() => dismiss.run(notice.id)} />}
       className="items-start pr-1"
     >

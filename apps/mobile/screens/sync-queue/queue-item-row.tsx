@@ -50,7 +50,7 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
   const discard = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: "Discard this work?",
-      message: `What could not be sent of “${item.label}” will be deleted from this phone. Export it first if you may need it.`,
+      message: `The unsent part of “${item.label}” will be deleted from this phone. Export it first if you may need it.`,
       confirmLabel: "Discard",
       isDestructive: true,
     })

@@ -36,7 +36,7 @@ export function SyncQueueScreen(): ReactNode {
 
   const hasNotices = notices.length + orphanedDrafts.length + unreadablePaths.length > 0
   const noticePanel = (
-    <Panel className="mx-4 my-2">
+    <Panel className="rounded-none border-x-0 border-t-0 bg-background">
       {unreadablePaths.length > 0 && <UnreadableFilesRow paths={unreadablePaths} />}
       {notices.map((notice) => (
         <NoticeRow key={notice.id} notice={notice} />
@@ -63,6 +63,8 @@ export function SyncQueueScreen(): ReactNode {
       )}
       {items.length > 0 || hasNotices ? (
         <List
+          // A waiting row has no control, so a keyboard can scroll the list only if it takes focus.
+          tabIndex={0}
           data={items}
           keyExtractor={(item) => item.groupId}
           renderItem={({ item }) => <QueueItemRow item={item} />}
