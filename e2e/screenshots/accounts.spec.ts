@@ -170,6 +170,7 @@ test("confirming identity", async ({ app, organization, captureScreen }) => {
   await app.page.context().setOffline(true)
   await app.goOnline()
   await expect(app.getText(/^Sign in again/)).toBeVisible()
+  await expect(app.getText("Your account has been deleted")).toBeHidden()
   await captureScreen("sign-in-session-ended")
 })
 
@@ -299,7 +300,7 @@ test("a small phone with long names", async ({ app, organization, captureScreen 
   await app.pressButton(/^Name/)
   await app.getField("Your name").fill(longName)
   await app.pressButton("Save")
-  await expect(app.getButton("Try again")).toBeVisible()
+  await expect(app.getText(/^You are offline/)).toBeVisible()
   await captureScreen("profile-offline-small")
   await app.pressButton("Back")
   await captureScreen("settings-small")

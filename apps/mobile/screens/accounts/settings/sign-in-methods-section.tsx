@@ -1,12 +1,14 @@
 import type { SignInMethods } from "@acrewatt/domain/accounts/sign-in-methods"
 import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
+import { ConnectionNeededBanner } from "@/components/accounts/banners"
 import { ErrorBanner } from "@/components/error-banner"
 import { Panel, Section } from "@/components/ui/section"
 import { ListSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useAsyncValue } from "@/hooks/use-async-value"
 import { useServices } from "@/hooks/use-services"
+import { useIsOffline } from "@/hooks/use-workspace"
 import { showToast } from "@/lib/toast"
 import { AddPasskeyRow, PasskeyRow } from "./passkey-rows"
 import { PhoneNumberRow } from "./phone-number-row"
@@ -14,7 +16,11 @@ import { SettingsRow } from "./settings-row"
 
 export function SignInMethodsSection({ email }: { email: string }): ReactNode {
   const { auth, functions, passkeys, codeChannels } = useServices()
-  const methods = useAsyncValue(() => functions.call<SignInMethods>("getSignInMethods", {}))
+  const isOffline = useIsOffline()
+  const methods = useAsyncValue(
+    () => functions.call<SignInMethods>("getSignInMethods", {}),
+    isOffline,
+  )
 
   const resetPassword = useAction(async () => {
     await auth.sendPasswordReset(email)
@@ -40,7 +46,8 @@ export function SignInMethodsSection({ email }: { email: string }): ReactNode {
         {methods.value && passkeys && <AddPasskeyRow passkeys={passkeys} onAdd={methods.reload} />}
         {!methods.value && !methods.errorMessage && <ListSkeleton rowCount={2} />}
       </Panel>
-      <ErrorBanner message={methods.errorMessage} onRetry={methods.reload} />
+      <ConnectionNeededBanner />
+      {!isOffline && <ErrorBanner message={methods.errorMessage} onRetry={methods.reload} />}
     </Section>
   )
 }

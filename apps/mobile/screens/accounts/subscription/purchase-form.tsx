@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react"
+import { View } from "react-native"
 import { LegalLinks } from "@/components/accounts/legal-links"
 import { ErrorBanner } from "@/components/error-banner"
 import { Banner } from "@/components/ui/banner"
@@ -49,10 +50,12 @@ export function PurchaseForm({ billing, isActive, summary }: PurchaseFormProps):
         {summary}
         {canSubscribe && renderPlans()}
         <FeatureList />
-        <Text variant="caption">
-          A subscription renews by itself. Change or cancel it where you bought it.
-        </Text>
-        <LegalLinks />
+        <View>
+          <Text variant="caption" className="text-center">
+            Renews automatically. Cancel where you bought it.
+          </Text>
+          <LegalLinks />
+        </View>
       </ScreenScrollView>
       <BottomBar className="flex-col gap-1">
         {purchase.notice && <Banner {...purchase.notice} className="mb-2" />}
