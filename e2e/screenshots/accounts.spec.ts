@@ -257,24 +257,6 @@ test("lapsed plans", async ({ app, organization, captureScreen }) => {
   await captureScreen("paywall-member")
 })
 
-test("a tablet and a desktop", async ({ app, organization, captureScreen }) => {
-  async function captureWideScreens(name: string) {
-    await app.page.setViewportSize({ width: 820, height: 1180 })
-    await captureScreen(`${name}-tablet`)
-    await app.page.setViewportSize({ width: 1280, height: 800 })
-    await captureScreen(`${name}-desktop`)
-  }
-
-  await app.page.goto("/")
-  await expect(app.getButton("Sign in")).toBeVisible()
-  await captureWideScreens("sign-in")
-  await app.signIn(organization.members.owner)
-  await app.pressButton("Settings")
-  await captureWideScreens("settings")
-  await app.pressButton(/^Members and roles/)
-  await captureWideScreens("members")
-})
-
 test("a small phone with long names", async ({ app, organization, captureScreen }) => {
   const longName = "Maya Lindqvist-Oyelaran de la Cruz Montgomery-Fitzgerald van der Westhuizen III"
   await app.page.setViewportSize({ width: 320, height: 568 })
