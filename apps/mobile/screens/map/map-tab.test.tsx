@@ -139,6 +139,8 @@ test("restores the camera, base map and layers of a saved view", async () => {
   expect(nativeMap.getFeatures("project-parcels")).toEqual([])
 })
 
+afterEach(() => offlinePacks.clear())
+
 async function downloadProject() {
   await openMap()
   await pressButton("Map tools")

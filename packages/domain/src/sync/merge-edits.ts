@@ -23,7 +23,8 @@ export function mergeEdits<Fields extends object>(
   const supersededNames = olderNames.filter((name) => !isEqual(changes[name], stored[name]))
   const newEdits = Object.fromEntries(
     newerNames.map((name) => {
-      // One queue's times can fall. If the field's did, an edit could win after a later one had lost.
+      // A queue's edit times can decrease. If the field's stored time decreased too, an edit could
+      // win after a later one had lost.
       const editedAt = Math.max(context.editedAt, stored.fieldEdits[name]?.editedAt ?? 0)
       return [name, buildFieldEdit({ ...context, editedAt })]
     }),
