@@ -1,5 +1,5 @@
 import { toGeoPoint } from "@acrewatt/geo/positions"
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
@@ -80,6 +80,19 @@ test("assigns only the parcels that pass the filter", async () => {
 
   expect(await screen.findByText("Novak · Ray Kowalski")).toBeOnTheScreen()
   expect(screen.getByText("Voss · Unassigned")).toBeOnTheScreen()
+})
+
+test("sets the status of each selected parcel that the landman may update", async () => {
+  const { admin, landman, scope, projectPath } = await seedEmptyProject()
+  for (const { id } of [landman, landman, admin]) await seedParcel(scope, { createdBy: id })
+  await renderApp(landman)
+  await openPath(`${projectPath}/parcels?leaseStatus=unknown`)
+  await screen.findByText(/^3 parcels/)
+
+  for (const name of ["Select parcels", "Select all", "Set status"]) await pressButton(name)
+  await fireEvent.press(screen.getAllByRole("radio", { name: "Signed" }).at(-1))
+
+  expect(await screen.findByText(/^1 of 3 parcels/)).toBeOnTheScreen()
 })
 
 test("dials the number of a saved contact", async () => {
