@@ -1,11 +1,11 @@
 import type { ScopeId } from "@acrewatt/domain/sync/collections"
-import { useNavigation } from "@react-navigation/native"
 import { upperFirst } from "es-toolkit"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import SearchX from "lucide-react-native/icons/search-x"
 import type { ReactNode } from "react"
 import { useStore } from "zustand"
+import { GoBackState } from "@/components/go-back-state"
 import { Banner } from "@/components/ui/banner"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
@@ -93,7 +93,6 @@ export function MissingItemScreen({
   noun,
   title = upperFirst(noun),
 }: LoadStateProps & { noun: string; title?: string }): ReactNode {
-  const navigation = useNavigation()
   // A link can name a document that the running pull has not brought yet.
   const pullStatus = useStore(useWorkspace().pull, (state) => state.statuses[scopeId] ?? "pulling")
   const cause =
@@ -106,11 +105,10 @@ export function MissingItemScreen({
         {pullStatus === "pulling" ? (
           skeleton
         ) : (
-          <EmptyState
+          <GoBackState
             icon={SearchX}
             title={`This ${noun} is no longer here`}
             message={`${cause} Any unsent work of yours is still on this phone.`}
-            action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
           />
         )}
       </WhenLoaded>

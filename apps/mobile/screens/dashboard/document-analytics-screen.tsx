@@ -5,9 +5,9 @@ import FolderOpen from "lucide-react-native/icons/folder-open"
 import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 import { BarButton } from "@/components/charts/bar-button"
+import { GoBackState } from "@/components/go-back-state"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { StatusBanners } from "@/components/status-banners"
-import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -96,7 +96,7 @@ export function DocumentAnalyticsScreen({
         {entries.length > 0 ? (
           <DocumentAnalytics project={project} entries={entries} />
         ) : (
-          <EmptyState
+          <GoBackState
             icon={FolderOpen}
             title="No documents yet"
             message="Once documents are uploaded, this shows their status by discipline and what is waiting for review."

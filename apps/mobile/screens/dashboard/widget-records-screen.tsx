@@ -9,9 +9,9 @@ import { compact } from "es-toolkit"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import type { ReactNode } from "react"
 import { RecordRow } from "@/components/form/record-row"
+import { GoBackState } from "@/components/go-back-state"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { StatusBanners } from "@/components/status-banners"
-import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -46,7 +46,7 @@ function WidgetRecords({ project, definition, option }: WidgetRecordsProps): Rea
   const subtitleParts = [
     option,
     records.length > 0 && formatCount(records.length, "record"),
-    definition.kind === "timeseries" && `last ${SERIES_DAY_COUNT} days`,
+    definition.kind === "timeseries" && `Last ${SERIES_DAY_COUNT} days`,
   ]
 
   return (
@@ -66,7 +66,7 @@ function WidgetRecords({ project, definition, option }: WidgetRecordsProps): Rea
         />
       ) : (
         <WhenLoaded scopeId={project.id}>
-          <EmptyState
+          <GoBackState
             icon={ClipboardList}
             title="No records behind this figure"
             message="Records appear here once they are submitted from the Field tab."

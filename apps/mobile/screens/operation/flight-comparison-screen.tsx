@@ -7,12 +7,13 @@ import { zip } from "es-toolkit"
 import Columns2 from "lucide-react-native/icons/columns-2"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
+import { GoBackState } from "@/components/go-back-state"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { MediaThumbnail } from "@/components/media/media-thumbnail"
-import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { GridSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
@@ -29,7 +30,8 @@ export function FlightComparisonScreen({
 }: StaticScreenProps<{ projectId: string; assetId: string }>): ReactNode {
   const { projectId, assetId } = route.params
   const asset = useDocument(projectId, "assets", assetId)
-  if (!asset) return <MissingItemScreen scopeId={projectId} noun="asset" />
+  if (!asset)
+    return <MissingItemScreen scopeId={projectId} noun="asset" skeleton={<GridSkeleton />} />
   return (
     <OperationGate projectId={projectId} title={TITLE}>
       {() => (
@@ -51,7 +53,7 @@ function Comparison({ asset }: { asset: Asset }): ReactNode {
   if (leftDate === undefined || rightDate === undefined) {
     return (
       <WhenLoaded scopeId={asset.projectId}>
-        <EmptyState
+        <GoBackState
           icon={Columns2}
           title="Nothing to compare yet"
           message={`This needs images of ${asset.label} from flights on two dates.`}

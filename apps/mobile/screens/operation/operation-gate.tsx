@@ -2,12 +2,11 @@ import type { Action } from "@acrewatt/domain/accounts/permissions"
 import { ASSETS_CLOSED_MESSAGE, isAssetPhase } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
-import { useNavigation } from "@react-navigation/native"
 import HardHat from "lucide-react-native/icons/hard-hat"
 import type { ReactNode } from "react"
+import { GoBackState } from "@/components/go-back-state"
 import { MissingItemScreen } from "@/components/load-states"
 import { NoAccessScreen } from "@/components/no-access-screen"
-import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
@@ -31,7 +30,6 @@ export function OperationGate({
   createdBy,
   children,
 }: OperationGateProps): ReactNode {
-  const navigation = useNavigation()
   const project = useProject(projectId)
   const access = useCreatorAccess(action ?? "editAssets", createdBy)
 
@@ -42,12 +40,7 @@ export function OperationGate({
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={project.name} />
-      <EmptyState
-        icon={HardHat}
-        title="Nothing is built yet"
-        message={ASSETS_CLOSED_MESSAGE}
-        action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
-      />
+      <GoBackState icon={HardHat} title="Nothing is built yet" message={ASSETS_CLOSED_MESSAGE} />
     </Screen>
   )
 }

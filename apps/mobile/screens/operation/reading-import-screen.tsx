@@ -22,10 +22,10 @@ import { readTables } from "@acrewatt/formats/tables/read-tables"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Wind from "lucide-react-native/icons/wind"
 import { type ReactElement, type ReactNode, useState } from "react"
+import { GoBackState } from "@/components/go-back-state"
 import { EncodingStep } from "@/components/import/encoding-step"
 import { StepStackScreen, useStepStack } from "@/components/import/step-stack"
 import { WhenLoaded } from "@/components/load-states"
-import { EmptyState } from "@/components/ui/empty-state"
 import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { formatCount } from "@/lib/format-number"
@@ -191,7 +191,7 @@ function ReadingImport({
         <ReadingFileStep onPick={openFile} />
       ) : (
         <WhenLoaded scopeId={projectId}>
-          <EmptyState
+          <GoBackState
             icon={Wind}
             title="No assets yet"
             message="Add the assets first, then import their readings."

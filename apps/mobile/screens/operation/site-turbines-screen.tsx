@@ -7,12 +7,12 @@ import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Wind from "lucide-react-native/icons/wind"
 import { type ReactNode, useMemo, useState } from "react"
+import { GoBackState } from "@/components/go-back-state"
 import { WhenLoaded } from "@/components/load-states"
 import { MapCard } from "@/components/map/map-card"
 import { createAssetOverlay } from "@/components/map/overlays/asset-overlay"
 import { createSiteOverlay } from "@/components/map/overlays/site-overlay"
 import { Button } from "@/components/ui/button"
-import { EmptyState } from "@/components/ui/empty-state"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
@@ -57,7 +57,7 @@ function SiteChoice({ project }: { project: Project }): ReactNode {
   if (!layout) {
     return (
       <WhenLoaded scopeId={project.id} skeleton={<FigureSkeleton />}>
-        <EmptyState
+        <GoBackState
           icon={Wind}
           title="No site has turbine positions"
           message="Positions come from screening a candidate site. You can also drop a pin or import a file."

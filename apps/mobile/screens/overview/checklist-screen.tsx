@@ -3,7 +3,7 @@ import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Lock from "lucide-react-native/icons/lock"
 import { type ReactNode, useState } from "react"
-import { DownloadBanner, MissingItemScreen } from "@/components/load-states"
+import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { Banner } from "@/components/ui/banner"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
@@ -28,14 +28,20 @@ function PhaseChecklists({
   const access = useAccess("manageChecklists")
   const [phase, setPhase] = useState(initialPhase)
   const checklist = useChecklist(project.id, phase)
+  const panel = <ChecklistPanel project={project} checklist={checklist} />
 
   return (
     <Screen>
       <ScreenHeader title="Checklists" subtitle={project.name} />
       <FilterPills label="Phase" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
       <ScreenScrollView className="gap-4 pt-3 pb-24">
-        <DownloadBanner scopeId={project.id} />
-        <ChecklistPanel project={project} checklist={checklist} />
+        {checklist.isAvailable ? (
+          panel
+        ) : (
+          <WhenLoaded scopeId={project.id} skeleton={panel}>
+            {panel}
+          </WhenLoaded>
+        )}
         {!access.isAllowed && (
           <Banner icon={Lock} message={`You cannot change the checklists. ${access.reason}`} />
         )}

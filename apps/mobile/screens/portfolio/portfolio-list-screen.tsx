@@ -10,8 +10,8 @@ import { compact } from "es-toolkit"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import MapPinned from "lucide-react-native/icons/map-pinned"
 import type { ReactNode } from "react"
+import { GoBackState } from "@/components/go-back-state"
 import { WhenLoaded } from "@/components/load-states"
-import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -86,10 +86,7 @@ export function PortfolioListScreen({
             renderItem={({ item }) => <PortfolioRow entry={item} onPress={openProject} />}
           />
         ) : (
-          <EmptyState
-            {...EMPTY_STATES[problem ?? "projects"]}
-            action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
-          />
+          <GoBackState {...EMPTY_STATES[problem ?? "projects"]} />
         )}
       </WhenLoaded>
     </Screen>

@@ -4,6 +4,7 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react"
 import { getTemplateIcon } from "@/components/form/template-icon"
+import { GoBackState } from "@/components/go-back-state"
 import { WhenLoaded } from "@/components/load-states"
 import { EmptyState } from "@/components/ui/empty-state"
 import { IconTile } from "@/components/ui/icon"
@@ -44,7 +45,6 @@ function RecordChoiceRow({ record }: { record: RecordEntry }): ReactNode {
 
 export function RecordChoiceScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactNode {
   const { projectId } = route.params
-  const navigation = useNavigation()
   const [query, setQuery] = useState("")
   const deferredQuery = useDeferredValue(query)
   const entries = useRecordEntries(projectId)
@@ -63,11 +63,10 @@ export function RecordChoiceScreen({ route }: StaticScreenProps<{ projectId: str
         message="Try a form's name, an author, a parcel or a word from the answers."
       />
     ) : (
-      <EmptyState
+      <GoBackState
         icon={ClipboardList}
         title="No records yet"
         message="A field record can become a PDF as soon as it is submitted."
-        action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
       />
     )
 

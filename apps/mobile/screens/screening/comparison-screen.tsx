@@ -4,8 +4,8 @@ import { sortBy, uniq, without } from "es-toolkit"
 import Columns3 from "lucide-react-native/icons/columns-3"
 import { type ReactNode, useState } from "react"
 import { FlatList, ScrollView, View } from "react-native"
+import { GoBackState } from "@/components/go-back-state"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
-import { EmptyState } from "@/components/ui/empty-state"
 import { Pill } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -64,7 +64,7 @@ export function ComparisonScreen({
       {!assessments && <ListSkeleton />}
       {assessments && columns.length < 2 && (
         <WhenLoaded scopeId={projectId}>
-          <EmptyState
+          <GoBackState
             icon={Columns3}
             title="Compare two or three sites"
             message={

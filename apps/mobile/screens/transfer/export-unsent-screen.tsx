@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import { sumBy } from "es-toolkit"
 import CloudCheck from "lucide-react-native/icons/cloud-check"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
@@ -7,11 +6,11 @@ import Images from "lucide-react-native/icons/images"
 import Share from "lucide-react-native/icons/share"
 import type { ReactNode } from "react"
 import { useStore } from "zustand"
+import { GoBackState } from "@/components/go-back-state"
 import { StepHeading } from "@/components/import/step-heading"
 import { TaskView } from "@/components/import/task-view"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
-import { EmptyState } from "@/components/ui/empty-state"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
@@ -24,7 +23,6 @@ import { listUnsentFiles } from "./export/unsent-archive"
 import { useExport } from "./use-export"
 
 export function ExportUnsentScreen(): ReactNode {
-  const navigation = useNavigation()
   const workspace = useWorkspace()
   const { task, exportUnsentWork } = useExport()
   const { items, unreadablePaths } = useSyncQueue()
@@ -71,11 +69,10 @@ export function ExportUnsentScreen(): ReactNode {
           </BottomBar>
         </TaskView>
       ) : (
-        <EmptyState
+        <GoBackState
           icon={CloudCheck}
           title="Everything has been sent"
           message="To export a whole project, open its Overview."
-          action={{ label: "Go back", variant: "secondary", onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>
