@@ -1,10 +1,8 @@
 const path = require("node:path")
 const { getDefaultConfig } = require("expo/metro-config")
 const { withUniwindConfig } = require("uniwind/metro")
-const { resolveRequest } = require("../../apps/mobile/metro-resolver.cjs")
 
 const config = getDefaultConfig(__dirname)
-config.resolver.resolveRequest = resolveRequest
 // Metro watches only workspaces by default, and the rest of dev/ is not one.
 config.watchFolders.push(path.dirname(__dirname))
 
