@@ -1,4 +1,5 @@
 import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { range } from "es-toolkit"
 import { seedParcel } from "../../dev/seed/land/seed-parcel"
 import { seedDocuments } from "../../dev/seed/seed-documents"
 import { seedProject } from "../../dev/seed/seed-project"
@@ -41,6 +42,35 @@ test("uploads", async ({ app, organization, captureScreen }) => {
   await app.pressButton(/^Site survey/)
   await expect(app.getButton("Retry upload")).toBeVisible()
   await captureScreen("record-upload-failed")
+})
+
+test("a long queue", async ({ app, organization, captureScreen }) => {
+  const { admin } = organization.members
+  const scope = await seedProject(organization)
+  for (const index of range(9))
+    await seedParcel(scope, { createdBy: admin.id, parcelNumber: `14-22${index}` })
+  await app.page.setViewportSize({ width: 320, height: 640 })
+  await app.signIn(admin)
+  await app.openPath(`/projects/${scope.projectId}/parcels`)
+  await expect(app.getText("9 parcels")).toBeVisible()
+  await app.goOffline()
+
+  for (const name of ["Select parcels", "Select all"]) await app.pressButton(name)
+  await captureScreen("parcels-selection-narrow")
+  await app.pressButton("Follow up")
+  await app.chooseOption("In a week")
+  await app.pressButton("9 items waiting to sync")
+  await expect(app.getText("Follow-up set for 9 parcels")).toBeHidden()
+  await captureScreen("sync-long-queue")
+
+  await seedDocuments(scope, [buildDelete("projects", scope.projectId)])
+  await app.goOnline()
+  await expect(app.getText(/^Not sent\./).first()).toBeVisible()
+  await app.pressButton("More actions")
+  await app.pressButton(/^Discard all.*9 items/)
+  await captureScreen("sync-discard-all")
+  await app.pressButton("Discard")
+  await expect(app.getText("Nothing is waiting")).toBeVisible()
 })
 
 test("refusals and notices", async ({ app, organization, captureScreen }) => {

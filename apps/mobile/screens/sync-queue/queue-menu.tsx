@@ -50,7 +50,7 @@ export function QueueMenu({
         },
         refusedItems.length > 1 &&
           !isAwaitingRenewal && {
-            label: "Discard all that were not sent",
+            label: "Discard all marked “Not sent”",
             description: refusedText,
             icon: Trash,
             isDestructive: true,
