@@ -1,7 +1,7 @@
 // Captures each screen in the states that SCREEN_STATES lists. `SCREENS=Site,Parcel` limits it.
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
-import type { Route } from "@playwright/test"
+import type { Page, Request, Route } from "@playwright/test"
 import { difference, kebabCase, noop } from "es-toolkit"
 import { getDemoPaths } from "../../dev/seed/demo-paths"
 import { getTimeDaysAgo } from "../../dev/seed/demo-values"
@@ -11,7 +11,7 @@ import { seedDocuments } from "../../dev/seed/seed-documents"
 import type { SeededOrganization } from "../../dev/seed/seed-organization"
 import { writeCache } from "../benchmarks/stored-files"
 import { setFontScale } from "../support/large-text"
-import { expect, test as base } from "../support/screenshot-fixtures"
+import { expect, test as base, waitForRepaint } from "../support/screenshot-fixtures"
 import { listBrokenWords } from "../support/text-layout"
 import { lengthenNames } from "./long-names"
 import { SCREEN_STATES } from "./screen-states"
@@ -24,6 +24,25 @@ const MEMBER_SCREENS = difference(ALL_SCREENS, [...SIGNED_OUT_SCREENS, ...ONBOAR
 
 const TIMEOUT_PER_SCREEN_MS = 20_000
 const NARROW_VIEWPORT = { width: 320, height: 692 }
+
+/** Text that proves that a screen is in the state. */
+const STATE_TEXTS = {
+  offline: /on this phone|offline/,
+  error: /did not download|could not be refreshed/,
+  deleted: /is no longer here/,
+}
+
+/** Returns the reads and function calls in flight. Listeners stay open, so they are left out. */
+function trackPendingRequests(page: Page) {
+  const requests = new Set<Request>()
+  page.on("request", (request) => {
+    if (/:runQuery|:batchGet|\/us-central1\//.test(request.url())) requests.add(request)
+  })
+  page.on("requestfinished", (request) => requests.delete(request))
+  page.on("requestfailed", (request) => requests.delete(request))
+  page.on("load", () => requests.clear())
+  return requests
+}
 
 interface Fixtures {
   /** Opens and captures those of `screenNames` to which `state` applies. */
@@ -39,6 +58,12 @@ const test = base.extend<Fixtures>({
     const skeletons = app.page
       .getByRole("progressbar", { name: "Loading" })
       .or(app.getText(/^(Screening…|Loading the preview)$/))
+    const pendingRequests = trackPendingRequests(app.page)
+
+    async function waitUntilLoaded(name: string) {
+      await expect.soft(skeletons, `skeletons of ${name}`).toHaveCount(0)
+      await expect.poll(() => pendingRequests.size, { intervals: [100] }).toBe(0)
+    }
 
     await provide(async (state, organization, screenNames = MEMBER_SCREENS) => {
       const paths = getDemoPaths(organization)
@@ -47,8 +72,10 @@ const test = base.extend<Fixtures>({
         if (!hasState || !SELECTED_SCREENS.includes(name)) continue
         testInfo.setTimeout(testInfo.timeout + TIMEOUT_PER_SCREEN_MS)
         await app.openPath(paths[name])
-        if (!state.endsWith("loading"))
-          await expect.soft(skeletons, `skeletons of ${name}`).toHaveCount(0)
+        await waitForRepaint(app.page)
+        if (!state.endsWith("loading")) await waitUntilLoaded(name)
+        const stateText = STATE_TEXTS[state.replace("first-", "")]
+        if (stateText) await expect.soft(app.getText(stateText), name).not.toHaveCount(0)
         await captureScreen(`${kebabCase(name)}--${state}`)
         expect.soft(await listBrokenWords(app.page), `broken words of ${name}`).toEqual([])
       }

@@ -59,7 +59,7 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
 
   Sites: [...LIST, ...READ_ONLY],
   Site: [...DETAIL, ...WIDE],
-  BuildableArea: DETAIL,
+  BuildableArea: [...LIST, "deleted"],
   SiteEditor: ITEM_EDITOR,
   SiteWeights: EDITOR,
   SiteComparison: [...LIST, "empty"],
@@ -83,7 +83,7 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
   Document: DETAIL,
   LinkRecords: ITEM_EDITOR,
   Gallery: [...LIST, ...READ_ONLY, ...WIDE],
-  MediaViewer: DETAIL,
+  MediaViewer: [...LIST, "deleted"],
 
   Assets: [...LIST, ...READ_ONLY],
   Asset: [...DETAIL, ...WIDE],
@@ -97,7 +97,7 @@ export const SCREEN_STATES: Record<ScreenName, string[]> = {
   FlightComparison: [...LIST, "deleted"],
 
   Dashboard: [...LIST, ...READ_ONLY, ...WIDE],
-  WidgetPicker: ["expired", "narrow"],
+  WidgetPicker: ["narrow"],
   WidgetPreview: [...LIST, "expired", "empty"],
   WidgetRecords: [...LIST, "empty"],
   DocumentAnalytics: [...LIST, "empty"],

@@ -13,7 +13,7 @@ const IDLE_TIMEOUT_MS = 2000
 const EXPECTED_CONSOLE_MESSAGES =
   /Failed to load resource|@firebase\/firestore|GL Driver Message|rAF timed out|Reduced motion setting|Blocked script execution in .blob:/
 
-function waitForRepaint(page: Page) {
+export function waitForRepaint(page: Page) {
   return page.evaluate(async (timeout) => {
     await new Promise(requestAnimationFrame)
     await new Promise((resolve) => requestIdleCallback(resolve, { timeout }))

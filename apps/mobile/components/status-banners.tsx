@@ -22,7 +22,7 @@ interface StatusBannerProps {
   className?: string
 }
 
-function ReadOnlyBanner({ className }: StatusBannerProps): ReactNode {
+export function ReadOnlyBanner({ className }: StatusBannerProps): ReactNode {
   const navigation = useNavigation()
   const isRemoved = useStore(useWorkspace().connection, (state) => state.isRemoved)
   const planStatus = usePlanStatus()

@@ -1,7 +1,8 @@
+import * as Dialog from "@rn-primitives/dialog"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import { type ReactNode, useEffect } from "react"
-import { AccessibilityInfo, View } from "react-native"
+import { AccessibilityInfo, Platform, View } from "react-native"
 import Animated, { FadeInUp } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useStore } from "zustand"
@@ -28,9 +29,9 @@ export function ToastHost(): ReactNode {
   }, [toast])
 
   if (!toast) return null
-  return (
+  const content = (
     <View
-      className="pointer-events-none absolute inset-x-4 items-center"
+      className="pointer-events-none absolute inset-x-4 z-10 items-center"
       style={{ top: top + HEADER_HEIGHT }}
     >
       <Animated.View
@@ -50,5 +51,13 @@ export function ToastHost(): ReactNode {
         </View>
       </Animated.View>
     </View>
+  )
+
+  if (Platform.OS !== "web") return content
+  // A browser draws sheets in the document's body, above the whole app.
+  return (
+    <Dialog.Root open>
+      <Dialog.Portal>{content}</Dialog.Portal>
+    </Dialog.Root>
   )
 }

@@ -14,6 +14,7 @@ import { RecordStatusChip } from "@/components/form/record-status-chip"
 import { MissingItemScreen } from "@/components/load-states"
 import { LocationCard } from "@/components/map/map-card"
 import { UploadPanel } from "@/components/media/upload-status"
+import { ReadOnlyBanner } from "@/components/status-banners"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { Avatar } from "@/components/ui/avatar"
 import { Banner } from "@/components/ui/banner"
@@ -109,6 +110,7 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
           />
         }
       />
+      <ReadOnlyBanner className="mx-4 mb-2" />
       <ScreenScrollView>
         <View className="gap-3">
           <View className="flex-row flex-wrap items-center gap-2">

@@ -20,6 +20,7 @@ import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
+import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments } from "@/hooks/use-documents"
 import { useInterruptedDraft } from "@/hooks/use-interrupted-draft"
@@ -130,6 +131,14 @@ export function ProjectListScreen(): ReactNode {
           data={visibleProjects}
           keyExtractor={(project) => project.id}
           renderItem={({ item }) => <ProjectRow project={item} nowMs={nowMs} />}
+          ListFooterComponent={
+            !access.isAllowed && access.cause === "role" ? (
+              <Text
+                variant="secondary"
+                className="p-4"
+              >{`You cannot create projects. ${access.reason}`}</Text>
+            ) : null
+          }
         />
       ) : (
         <EmptyState
