@@ -6,6 +6,7 @@ import { CONSTRAINT_KINDS } from "@acrewatt/domain/screening/constraint-layer"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { type BuildLimits, createBuildableAreaCalculator } from "@acrewatt/geo/buildable-area"
 import { runToCompletion } from "@acrewatt/geo/computation"
+import { findSiteSizeProblem } from "@acrewatt/geo/containment"
 import { getAreaHa } from "@acrewatt/geo/measurement"
 import { getGeometryParts, toAreaGeometry } from "@acrewatt/geo/positions"
 import { computeSiteMetrics } from "@acrewatt/geo/site-metrics"
@@ -59,8 +60,8 @@ async function readSites(filePath: string): Promise<Site[]> {
   return features.map((feature) => {
     const name = findFeatureName(feature) ?? String(feature.properties.id ?? feature.id)
     const geometry = toAreaGeometry(getGeometryParts(feature.geometry).polygons)
-    const problem = findOutlineProblem(geometry)
-    if (problem) throw new Error(`${name}: ${problem.message}`)
+    const problem = findOutlineProblem(geometry)?.message ?? findSiteSizeProblem(geometry)
+    if (problem) throw new Error(`${name}: ${problem}`)
     return { name, geometry }
   })
 }

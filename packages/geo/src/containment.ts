@@ -33,6 +33,10 @@ export function isAreaInside(geometry: AreaGeometry, boundary: AreaGeometry): bo
 export function findSiteProblem(site: AreaGeometry, boundary: AreaGeometry): string | null {
   if (!isAreaInside(site, boundary))
     return "Site outside boundary. Keep all of it within the project."
+  return findSiteSizeProblem(site)
+}
+
+export function findSiteSizeProblem(site: AreaGeometry): string | null {
   const box = getBoundingBox(site)
   return getLengthM([box.slice(0, 2), box.slice(2)]) > MAX_SITE_DIAGONAL_KM * 1000
     ? `A site can be at most ${MAX_SITE_DIAGONAL_KM} km across. Split it into smaller sites.`
