@@ -9,7 +9,7 @@ import {
   getServerWriteFields,
   mergeFields,
 } from "@acrewatt/domain/sync/document-write"
-import { once } from "es-toolkit"
+import { isEmptyObject, once } from "es-toolkit"
 import { shallow } from "zustand/vanilla/shallow"
 import type { DocumentCache, DocumentsById } from "./document-cache"
 import type { ItemStore } from "./item-store"
@@ -63,6 +63,7 @@ function buildCollectionView(
   const base = isAppended ? previous : undefined
   const edited: DocumentsById = new Map(base?.edited)
   const pendingMutations = new Map(base?.pendingMutations)
+  let hasChanged = false
 
   for (const mutation of mutations.slice(base?.mutations.length)) {
     const getFields = mutation.call ? getServerWriteFields : getOwnerWriteFields
@@ -73,9 +74,14 @@ function buildCollectionView(
       if (!pendingMutations.has(id)) pendingMutations.set(id, mutation)
       const current = edited.get(id) ?? cached?.get(id)
       const isApplicable = write.operation === "create" ? !current : Boolean(current)
-      if (isApplicable) edited.set(id, mergeFields(id, current, getFields(write, stamp)))
+      const fields = getFields(write, stamp)
+      // A call such as `importReadings` only marks its document as pending.
+      if (!isApplicable || isEmptyObject(fields)) continue
+      edited.set(id, mergeFields(id, current, fields))
+      hasChanged = true
     }
   }
+  if (base && !hasChanged) return { ...base, mutations, pendingMutations }
 
   const listDocuments = once(() => {
     const unedited = [...(cached?.values() ?? [])].filter((document) => !edited.has(document.id))
