@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
-import { type ReactNode, useEffect, useMemo, useRef, useState } from "react"
+import { type ReactNode, useDeferredValue, useEffect, useMemo, useRef, useState } from "react"
 import { View } from "react-native"
 import { Separator } from "./list-row"
 import { useBottomInset } from "./use-bottom-inset"
@@ -22,9 +22,11 @@ export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>):
   const isFocused = useIsFocused()
   const [reachedRowCount, setReachedRowCount] = useState(ROW_COUNT_STEP)
   // The rows of a hidden screen measure 0 points in a browser, and FlashList then mounts them all.
+  // It gets the rest one render after the return, once it has measured the mounted ones again.
+  const isMeasured = useDeferredValue(isFocused) && isFocused
   const rows = useMemo(
-    () => (isFocused ? data : data?.slice(0, reachedRowCount)),
-    [data, isFocused, reachedRowCount],
+    () => (isMeasured ? data : data?.slice(0, reachedRowCount)),
+    [data, isMeasured, reachedRowCount],
   )
 
   useEffect(() => {
