@@ -41,7 +41,6 @@ export function TemplateListScreen(): ReactNode {
         onSelect={openTemplate}
         header={
           <>
-            {" "}
             <DownloadBanner scopeId={ORG_SCOPE} />
             {!access.isAllowed && (
               <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
