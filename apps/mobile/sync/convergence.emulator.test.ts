@@ -1,8 +1,8 @@
 import { updateLease } from "@acrewatt/domain/land/update-lease"
 import { range, sortBy } from "es-toolkit"
 import { expect, test } from "vitest"
-import { createLeaseFunctions } from "@/test-support/lease-functions"
 import { queueRecord } from "@/test-support/queue-record"
+import { serializeCalls } from "@/test-support/serialize-calls"
 import { startTestClient } from "@/test-support/test-client"
 import { seedParcel } from "../../../dev/seed/land/seed-parcel"
 import { seedOrganization } from "../../../dev/seed/seed-organization"
@@ -15,7 +15,7 @@ const REQUEST_TIMEOUT_MS = 100_000
 
 async function openWritingWorkspace(member, projectId) {
   const { workspace } = await startTestClient(member, {
-    overrideServices: () => ({ functions: createLeaseFunctions(member) }),
+    overrideServices: ({ functions }) => ({ functions: serializeCalls(functions) }),
     requestTimeoutMs: REQUEST_TIMEOUT_MS,
   })
   await workspace.pull.downloadScope(projectId)

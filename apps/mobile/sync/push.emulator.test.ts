@@ -4,6 +4,7 @@ import { describe, expect, test, vi } from "vitest"
 import { RemoteError } from "@/services/remote-error"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
+import { saveDraft } from "@/test-support/save-draft"
 import { startTestClient, waitUntil } from "@/test-support/test-client"
 import { listQueueItems } from "./queue-items"
 
@@ -77,7 +78,7 @@ test("refuses a document over the size limit before queueing it", async () => {
 })
 
 test(
-  "200 records with 600 photos arrive despite a stalled request and a restart",
+  "200 records with 600 photos, and a form submitted meanwhile, arrive despite a stalled request and a restart",
   { timeout: 400_000 },
   async () => {
     const put = vi.fn(async () => {})
@@ -85,6 +86,8 @@ test(
       overrideServices: ({ mediaStore }) => ({ mediaStore: { ...mediaStore, put } }),
     })
     client.goOffline()
+    // The project is then not followed, which saves the emulator 1,400 listener updates.
+    await client.restartApp()
     for (const _ of range(200)) await queueRecord(client.workspace, projectId, 3)
     vi.spyOn(client.services.database, "commitBatch").mockReturnValueOnce(new Promise(() => {}))
 
@@ -92,6 +95,7 @@ test(
     await expect
       .poll(() => client.workspace.uploads.listItems().length, { timeout: 120_000 })
       .toBeGreaterThan(50)
+    await (await saveDraft(client, projectId, "site-survey")).submit()
     await client.restartApp()
     await expect
       .poll(() => listQueueItems(client.workspace).length, { timeout: 270_000, interval: 500 })
@@ -100,7 +104,7 @@ test(
     const uploadedMedia = (await listServerDocuments("media")).filter(
       (media) => media.uploadState === "done",
     )
-    expect(await listServerDocuments("records")).toHaveLength(200)
+    expect(await listServerDocuments("records")).toHaveLength(201)
     expect(uploadedMedia).toHaveLength(600)
   },
 )

@@ -1,53 +1,30 @@
-import { compact, delay } from "es-toolkit"
-import type { ChangeListener, RemoteDatabase, RemoteDocument } from "@/services/remote-database"
+import { noop } from "es-toolkit"
+import type { RemoteDatabase } from "@/services/remote-database"
+
+/** Off by default: they slow each commit about tenfold in an emulator that holds other tests' data. */
+export const HAS_QUERY_LISTENERS = process.env.MODEL_LISTENERS === "1"
 
 const PULLED_COLLECTIONS = ["users", "projects", "records", "comments", "parcels", "media"]
-const POLL_INTERVAL_MS = 2000
-const POLL_PAGE_SIZE = 10_000
+/** Makes a full pull of the parcels take more than one page. */
+const PARCEL_PAGE_SIZE = 16
 
-function subscribeByPolling(
-  readDocuments: () => Promise<RemoteDocument[]>,
-  listener: ChangeListener,
-) {
-  const controller = new AbortController()
-  const { signal } = controller
-
-  async function pollDocuments() {
-    for (;;) {
-      await delay(POLL_INTERVAL_MS, { signal })
-      const documents = await readDocuments()
-      if (!signal.aborted) listener.onDocuments(documents)
-    }
-  }
-
-  pollDocuments().catch((error) => {
-    if (!signal.aborted) listener.onError(error)
-  })
-  return () => controller.abort()
+function isPulled(path: string) {
+  return PULLED_COLLECTIONS.some((collection) => path.endsWith(`/${collection}`))
 }
 
-/**
- * Adapts `database` to two limits of the Firestore emulator. Its queries are slow, so collections that
- * the model does not check are reported as empty. Its gRPC listen streams become corrupt under
- * concurrent commits, which then fail too, so listeners poll.
- */
+/** Reports the collections that the model does not check as empty, since emulator queries are slow. */
 export function createModelDatabase(database: RemoteDatabase): RemoteDatabase {
-  async function getChanges(path: string, sinceMs: number, pageSize: number) {
-    const isPulled = PULLED_COLLECTIONS.some((collection) => path.endsWith(`/${collection}`))
-    return isPulled
-      ? database.getChanges(path, sinceMs, pageSize)
-      : { documents: [], getNextPage: null }
-  }
-
   return {
     ...database,
-    getChanges,
-    subscribeToChanges: (path, sinceMs, listener) =>
-      subscribeByPolling(
-        async () => (await getChanges(path, sinceMs, POLL_PAGE_SIZE)).documents,
-        listener,
-      ),
-    subscribeToDocument: (path, listener) =>
-      subscribeByPolling(async () => compact([await database.getDocument(path)]), listener),
+    getChanges: async (path, sinceMs, pageSize) =>
+      isPulled(path)
+        ? database.getChanges(
+            path,
+            sinceMs,
+            path.endsWith("/parcels") ? PARCEL_PAGE_SIZE : pageSize,
+          )
+        : { documents: [], getNextPage: null },
+    subscribeToChanges: (path, ...args) =>
+      HAS_QUERY_LISTENERS && isPulled(path) ? database.subscribeToChanges(path, ...args) : noop,
   }
 }

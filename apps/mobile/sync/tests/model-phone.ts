@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto"
+import { delay } from "es-toolkit"
 import { deleteApp } from "firebase/app"
 import { inMemoryPersistence } from "firebase/auth"
 import { createFirebaseServices } from "@/services/firebase/firebase-clients"
 import { openSession, type Session } from "@/sync/session"
 import type { Workspace } from "@/sync/workspace"
-import { createLeaseFunctions } from "@/test-support/lease-functions"
+import { serializeCalls } from "@/test-support/serialize-calls"
 import { waitUntil } from "@/test-support/test-client"
 import { createEmulatorClients } from "../../../../dev/emulator-clients"
 import { createFakeNetwork } from "../../../../dev/fakes/fake-network"
-import { createMemoryFileSystem } from "../../../../dev/fakes/memory-file-system"
 import type { SeededMember } from "../../../../dev/seed/seed-organization"
 import { TEST_PASSWORD } from "../../../../dev/test-logins"
 import {
@@ -19,23 +19,31 @@ import {
   REQUEST_TIMEOUT_MS,
 } from "./faulty-services"
 import { createModelDatabase } from "./model-database"
+import { createModelDisk } from "./model-disk"
+
+/** The true time. It is constant within a step, so that the model knows the time of each edit. */
+interface ModelClock {
+  timeMs: number
+}
 
 /** A phone that runs the real sync engine against the emulators, on services that fail on demand. */
 export class ModelPhone {
   readonly network = createFakeNetwork()
   readonly faults = createPendingFaults()
+  readonly fileSystem = createModelDisk()
   clockErrorMs = 0
   requestTimeoutMs: number | undefined = REQUEST_TIMEOUT_MS
   private readonly firebase = createEmulatorClients(inMemoryPersistence, randomUUID())
   private readonly services = {
     ...createFirebaseServices(this.firebase),
-    fileSystem: createMemoryFileSystem(),
+    fileSystem: this.fileSystem,
     network: this.network,
     mediaStore: { put: async () => {}, getUrl: async () => "", remove: async () => {} },
     map: { offlineMaps: null },
     createId: randomUUID,
-    getDeviceTimeMs: () => Date.now() + this.clockErrorMs,
+    getDeviceTimeMs: () => this.clock.timeMs + this.clockErrorMs,
   }
+  private readonly requests = new Set<Promise<unknown>>()
   private session?: Session
   private process?: AppProcess
   private processEnd = Promise.resolve()
@@ -43,6 +51,7 @@ export class ModelPhone {
   constructor(
     readonly member: SeededMember,
     private readonly projectId: string,
+    private readonly clock: ModelClock,
     private readonly observer: FaultObserver,
   ) {}
 
@@ -50,17 +59,31 @@ export class ModelPhone {
     return this.session!.getState().workspace!
   }
 
+  get isStalled() {
+    return this.process!.stallCount > 0
+  }
+
+  /** Resolves once the emulators have answered every request and no other has followed. */
+  async waitUntilIdle() {
+    do {
+      await Promise.allSettled(this.requests)
+      await delay(0)
+    } while (this.requests.size > 0)
+  }
+
   /** Restarts the app until one start completes without an injected termination. */
   async ensureRunning() {
     while (!this.process || this.process.hasEnded) {
       const appProcess = this.startProcess()
       const database = createModelDatabase(this.services.database)
-      const functions = createLeaseFunctions(this.member)
+      const functions = serializeCalls(this.services.functions)
+      const auth = { ...this.services.auth, refreshUser: () => this.refreshUser() }
       const services = injectFaults(
-        { ...this.services, database, functions },
+        { ...this.services, auth, database, functions },
         this.faults,
         appProcess,
         this.observer,
+        this.requests,
       )
       const startup = openSession(services, this.requestTimeoutMs).then(async (session) => {
         if (appProcess.hasEnded) return session.close()
@@ -90,6 +113,7 @@ export class ModelPhone {
     await this.services.auth.signInWithPassword(email, TEST_PASSWORD)
     await waitUntil(() => this.session!.getState().user?.email === email)
     await this.openProject()
+    this.fileSystem.flushWrites()
     Object.assign(this.faults, deferredFaults)
   }
 
@@ -106,10 +130,17 @@ export class ModelPhone {
     await deleteApp(this.firebase.app)
   }
 
+  /** A token's time has a resolution of one second, and the model's edits are milliseconds apart. */
+  private async refreshUser() {
+    const { user } = await this.services.auth.refreshUser()
+    return { user, serverTimeMs: this.clock.timeMs }
+  }
+
   private startProcess() {
     this.processEnd = new Promise((resolve) => {
       const appProcess = {
         hasEnded: false,
+        stallCount: 0,
         end: () => {
           appProcess.hasEnded = true
           this.session?.close()

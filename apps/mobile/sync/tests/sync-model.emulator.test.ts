@@ -1,24 +1,30 @@
-import { countBy, delay, difference, range } from "es-toolkit"
+import { countBy, difference, identity, range } from "es-toolkit"
 import fc from "fast-check"
 import { afterAll, expect, test, vi } from "vitest"
 import { listQueueItems } from "@/sync/queue-items"
+import { listConflictKinds } from "./conflict-oracle"
 import { FAULT_STEPS, setLandmanDemoted, setPlanExpired } from "./fault-steps"
-import { FAULT_KINDS, type FaultKind } from "./faulty-services"
+import { FAULT_KINDS } from "./faulty-services"
+import { HAS_QUERY_LISTENERS } from "./model-database"
 import {
+  listChangedTombstones,
   listDivergentDocuments,
   listDuplicates,
+  listExpectedQueueItems,
   listLostMutations,
-  listLastWriteViolations,
+  listSkippedParcels,
+  listWrongValues,
+  readServerState,
 } from "./model-invariants"
 import type { ModelPhone } from "./model-phone"
-import { createModelWorld, type ModelWorld } from "./model-world"
-import { MUTATION_STEPS, MUTATIONS_PER_PARCEL } from "./mutation-steps"
+import { advanceClock, countMutations, createModelWorld, type ModelWorld } from "./model-world"
+import { MUTATION_STEPS } from "./mutation-steps"
 
-const MUTATIONS_PER_ROUND = Number(process.env.MODEL_MUTATIONS_PER_ROUND ?? 300)
+const MUTATIONS_PER_ROUND = Number(process.env.MODEL_MUTATIONS_PER_ROUND ?? 250)
 const ROUND_COUNT = Number(process.env.MODEL_ROUND_COUNT ?? 1)
 const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1)
 const MIN_FAULTS_PER_ROUND = MUTATIONS_PER_ROUND / 10
-const POLL_OPTIONS = { timeout: 180_000, interval: 500 }
+const POLL_OPTIONS = { timeout: 120_000, interval: 100 }
 
 const CYCLE_STEPS = Object.values({ ...MUTATION_STEPS, ...FAULT_STEPS }).flatMap(
   ({ weight, run }) => range(weight).map(() => run),
@@ -32,11 +38,11 @@ const cycleArbitrary = fc.record({
   choices: fc.array(fc.nat(99), cycleLength),
 })
 
-function isRoundComplete({ accepted, faultKinds }: ModelWorld) {
+function isRoundComplete(world: ModelWorld) {
   return (
-    accepted.length >= MUTATIONS_PER_ROUND &&
-    faultKinds.length >= MIN_FAULTS_PER_ROUND &&
-    difference(FAULT_KINDS, faultKinds).length === 0
+    countMutations(world) >= MUTATIONS_PER_ROUND &&
+    world.faultKinds.length >= MIN_FAULTS_PER_ROUND &&
+    difference(FAULT_KINDS, world.faultKinds).length === 0
   )
 }
 
@@ -49,30 +55,16 @@ async function runSteps(world: ModelWorld, seed: number) {
   })) {
     for (const [index, runStep] of steps.entries()) {
       if (isRoundComplete(world)) return
-      await runStep(world, world.phones[phoneIndexes[index]], choices[index])
-      // Gives each edit a time of its own.
-      await delay(3)
+      const phone = world.phones[phoneIndexes[index]]
+      await advanceClock(world)
+      await runStep(world, phone, choices[index])
+      expect(listSkippedParcels(world, phone), "skipped by a pull").toEqual([])
     }
   }
   const missingKinds = difference(FAULT_KINDS, world.faultKinds).join()
   throw new Error(
-    `${numRuns} cycles gave ${world.accepted.length} mutations and no fault of kinds [${missingKinds}]`,
+    `${numRuns} cycles gave ${countMutations(world)} mutations and no fault of kinds [${missingKinds}]`,
   )
-}
-
-/** Presses "Sync now" whenever the phone is idle, until it holds only refusals with their reason. */
-async function drainQueue({ workspace }: ModelPhone) {
-  await expect
-    .poll(async () => {
-      const items = listQueueItems(workspace).filter(
-        ({ label, state }) =>
-          label !== "forbidden" || !["refused", "blocked"].includes(state.status),
-      )
-      const isIdle = items.every(({ state }) => state.status !== "sending")
-      if (items.length > 0 && isIdle) await workspace.connection.refreshConnection()
-      return items
-    }, POLL_OPTIONS)
-    .toEqual([])
 }
 
 async function endFaults(world: ModelWorld) {
@@ -85,35 +77,68 @@ async function endFaults(world: ModelWorld) {
     phone.network.setState({ isConnected: true })
     await phone.ensureRunning()
   }
+  for (const { id, phone, mayRemainDraft, submit } of world.records) {
+    if (mayRemainDraft && phone.workspace.drafts.getItem(id)) await submit()
+  }
 }
 
-const totals = { mutationCount: 0, faultKinds: [] as FaultKind[] }
+/** Presses "Sync now" whenever the phone is idle, until it holds only the expected refusals. */
+async function drainQueue(world: ModelWorld, phone: ModelPhone) {
+  let attemptCount = 0
+  await expect
+    .poll(async () => {
+      if (attemptCount++ > 0) await phone.workspace.connection.refreshConnection()
+      await phone.waitUntilIdle()
+      return listQueueItems(phone.workspace)
+    }, POLL_OPTIONS)
+    .toMatchObject(listExpectedQueueItems(world, phone))
+}
 
-afterAll(() => {
-  const { mutationCount, faultKinds } = totals
-  console.log(
-    `${mutationCount} mutations, ${faultKinds.length} faults`,
-    countBy(faultKinds, (kind) => kind),
-  )
-})
+const totals = { mutationCount: 0, faultKinds: [] as string[], conflictKinds: [] as string[] }
 
 test.each(range(FIRST_SEED, FIRST_SEED + ROUND_COUNT))(
-  `three phones lose and duplicate none of ${MUTATIONS_PER_ROUND} mutations under faults (seed %d)`,
+  `the server and three phones equal the model after ${MUTATIONS_PER_ROUND} mutations under faults (seed %d)`,
   { timeout: 400_000 + MUTATIONS_PER_ROUND * 200 },
   async (seed) => {
     // The engine warns each time that storage is full.
     vi.spyOn(console, "warn").mockImplementation(() => {})
-    const world = await createModelWorld(Math.ceil(MUTATIONS_PER_ROUND / MUTATIONS_PER_PARCEL))
+    const world = await createModelWorld()
 
     await runSteps(world, seed)
     await endFaults(world)
-    await Promise.all(world.phones.map(drainQueue))
+    await Promise.all(world.phones.map((phone) => drainQueue(world, phone)))
 
-    totals.mutationCount += world.accepted.length
+    totals.mutationCount += countMutations(world)
     totals.faultKinds.push(...world.faultKinds)
-    expect.soft(await listLostMutations(world)).toEqual([])
-    expect.soft(await listDuplicates(world)).toEqual([])
-    expect.soft(await listLastWriteViolations(world)).toEqual([])
-    await expect.poll(() => listDivergentDocuments(world), POLL_OPTIONS).toEqual([])
+    totals.conflictKinds.push(...listConflictKinds(world))
+    const server = await readServerState(world)
+    expect.soft(listLostMutations(world, server), "lost").toEqual([])
+    expect.soft(listDuplicates(world, server), "duplicated").toEqual([])
+    expect.soft(listWrongValues(world, server), "wrong values").toEqual([])
+    expect.soft(listChangedTombstones(world, server), "changed tombstones").toEqual([])
+    if (!HAS_QUERY_LISTENERS) {
+      for (const { workspace } of world.phones)
+        await workspace.pull.downloadScope(world.scope.projectId)
+    }
+    await expect.poll(() => listDivergentDocuments(world, server), POLL_OPTIONS).toEqual([])
   },
 )
+
+afterAll(() => {
+  const { mutationCount, faultKinds, conflictKinds } = totals
+  const conflictCounts = countBy(conflictKinds, identity)
+  const { lateWrite = 0, lateCall = 0, undecided = 0 } = conflictCounts
+  const decidedCount = conflictKinds.length - undecided
+  console.log(
+    `${mutationCount} mutations, ${faultKinds.length} faults`,
+    countBy(faultKinds, identity),
+  )
+  console.log(
+    `${decidedCount} of ${conflictKinds.length} conflicts decided exactly`,
+    conflictCounts,
+  )
+
+  // With fewer, the rounds could pass without last-write-wins.
+  expect(decidedCount, "exactly decided conflicts").toBeGreaterThanOrEqual(mutationCount / 20)
+  expect(Math.min(lateWrite, lateCall), "late edits").toBeGreaterThanOrEqual(mutationCount / 100)
+})
