@@ -22,9 +22,6 @@ import type { MapOverlay, MapPress } from "@/services/map-services"
 const MARGIN_M = 200
 const LABEL_OFFSET = 20
 
-/** Leaves room for the labels of the outermost assets. */
-const MAP_PADDING = { top: 64, bottom: 64, horizontal: 64 }
-
 type LocatedImage = MediaItem & { location: GeoPoint }
 
 function createImageOverlay(images: LocatedImage[], colors: ThemeColors): MapOverlay {
@@ -111,7 +108,6 @@ export function FlightMap({ project, images, onImagePress }: FlightMapProps): Re
       <ThemedMap
         key={bounds.join()}
         initialBounds={expandBoundingBox(bounds, MARGIN_M)}
-        padding={MAP_PADDING}
         overlays={overlays}
         labels={labels}
         bottomInset={bottomInset}
