@@ -6,12 +6,16 @@ import type { Draft } from "@/stores/draft-store"
 import { submitDraft } from "@/sync/submit-draft"
 import { attachFile } from "./attach-file"
 
+interface DraftOptions extends Partial<Draft> {
+  photoCount?: number
+}
+
 /** Saves a draft of a built-in template with `photoCount` photos. `submit` works after a restart too. */
 export async function saveDraft(
   client: Parameters<typeof attachFile>[0],
   projectId: string,
   templateId: string,
-  { photoCount = 0, answers, ...fields }: Partial<Draft> & { photoCount?: number } = {},
+  { photoCount = 0, answers, ...fields }: DraftOptions = {},
 ) {
   const { userId, drafts } = client.workspace
   const template = findTemplate([], { templateId, templateVersion: 1 })!

@@ -162,7 +162,7 @@ export function injectFaults(
         }),
       runTransaction: (paths, buildPlan) =>
         sendRequest(async () => {
-          let stored: (RemoteDocument | undefined)[] = []
+          let stored = []
           const plan = await database.runTransaction(paths, (documents) => {
             stored = documents
             compact(documents).forEach(observer.onRead)
