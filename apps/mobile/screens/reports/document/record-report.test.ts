@@ -63,11 +63,12 @@ test("a record made late in the evening keeps the date on site", async () => {
 })
 
 test("a corrected record has a notice of its correction", async () => {
-  const correction = buildRecord({ id: "correction", correctsRecordId: "record" })
+  const createdAt = Date.parse("2027-01-11T18:00Z")
+  const correction = buildRecord({ id: "correction", correctsRecordId: "record", createdAt })
 
   const html = await renderHtml({}, { records: [correction] })
 
-  expect(getReportText(html)).toContain("replaced by a correction dated 8 Jan 2027")
+  expect(getReportText(html)).toContain("replaced by a correction filed on 11 Jan 2027")
 })
 
 test("a record that was sent back is not shown as accepted", async () => {

@@ -37,15 +37,16 @@ interface RecordSubject {
 function renderNotices(data: ReportData, { id, review, correctsRecordId }: RecordEntry): Content {
   const correction = data.records.find((record) => record.correctsRecordId === id)
   const original = data.records.find((record) => record.id === correctsRecordId)
+  const { timeZone } = data.project
   return [
     correction &&
       renderNotice(
-        `This record was replaced by a correction dated ${formatCalendarDate(correction.recordDate)}.`,
+        `This record was replaced by a correction filed on ${formatSiteDateTime(correction.createdAt, timeZone)}.`,
         "danger",
       ),
     original &&
       renderNotice(
-        `This corrects a record dated ${formatCalendarDate(original.recordDate)}.`,
+        `This corrects a record filed on ${formatSiteDateTime(original.createdAt, timeZone)}.`,
         "neutral",
       ),
     review?.outcome === "correction_requested" &&
