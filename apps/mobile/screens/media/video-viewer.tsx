@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useEvent } from "expo"
 import { useVideoPlayer, VideoView } from "expo-video"
-import { type ReactNode, useEffect } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { View } from "react-native"
 import { ViewerError } from "./viewer-states"
 
@@ -9,11 +9,15 @@ export function VideoViewer({ uri, onRetry }: { uri: string; onRetry: () => void
   const navigation = useNavigation()
   const player = useVideoPlayer(uri)
   const { status } = useEvent(player, "statusChange", { status: player.status })
+  // `status` returns to "loading" on each seek, which must not resume a paused video.
+  const [hasLoaded, setHasLoaded] = useState(false)
+  if (status === "readyToPlay" && !hasLoaded) setHasLoaded(true)
 
   useEffect(() => {
-    player.play()
+    // In a browser, playing a source that then fails to load is an unhandled rejection.
+    if (hasLoaded && navigation.isFocused()) player.play()
     return navigation.addListener("blur", () => player.pause())
-  }, [navigation, player])
+  }, [hasLoaded, navigation, player])
 
   if (status === "error") {
     return (
