@@ -1,4 +1,4 @@
-import type { ConstraintLayer } from "@acrewatt/domain/screening/constraint-layer"
+import { getLayerKey } from "@acrewatt/domain/screening/constraint-layer"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { groupBy, sortBy, uniqBy } from "es-toolkit"
@@ -20,10 +20,6 @@ import { useDocuments, useProject } from "@/hooks/use-documents"
 import { LayerRow } from "./layer-row"
 import { RegionSources } from "./region-sources"
 
-function getGroupKey({ id, origin, kind, createdBy, name }: ConstraintLayer): string {
-  return origin === "sketch" ? id : [origin, kind, createdBy, name].join("/")
-}
-
 export function ConstraintLayersScreen({
   route,
 }: StaticScreenProps<{ projectId: string }>): ReactNode {
@@ -35,8 +31,8 @@ export function ConstraintLayersScreen({
   const [isAdding, setIsAdding] = useState(false)
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
 
-  const partsByKey = groupBy(documents, getGroupKey)
-  const layers = sortBy(uniqBy(documents, getGroupKey), ["createdAt"]).reverse()
+  const partsByKey = groupBy(documents, getLayerKey)
+  const layers = sortBy(uniqBy(documents, getLayerKey), ["createdAt"]).reverse()
 
   return (
     <Screen>
@@ -46,7 +42,7 @@ export function ConstraintLayersScreen({
         data={layers}
         keyExtractor={(layer) => layer.id}
         renderItem={({ item }) => (
-          <LayerRow key={item.id} layer={item} parts={partsByKey[getGroupKey(item)] ?? []} />
+          <LayerRow key={item.id} layer={item} parts={partsByKey[getLayerKey(item)] ?? []} />
         )}
         ListHeaderComponent={
           <View className="gap-1 px-4 py-2">

@@ -1,11 +1,12 @@
 import {
   CONSTRAINT_KIND_LABELS,
   type ConstraintLayer,
+  isPartial,
   MAX_LAYER_NAME_LENGTH,
-  MAX_LAYER_PARTS_PER_MUTATION,
+  splitLayerWrites,
 } from "@acrewatt/domain/screening/constraint-layer"
 import { buildDelete, buildUpdate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
-import { chunk, sumBy } from "es-toolkit"
+import { sumBy } from "es-toolkit"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactNode, useState } from "react"
@@ -48,7 +49,7 @@ export function LayerRow({
 
   async function savePartWrites(label: string, partWrites: DocumentWrite[]): Promise<void> {
     const groupId = services.createId()
-    for (const writes of chunk(partWrites, MAX_LAYER_PARTS_PER_MUTATION)) {
+    for (const writes of splitLayerWrites(partWrites)) {
       await writer.saveWrites({ projectId, groupId, label, writes })
     }
   }
@@ -81,7 +82,7 @@ export function LayerRow({
       >
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <Chip label={CONSTRAINT_KIND_LABELS[kind]} />
-          {layer.origin === "partial" && <Chip label="Import not finished" tone="warning" />}
+          {parts.some(isPartial) && <Chip label="Incomplete" tone="warning" />}
           <SyncBadge projectId={projectId} collection="constraintLayers" id={layer.id} />
         </View>
       </ListRow>

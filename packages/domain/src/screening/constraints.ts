@@ -1,6 +1,12 @@
 import type { AreaGeometry } from "../geometry"
 import type { MetricSource } from "./candidate-site"
-import type { ConstraintFeature, ConstraintKind, ConstraintLayer } from "./constraint-layer"
+import {
+  type ConstraintFeature,
+  type ConstraintKind,
+  type ConstraintLayer,
+  getLayerKey,
+  isPartial,
+} from "./constraint-layer"
 
 export interface VectorLayer {
   kind: ConstraintKind
@@ -51,10 +57,14 @@ export function addProjectLayers(
   constraints: Constraints,
   layers: readonly ConstraintLayer[],
 ): Constraints {
+  const incompleteKeys = new Set(layers.filter(isPartial).map(getLayerKey))
   const projectLayers = layers.map((layer): VectorLayer => ({
     kind: layer.kind,
     source: { name: layer.origin === "sketch" ? "Added on site" : layer.name, at: layer.updatedAt },
-    coverage: layer.origin === "import" ? "everywhere" : "nowhere",
+    coverage:
+      layer.origin === "sketch" || incompleteKeys.has(getLayerKey(layer))
+        ? "nowhere"
+        : "everywhere",
     features: layer.features,
   }))
   return { ...constraints, vectorLayers: [...constraints.vectorLayers, ...projectLayers] }

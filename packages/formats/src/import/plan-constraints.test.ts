@@ -44,7 +44,7 @@ test("replacing a layer of 20 parts changes at most 12 in one batch", async () =
 
   const plan = await planImport(features, parts)
 
-  expect(plan.batches.map((writes) => writes.length)).toEqual([12, 9])
+  expect(plan.batches.map((writes) => writes.length)).toEqual([1, 12, 9])
 })
 
 test("a colleague's layer of the same name is not replaced", async () => {

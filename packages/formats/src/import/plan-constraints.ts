@@ -3,7 +3,8 @@ import {
   type ConstraintFeature,
   type ConstraintKind,
   type ConstraintLayer,
-  MAX_LAYER_PARTS_PER_MUTATION,
+  isPartial,
+  splitLayerWrites,
 } from "@acrewatt/domain/screening/constraint-layer"
 import {
   buildCreate,
@@ -19,7 +20,7 @@ import {
 import { getGeometryParts } from "@acrewatt/geo/positions"
 import { repairGeometry } from "@acrewatt/geo/repair"
 import { simplifyToVertexLimit } from "@acrewatt/geo/simplification"
-import { chunk, windowed } from "es-toolkit"
+import { partition, windowed } from "es-toolkit"
 import { strToU8 } from "fflate"
 import type { Geometry } from "geojson"
 import type { LayerFeature, SkippedFeature } from "../features/feature-layer"
@@ -156,10 +157,10 @@ function buildBatches(
     ...partialWrites.map(({ documentId }) =>
       buildUpdate("constraintLayers", documentId, { origin: "import" }),
     ),
-    ...replacedLayers.map(({ id }) => buildDelete("constraintLayers", id)),
+    // The complete layer goes last, because `splitLayerWrites` marks the last part.
+    ...partition(replacedLayers, isPartial)
+      .flat()
+      .map(({ id }) => buildDelete("constraintLayers", id)),
   ]
-  return [
-    ...partialWrites.map((write) => [write]),
-    ...chunk(lastBatch, MAX_LAYER_PARTS_PER_MUTATION),
-  ]
+  return [...partialWrites.map((write) => [write]), ...splitLayerWrites(lastBatch)]
 }
