@@ -26,6 +26,23 @@ beforeAll(async () => {
   expired = await seedRulesOrganization({ planExpiresAt: subDays(Date.now(), 8).getTime() })
 })
 
+// A role has the same user id in each organisation, so only the claims or the plan differ.
+const DENIED_CALLERS = [
+  { caller: "a signed-out user", role: "owner", getCase: () => ({ target: active, member: null }) },
+  ...ROLES.flatMap((role) => [
+    {
+      caller: `another organisation's ${role}`,
+      role,
+      getCase: () => ({ target: active, member: other.members[role] }),
+    },
+    {
+      caller: `the ${role} 8 days past expiry`,
+      role,
+      getCase: () => ({ target: expired, member: expired.members[role] }),
+    },
+  ]),
+]
+
 const getVerb = (isAllowed: boolean) => (isAllowed ? "allows" : "denies")
 
 function assertOutcome(isAllowed: boolean, write: Promise<void>) {
@@ -68,21 +85,10 @@ describe.each(OWNED_COLLECTIONS)("writes to $collection", (owned) => {
     })
   }
 
-  // Each organisation's owner has the same user id, so only the claims or the plan differ.
-  describe.each([
-    { caller: "a signed-out user", getCase: () => ({ target: active, member: null }) },
-    {
-      caller: "another organisation",
-      getCase: () => ({ target: active, member: other.members.owner }),
-    },
-    {
-      caller: "a member 8 days past expiry",
-      getCase: () => ({ target: expired, member: expired.members.owner }),
-    },
-  ])("by $caller", ({ getCase }) => {
+  describe.concurrent.each(DENIED_CALLERS)("by $caller", ({ role, getCase }) => {
     test("denies a create", async () => {
       const { target, member } = getCase()
-      const { path, fields } = await prepareDocument(target, collection, "owner")
+      const { path, fields } = await prepareDocument(target, collection, role)
 
       await assertFails(createAs(member, path, fields))
     })
@@ -90,13 +96,13 @@ describe.each(OWNED_COLLECTIONS)("writes to $collection", (owned) => {
     test("denies an edit", async () => {
       const { target, member } = getCase()
 
-      await assertFails(updateAs(member, await seedDocument(target, collection, "owner"), changes))
+      await assertFails(updateAs(member, await seedDocument(target, collection, role), changes))
     })
 
     test("denies a tombstone", async () => {
       const { target, member } = getCase()
 
-      await assertFails(markDeletedAs(member, await seedDocument(target, collection, "owner")))
+      await assertFails(markDeletedAs(member, await seedDocument(target, collection, role)))
     })
   })
 

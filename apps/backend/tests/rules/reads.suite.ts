@@ -49,19 +49,20 @@ describe.each([...without(MEMBER_PATHS, ""), ...MANAGER_PATHS])("one document of
 })
 
 describe.each([...MEMBER_PATHS, ...MANAGER_PATHS])("reads of orgs/{orgId}%s", (path) => {
-  for (const role of ROLES) {
-    if (MEMBER_PATHS.includes(path) || hasPermission(role, "manageMembers")) {
-      test(`allows the ${role}`, () => assertSucceeds(readAs(active.members[role], active, path)))
-    } else {
-      test(`denies the ${role}`, () => assertFails(readAs(active.members[role], active, path)))
-    }
-  }
+  describe.concurrent.each(ROLES)("by the %s", (role) => {
+    const isAllowed = MEMBER_PATHS.includes(path) || hasPermission(role, "manageMembers")
+    const outcome = isAllowed ? "allowed" : "denied"
+    const assertOutcome = isAllowed ? assertSucceeds : assertFails
 
-  test("allows a member after the plan has expired", () =>
-    assertSucceeds(readAs(expired.members.owner, expired, path)))
+    test(`are ${outcome} on an active plan`, () =>
+      assertOutcome(readAs(active.members[role], active, path)))
 
-  test("denies another organisation", () =>
-    assertFails(readAs(expired.members.owner, active, path)))
+    test(`are ${outcome} on an expired plan`, () =>
+      assertOutcome(readAs(expired.members[role], expired, path)))
+
+    test("are denied in another organisation", () =>
+      assertFails(readAs(expired.members[role], active, path)))
+  })
 
   test("denies a user with no organisation", () =>
     assertFails(readAs({ id: "newcomer" }, active, path)))

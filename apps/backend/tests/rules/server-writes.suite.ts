@@ -72,14 +72,20 @@ describe.each([
     assertFails(updateAs(getCaller(), getPath("/users/owner"), { displayName: "Sam" })))
 })
 
-describe("the owner of an expired plan", () => {
+describe.concurrent.each(ROLES)("the %s on an expired plan", (role) => {
   test("cannot extend it", () =>
-    assertFails(updateAs(expired.members.owner, `orgs/${expired.orgId}`, { planExpiresAt: 4e12 })))
+    assertFails(updateAs(expired.members[role], `orgs/${expired.orgId}`, { planExpiresAt: 4e12 })))
+
+  test.each(SERVER_WRITTEN_PATHS)("cannot create in %s", async (collectionPath) => {
+    const path = `orgs/${expired.orgId}/${collectionPath}/new`
+
+    await assertFails(createAs(expired.members[role], path, { createdBy: role }))
+  })
 
   test("can change their own display name", async () => {
-    const path = `orgs/${expired.orgId}/users/owner`
+    const path = `orgs/${expired.orgId}/users/${role}`
 
-    await assertSucceeds(updateAs(expired.members.owner, path, { displayName: "Sam" }))
+    await assertSucceeds(updateAs(expired.members[role], path, { displayName: "Sam" }))
   })
 })
 
