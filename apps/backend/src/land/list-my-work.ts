@@ -8,6 +8,7 @@ import {
   type ProjectWork,
   selectProjectWork,
 } from "@acrewatt/domain/my-work/project-work"
+import { limitWorkLists } from "@acrewatt/domain/my-work/work-lists"
 import type { CollectionName, DocumentTypes } from "@acrewatt/domain/sync/collections"
 import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
 import { chunk, mapAsync, unionBy } from "es-toolkit"
@@ -101,7 +102,7 @@ export const listMyWork = defineCallable(
     const projects = await mapAsync(docs, ({ id }) => readProjectWork(member, id), {
       concurrency: PROJECT_CONCURRENCY,
     })
-    return { queriedAt, projects }
+    return { queriedAt, projects: limitWorkLists(projects) }
   },
   { memory: "512MiB", concurrency: 16 },
 )

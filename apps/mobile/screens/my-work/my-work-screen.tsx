@@ -1,5 +1,5 @@
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
-import { compact, sortBy } from "es-toolkit"
+import { compact, sortBy, sumBy } from "es-toolkit"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudOff from "lucide-react-native/icons/cloud-off"
@@ -27,6 +27,7 @@ export function MyWorkScreen(): ReactNode {
   )
   const sections = listWorkSections(knownWork)
   const missingCount = isLoading ? 0 : projects.length - knownWork.length
+  const omittedCount = sumBy(knownWork, (work) => work.omittedCount ?? 0)
 
   const emptyState = isLoading ? (
     <ListSkeleton />
@@ -51,6 +52,12 @@ export function MyWorkScreen(): ReactNode {
             icon={CloudAlert}
             message="This list could not be refreshed. Tap to try again."
             onPress={reload}
+            className="mb-2"
+          />
+        )}
+        {omittedCount > 0 && (
+          <Banner
+            message={`Showing the most urgent. Open your projects for ${formatCount(omittedCount, "more item")}.`}
             className="mb-2"
           />
         )}

@@ -1,8 +1,8 @@
 import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import type { Issue } from "@acrewatt/domain/issues/issue"
-import { sortIssues } from "@acrewatt/domain/issues/issue-order"
 import type { ParcelSummary, ProjectWork } from "@acrewatt/domain/my-work/project-work"
-import { sortBy, sumBy } from "es-toolkit"
+import { mergeWorkLists } from "@acrewatt/domain/my-work/work-lists"
+import { sumBy } from "es-toolkit"
 
 export type WorkItem = { id: string; projectId: string } & (
   | { kind: "correction"; record: FieldRecord }
@@ -23,7 +23,7 @@ function buildSection(title: string, items: WorkItem[]): WorkSection {
 }
 
 function listIssueItems(issues: Issue[]): WorkItem[] {
-  return sortIssues(issues).map((issue) => ({
+  return issues.map((issue) => ({
     kind: "issue",
     id: issue.id,
     projectId: issue.projectId,
@@ -33,14 +33,7 @@ function listIssueItems(issues: Issue[]): WorkItem[] {
 
 /** Returns the sections that have work, with those that colleagues wait for first. */
 export function listWorkSections(projectWork: ProjectWork[]): WorkSection[] {
-  const corrections = sortBy(
-    projectWork.flatMap((work) => work.corrections),
-    ["createdAt"],
-  )
-  const followUps = sortBy(
-    projectWork.flatMap((work) => work.followUps),
-    ["followUpDate", "parcelNumber"],
-  )
+  const { corrections, issuesToSignOff, assignedIssues, followUps } = mergeWorkLists(projectWork)
 
   function buildProjectSection(
     title: string,
@@ -63,8 +56,8 @@ export function listWorkSections(projectWork: ProjectWork[]): WorkSection[] {
         record,
       })),
     ),
-    buildSection("Sign-offs", listIssueItems(projectWork.flatMap((work) => work.issuesToSignOff))),
-    buildSection("Issues", listIssueItems(projectWork.flatMap((work) => work.assignedIssues))),
+    buildSection("Sign-offs", listIssueItems(issuesToSignOff)),
+    buildSection("Issues", listIssueItems(assignedIssues)),
     buildProjectSection("Reviews", "reviews", (work) => work.reviewCount),
     buildSection(
       "Follow-ups",

@@ -31,6 +31,8 @@ export interface ProjectWork {
   issuesToSignOff: Issue[]
   corrections: FieldRecord[]
   reviewCount: number
+  /** The number of items that `limitWorkLists` removed from the lists. */
+  omittedCount?: number
 }
 
 /** The result of the function `listMyWork`. */
