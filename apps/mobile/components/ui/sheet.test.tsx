@@ -1,5 +1,6 @@
-import { act, render, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { AccessibilityInfo, BackHandler } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import { Sheet } from "./sheet"
 import { SheetHost } from "./sheet-host"
 import { Text } from "./text"
@@ -36,6 +37,23 @@ test("the back button closes a sheet that has replaced another", () => {
   act(() => void pressBack())
 
   expect(onClose.mock.calls).toEqual([["Delete?"]])
+})
+
+test.each([
+  ["closes the sheet", false, 1],
+  ["keeps the sheet open while the keyboard is visible", true, 0],
+])("a tap on the backdrop %s", (_title, isVisible, expectedCloseCount) => {
+  const onClose = jest.fn()
+
+  jest.mocked(useKeyboardState).withImplementation(
+    (selector) => selector({ isVisible, height: 300 }),
+    () => {
+      render(<Sheets openTitles={["Actions"]} onClose={onClose} />)
+      fireEvent.press(screen.UNSAFE_getByProps({ accessible: false, tabIndex: -1 }))
+    },
+  )
+
+  expect(onClose).toHaveBeenCalledTimes(expectedCloseCount)
 })
 
 test("a screen reader reaches only the topmost sheet", () => {

@@ -63,6 +63,8 @@ function SheetTitle({ title }: { title: string }): ReactNode {
 
 /** In a browser, `Dialog.Portal` passes `ref`. */
 function SheetBackdrop({ children, ref }: { children: ReactNode; ref?: Ref<View> }): ReactNode {
+  // A tap that is meant to dismiss the keyboard must not discard the typed text.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   return (
     <View
       ref={ref}
@@ -70,7 +72,12 @@ function SheetBackdrop({ children, ref }: { children: ReactNode; ref?: Ref<View>
       aria-hidden={useIsSheetCovered()}
       className="absolute inset-0 justify-end overflow-hidden bg-black/50"
     >
-      <Dialog.Overlay tabIndex={-1} style={StyleSheet.absoluteFill} />
+      <Dialog.Overlay
+        tabIndex={-1}
+        closeOnPress={!isKeyboardVisible}
+        onPress={isKeyboardVisible ? Keyboard.dismiss : undefined}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
     </View>
   )
