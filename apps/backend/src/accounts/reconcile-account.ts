@@ -16,15 +16,17 @@ export const reconcileAccount = defineCallable(Joi.object({}), async (_, request
   const email = account.emailVerified ? account.email?.toLowerCase() : undefined
   const { orgId, role } = account.customClaims ?? {}
 
-  await getFirestore().runTransaction(async (transaction) => {
+  return getFirestore().runTransaction(async (transaction) => {
     const member = await findMembership(account.uid, transaction)
     if (orgId !== member?.orgId || role !== member?.role) await setClaims(account.uid, member)
-    if (!member || !email || email === member.email) return
-    addOrganizationChange(transaction, {
-      functionName: "reconcileAccount",
-      actor: member,
-      summary: `Changed their email address to ${email}`,
-      writes: [buildUpdate("users", member.id, { email })],
-    })
+    if (member && email && email !== member.email) {
+      addOrganizationChange(transaction, {
+        functionName: "reconcileAccount",
+        actor: member,
+        summary: `Changed their email address to ${email}`,
+        writes: [buildUpdate("users", member.id, { email })],
+      })
+    }
+    return { isMember: member !== undefined }
   })
 })

@@ -13,8 +13,9 @@ async function requestCode(address: string) {
   return readLatestCode(address)
 }
 
-function verifyCode(address: string, code: string) {
-  return callAccountFunction("verifySignInCode", null, { channel: "email", address, code })
+function verifyCode(address: string, code: string, expectedUserId?: string) {
+  const request = { channel: "email", address, code, expectedUserId }
+  return callAccountFunction("verifySignInCode", null, request)
 }
 
 async function failAttempts(address: string, code: string, attemptCount: number) {
@@ -30,6 +31,25 @@ test("a code sent by SMTP signs in the account of its address", async () => {
   const response = await verifyCode(email, await requestCode(email))
 
   expect(getTokenUserId(response)).toBe(id)
+})
+
+test("a code reauthenticates the expected user", async () => {
+  const { id, email } = await seedAccount()
+
+  const response = await verifyCode(email, await requestCode(email), id)
+
+  expect(getTokenUserId(response)).toBe(id)
+})
+
+test("a code for the previous address of the expected user creates no account", async () => {
+  const { id, email } = await seedAccount()
+  await getAuth().updateUser(id, { email: createUnusedEmail() })
+
+  await expect(verifyCode(email, await requestCode(email), id)).rejects.toThrow("email has changed")
+  await expect(getAuth().getUserByEmail(email)).rejects.toHaveProperty(
+    "code",
+    "auth/user-not-found",
+  )
 })
 
 test("a code for a new address creates a verified account", async () => {

@@ -1,6 +1,6 @@
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { getAuth } from "firebase-admin/auth"
-import { describe, expect, test } from "vitest"
+import { describe, expect, onTestFinished, test, vi } from "vitest"
 import { createUnusedEmail, seedAccount } from "../../../../dev/seed/seed-account"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { findMembership } from "../../src/accounts/members/member-reads"
@@ -162,6 +162,31 @@ describe("reconcileAccount", () => {
     await callAccountFunction("reconcileAccount", user)
 
     expect(await readClaims(user)).toEqual({})
+  })
+
+  test("restores the claims of a removal that was never committed", async () => {
+    const user = await seedAccount()
+    await createOrganization(user)
+    await getAuth().setCustomUserClaims(user.id, null)
+
+    expect(await callAccountFunction("reconcileAccount", user)).toEqual({ isMember: true })
+    expect(await readClaims(user)).toHaveProperty("role", "owner")
+  })
+
+  test("leaves no claims if it runs just before a removal commits", async () => {
+    const { members } = await seedOrganization()
+    const { landman, owner } = members
+    await callAccountFunction("setMemberRole", owner, { userId: landman.id, role: "admin" })
+    const spy = vi.spyOn(getAuth(), "setCustomUserClaims")
+    onTestFinished(() => spy.mockRestore())
+    spy.mockImplementationOnce(async (userId, claims) => {
+      await getAuth().setCustomUserClaims(userId, claims)
+      await callAccountFunction("reconcileAccount", landman)
+    })
+
+    await callAccountFunction("removeMember", owner, { userId: landman.id, successorId: owner.id })
+
+    expect(await readClaims(landman)).toEqual({})
   })
 
   test("does not restore a removed member", async () => {

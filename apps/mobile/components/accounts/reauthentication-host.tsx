@@ -40,7 +40,7 @@ function ReauthenticationMethods({ user, onConfirm }: MethodsProps): ReactNode {
   }
 
   async function confirmCode(code: string): Promise<void> {
-    const request = { ...recipient, code }
+    const request = { ...recipient, code, expectedUserId: user.id }
     const { customToken } = await functions.call<CustomTokenResponse>("verifySignInCode", request)
     await auth.signInWithCustomToken(customToken)
     onConfirm()
@@ -97,7 +97,7 @@ function ReauthenticationMethods({ user, onConfirm }: MethodsProps): ReactNode {
   )
 }
 
-/** Shows what `runWithRecentSignIn` asks. */
+/** Renders the reauthentication prompt that `runWithRecentSignIn` requests. */
 export function ReauthenticationHost(): ReactNode {
   const { resolve } = useStore(reauthenticationStore)
   const { user } = useSessionState()

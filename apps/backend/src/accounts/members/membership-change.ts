@@ -37,8 +37,9 @@ async function planInviterRevocations(
 
 /**
  * Commits the change that `planChange` returns. Claims are set before the commit, because a phone
- * refreshes its token as soon as its user document changes. If the commit fails, they are reset.
- * If that fails too, or the process ends in between, the phone calls `reconcileAccount`.
+ * refreshes its token as soon as its user document changes. Afterwards they are set from Firestore,
+ * since the commit can fail and a concurrent `reconcileAccount` can restore the previous claims.
+ * If the process ends in between, the phone calls `reconcileAccount`.
  */
 export async function commitMembershipChange(
   planChange: (transaction: Transaction) => Promise<MembershipChange>,
@@ -59,8 +60,7 @@ export async function commitMembershipChange(
       addOrganizationChange(transaction, { ...change, writes: [...change.writes, ...revocations] })
       change.addServerWrites?.()
     })
-  } catch (error) {
+  } finally {
     for (const userId of changedUserIds) await setClaims(userId, await findMembership(userId))
-    throw error
   }
 }

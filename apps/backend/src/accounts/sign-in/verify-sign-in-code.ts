@@ -1,5 +1,6 @@
 import { oneTimeCodeSchema } from "@acrewatt/domain/accounts/account-fields"
 import type { CodeRecipient } from "@acrewatt/domain/accounts/sign-in-methods"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { getAuth } from "firebase-admin/auth"
 import Joi from "joi"
 import { ignoreMissingUser } from "../auth-users"
@@ -18,10 +19,23 @@ async function findOrCreateUserId(email: string): Promise<string> {
   return (await getAuth().createUser({ email, emailVerified: true })).uid
 }
 
+async function requireUnchangedEmail(userId: string, email: string): Promise<void> {
+  const user = await getAuth().getUserByEmail(email).catch(ignoreMissingUser)
+  if (user?.uid !== userId || !user.emailVerified) {
+    throw new UserFacingError("Your email has changed. Sign in again with the new address.")
+  }
+}
+
+/** A reauthentication passes `expectedUserId`, so that it cannot create or sign in another account. */
 export const verifySignInCode = definePublicCallable(
-  Joi.object<CodeRecipient & { code: string }>({ ...RECIPIENT_SCHEMAS, code: oneTimeCodeSchema }),
-  async ({ channel, address, code }) => {
+  Joi.object<CodeRecipient & { code: string; expectedUserId?: string }>({
+    ...RECIPIENT_SCHEMAS,
+    code: oneTimeCodeSchema,
+    expectedUserId: Joi.string().optional(),
+  }),
+  async ({ channel, address, code, expectedUserId }) => {
     await redeemCode({ purpose: SIGN_IN_PURPOSE, address }, code)
+    if (expectedUserId) await requireUnchangedEmail(expectedUserId, address)
     const findUserId = channel === "email" ? findOrCreateUserId : findUserIdByPhoneNumber
     const userId = await findUserId(address)
     if (userId === undefined) throw new InvalidCodeError()
