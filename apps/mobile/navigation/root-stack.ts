@@ -35,7 +35,8 @@ import {
 
 export const RootStack = createNativeStackNavigator({
   layout: renderRootLayout,
-  screenOptions: { headerShown: false },
+  // From iOS 26 on, a back swipe starts anywhere by default, so it competes with maps and charts.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: SIGNED_OUT_SCREENS },
     Onboarding: { if: useIsOnboarding, screens: ONBOARDING_SCREENS },
