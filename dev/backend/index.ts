@@ -9,4 +9,5 @@ export default createFunctions({
   regionsDirectory: path.resolve("../../../.cache/regions"),
   // The fake MediaStore keeps its files on the device.
   removeProjectMedia: asyncNoop,
+  removeMediaFile: asyncNoop,
 })

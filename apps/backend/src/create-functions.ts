@@ -22,7 +22,7 @@ export function createFunctions(dependencies: BackendDependencies): object {
     ...createIssueFunctions(),
     ...createLifecycleFunctions(dependencies),
     ...createDocumentFunctions(),
-    ...createMediaFunctions(),
+    ...createMediaFunctions(dependencies),
     ...createOperationFunctions(),
     ...createSummaryFunctions(),
   }

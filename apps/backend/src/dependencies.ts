@@ -19,4 +19,6 @@ export interface BackendDependencies extends AccountDependencies {
   regionsDirectory: string
   /** Removes a project's original files from the media vendor. It can be called repeatedly. */
   removeProjectMedia: (orgId: string, projectId: string) => Promise<void>
+  /** Removes one original file from the media vendor. A missing `storageKey` is not an error. */
+  removeMediaFile: (storageKey: string) => Promise<void>
 }

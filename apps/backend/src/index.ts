@@ -15,6 +15,7 @@ export default createFunctions({
   regionsDirectory: path.resolve("regions"),
   // With no media vendor, original files exist only on the phones, which remove their own copies.
   removeProjectMedia: asyncNoop,
+  removeMediaFile: asyncNoop,
   sendMail: createSmtpSender(process.env.SMTP_URL, process.env.MAIL_FROM),
   smsGatewayPattern: process.env.SMS_GATEWAY_PATTERN || null,
   webAppUrl: process.env.WEB_APP_URL || null,

@@ -1,9 +1,9 @@
-import { deleteMediaPreview } from "./delete-media-preview"
+import { defineDeleteMediaFiles, type MediaDependencies } from "./delete-media-files"
 import { defineDeleteOwnedMedia } from "./delete-owned-media"
 
-export function createMediaFunctions(): object {
+export function createMediaFunctions(dependencies: MediaDependencies): object {
   return {
-    deleteMediaPreview,
+    deleteMediaFiles: defineDeleteMediaFiles(dependencies),
     deleteIssueMedia: defineDeleteOwnedMedia("issue"),
     deleteDocumentMedia: defineDeleteOwnedMedia("document"),
   }

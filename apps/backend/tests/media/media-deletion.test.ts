@@ -1,13 +1,16 @@
 import { randomUUID } from "node:crypto"
 import { buildCreate, buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
-import { beforeAll, describe, expect, test } from "vitest"
+import { beforeAll, describe, expect, test, vi } from "vitest"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 import { getCollection, readDocument } from "../../src/core/documents"
 import { createMediaFunctions } from "../../src/media/functions"
 
-const { deleteMediaPreview, deleteIssueMedia, deleteDocumentMedia } = createMediaFunctions()
+const removeMediaFile = vi.fn(async () => {})
+const { deleteMediaFiles, deleteIssueMedia, deleteDocumentMedia } = createMediaFunctions({
+  removeMediaFile,
+})
 
 let scope
 
@@ -18,7 +21,7 @@ beforeAll(async () => {
 async function seedImage(owner = {}) {
   const id = randomUUID()
   await seedDocuments(scope, [
-    buildCreate("media", id, owner),
+    buildCreate("media", id, { ...owner, storageKey: `${id}.jpg` }),
     buildCreate("mediaPreviews", id, { jpegBase64: "/9j/" }),
   ])
   return id
@@ -32,20 +35,22 @@ async function deliverWrite(trigger, parameterName, write) {
   await Promise.all([trigger.run(event), trigger.run(event)])
 }
 
-test("deletes the preview of a deleted image", async () => {
+test("deletes the preview and the original of a deleted image", async () => {
   const id = await seedImage()
 
-  await deliverWrite(deleteMediaPreview, "mediaId", buildDelete("media", id))
+  await deliverWrite(deleteMediaFiles, "mediaId", buildDelete("media", id))
 
   expect(await readDocument(scope, "mediaPreviews", id)).toBeUndefined()
+  expect(removeMediaFile).toHaveBeenCalledWith(`${id}.jpg`)
 })
 
-test("keeps the preview of an edited image", async () => {
+test("keeps the preview and the original of an edited image", async () => {
   const id = await seedImage()
 
-  await deliverWrite(deleteMediaPreview, "mediaId", buildUpdate("media", id, { caption: "Pad" }))
+  await deliverWrite(deleteMediaFiles, "mediaId", buildUpdate("media", id, { caption: "Pad" }))
 
   expect(await readDocument(scope, "mediaPreviews", id)).toBeDefined()
+  expect(removeMediaFile).not.toHaveBeenCalledWith(`${id}.jpg`)
 })
 
 describe.each([

@@ -24,7 +24,7 @@ export function IssueMenu({
     label: `Deleted “${title}”`,
     title: "Delete this issue?",
     message:
-      "It is removed for everyone, and this cannot be undone. If the work is done, close it instead.",
+      "It is removed for everyone, with the photos added to it. This cannot be undone. If the work is done, close it instead.",
     onDeleted() {
       navigation.goBack()
       showToast("Issue deleted")
