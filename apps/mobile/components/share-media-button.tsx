@@ -11,7 +11,7 @@ export function ShareMediaButton({ media }: { media: MediaItem }): ReactNode {
   if (share.isPending) {
     return (
       <ActivityIndicator
-        aria-label="Preparing the file"
+        accessibilityLabel="Preparing the file"
         colorClassName="accent-foreground"
         className="size-12"
       />

@@ -23,7 +23,8 @@ export function SwitchRow({
 }: ToggleRowProps): ReactNode {
   const control = (
     <Switch
-      aria-label={rowProps.title}
+      // Unlike View, a native control ignores `aria-label`.
+      accessibilityLabel={rowProps.title}
       value={isChecked}
       onValueChange={onChange}
       disabled={isDisabled}

@@ -60,7 +60,7 @@ export function DownloadSteps({
             trailing={
               isRunning && index === completedStepCount ? (
                 <ActivityIndicator
-                  aria-label={`Downloading ${title}`}
+                  accessibilityLabel={`Downloading ${title}`}
                   colorClassName="accent-foreground"
                 />
               ) : (

@@ -52,7 +52,7 @@ export function LayerRow({ layer, opacity, onOpacityChange }: LayerRowProps): Re
         <View className="-mt-2 flex-row items-center gap-3 px-4">
           <Text variant="caption">Opacity</Text>
           <Slider
-            aria-label={`${layer.label} opacity`}
+            accessibilityLabel={`${layer.label} opacity`}
             aria-valuenow={opacity}
             value={opacity}
             minimumValue={OPACITY_STEP}
