@@ -8,6 +8,14 @@ import { RootStack } from "./root-stack"
 
 const { SignedOut, Onboarding, Projects, Settings, Invitation } = RootStack.config.groups
 
+/** React Native reports these as an error. The test renderer and a browser accept them. */
+function listStringsOutsideText(nodes) {
+  return [nodes ?? []].flat().flatMap((node) => {
+    if (typeof node === "string") return [node]
+    return node.type === "Text" ? [] : listStringsOutsideText(node.children)
+  })
+}
+
 async function expectScreensToMount(routes: object, organization) {
   const paths = getDemoPaths(organization)
   for (const [routeName, { screen: component, linking }] of Object.entries(routes)) {
@@ -19,6 +27,8 @@ async function expectScreensToMount(routes: object, organization) {
         const isLoading = screen.queryAllByLabelText("Loading").length > 0
         expect({ name, isMounted, isLoading }).toEqual({ name, isMounted: true, isLoading: false })
       })
+      const stringsOutsideText = listStringsOutsideText(screen.toJSON())
+      expect({ name, stringsOutsideText }).toEqual({ name, stringsOutsideText: [] })
     }
   }
 }
