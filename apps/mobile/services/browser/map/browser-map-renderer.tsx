@@ -118,7 +118,8 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
           style={{
             marginBottom: props.attributionInset + 2,
             marginRight: 8,
-            background: "none",
+            background: "color-mix(in srgb, var(--color-card) 80%, transparent)",
+            borderRadius: 6,
             color: props.attributionColor,
             fontSize: 10,
           }}
