@@ -119,7 +119,7 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
             marginBottom: props.attributionInset + 2,
             marginRight: 8,
             background: "color-mix(in srgb, var(--color-card) 80%, transparent)",
-            borderRadius: 6,
+            borderRadius: "6px",
             color: props.attributionColor,
             fontSize: 10,
           }}
