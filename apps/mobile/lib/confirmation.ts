@@ -1,11 +1,13 @@
 import { createStore } from "zustand/vanilla"
 
-interface Confirmation {
+export interface Confirmation {
   title: string
   message: string
   confirmLabel: string
   cancelLabel?: string
   isDestructive?: boolean
+  /** A third button, which cancels and then calls `onPress`. */
+  alternative?: { label: string; onPress: () => void }
 }
 
 interface PendingConfirmation extends Confirmation {

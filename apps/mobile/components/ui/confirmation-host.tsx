@@ -11,6 +11,13 @@ export function ConfirmationHost(): ReactNode {
   if (!pending) return null
 
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive, resolve } = pending
+  const { alternative } = pending
+
+  function selectAlternative(): void {
+    resolve(false)
+    alternative?.onPress()
+  }
+
   const buttons = (
     <>
       <Button
@@ -31,6 +38,7 @@ export function ConfirmationHost(): ReactNode {
   return (
     <Sheet isOpen title={title} onClose={() => resolve(false)} footer={buttons}>
       <Text className="text-muted-foreground">{message}</Text>
+      {alternative && <Button label={alternative.label} onPress={selectAlternative} />}
     </Sheet>
   )
 }

@@ -17,9 +17,9 @@ import { TONE_TEXT_CLASSES } from "@/components/ui/tone-classes"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { cn } from "@/lib/cn"
-import { requestConfirmation } from "@/lib/confirmation"
 import type { Tone } from "@/lib/tones"
-import { discardQueueItem, type QueueItem, type QueueItemState } from "@/sync/queue-items"
+import type { QueueItem, QueueItemState } from "@/sync/queue-items"
+import { useDiscardItems } from "./use-discard-items"
 import { useOriginText } from "./use-origin-text"
 
 const APPEARANCES: Record<
@@ -47,14 +47,9 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
   const workspace = useWorkspace()
   const originText = useOriginText(item.projectId, item.editedAt)
   const retry = useAction(workspace.connection.refreshConnection)
-  const discard = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: "Discard this work?",
-      message: `The unsent part of “${item.label}” will be deleted from this phone. Export it first if you may need it.`,
-      confirmLabel: "Discard",
-      isDestructive: true,
-    })
-    if (isConfirmed) await discardQueueItem(workspace, item)
+  const discardItem = useDiscardItems([item], {
+    title: "Discard this work?",
+    message: `The unsent part of “${item.label}” will be deleted from this phone. This cannot be undone.`,
   })
 
   const { state, label, uploadProgress } = item
@@ -95,7 +90,7 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
               accessibilityLabel={`Discard: ${label}`}
               size="small"
               variant="ghost"
-              onPress={discard.run}
+              onPress={discardItem}
             />
           )}
         </View>

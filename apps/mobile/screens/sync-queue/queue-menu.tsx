@@ -5,10 +5,10 @@ import { MenuButton } from "@/components/ui/action-sheet"
 import { usePlanStatus } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
 import { formatCount } from "@/lib/format-number"
 import type { Notice } from "@/stores/notice-store"
-import { discardQueueItem, type QueueItem } from "@/sync/queue-items"
+import type { QueueItem } from "@/sync/queue-items"
+import { useDiscardItems } from "./use-discard-items"
 
 export function QueueMenu({
   items,
@@ -23,16 +23,10 @@ export function QueueMenu({
   const refusedItems = items.filter(({ state }) => state.status === "refused")
   const refusedText = formatCount(refusedItems.length, "item")
 
-  const discardRefusedItems = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: `Discard ${refusedText}?`,
-      message:
-        "Everything marked “Not sent” will be deleted from this phone. Export it first if you may need it.",
-      confirmLabel: "Discard",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
-    for (const item of refusedItems) await discardQueueItem(workspace, item)
+  const discardRefusedItems = useDiscardItems(refusedItems, {
+    title: `Discard ${refusedText}?`,
+    message:
+      "Everything marked “Not sent” will be deleted from this phone, with its photos and files. This cannot be undone.",
   })
   const dismissNotices = useAction(async () => {
     for (const { id } of notices) await workspace.notices.removeItem(id)
@@ -54,7 +48,7 @@ export function QueueMenu({
             description: refusedText,
             icon: Trash,
             isDestructive: true,
-            onPress: discardRefusedItems.run,
+            onPress: discardRefusedItems,
           },
       ]}
     />
