@@ -1,15 +1,18 @@
 import { PROJECT_DELETED_MESSAGE } from "@acrewatt/domain/projects/project"
 import { buildDelete } from "@acrewatt/domain/sync/document-write"
-import { act, screen } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { range } from "es-toolkit"
+import { openSession } from "@/sync/session"
 import { answerSurvey, openForm, pickPhotos } from "@/test-support/form-driver"
 import { nativeLocation } from "@/test-support/native-modules/expo-location"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { buildTestPhoto } from "@/test-support/native-modules/pickers"
-import { pressButton, pressControl, typeText } from "@/test-support/render-app"
+import { queueRecord } from "@/test-support/queue-record"
+import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
 import { seedParcel } from "../../../../dev/seed/land/seed-parcel"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
 
 const POINT_IN_PARCEL = { latitude: 41.205, longitude: -98.303 }
 
@@ -56,6 +59,41 @@ test("shows 4 of 20 when the link drops after 4 photos", async () => {
 
   expect(await screen.findByText(/^Sending failed/)).toBeOnTheScreen()
   expect(await screen.findByText("4 of 20 files uploaded")).toBeOnTheScreen()
+})
+
+test("submits a form while 200 records with 600 photos wait on stalled requests", async () => {
+  const scope = await seedProject(organization)
+  const { services, restartApp } = await renderApp(organization.members.surveyor)
+  await act(async () => setAirplaneMode(true))
+  const session = await openSession(services)
+  for (const _ of range(200)) await queueRecord(session.getState().workspace, scope.projectId, 3)
+  session.close()
+  jest.spyOn(services.database, "commitBatch").mockReturnValue(new Promise(() => {}))
+  await restartApp()
+  await act(async () => setAirplaneMode(false))
+  await waitFor(() => expect(services.database.commitBatch).toHaveBeenCalled())
+  await openPath(`/projects/${scope.projectId}/field`)
+
+  await pressButton("New record")
+  await pressButton(/^Landowner visit/)
+  await pressControl("radio", "Phone")
+  await pressButton("Submit")
+
+  expect(await screen.findByText(/^201 items waiting to sync/)).toBeOnTheScreen()
+})
+
+test("says that a draft was not saved when storage is full", async () => {
+  const { services } = await openForm(organization, "Issue report")
+  const writeFile = jest
+    .spyOn(services.fileSystem, "writeFile")
+    .mockRejectedValue(new Error("ENOSPC"))
+
+  await typeText("Title", "Loose bolt")
+  const banner = await screen
+    .findByText(/could not be saved/)
+    .finally(() => writeFile.mockRestore())
+
+  expect(banner).toHaveTextContent(/Free some storage/)
 })
 
 test("sends a failed upload again on Retry", async () => {
