@@ -1,7 +1,7 @@
 // Captures each screen in the states that SCREEN_STATES lists. `SCREENS=Site,Parcel` limits it.
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
-import type { Page, Request, Route } from "@playwright/test"
+import type { Route } from "@playwright/test"
 import { difference, kebabCase, noop } from "es-toolkit"
 import { getDemoPaths } from "../../dev/seed/demo-paths"
 import { getTimeDaysAgo } from "../../dev/seed/demo-values"
@@ -11,6 +11,7 @@ import { seedDocuments } from "../../dev/seed/seed-documents"
 import type { SeededOrganization } from "../../dev/seed/seed-organization"
 import { writeCache } from "../benchmarks/stored-files"
 import { setFontScale } from "../support/large-text"
+import { trackRequests } from "../support/pending-requests"
 import { expect, test as base, waitForRepaint } from "../support/screenshot-fixtures"
 import { listBrokenWords } from "../support/text-layout"
 import { lengthenNames } from "./long-names"
@@ -32,18 +33,6 @@ const STATE_TEXTS = {
   deleted: /is no longer here/,
 }
 
-/** Returns the reads and function calls in flight. Listeners stay open, so they are left out. */
-function trackPendingRequests(page: Page) {
-  const requests = new Set<Request>()
-  page.on("request", (request) => {
-    if (/:runQuery|:batchGet|\/us-central1\//.test(request.url())) requests.add(request)
-  })
-  page.on("requestfinished", (request) => requests.delete(request))
-  page.on("requestfailed", (request) => requests.delete(request))
-  page.on("load", () => requests.clear())
-  return requests
-}
-
 interface Fixtures {
   /** Opens and captures those of `screenNames` to which `state` applies. */
   captureState: (
@@ -58,11 +47,11 @@ const test = base.extend<Fixtures>({
     const skeletons = app.page
       .getByRole("progressbar", { name: "Loading" })
       .or(app.getText(/^(Screening…|Loading the preview)$/))
-    const pendingRequests = trackPendingRequests(app.page)
+    const waitForResponses = trackRequests(app.page, /:runQuery|:batchGet|\/us-central1\//)
 
     async function waitUntilLoaded(name: string) {
       await expect.soft(skeletons, `skeletons of ${name}`).toHaveCount(0)
-      await expect.poll(() => pendingRequests.size, { intervals: [100] }).toBe(0)
+      await waitForResponses()
     }
 
     await provide(async (state, organization, screenNames = MEMBER_SCREENS) => {

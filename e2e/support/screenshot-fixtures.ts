@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test"
 import { seedDemoData } from "../../dev/seed/seed-demo-data"
 import { seedOrganization, type SeededOrganization } from "../../dev/seed/seed-organization"
 import { expect, test as base } from "./fixtures"
+import { trackRequests } from "./pending-requests"
 
 /** For work that the browser does not report as pending, such as a debounce or a file read. */
 const SETTLE_DELAY_MS = 250
@@ -74,7 +75,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     })
 
     const colorSchemes: ("dark" | "light")[] = ["dark", "light"]
+    const waitForPreviews = trackRequests(page, /:(batchGet|runQuery).*mediaPreviews/s)
     await provide(async (name) => {
+      await waitForRepaint(page)
+      await waitForPreviews()
       await page.waitForTimeout(SETTLE_DELAY_MS)
       // Starting with the current scheme saves one render of the app and its maps.
       colorSchemes.reverse()
