@@ -1,7 +1,7 @@
 import { getFirestore, GrpcStatus, type Query } from "firebase-admin/firestore"
 import { toFirestoreData } from "./documents"
 
-const PAGE_SIZE = 400
+const MAX_PAGE_SIZE = 400
 
 /** For `catch` on a write with a `lastUpdateTime`. */
 export function ignoreFailedPrecondition(error: Error & { code?: GrpcStatus }): undefined {
@@ -10,24 +10,28 @@ export function ignoreFailedPrecondition(error: Error & { code?: GrpcStatus }): 
 
 /**
  * Stores `fields` in each match of `query` and returns their number. It has no cursor, so `fields`
- * must make a document stop matching. Each write commits alone, because a dozen large outlines
- * exceed the 10 MiB of a transaction. A document that changed after it was read is read again.
+ * must make a document stop matching. A page whose commit fails is read again at half the size: a
+ * document may have changed since it was read, and a dozen large outlines exceed a commit's 10 MiB.
  */
 export async function updateMatches(
   query: Query,
   fields: Record<string, unknown>,
 ): Promise<number> {
   let updatedCount = 0
+  let pageSize = MAX_PAGE_SIZE
   for (;;) {
-    const { docs } = await query.select().limit(PAGE_SIZE).get()
-    const expectedCount = updatedCount + docs.length
-    const writer = getFirestore().bulkWriter()
-    const updates = docs.map(({ ref, updateTime }) =>
-      writer
-        .update(ref, toFirestoreData(fields), { lastUpdateTime: updateTime })
-        .then(() => updatedCount++, ignoreFailedPrecondition),
-    )
-    await Promise.all([...updates, writer.close()])
-    if (docs.length < PAGE_SIZE && updatedCount === expectedCount) return updatedCount
+    const { docs } = await query.select().limit(pageSize).get()
+    if (docs.length === 0) return updatedCount
+    const batch = getFirestore().batch()
+    for (const { ref, updateTime } of docs)
+      batch.update(ref, toFirestoreData(fields), { lastUpdateTime: updateTime })
+    try {
+      await batch.commit()
+      updatedCount += docs.length
+      if (docs.length < pageSize) return updatedCount
+    } catch (error) {
+      if (docs.length === 1) ignoreFailedPrecondition(error as Error)
+      pageSize = Math.ceil(docs.length / 2)
+    }
   }
 }
