@@ -30,7 +30,7 @@ export function MediaGrid({ mediaItems, children }: MediaGridProps): ReactNode {
             <UploadBadge media={media} />
           </MediaThumbnail>
           {media.caption ? (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {media.caption}
             </Text>
           ) : null}

@@ -175,7 +175,7 @@ function ImageTile({
       >
         <UploadBadge media={image} />
       </MediaThumbnail>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {`${asset?.label ?? "No asset"} · ${formatSiteTime(image.capturedAt, timeZone)}`}
       </Text>
     </View>

@@ -6,6 +6,7 @@ import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useNow } from "@/hooks/use-now"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { formatNumber } from "@/lib/format-number"
@@ -17,6 +18,7 @@ export function PhaseCard({ project }: { project: Project }): ReactNode {
   const nowMs = useNow()
   const unitSystem = useUnitSystem()
   const areaHa = useMemo(() => getAreaHa(project.boundary), [project.boundary])
+  const isTextLarge = useIsTextLarge()
   const dayCount = differenceInCalendarDays(
     nowMs,
     getPhaseStartTime(project, project.phase) ?? nowMs,
@@ -35,7 +37,7 @@ export function PhaseCard({ project }: { project: Project }): ReactNode {
           </Text>
           <Text variant="secondary">{`${formatArea(areaHa, unitSystem)} project area`}</Text>
         </View>
-        <PlanThumbnail project={project} />
+        {!isTextLarge && <PlanThumbnail project={project} />}
       </View>
       <PhaseTimeline project={project} />
     </Card>
