@@ -52,7 +52,8 @@ function getLeaseUpdate(
   const { projectId, parcelId, correctsRecordId } = entry
   const parcel = parcelId ? view.getDocument(projectId, "parcels", parcelId) : undefined
   const actor = { id: userId, role: connection.getState().role }
-  if (parcel?.deletedAt !== null || !canUpdateLease(actor, parcel)) return null
+  const project = view.getDocument(projectId, "projects", projectId)
+  if (!project || parcel?.deletedAt !== null || !canUpdateLease(actor, parcel)) return null
 
   // A correction repeats the original's answers, and the parcel may have changed since.
   const original = correctsRecordId
@@ -62,7 +63,8 @@ function getLeaseUpdate(
   const newAnswers = Object.entries(entry.values).filter(
     ([key, value]) => value !== appliedValues[key],
   )
-  return buildLeaseUpdate({ ...entry, values: Object.fromEntries(newAnswers) }, parcel)
+  const values = Object.fromEntries(newAnswers)
+  return buildLeaseUpdate({ ...entry, values }, parcel, project.timeZone)
 }
 
 /**

@@ -1,4 +1,4 @@
-import { CALENDAR_DATE_PATTERN } from "../calendar-date"
+import { CALENDAR_DATE_PATTERN, toCalendarDate } from "../calendar-date"
 import type { PartialAnswers } from "../forms/answers"
 import { NO_CONTACT_OPTION } from "../forms/built-in/land-templates"
 import type { FieldRecord } from "../forms/field-record"
@@ -22,10 +22,11 @@ export function isFollowUpCompleted(
  * A cloned template may have changed any field, so an answer of another shape is ignored.
  */
 export function buildLeaseUpdate(
-  record: RecordOrigin & Pick<FieldRecord, "id" | "parcelId" | "values">,
+  record: RecordOrigin & Pick<FieldRecord, "id" | "parcelId" | "values" | "createdAt">,
   parcel: Pick<LeaseFields, "followUpDate">,
+  timeZone: string,
 ): LeaseUpdate | null {
-  const { id, parcelId, values } = record
+  const { id, parcelId, values, recordDate, createdAt, correctsRecordId } = record
   const { followUpDate, accessNotes } = values
   const leaseStatus = LEASE_STATUSES.find(
     (status) => LEASE_STATUS_LABELS[status] === values.leaseStatus,
@@ -40,5 +41,8 @@ export function buildLeaseUpdate(
   if (typeof accessNotes === "string" && accessNotes.trim() !== "") {
     changes.accessNotes = accessNotes.slice(0, MAX_ACCESS_NOTES_LENGTH)
   }
-  return parcelId && Object.keys(changes).length > 0 ? { parcelId, recordId: id, changes } : null
+  if (!parcelId || Object.keys(changes).length === 0) return null
+  // A correction inherits `recordDate`, and must not be superseded by the edit of its original.
+  const isBackdated = correctsRecordId === null && recordDate < toCalendarDate(createdAt, timeZone)
+  return { parcelId, recordId: id, changes, ...(isBackdated && { effectiveDate: recordDate }) }
 }

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest"
+import { describe, expect, test } from "vitest"
 import { NEW_PARCEL_STATE } from "./parcel"
 import { createSharedDocument, MEMBERS } from "./test-support/shared-document"
 import { LEASE_ACCESS_MESSAGE, listSameOwnerParcels, updateLease } from "./update-lease"
@@ -13,10 +13,57 @@ function createParcel(fields = {}) {
     assigneeId: landman.id,
     ...fields,
   })
-  const applyChanges = (actor, changes, editedAt) =>
-    applyCall(updateLease, actor, { parcelId: document.id, recordId: null, changes }, editedAt)
+  const input = { parcelId: document.id, recordId: null }
+  const applyChanges = (actor, changes, editedAt, effectiveDate) =>
+    applyCall(updateLease, actor, { ...input, changes, effectiveDate }, editedAt)
   return { parcel: document, applyChanges }
 }
+
+describe("a backdated visit", () => {
+  const SIGNED_AT = Date.parse("2027-01-06T23:30-06:00")
+  const FILED_AT = Date.parse("2027-01-08T12:00-06:00")
+
+  test.each([
+    ["2027-01-05", "signed"],
+    ["2027-01-06", "declined"],
+    ["2027-01-07", "declined"],
+  ])("of %s leaves a parcel that was signed on 6 January %s", (effectiveDate, expectedStatus) => {
+    const { parcel, applyChanges } = createParcel()
+    applyChanges(landman, { leaseStatus: "signed" }, SIGNED_AT)
+
+    const result = applyChanges(landman, { leaseStatus: "declined" }, FILED_AT, effectiveDate)
+
+    expect(parcel.leaseStatus).toBe(expectedStatus)
+    expect(result.isSuperseded).toBe(expectedStatus === "signed")
+  })
+
+  test("is replaced by a backdated visit of a later day", () => {
+    const { parcel, applyChanges } = createParcel()
+    applyChanges(landman, { leaseStatus: "contacted" }, FILED_AT, "2027-01-04")
+
+    applyChanges(landman, { leaseStatus: "negotiating" }, FILED_AT, "2027-01-05")
+
+    expect(parcel.leaseStatus).toBe("negotiating")
+  })
+
+  test("is replaced by an offline edit of a later day that arrives after it", () => {
+    const { parcel, applyChanges } = createParcel()
+    applyChanges(landman, { leaseStatus: "contacted" }, FILED_AT, "2027-01-04")
+
+    applyChanges(admin, { leaseStatus: "signed" }, SIGNED_AT)
+
+    expect(parcel.leaseStatus).toBe("signed")
+  })
+
+  test("with a future date does not supersede later edits", () => {
+    const { parcel, applyChanges } = createParcel()
+    applyChanges(landman, { leaseStatus: "contacted" }, SIGNED_AT - 1, "2099-01-01")
+
+    applyChanges(admin, { leaseStatus: "signed" }, SIGNED_AT)
+
+    expect(parcel.leaseStatus).toBe("signed")
+  })
+})
 
 test.each([
   ["the same owner in capitals", "Novak", { ownerRef: "NOVAK" }, 1],

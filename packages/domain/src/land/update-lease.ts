@@ -1,12 +1,13 @@
 import Joi from "joi"
 import { hasPermission } from "../accounts/permissions"
 import type { Actor } from "../accounts/user"
+import { type CalendarDate, toCalendarDate } from "../calendar-date"
 import { calendarDateSchema } from "../calendar-date-schema"
 import { buildUpdate } from "../sync/document-write"
-import { buildFieldEdit, isEditSuperseded } from "../sync/field-edits"
+import { buildFieldEdit, type EditContext, isEditSuperseded } from "../sync/field-edits"
 import { idSchema } from "../sync/id-schema"
 import { mergeEdits } from "../sync/merge-edits"
-import type { Transition, TransitionContext } from "../sync/transition"
+import type { Transition } from "../sync/transition"
 import { UserFacingError } from "../user-facing-error"
 import {
   type LandownerContact,
@@ -41,6 +42,8 @@ export interface LeaseUpdate {
   parcelId: string
   /** The lease form that made the change. */
   recordId: string | null
+  /** The `recordDate` of a backdated form. An edit of a later day supersedes its changes. */
+  effectiveDate?: CalendarDate
   changes: Partial<LeaseFields>
 }
 
@@ -83,7 +86,7 @@ export function describeLeaseChanges(parcelNumber: string, changes: Partial<Leas
 function isFollowUpObsolete(
   parcel: Parcel,
   newStatus: LeaseStatus | undefined,
-  context: TransitionContext,
+  context: EditContext,
 ): boolean {
   return (
     (newStatus === "signed" || newStatus === "declined") &&
@@ -98,6 +101,7 @@ export const updateLease: Transition<LeaseUpdate> = {
   inputSchema: Joi.object({
     parcelId: idSchema,
     recordId: idSchema.allow(null),
+    effectiveDate: calendarDateSchema.optional(),
     changes: Joi.object({
       leaseStatus: Joi.valid(...LEASE_STATUSES).optional(),
       contact: contactSchema.allow(null).optional(),
@@ -106,18 +110,22 @@ export const updateLease: Transition<LeaseUpdate> = {
     }).min(1),
   }),
   listQueries: ({ parcelId }) => [{ collection: "parcels", id: parcelId }],
-  apply({ parcelId, recordId, changes }, context) {
+  apply({ parcelId, recordId, effectiveDate, changes }, context) {
     const parcel = context.getDocument("parcels", parcelId)
     if (!canUpdateLease(context.actor, parcel)) throw new UserFacingError(LEASE_ACCESS_MESSAGE)
 
+    // A future `effectiveDate` would supersede every edit until that day.
+    const isBackdated =
+      effectiveDate && effectiveDate < toCalendarDate(context.editedAt, context.project.timeZone)
+    const editContext = isBackdated ? { ...context, effectiveDate } : context
     const { update, supersededChanges, isSuperseded } = mergeEdits<LeaseFields>(
       parcel,
       changes,
-      context,
+      editContext,
     )
-    if (isFollowUpObsolete(parcel, update.leaseStatus, context)) {
+    if (isFollowUpObsolete(parcel, update.leaseStatus, editContext)) {
       update.followUpDate ??= null
-      update.fieldEdits.followUpDate = buildFieldEdit(context)
+      update.fieldEdits.followUpDate = buildFieldEdit(editContext)
     }
     return {
       writes: [buildUpdate("parcels", parcelId, update)],

@@ -1,6 +1,5 @@
 import { isEqual, partition, pick } from "es-toolkit"
-import { buildFieldEdit, type FieldEdits, isEditSuperseded } from "./field-edits"
-import type { TransitionContext } from "./transition"
+import { buildFieldEdit, type EditContext, type FieldEdits, isEditSuperseded } from "./field-edits"
 
 interface MergedEdits<Fields> {
   /** The fields to store. */
@@ -14,7 +13,7 @@ interface MergedEdits<Fields> {
 export function mergeEdits<Fields extends object>(
   stored: Fields & { fieldEdits: FieldEdits },
   changes: Partial<Fields>,
-  context: TransitionContext,
+  context: EditContext,
 ): MergedEdits<Fields> {
   const [olderNames, newerNames] = partition(
     Object.keys(changes) as (keyof Fields & string)[],

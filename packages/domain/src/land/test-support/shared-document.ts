@@ -20,6 +20,7 @@ export function createSharedDocument(collection, fields) {
       actor,
       editedAt,
       deviceId: actor.id,
+      project: { timeZone: "America/Chicago" },
       documents: [{ collection, document }, ...members],
     })
     Object.assign(document, result.writes[0]?.fields)
