@@ -82,7 +82,7 @@ test("an issue goes from raised to closed between its reporter and a contractor"
   await form.addPhotos("Photos", 1)
   await form.setGpsPosition()
   await form.submit()
-  await reporter.pressButton(/Silt fence down.*Open.*High/)
+  await reporter.pressButton(/Silt fence down.*To do.*High/)
   await reporter.pressButton(/^Assigned to/)
   await reporter.chooseOption(/Luis Herrera/)
   await expect(reporter.getText("Assigned to Luis Herrera")).toBeVisible()

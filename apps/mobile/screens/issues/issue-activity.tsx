@@ -18,7 +18,7 @@ function ChangeRow({ entry: { details, ...rowProps } }: { entry: HistoryEntry })
     return (
       <HistoryRow
         {...rowProps}
-        title={status === "open" ? "Reopened" : ISSUE_STATUS_LABELS[status]}
+        title={status === "open" ? "To do again" : ISSUE_STATUS_LABELS[status]}
         tone={ISSUE_STATUS_TONES[status]}
       />
     )

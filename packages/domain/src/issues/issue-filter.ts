@@ -4,7 +4,7 @@ export type IssueFilter = "all" | "unclosed" | IssueStatus
 
 export const ISSUE_FILTER_LABELS: Record<IssueFilter, string> = {
   all: "All",
-  unclosed: "Not closed",
+  unclosed: "Open",
   ...ISSUE_STATUS_LABELS,
 }
 

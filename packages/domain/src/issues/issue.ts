@@ -15,7 +15,8 @@ export type IssueStatus = (typeof ISSUE_STATUSES)[number]
 export const UNCLOSED_ISSUE_STATUSES: IssueStatus[] = ["open", "ready_for_review"]
 
 export const ISSUE_STATUS_LABELS: Record<IssueStatus, string> = {
-  open: "Open",
+  // Counts and filters use "Open" for every status in `UNCLOSED_ISSUE_STATUSES`.
+  open: "To do",
   ready_for_review: "Ready for review",
   closed: "Closed",
 }

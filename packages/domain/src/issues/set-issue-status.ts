@@ -20,7 +20,7 @@ export function canCloseIssue(actor: Actor, issue: Pick<Issue, "createdBy">): bo
 export function describeStatusChange(title: string, status: IssueStatus): string {
   switch (status) {
     case "open":
-      return `Reopened “${title}”`
+      return `Marked “${title}” as to do again`
     case "ready_for_review":
       return `Marked “${title}” as ready for review`
     case "closed":
