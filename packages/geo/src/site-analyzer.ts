@@ -1,6 +1,10 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { Technology } from "@acrewatt/domain/projects/project"
-import { type Constraints, getVectorLayers } from "@acrewatt/domain/screening/constraints"
+import {
+  type Constraints,
+  getRasterLayers,
+  getVectorLayers,
+} from "@acrewatt/domain/screening/constraints"
 import { listGenerationTypes } from "@acrewatt/domain/screening/default-settings"
 import type {
   GenerationType,
@@ -18,6 +22,7 @@ import type { Computation } from "./computation"
 import { isSiteCovered } from "./coverage"
 import { projectSite } from "./shapes"
 import { computeSiteMetrics, DWELLING_RADIUS_M } from "./site-metrics"
+import { areSlopesSparse } from "./slope"
 
 /** Exclusion areas are the team's own, so their absence is no gap in the data. */
 const MAPPED_KINDS = ["protectedAreas", "dwellings", "roads", "powerLines"] as const
@@ -69,7 +74,8 @@ function* measureSite(
       ),
   )
   if (metrics.slopePct === undefined) uncoveredCauses.push("slope")
-  return { metrics, metricSources, uncoveredCauses }
+  const hasSparseSlopes = areSlopesSparse(site, getRasterLayers(constraints, "elevation"))
+  return { metrics, metricSources, uncoveredCauses, hasSparseSlopes }
 }
 
 function createLayoutCalculator(geometry: AreaGeometry, type: GenerationType): LayoutCalculator {

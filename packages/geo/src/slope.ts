@@ -2,11 +2,14 @@ import type { RasterLayer } from "@acrewatt/domain/screening/constraints"
 import { FillRule, type Paths64, Rect64Utils, union } from "clipper2-ts"
 import { chunk, range } from "es-toolkit"
 import type { Computation } from "./computation"
+import { getAreaHa, SQUARE_METRES_PER_HECTARE } from "./measurement"
 import { findCellWindow } from "./raster-grid"
 import { findSample, listSiteRasters, readCellValue, type SiteRaster } from "./raster-sampling"
 import { createShape, type ProjectedSite, type Shape } from "./shapes"
 
 const ROWS_PER_SHAPE = 64
+/** From this many samples, the standard error of a site's steep fraction is at most 0.025. */
+const MIN_SLOPE_SAMPLE_COUNT = 400
 
 /** A comparison with a slope limit is exact where the limit is a multiple of this width. */
 const SLOPE_CLASS_WIDTH_PCT = 0.25
@@ -47,6 +50,14 @@ function computeSlopePct(raster: SiteRaster, column: number, row: number): numbe
     rowGradient += (weight * (below - above)) / (8 * raster.heightM)
   }
   return 100 * Math.hypot(columnGradient, rowGradient)
+}
+
+/** Returns true if the finest raster is subsampled and has too few cells in the site. */
+export function areSlopesSparse(site: ProjectedSite, elevationLayers: RasterLayer[]): boolean {
+  const [raster] = listSiteRasters(site, elevationLayers)
+  if (!raster?.layer.isSubsampled) return false
+  const cellAreaHa = (raster.widthM * raster.heightM) / SQUARE_METRES_PER_HECTARE
+  return getAreaHa(site.geometry) / cellAreaHa < MIN_SLOPE_SAMPLE_COUNT
 }
 
 /** Returns the cells around the site that are steeper than `maxSlopePct` in the finest raster. */

@@ -2,6 +2,7 @@ import {
   CONSTRAINT_KIND_LABELS,
   CONSTRAINT_KINDS,
 } from "@acrewatt/domain/screening/constraint-layer"
+import { SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import { listSetbackPresets } from "@acrewatt/domain/screening/default-settings"
 import {
   type GenerationType,
@@ -16,6 +17,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { ActionSheet } from "@/components/ui/action-sheet"
+import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
@@ -128,6 +130,9 @@ export function SetbackControls({
           step={1}
           onChange={(value) => onChange({ maxSlopePct: value })}
         />
+      )}
+      {maxSlopePct !== null && analysis?.hasSparseSlopes && (
+        <Banner tone="warning" message={SPARSE_SLOPES_MESSAGE} className="mt-2" />
       )}
       <Text variant="secondary" className="mt-2">
         Where constraints overlap, each shows its full area and the total counts the land once.

@@ -1,4 +1,4 @@
-import { listDataGapNames } from "@acrewatt/domain/screening/data-gaps"
+import { listDataGapNames, SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import type { SiteAssessment } from "@acrewatt/domain/screening/site-assessment"
 import { useNavigation } from "@react-navigation/native"
 import CircleX from "lucide-react-native/icons/circle-x"
@@ -34,6 +34,9 @@ export function SiteNotices({ assessment }: { assessment: SiteAssessment }): Rea
           message={`Not mapped here: ${gapNames.join(", ")}. Less land may be buildable than shown.`}
           onPress={() => navigation.navigate("ConstraintLayers", { projectId })}
         />
+      )}
+      {assessment.hasSparseSlopes && (
+        <Banner tone="warning" icon={TriangleAlert} message={SPARSE_SLOPES_MESSAGE} />
       )}
     </>
   )

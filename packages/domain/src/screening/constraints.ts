@@ -42,6 +42,8 @@ export interface RasterLayer {
   values: (number | null)[]
   /** Replaces `values` in a large elevation layer: one `encodeSlopePct` character for each cell. */
   encodedSlopes?: string
+  /** True if `encodedSlopes` holds only every n-th cell of the source. */
+  isSubsampled?: boolean
 }
 
 /** The data from which the sites of one area are screened. It is serializable as JSON. */

@@ -4,7 +4,9 @@ import path from "node:path"
 import { getBoundingBoxPolygon } from "@acrewatt/geo/bounding-box"
 import { createBuildableAreaCalculator } from "@acrewatt/geo/buildable-area"
 import { runToCompletion } from "@acrewatt/geo/computation"
+import { projectSite } from "@acrewatt/geo/shapes"
 import { computeSiteMetrics } from "@acrewatt/geo/site-metrics"
+import { areSlopesSparse } from "@acrewatt/geo/slope"
 import { NO_LIMITS } from "@acrewatt/geo/test-support/local-shapes"
 import { afterEach, beforeEach, expect, test } from "vitest"
 import { writeRegionFiles } from "../../../../../dev/regions/write-region-files"
@@ -16,6 +18,7 @@ import { readManifest } from "./manifest"
 
 const REGION_BOX = [-71, -34, -70, -33]
 const SITE_BOX = [-70.51, -33.51, -70.49, -33.49]
+const SMALL_SITE_BOX = [-70.5, -33.5, -70.499, -33.499]
 
 let directory
 let regionsDirectory
@@ -168,6 +171,19 @@ test.each([
     expect(Math.abs(ratio - 1)).toBeLessThan(tolerance)
   },
 )
+
+test.each([
+  ["a small site with every third slope", true, SMALL_SITE_BOX, 2000],
+  ["a large site with every third slope", false, SITE_BOX, 2000],
+  ["a small site with every slope", false, SMALL_SITE_BOX, 20_000],
+])("areSlopesSparse for %s returns %s", async (_, expected, box, maxValueCount) => {
+  await addRegion([{ kind: "elevation", values: buildValues(240, () => 0) }], { box: SITE_BOX })
+
+  const datasets = await listDatasets(regionsDirectory)
+  const layers = await readRasterLayers(datasets, SITE_BOX, maxValueCount)
+
+  expect(areSlopesSparse(projectSite(getBoundingBoxPolygon(box)), layers)).toBe(expected)
+})
 
 test("keeps the mean slope of a plane in a large window", async () => {
   await addRegion([

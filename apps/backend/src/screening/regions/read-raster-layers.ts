@@ -60,7 +60,8 @@ async function readWindow(
   const slopeSampling =
     findSampling(layer.grid, box, maxValueCount * ENCODED_SLOPES_PER_VALUE) ?? sampling
   const encodedSlopes = await readEncodedSlopes(layerDirectory, layer, slopeSampling)
-  return { kind, source, grid: slopeSampling.grid, values: [], encodedSlopes }
+  const isSubsampled = slopeSampling.stride > 1
+  return { kind, source, grid: slopeSampling.grid, values: [], encodedSlopes, isSubsampled }
 }
 
 /** Returns null if `box` is outside `grid`. */

@@ -47,6 +47,13 @@ test("a site's name and rejection reason stay text", () => {
   expect(text).toMatch(/<East> Bench.*Rejected: Slope <b>15%<\/b>/)
 })
 
+test("the overview plan shows no buildable land on a rejected site", () => {
+  const [overviewText] = renderText([{ status: "rejected" }]).split("Ranking")
+
+  expect(overviewText).toContain("Rejected sites")
+  expect(overviewText).not.toContain("Buildable land")
+})
+
 test("sites beyond the detailed ones are counted", () => {
   expect(renderText(range(31).map(() => ({})))).toContain("The first 30 of 31 sites are shown.")
 })

@@ -1,11 +1,11 @@
 import { TECHNOLOGY_LABELS } from "@acrewatt/domain/projects/project"
 import { METRIC_LABELS } from "@acrewatt/domain/screening/candidate-site"
-import { listDataGapNames } from "@acrewatt/domain/screening/data-gaps"
+import { listDataGapNames, SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import type { MetricScore } from "@acrewatt/domain/screening/score"
 import type { SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import type { SiteAssessment } from "@acrewatt/domain/screening/site-assessment"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
-import { compact } from "es-toolkit"
+import { compact, partition } from "es-toolkit"
 import { formatMetric } from "@/lib/format-metric"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import { formatArea, formatCapacity, type UnitSystem } from "@/lib/units"
@@ -126,6 +126,7 @@ function renderSiteDetail(data: ReportData, assessment: SiteAssessment, index: n
     ${renderColumns([renderSitePlan(assessment, data.unitSystem), figures])}
     ${rejectionReason && renderNotice(renderUserText(`Rejected: ${rejectionReason}`), "neutral")}
     ${gapNames.length > 0 && renderNotice(gapMessage, "warning")}
+    ${assessment.hasSparseSlopes && renderNotice(SPARSE_SLOPES_MESSAGE, "warning")}
   </div>`
 }
 
@@ -134,15 +135,20 @@ export function renderSitesReport(data: ReportData, screening: Screening): strin
   const siteCount = screening.assessments.length
   const rankedSites = screening.assessments.slice(0, MAX_RANKED_SITE_COUNT)
   const detailedSites = rankedSites.slice(0, MAX_DETAILED_SITE_COUNT)
+  const [rejectedSites, activeSites] = partition(
+    rankedSites,
+    ({ site }) => site.status === "rejected",
+  )
   const plan = renderPlan({
     bounds: getBoundingBox(project.boundary),
     height: 440,
     unitSystem,
     markers: listSiteMarkers(rankedSites),
     layers: [
-      createBuildableLayer(rankedSites),
+      { ...createSiteLayer(rejectedSites), label: "Rejected sites", className: "area neutral" },
+      createBuildableLayer(activeSites),
       ...createContextLayers(screening.constraints, ["protectedAreas", "roads", "powerLines"]),
-      createSiteLayer(rankedSites),
+      createSiteLayer(activeSites),
       createBoundaryLayer(project.boundary),
     ],
   })
