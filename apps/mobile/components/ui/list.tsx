@@ -38,16 +38,16 @@ export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>):
   // Rows that measured 0 points while hidden have shifted the scroll position.
   useEffect(() => {
     const index = firstVisibleIndex.current
-    if (!isFocused || index <= 0) return undefined
+    if (!isMeasured || index <= 0) return undefined
     const frameId = requestAnimationFrame(() => {
       if (listRef.current?.getFirstVisibleIndex() !== index)
         void listRef.current?.scrollToIndex({ index, animated: false })
     })
     return () => cancelAnimationFrame(frameId)
-  }, [isFocused])
+  }, [isMeasured])
 
   function trackVisibleRows(): void {
-    if (!isFocused || !listRef.current) return
+    if (!isMeasured || !listRef.current) return
     const { startIndex, endIndex } = listRef.current.computeVisibleIndices()
     firstVisibleIndex.current = startIndex
     setReachedRowCount((Math.ceil(endIndex / ROW_COUNT_STEP) + 1) * ROW_COUNT_STEP)
