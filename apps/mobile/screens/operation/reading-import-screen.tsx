@@ -4,7 +4,7 @@ import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { UnknownEncodingError } from "@acrewatt/formats/decode-text"
 import type { SourceFile } from "@acrewatt/formats/features/read-features"
 import type { ReportProgress } from "@acrewatt/formats/progress"
-import { AmbiguousPositionError } from "@acrewatt/formats/readings/align-readings"
+import { AmbiguousMappingError } from "@acrewatt/formats/readings/ambiguous-mapping-error"
 import {
   listImportCalls,
   planReadingImport,
@@ -35,7 +35,7 @@ import { OperationGate } from "./operation-gate"
 import { QuestionStep } from "./question-step"
 import { ReadingFileStep } from "./reading-file-step"
 import { ReadingMappingStep } from "./reading-mapping-step"
-import { buildPositionQuestion, buildSheetQuestion, buildTimeQuestion } from "./reading-questions"
+import { buildMappingQuestion, buildSheetQuestion, buildTimeQuestion } from "./reading-questions"
 import { countReadings, ReadingReviewStep } from "./reading-review-step"
 
 const TITLE = "Import readings"
@@ -157,10 +157,10 @@ function ReadingImport({
       }
       return <ReadingReviewStep project={project} plan={plan} onImport={() => importPlan(plan)} />
     } catch (error) {
-      if (!(error instanceof AmbiguousPositionError)) throw error
+      if (!(error instanceof AmbiguousMappingError)) throw error
       return (
         <QuestionStep
-          {...buildPositionQuestion(error)}
+          {...buildMappingQuestion(error)}
           onAnswer={(answer) => openReview(source, { ...mapping, ...answer })}
         />
       )

@@ -1,7 +1,5 @@
-import type {
-  AmbiguousPositionError,
-  PositionOptions,
-} from "@acrewatt/formats/readings/align-readings"
+import type { AmbiguousMappingError } from "@acrewatt/formats/readings/ambiguous-mapping-error"
+import type { ReadingMapping } from "@acrewatt/formats/readings/plan-import"
 import type { ReadingTable } from "@acrewatt/formats/readings/reading-layout"
 import type { AmbiguousTimeError, TimeOptions } from "@acrewatt/formats/readings/reading-times"
 import { createTimestampParser, type DateOrder } from "@acrewatt/formats/readings/timestamp-text"
@@ -59,10 +57,28 @@ export function buildTimeQuestion(
   }
 }
 
-export function buildPositionQuestion({
+export function buildMappingQuestion({
   option,
   message,
-}: AmbiguousPositionError): Question<PositionOptions> {
+}: AmbiguousMappingError): Question<Partial<ReadingMapping>> {
+  if (option === "energyKind") {
+    return {
+      title: "Per interval or meter totals?",
+      message,
+      options: [
+        {
+          value: { energyKind: "interval" },
+          label: "Per interval",
+          description: "Each value is the energy of its own period",
+        },
+        {
+          value: { energyKind: "meter_total" },
+          label: "Meter totals",
+          description: "The energy is the rise from one value to the next",
+        },
+      ],
+    }
+  }
   if (option === "meterPosition") {
     return {
       title: "When was the meter read?",

@@ -16,7 +16,7 @@ async function planReadings(lines, options = {}) {
   const columns = suggestColumns(readingTable, [])
   const { series } = await planReadingImport(
     { ...readingTable, ...rows },
-    { columns, assetIdsByLabel: new Map([[null, "t01"]]), ...options },
+    { columns, assetIdsByLabel: new Map([[null, "t01"]]), energyKind: "interval", ...options },
     { projectTimeZone: TIME_ZONE, nowMs: Date.parse("2025-01-01") },
   )
   return series[0].readings
@@ -25,6 +25,10 @@ async function planReadings(lines, options = {}) {
 async function getDailyEnergy(lines, options) {
   const context = { metric: "energy", assetType: "turbine", timeZone: TIME_ZONE }
   return mapValues(aggregateByDay(await planReadings(lines, options), context), ([value]) => value)
+}
+
+function getDailyMeterEnergy(lines, options = {}) {
+  return getDailyEnergy(lines, { energyKind: "meter_total", ...options })
 }
 
 /** Hours count from the start of 1 February. Both ends are included. */
@@ -120,23 +124,44 @@ test.each([
   expect(await getDailyEnergy(lines)).toEqual({ "2024-02-01": 20, "2024-02-02": 10 })
 })
 
+test("keeps each daily value when daylight saving moves UTC timestamps across midnight", async () => {
+  const lines = ["2024-03-30T00:00Z,30", "2024-03-31T00:00Z,20", "2024-03-31T23:00Z,10"]
+
+  expect(await getDailyEnergy(["Period start,Energy (kWh)", ...lines])).toEqual({
+    "2024-03-30": 30,
+    "2024-03-31": 20,
+    "2024-04-01": 10,
+  })
+})
+
+test("keeps each daily meter total when its timestamp drifts across midnight", async () => {
+  const lines = ["2024-02-01 23:58,9000", "2024-02-02 23:59,9010", "2024-02-04 00:01,9030"]
+
+  expect(await getDailyMeterEnergy(["Time,Energy (kWh)", ...lines])).toEqual({
+    "2024-02-02": 10,
+    "2024-02-03": 20,
+  })
+})
+
 test.each([
   ["a late time", ["Time,Energy (kWh)", ...buildMeterLines(" 23:59")], {}],
   ["the heading", ["Date,Closing meter (kWh)", ...buildMeterLines()], {}],
   ["the user", ["Date,Energy (kWh)", ...buildMeterLines()], { meterPosition: "end" }],
 ])("takes a daily meter total for the end of its day if %s says so", async (_, lines, options) => {
-  expect(await getDailyEnergy(lines, options)).toEqual({ "2024-02-02": 10, "2024-02-03": 20 })
+  expect(await getDailyMeterEnergy(lines, options)).toEqual({ "2024-02-02": 10, "2024-02-03": 20 })
 })
 
 test("takes a morning's meter total for the start of its day", async () => {
-  expect(await getDailyEnergy(["Time,Energy (kWh)", ...buildMeterLines(" 06:00")])).toEqual({
+  expect(await getDailyMeterEnergy(["Time,Energy (kWh)", ...buildMeterLines(" 06:00")])).toEqual({
     "2024-02-01": 10,
     "2024-02-02": 20,
   })
 })
 
-test("asks when a meter total with only a date was read", async () => {
-  await expect(planReadings(["Date,Energy (kWh)", ...buildMeterLines()])).rejects.toMatchObject({
+test.each(["Energy", "Energy from PV"])("asks when a daily %s total was read", async (heading) => {
+  await expect(
+    getDailyMeterEnergy([`Date,${heading} (kWh)`, ...buildMeterLines()]),
+  ).rejects.toMatchObject({
     option: "meterPosition",
   })
 })
@@ -144,7 +169,7 @@ test("asks when a meter total with only a date was read", async () => {
 test("does not shift hourly meter totals under a heading that states interval ends", async () => {
   const lines = range(3).map((hour) => `2024-02-01 0${hour}:00,${9000 + hour * 10}`)
 
-  expect(await getDailyEnergy(["Interval end,Energy (kWh)", ...lines])).toEqual({
+  expect(await getDailyMeterEnergy(["Interval end,Energy (kWh)", ...lines])).toEqual({
     "2024-02-01": 20,
   })
 })

@@ -1,9 +1,8 @@
-import { shiftDate } from "@acrewatt/domain/operation/date-range"
 import { getEndTime, type Reading } from "@acrewatt/domain/operation/reading"
 import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
-import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { millisecondsInDay } from "date-fns/constants"
-import { maxBy, minBy } from "es-toolkit"
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants"
+import { maxBy, minBy, uniqBy } from "es-toolkit"
+import { AmbiguousMappingError } from "./ambiguous-mapping-error"
 import type { ReadingLayout } from "./reading-layout"
 import type { ReadingSeries } from "./reading-series"
 import type { TimedRow } from "./reading-times"
@@ -15,16 +14,6 @@ export interface PositionOptions {
   meterPosition?: TimestampPosition | null
 }
 
-/** A daily figure depends on a position that the file does not give. Setting `option` resolves that. */
-export class AmbiguousPositionError extends UserFacingError {
-  readonly option: keyof PositionOptions
-
-  constructor(option: keyof PositionOptions, message: string) {
-    super(message)
-    this.option = option
-  }
-}
-
 interface AlignmentContext extends PositionOptions {
   layout: ReadingLayout
   timeZone: string
@@ -32,6 +21,9 @@ interface AlignmentContext extends PositionOptions {
 }
 
 const NOON_MS = millisecondsInDay / 2
+
+/** Times of day that differ by at least this, such as 23:00 and 00:00, wrap around midnight. */
+const MIN_WRAPAROUND_MS = 22 * millisecondsInHour
 
 /**
  * Returns the position that the rows show: an export of whole days starts at midnight if its
@@ -50,14 +42,11 @@ export function detectPosition(timedRows: TimedRow[], timeZone: string): Timesta
   return !followsMidnight(first) && followsMidnight(first, second.at - first.at) ? "end" : null
 }
 
-/** Returns the readings with `at` at the start of each interval. Throws `AmbiguousPositionError`. */
+/** Returns the readings with `at` at the start of each interval. Throws `AmbiguousMappingError`. */
 export function alignReadings(series: ReadingSeries, context: AlignmentContext): Reading[] {
   const { readings, resolution, timedRows } = series
   const middleRow = timedRows[Math.floor(timedRows.length / 2)]
-  if (resolution === "daily" && middleRow) {
-    const getDayOffset = context.isMeterTotal ? getMeterDayOffset : getValueDayOffset
-    return shiftByDays(readings, getDayOffset(middleRow, context), context.timeZone)
-  }
+  if (resolution === "daily" && middleRow) return toDailyReadings(series, middleRow, context)
 
   // A spot value or a meter total holds at its timestamp, and has no interval.
   if (resolution === "spot" || context.isMeterTotal || context.timestampPosition === "start")
@@ -72,6 +61,29 @@ export function alignReadings(series: ReadingSeries, context: AlignmentContext):
   })
   if (ambiguousRow) throw buildTimestampError(ambiguousRow, context.layout)
   return readings
+}
+
+/**
+ * Dates each value by its written date, whatever the file's time zone, plus the day offset of
+ * `referenceRow`. Daylight saving or clock drift can move another row's timestamp across midnight.
+ */
+function toDailyReadings(
+  { readings, timedRows }: ReadingSeries,
+  referenceRow: TimedRow,
+  context: AlignmentContext,
+): Reading[] {
+  const clock = getZoneClock(context.timeZone)
+  const getDayOffset = context.isMeterTotal ? getMeterDayOffset : getValueDayOffset
+  const referenceDayOffset = getDayOffset(referenceRow, context)
+  const dailyReadings = readings.map(({ value }, index) => {
+    const { writtenDateMs, writtenTimeMs } = timedRows[index] ?? referenceRow
+    const timeDifferenceMs =
+      writtenTimeMs === null ? 0 : writtenTimeMs - (referenceRow.writtenTimeMs ?? writtenTimeMs)
+    const dayOffset = referenceDayOffset + Math.trunc(timeDifferenceMs / MIN_WRAPAROUND_MS)
+    const date = getZoneClock("UTC").getDate(writtenDateMs + dayOffset * millisecondsInDay)
+    return { at: clock.getDayStart(date), durationMs: clock.getDayDurationMs(date), value }
+  })
+  return uniqBy(dailyReadings, ({ at }) => at)
 }
 
 /** A value for 24 hours belongs to the date that holds most of them. */
@@ -93,18 +105,10 @@ function getMeterDayOffset({ row, writtenTimeMs }: TimedRow, context: AlignmentC
   if (writtenTimeMs === 0 && statedPosition) return 0
   const position = context.meterPosition ?? statedPosition
   if (position) return position === "end" ? 1 : 0
-  throw new AmbiguousPositionError(
+  throw new AmbiguousMappingError(
     "meterPosition",
     `The file doesn't say whether the total for “${getTimestampText(row)}” in row ${row.rowNumber} includes that day's energy.`,
   )
-}
-
-function shiftByDays(readings: Reading[], dayCount: number, timeZone: string): Reading[] {
-  const clock = getZoneClock(timeZone)
-  return readings.map(({ at, value }) => {
-    const date = shiftDate(clock.getDate(at), dayCount)
-    return { at: clock.getDayStart(date), durationMs: clock.getDayDurationMs(date), value }
-  })
 }
 
 function shiftToPreviousInterval(readings: Reading[]): Reading[] {
@@ -122,8 +126,8 @@ function isDayStart(epochMs: number, timeZone: string): boolean {
   return epochMs === clock.getDayStart(clock.getDate(epochMs))
 }
 
-function buildTimestampError({ row }: TimedRow, layout: ReadingLayout): AmbiguousPositionError {
-  return new AmbiguousPositionError(
+function buildTimestampError({ row }: TimedRow, layout: ReadingLayout): AmbiguousMappingError {
+  return new AmbiguousMappingError(
     "timestampPosition",
     `The file doesn't say whether the value for “${layout.getTimestampText(row)}” in row ${row.rowNumber} was measured before or after that time. That decides which day it counts for.`,
   )

@@ -1,5 +1,6 @@
 import { roundReading } from "@acrewatt/domain/operation/metric"
 import type { Reading } from "@acrewatt/domain/operation/reading"
+import { AmbiguousMappingError } from "./ambiguous-mapping-error"
 
 /** Energy per interval falls about as often as it rises. A meter's total falls only at a reset. */
 const MIN_RISES_PER_FALL = 6
@@ -7,11 +8,10 @@ const MIN_RISES_PER_FALL = 6
 /** A lifetime total grows by less than this share of itself in one interval. */
 const MAX_LIFETIME_GROWTH_RATIO = 0.02
 
-const METER_HEADING_PATTERN = /total|meter|lifetime|cumul|counter|register/i
-
 /**
  * Returns whether an energy column is a running total. Its assets are judged together, because the
- * meter of a stopped asset never rises. Where no value changes, only `heading` tells.
+ * meter of a stopped asset never rises. Throws `AmbiguousMappingError` if the values never fall and
+ * rise too rarely: a stopped meter and a constant output give the same column.
  */
 export function isRunningTotal(readingsOfAssets: Reading[][], heading: string): boolean {
   const steps = readingsOfAssets.flatMap((readings) =>
@@ -21,11 +21,14 @@ export function isRunningTotal(readingsOfAssets: Reading[][], heading: string): 
   )
   const riseCount = steps.filter(({ change }) => change > 0).length
   const fallCount = steps.filter(({ change }) => change < 0).length
-  if (steps.length > 1 && riseCount + fallCount === 0) return METER_HEADING_PATTERN.test(heading)
-  const isLifetimeTotal =
-    steps.length > 1 &&
-    steps.every(({ value, change }) => change >= 0 && change < value * MAX_LIFETIME_GROWTH_RATIO)
-  return isLifetimeTotal || riseCount >= MIN_RISES_PER_FALL * Math.max(1, fallCount)
+  if (riseCount >= MIN_RISES_PER_FALL * Math.max(1, fallCount)) return true
+  if (fallCount > 0 || steps.every(({ value }) => value === 0)) return false
+  const growsSlowly = steps.every(({ value, change }) => change < value * MAX_LIFETIME_GROWTH_RATIO)
+  if (steps.length > 1 && riseCount > 0 && growsSlowly) return true
+  throw new AmbiguousMappingError(
+    "energyKind",
+    `The values of “${heading}” never go down, so they could be either.`,
+  )
 }
 
 /** An interval has no known energy at a reset, before a gap, or where a meter that read 0 returns. */

@@ -139,7 +139,7 @@ test("does not stretch a reading over the gap that follows it", async () => {
 })
 
 test("puts a daily value on the written date in the project's zone", async () => {
-  const { series } = await planImport("Date,Energy (kWh)", "2024-03-09,10", "2024-03-10,20")
+  const { series } = await planImport("Date,Energy (kWh)", "2024-03-09,30", "2024-03-10,20")
 
   expect(series[0].readings[1]).toEqual({
     at: Date.parse("2024-03-10T00:00-06:00"),
@@ -175,12 +175,15 @@ test("recognises a lifetime total from three rows", async () => {
   expect(listValues(plan)).toEqual([["first", "energy", [15, 15]]])
 })
 
-test("does not take a constant output for a meter total", async () => {
-  const lines = range(3).map((hour) => `2024-03-24 0${hour}:00,4000`)
+test.each([
+  ["are constant", [4000, 4000, 4000]],
+  ["rise steeply over a few rows", [900, 2000, 2600]],
+])("asks for the kind of energy values that %s", async (_, values) => {
+  const lines = values.map((value, hour) => `2024-03-24 0${hour}:00,${value}`)
 
-  const plan = await planImport("Time,Energy (kWh)", ...lines)
-
-  expect(listValues(plan)).toEqual([["first", "energy", [4000, 4000, 4000]]])
+  await expect(planImport("Time,Energy (kWh)", ...lines)).rejects.toMatchObject({
+    option: "energyKind",
+  })
 })
 
 test("does not count a meter's return from zero as energy", async () => {

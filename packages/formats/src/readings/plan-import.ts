@@ -64,11 +64,11 @@ interface PlanOptions {
 
 /**
  * Returns the readings that an import would store, and what it would leave out. Throws
- * `AmbiguousPositionError` where the mapping must say more.
+ * `AmbiguousMappingError` for an unset option that cannot be inferred.
  */
 export async function planReadingImport(
   { table, layout, timedRows, undatedRows }: ReadingTable & TimedRows,
-  { columns, assetIdsByLabel, energyKind = "detect", ...chosen }: ReadingMapping,
+  { columns, assetIdsByLabel, energyKind = "detect", ...positions }: ReadingMapping,
   { projectTimeZone, nowMs, onProgress }: PlanOptions,
 ): Promise<ReadingImportPlan> {
   const plan: ReadingImportPlan = { series: [], skipped: {} }
@@ -87,7 +87,9 @@ export async function planReadingImport(
   recordSkipped("undated", undatedRows.length, undatedRows[0])
   recordSkipped("impossible_date", misdatedRows.length, misdatedRows[0]?.row)
   const timestampPosition =
-    chosen.timestampPosition ?? layout.statedPosition ?? detectPosition(datedRows, projectTimeZone)
+    positions.timestampPosition ??
+    layout.statedPosition ??
+    detectPosition(datedRows, projectTimeZone)
 
   for (const [index, { columnIndex, metric, unit, assetId: columnAssetId }] of columns.entries()) {
     const heading = table.columnNames[columnIndex] ?? ""
@@ -108,7 +110,7 @@ export async function planReadingImport(
     const assetSeries = []
     for (const [assetId, assetValues] of Object.entries(valuesByAssetId)) {
       await onProgress?.(index / columns.length)
-      assetSeries.push({ assetId, ...buildReadingSeries(assetValues, metric, projectTimeZone) })
+      assetSeries.push({ assetId, ...buildReadingSeries(assetValues, metric) })
     }
     const isMeterTotal =
       metric === "energy" &&
@@ -128,7 +130,7 @@ export async function planReadingImport(
         timeZone: projectTimeZone,
         isMeterTotal,
         timestampPosition,
-        meterPosition: chosen.meterPosition ?? parsePosition(heading),
+        meterPosition: positions.meterPosition ?? parsePosition(heading),
       })
       const readings = isMeterTotal ? toDifferences(fileReadings) : fileReadings
       const storedReadings = readings

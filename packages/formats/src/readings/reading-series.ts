@@ -1,9 +1,8 @@
 import type { Metric } from "@acrewatt/domain/operation/metric"
 import type { Reading } from "@acrewatt/domain/operation/reading"
-import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants"
-import { median, uniqBy } from "es-toolkit"
+import { median } from "es-toolkit"
 import type { RowValue } from "./column-values"
 import type { TimedRow } from "./reading-times"
 
@@ -16,7 +15,7 @@ const LONGEST_DAY_MS = 25 * millisecondsInHour
 const MAX_STEP_RATIO = 1.5
 
 export interface ReadingSeries {
-  /** In time order, in the unit of the file. Each starts at its timestamp, or on its written date. */
+  /** In time order and the file's unit. `at` is the timestamp; `durationMs` is 0 unless intraday. */
   readings: Reading[]
   resolution: "spot" | "daily" | "intraday"
   /** The rows of the readings, in time order. */
@@ -26,11 +25,7 @@ export interface ReadingSeries {
 }
 
 /** Turns the values of one asset and metric into readings that each have a duration. */
-export function buildReadingSeries(
-  rowValues: RowValue[],
-  metric: Metric,
-  projectTimeZone: string,
-): ReadingSeries {
+export function buildReadingSeries(rowValues: RowValue[], metric: Metric): ReadingSeries {
   const points: RowValue[] = []
   const duplicates: RowValue[] = []
   for (const rowValue of [...rowValues].sort(compareRowValues)) {
@@ -40,7 +35,7 @@ export function buildReadingSeries(
   }
 
   const timedRows = points.map(({ timedRow }) => timedRow)
-  return { ...assignDurations(points, metric, projectTimeZone), timedRows, duplicates }
+  return { ...assignDurations(points, metric), timedRows, duplicates }
 }
 
 function compareRowValues({ timedRow: first }: RowValue, { timedRow: second }: RowValue): number {
@@ -50,7 +45,6 @@ function compareRowValues({ timedRow: first }: RowValue, { timedRow: second }: R
 function assignDurations(
   points: RowValue[],
   metric: Metric,
-  projectTimeZone: string,
 ): Pick<ReadingSeries, "readings" | "resolution"> {
   const stepsMs = points
     .slice(1)
@@ -61,15 +55,14 @@ function assignDurations(
       "The readings are less than a minute apart. Export averages over 1 to 15 minutes.",
     )
   }
-  if (intervalMs > LONGEST_DAY_MS) {
+  if (intervalMs >= SHORTEST_DAY_MS) {
     const readings = points.map(({ timedRow: { at }, value }) => ({ at, durationMs: 0, value }))
+    if (intervalMs <= LONGEST_DAY_MS) return { readings, resolution: "daily" }
     if (metric !== "energy") return { readings, resolution: "spot" }
     throw new UserFacingError(
       "The period that each energy value covers is unclear. Export at least two days, with a value for each day or more often.",
     )
   }
-  if (intervalMs >= SHORTEST_DAY_MS)
-    return { readings: toDailyReadings(points, projectTimeZone), resolution: "daily" }
 
   const readings = points.map(({ timedRow, value }, index) => {
     const stepMs = stepsMs[index] ?? Infinity
@@ -80,13 +73,4 @@ function assignDurations(
     return { at: timedRow.at, durationMs, value }
   })
   return { readings, resolution: "intraday" }
-}
-
-/** A daily value belongs to the date that the file writes, whatever the file's time zone. */
-function toDailyReadings(points: RowValue[], projectTimeZone: string): Reading[] {
-  const clock = getZoneClock(projectTimeZone)
-  return uniqBy(points, ({ timedRow }) => timedRow.writtenDateMs).map(({ timedRow, value }) => {
-    const date = getZoneClock("UTC").getDate(timedRow.writtenDateMs)
-    return { at: clock.getDayStart(date), durationMs: clock.getDayDurationMs(date), value }
-  })
 }

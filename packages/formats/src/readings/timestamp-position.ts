@@ -3,7 +3,9 @@ import type { Table } from "../tables/table"
 /** Which end of its interval a timestamp marks. */
 export type TimestampPosition = "start" | "end"
 
-const START_PATTERN = /\b(start(ing|time|date)?|begin(ning|n)?|opening|from|von)\b/i
+/** Matches `From`, `From date` and `Time from (UTC)`, but not `Energy from PV`. */
+const START_PATTERN =
+  /\b(start(ing|time|date)?|begin(ning|n)?|opening|^from|^von|(from|von)(?! \w))\b/i
 const END_PATTERN = /\b(end(ing|time|date|e)?|closing|bis)\b/i
 
 /** As in Windographer's "Time stamps indicate the end of the time step." */
