@@ -1,4 +1,9 @@
-import { type FleetOutput, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
+import {
+  type FleetOutput,
+  KWH_PER_MWH,
+  listDailyEnergyMwh,
+  sumEnergyKwh,
+} from "@acrewatt/domain/operation/fleet-output"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
 import Drone from "lucide-react-native/icons/drone"
@@ -15,8 +20,6 @@ import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { formatEnergy, getEnergyQuantity } from "@/lib/units"
 
-const KWH_PER_MWH = 1000
-
 function OutputCard({ fleetOutput }: { fleetOutput: FleetOutput }): ReactNode {
   const { dailyTotals, dateRange } = fleetOutput
   return (
@@ -27,10 +30,7 @@ function OutputCard({ fleetOutput }: { fleetOutput: FleetOutput }): ReactNode {
       />
       <DailyChart
         title="MWh a day"
-        days={dailyTotals.map(({ date, energyKwh }) => ({
-          date,
-          value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
-        }))}
+        days={listDailyEnergyMwh(fleetOutput)}
         formatValue={(energyMwh) => formatEnergy(energyMwh * KWH_PER_MWH)}
       />
     </Card>

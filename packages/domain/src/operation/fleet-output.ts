@@ -6,6 +6,8 @@ import { getProduction, type Production } from "./energy"
 import { getRecentDailyEnergy, RECENT_DAY_COUNT } from "./reading-summary"
 import { findUnderperformance, type Underperformance } from "./underperformance"
 
+export const KWH_PER_MWH = 1000
+
 /** The output of a project's turbines and inverter blocks in the 30 days up to their last reading. */
 export interface FleetOutput {
   dateRange: DateRange
@@ -43,6 +45,15 @@ export function getFleetOutput(assets: readonly Asset[], timeZone: string): Flee
     ),
     underperformanceByAssetId: findUnderperformance(generators, dailyEnergyByAssetId, dateRange),
   }
+}
+
+export function listDailyEnergyMwh({
+  dailyTotals,
+}: FleetOutput): { date: CalendarDate; value: number | null }[] {
+  return dailyTotals.map(({ date, energyKwh }) => ({
+    date,
+    value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
+  }))
 }
 
 export function sumEnergyKwh({ dailyTotals }: FleetOutput): number {

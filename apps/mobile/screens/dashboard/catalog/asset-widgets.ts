@@ -5,7 +5,7 @@ import {
   type AssetHealth,
   matchesHealthOrType,
 } from "@acrewatt/domain/operation/asset"
-import { sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
+import { listDailyEnergyMwh, sumEnergyKwh } from "@acrewatt/domain/operation/fleet-output"
 import { formatDate } from "@/lib/format-date"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import { getEnergyQuantity } from "@/lib/units"
@@ -18,7 +18,6 @@ import {
 import { defineWidget } from "./widget-definition"
 
 const GROUP = "Assets and readings"
-const KWH_PER_MWH = 1000
 
 const ASSET_SCHEME: StatusScheme<AssetHealth> = {
   statuses: ASSET_HEALTH_STATES,
@@ -93,15 +92,11 @@ export const ASSET_WIDGETS = [
           link,
         }
       }
-      const days = fleetOutput.dailyTotals.map(({ date, energyKwh }) => ({
-        date,
-        value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
-      }))
       return {
         type: "series",
         variant: "line",
         axisTitle: "MWh, assets with readings",
-        days,
+        days: listDailyEnergyMwh(fleetOutput),
         unit: "MWh",
         link,
       }

@@ -3,7 +3,7 @@ import {
   ASSET_TYPE_LABELS,
   getLabelSortKey,
 } from "@acrewatt/domain/operation/asset"
-import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
+import { type FleetOutput, listDailyEnergyMwh } from "@acrewatt/domain/operation/fleet-output"
 import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
 import { meanBy } from "es-toolkit"
 import { buildChartGeometry } from "@/components/charts/chart-geometry"
@@ -26,12 +26,10 @@ const MAX_ASSET_COUNT = 12
 const CHART_HEIGHT = 126
 const PLOT_BOX = { left: 40, right: CONTENT_WIDTH - 3, top: 6, bottom: CHART_HEIGHT - 18 }
 
-function renderEnergyChart({ dailyTotals, dateRange }: FleetOutput): Markup {
+function renderEnergyChart(output: FleetOutput): Markup {
+  const { dateRange } = output
   const { left, right } = PLOT_BOX
-  const points = dailyTotals.map(({ energyKwh }, x) => ({
-    x,
-    value: energyKwh && energyKwh / 1000,
-  }))
+  const points = listDailyEnergyMwh(output).map(({ value }, x) => ({ x, value }))
   const { getX, getY, ticks, linePath, areaPath, isolatedPoints } = buildChartGeometry(
     points,
     PLOT_BOX,
