@@ -14,7 +14,7 @@ import { MetricChart } from "./metric-chart"
 import { RangeControl } from "./range-control"
 import { useAssetReadings } from "./use-asset-readings"
 import type { ChartSelection } from "./use-chart-selection"
-import { useWaitingReadingCount } from "./use-waiting-reading-count"
+import { usePendingReadingCount } from "./use-pending-reading-count"
 
 /** The lowest coverage that rounds to 100%. Below it, a note states the coverage. */
 const FULL_COVERAGE = 0.995
@@ -64,7 +64,7 @@ function ProductionStats({
 export function AssetPerformance({ asset, timeZone, selection }: AssetPerformanceProps): ReactNode {
   const { metrics, metric, dateRange, dayCount } = selection
   const readings = useAssetReadings(asset, metric, dateRange)
-  const waitingCount = useWaitingReadingCount(asset.id)
+  const pendingCount = usePendingReadingCount(asset.id)
   const production =
     readings.dailyEnergy &&
     getProduction(readings.dailyEnergy, dateRange, { ratedPowerKw: asset.ratedPowerKw, timeZone })
@@ -84,10 +84,10 @@ export function AssetPerformance({ asset, timeZone, selection }: AssetPerformanc
           />
         </View>
       )}
-      {waitingCount > 0 && (
+      {pendingCount > 0 && (
         <Banner
           icon={CloudUpload}
-          message={`${formatCount(waitingCount, "reading is", "readings are")} waiting to sync and not in these figures yet.`}
+          message={`${formatCount(pendingCount, "reading is", "readings are")} waiting to sync and not in these figures yet.`}
         />
       )}
       <View>

@@ -23,7 +23,7 @@ import { AssetMenu } from "./asset-menu"
 import { AssetPerformance } from "./asset-performance"
 import { OperationGate } from "./operation-gate"
 import { useChartSelection } from "./use-chart-selection"
-import { useWaitingReadingCount } from "./use-waiting-reading-count"
+import { usePendingReadingCount } from "./use-pending-reading-count"
 
 export function AssetScreen({
   route,
@@ -96,18 +96,18 @@ function AssetDetail({ project, asset }: { project: Project; asset: Asset }): Re
 function NoReadingsCard(params: { projectId: string; assetId: string }): ReactNode {
   const navigation = useNavigation()
   const access = useAccess("addReadings")
-  const waitingCount = useWaitingReadingCount(params.assetId)
+  const pendingCount = usePendingReadingCount(params.assetId)
   const buttonProps = { variant: "secondary", size: "small", className: "flex-1" } as const
   return (
     <Card className="mb-2">
       <View>
         <Text className="font-semibold">
-          {waitingCount > 0
-            ? `${formatCount(waitingCount, "reading")} waiting to sync`
+          {pendingCount > 0
+            ? `${formatCount(pendingCount, "reading")} waiting to sync`
             : "No readings yet"}
         </Text>
         <Text variant="secondary">
-          {waitingCount > 0
+          {pendingCount > 0
             ? "Saved on this phone. The chart appears after syncing."
             : "Readings give this asset its charts, energy and capacity factor."}
         </Text>

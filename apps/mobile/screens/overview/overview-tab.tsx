@@ -41,7 +41,7 @@ export function OverviewTab({ project }: ProjectTabProps): ReactNode {
   const checklistLink = (
     <SectionLink label="All phases" onPress={() => navigation.navigate("Checklist", params)} />
   )
-  // A running plant's checklist is not due for decades, so it goes below the daily matters.
+  // The operation checklist only gates decommissioning, so it is rendered last.
   const isOperating = project.phase === "operation"
   const checklistSection = (
     <Section title={isOperating ? "End of life" : "Checklist"} trailing={checklistLink}>

@@ -5,7 +5,7 @@ import { useStore } from "zustand"
 import { useWorkspace } from "@/hooks/use-workspace"
 
 /** Counts the asset's queued readings. No chart has them yet, because the server merges readings. */
-export function useWaitingReadingCount(assetId: string): number {
+export function usePendingReadingCount(assetId: string): number {
   return useStore(useWorkspace().mutations, ({ items }) =>
     sumBy([...items.values()], ({ call }) => {
       if (call?.name !== importReadings.name) return 0
