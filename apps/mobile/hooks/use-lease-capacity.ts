@@ -4,8 +4,10 @@ import { useMemo } from "react"
 import {
   computeLeaseEstimate,
   computeParcelCapacities,
+  computeShortlistEstimate,
   type LeaseEstimate,
   type LeaseInputs,
+  type ShortlistEstimate,
 } from "@/sync/lease-calculator"
 import { useComputation } from "./use-computation"
 import { useDocuments, useLoadStatus, useProject } from "./use-documents"
@@ -33,6 +35,11 @@ function useLeaseComputation<Result>(
 /** Returns the capacity under signed lease, unsent leases included, or null until it is first computed. */
 export function useLeaseCapacity(projectId: string): LeaseEstimate | null {
   return useLeaseComputation(projectId, computeLeaseEstimate)
+}
+
+/** Returns the capacity of the shortlisted sites, or null until it is first computed. */
+export function useShortlistCapacity(projectId: string): ShortlistEstimate | null {
+  return useLeaseComputation(projectId, computeShortlistEstimate)
 }
 
 /** Returns each parcel's figures by its id, or null until they are first computed. */

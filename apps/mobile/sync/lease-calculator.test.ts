@@ -4,7 +4,7 @@ import { runToCompletion } from "@acrewatt/geo/computation"
 import { buildRectangle } from "@acrewatt/geo/test-support/local-shapes"
 import { toMerged } from "es-toolkit"
 import { expect, test } from "vitest"
-import { computeLeaseEstimate } from "./lease-calculator"
+import { computeLeaseEstimate, computeShortlistEstimate } from "./lease-calculator"
 
 const BOUNDARY = buildRectangle(-100, -100, 2100, 1100)
 /** Each is 100 ha, or 59 MW of tracking solar. */
@@ -22,6 +22,18 @@ function getSecuredMw(sites, screening = null) {
 test("drops the capacity of a site when it is rejected", () => {
   expect(getSecuredMw([WEST_SITE, EAST_SITE])).toBeCloseTo(118, 1)
   expect(getSecuredMw([WEST_SITE, { ...EAST_SITE, status: "rejected" }])).toBeCloseTo(59, 1)
+})
+
+test("sums only shortlisted sites, and counts their overlap once", () => {
+  const project = { technology: "solar", boundary: BOUNDARY, screening: null }
+  const overlappingSite = { ...WEST_SITE, id: "c", geometry: buildRectangle(500, 0, 1500, 1000) }
+  const sites = [WEST_SITE, EAST_SITE, overlappingSite]
+
+  const { estimatedMw } = runToCompletion(
+    computeShortlistEstimate({ project, sites, parcels: [], constraints: EMPTY_CONSTRAINTS }),
+  )
+
+  expect(estimatedMw).toBeCloseTo(1.5 * 59, 1)
 })
 
 test("follows a change of the property-line setback", () => {

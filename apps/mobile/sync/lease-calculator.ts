@@ -1,6 +1,7 @@
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import { getScreeningSettings } from "@acrewatt/domain/screening/default-settings"
 import type { SiteAnalysis, SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import { getBoundingBox, getBoundingBoxCenter } from "@acrewatt/geo/bounding-box"
@@ -28,6 +29,8 @@ export interface LeaseEstimate extends LeaseCapacity {
   isUpperBound: boolean
 }
 
+export type ShortlistEstimate = Omit<LeaseEstimate, "securedMw">
+
 /** Keyed by the first layout. A layout keeps its identity until its site, data or settings change. */
 const calculators = new WeakMap<object, { layouts: SiteLayout[]; calculator: LeaseCalculator }>()
 
@@ -43,14 +46,22 @@ function* analyzeSites({ project, sites, constraints }: LeaseInputs): Computatio
   return analyses
 }
 
+function createCalculator(project: Project, layouts: SiteLayout[]): Computation<LeaseCalculator> {
+  const origin = getBoundingBoxCenter(getBoundingBox(project.boundary))
+  return createLeaseCalculator(layouts, getScreeningSettings(project), origin)
+}
+
+function hasDataGaps(analysis: SiteAnalysis): boolean {
+  return listDataGaps(analysis).length > 0
+}
+
 function* getCalculator(project: Project, analyses: SiteAnalysis[]): Computation<LeaseCalculator> {
   const layouts = analyses.flatMap((analysis) => analysis.layouts)
   const key = layouts[0] ?? project
   const cached = calculators.get(key)
   if (cached && shallow(cached.layouts, layouts)) return cached.calculator
 
-  const origin = getBoundingBoxCenter(getBoundingBox(project.boundary))
-  const calculator = yield* createLeaseCalculator(layouts, getScreeningSettings(project), origin)
+  const calculator = yield* createCalculator(project, layouts)
   calculators.set(key, { layouts, calculator })
   return calculator
 }
@@ -60,8 +71,18 @@ export function* computeLeaseEstimate(inputs: LeaseInputs): Computation<LeaseEst
   const calculator = yield* getCalculator(inputs.project, analyses)
   return {
     ...(yield* calculator.computeCapacity(inputs.parcels)),
-    isUpperBound: analyses.some((analysis) => analysis.uncoveredCauses.length > 0),
+    isUpperBound: analyses.some(hasDataGaps),
   }
+}
+
+/** Counts overlapping land once. It is not cached, since it would evict the lease calculator. */
+export function* computeShortlistEstimate(inputs: LeaseInputs): Computation<ShortlistEstimate> {
+  const sites = inputs.sites.filter(({ status }) => status === "shortlisted")
+  const analyses = yield* analyzeSites({ ...inputs, sites })
+  const layouts = analyses.flatMap((analysis) => analysis.layouts)
+  const calculator = yield* createCalculator(inputs.project, layouts)
+  const { estimatedMw } = yield* calculator.computeCapacity([])
+  return { estimatedMw, isUpperBound: analyses.some(hasDataGaps) }
 }
 
 export function* computeParcelCapacities(

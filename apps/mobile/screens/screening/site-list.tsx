@@ -26,6 +26,7 @@ import { useSiteAssessments } from "@/hooks/use-site-assessments"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
 import { ConstraintsBanner } from "./constraints-banner"
+import { ShortlistCapacity } from "./shortlist-capacity"
 import { listSiteItems, SITE_ORDER_LABELS, type SiteOrder } from "./site-order"
 import { SiteSelectionBar } from "./site-selection-bar"
 import { SitesActions } from "./sites-actions"
@@ -58,7 +59,7 @@ export function SiteList({ project, initialStatus, floatingButton }: SiteListPro
     setQuery("")
   }
 
-  const listHeader = (
+  const toolbar = (
     <View className="flex-row flex-wrap items-center px-4">
       <Text variant="secondary" className="grow">
         {visibleItems.length < items.length ? `${formatNumber(visibleItems.length)} of ` : ""}
@@ -109,7 +110,14 @@ export function SiteList({ project, initialStatus, floatingButton }: SiteListPro
           scrollResetKey={`${status}/${query}`}
           data={visibleItems}
           keyExtractor={({ site }) => site.id}
-          ListHeaderComponent={sites.length > 1 ? listHeader : null}
+          ListHeaderComponent={
+            <>
+              {sites.some((site) => site.status === "shortlisted") && (
+                <ShortlistCapacity project={project} />
+              )}
+              {sites.length > 1 && toolbar}
+            </>
+          }
           renderItem={({ item, index }) => (
             <>
               {item.heading !== null && item.heading !== visibleItems[index - 1]?.heading && (

@@ -2,7 +2,7 @@ import { clamp, round } from "es-toolkit"
 import Minus from "lucide-react-native/icons/minus"
 import Plus from "lucide-react-native/icons/plus"
 import { type ReactNode, useState } from "react"
-import { TextInput, View } from "react-native"
+import { TextInput, useWindowDimensions, View } from "react-native"
 import { FieldError } from "@/components/ui/form-field"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
@@ -11,6 +11,9 @@ import { cn } from "@/lib/cn"
 import { formatNumber } from "@/lib/format-number"
 import { playSelectionHaptic } from "@/lib/haptics"
 import { isAmbiguousNumber, parseNumber, toNumberText } from "@/lib/parse-number"
+
+/** The window width, divided by the font scale, below which a label wraps beside the stepper. */
+const SINGLE_ROW_MIN_WIDTH = 350
 
 interface StepperRowProps {
   label: string
@@ -40,6 +43,8 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactNode {
   const [entry, setEntry] = useState<{ text: string; initialValue: number } | null>(null)
+  const { width, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < SINGLE_ROW_MIN_WIDTH
   const isTextLarge = useIsTextLarge()
   const maxFontScale = isTextLarge ? 2 : 1.1
 
@@ -62,15 +67,15 @@ export function StepperRow({
 
   return (
     <View className="gap-1 py-1.5">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
-        <View
-          className={cn(
-            "flex-row items-center gap-2.5",
-            isTextLarge ? "w-full" : "min-w-24 flex-1",
-          )}
-        >
+      <View className={isStacked ? "gap-1" : "flex-row items-center gap-2"}>
+        <View className={cn("flex-row items-center gap-2.5", !isStacked && "flex-1")}>
           {leading}
-          <View className="flex-1">
+          <View
+            className={cn(
+              "flex-1",
+              isStacked && "flex-row flex-wrap items-center justify-between gap-x-2",
+            )}
+          >
             <Text className="font-medium">{label}</Text>
             {description ? (
               <Text variant="secondary" className="tabular-nums">
@@ -85,7 +90,7 @@ export function StepperRow({
             label={`Decrease ${accessibilityLabel}`}
             isDisabled={value <= min}
             onPress={() => addStep(-step)}
-            className="active:bg-border"
+            className="mr-auto active:bg-border"
           />
           <TextInput
             aria-label={accessibilityLabel}
@@ -112,7 +117,7 @@ export function StepperRow({
             label={`Increase ${accessibilityLabel}`}
             isDisabled={value >= max}
             onPress={() => addStep(step)}
-            className="active:bg-border"
+            className="ml-auto active:bg-border"
           />
         </View>
       </View>
