@@ -18,7 +18,7 @@ const PROJECT_CONCURRENCY = 10
 type UserField = "createdBy" | "assigneeId"
 
 /** Records, issues, comments and media keep their author, since they state who observed what. */
-const REASSIGNED_FIELDS: [CollectionName, UserField[]][] = [
+export const REASSIGNED_FIELDS: [CollectionName, UserField[]][] = [
   ["projects", ["createdBy"]],
   ["sites", ["createdBy"]],
   ["constraintLayers", ["createdBy"]],
