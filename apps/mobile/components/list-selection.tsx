@@ -15,11 +15,15 @@ interface SelectionHeaderProps {
 
 /** Replaces the header of a list in selection mode. */
 export function SelectionHeader({ title, selection, visibleIds }: SelectionHeaderProps): ReactNode {
-  const areAllSelected = visibleIds.length > 0 && visibleIds.every((id) => selection.ids?.has(id))
+  const selectedCount = selection.ids?.size ?? 0
+  const visibleSelectedCount = visibleIds.filter((id) => selection.ids?.has(id)).length
+  const areAllSelected = visibleIds.length > 0 && visibleSelectedCount === visibleIds.length
+  const hiddenCount = selectedCount - visibleSelectedCount
+  const hiddenText = hiddenCount > 0 ? ` · ${formatNumber(hiddenCount)} not shown` : ""
   return (
     <ScreenHeader
       title={title}
-      subtitle={`${formatNumber(selection.ids?.size ?? 0)} selected`}
+      subtitle={`${formatNumber(selectedCount)} selected${hiddenText}`}
       leading={<IconButton icon={X} label="Stop selecting" onPress={selection.stopSelecting} />}
       trailing={
         <Button

@@ -19,6 +19,7 @@ import {
 import { IssueChips, IssueRow } from "@/components/land/issue-row"
 import { useAssigneeName } from "@/components/land/use-assignee-name"
 import { SelectionHeader } from "@/components/list-selection"
+import { SaveProgressScreen, useHasSaveProgress } from "@/components/save-progress-screen"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
@@ -92,15 +93,16 @@ export function IssueList({
       })),
     [issues, status],
   )
+  const isSaving = useHasSaveProgress()
+  if (isSaving) return <SaveProgressScreen title="Issues" />
 
   const matchesQuery = createSearchMatcher(query)
   const matches = items.filter(
     ({ issue, searchText }) =>
       matchesAssignee(issue, assignee, actor.id) && matchesQuery(searchText),
   )
-  const visibleItems = selection.ids
-    ? matches.filter(({ issue }) => isOpenIssue(issue) && canAssignIssue(actor, issue))
-    : matches
+  const isSelectable = (issue: Issue): boolean => isOpenIssue(issue) && canAssignIssue(actor, issue)
+  const visibleItems = selection.ids ? matches.filter(({ issue }) => isSelectable(issue)) : matches
   const hasLockedMatches = visibleItems.length < matches.length
 
   function clearFilters(): void {
@@ -166,7 +168,7 @@ export function IssueList({
       )}
       {selection.ids ? (
         <IssueSelectionBar
-          issues={issues.filter(({ id }) => selection.ids?.has(id))}
+          issues={issues.filter((issue) => selection.ids?.has(issue.id) && isSelectable(issue))}
           today={today}
           onSaved={selection.stopSelecting}
         />

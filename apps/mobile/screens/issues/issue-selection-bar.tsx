@@ -9,6 +9,7 @@ import { BottomBar } from "@/components/ui/screen"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { formatCount } from "@/lib/format-number"
+import { saveEach } from "@/lib/save-each"
 import { showToast } from "@/lib/toast"
 
 interface IssueSelectionBarProps {
@@ -24,8 +25,9 @@ export function IssueSelectionBar({ issues, today, onSaved }: IssueSelectionBarP
   const subject = formatCount(issues.length, "issue")
 
   const assign = useAction(async (changes: Partial<IssueAssignment>) => {
-    for (const { id: issueId, projectId } of issues)
-      await writer.saveTransition(assignIssue, projectId, { issueId, changes })
+    await saveEach(issues, ({ id: issueId, projectId }) =>
+      writer.saveTransition(assignIssue, projectId, { issueId, changes }),
+    )
     showToast(`${subject} updated`)
     onSaved()
   })

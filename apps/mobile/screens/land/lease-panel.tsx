@@ -13,6 +13,7 @@ import { useAction } from "@/hooks/use-action"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { showToast } from "@/lib/toast"
+import { confirmLeaseChanges } from "./lease-confirmation"
 import { LeaseStatusSheet } from "./lease-status-sheet"
 import { SameOwnerOption, useSameOwnerParcels } from "./same-owner-option"
 import { useLeaseAccess, useSaveAssignment, useSaveLeases } from "./use-parcel-actions"
@@ -37,9 +38,11 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
     saveLeases([parcel], { followUpDate }),
   )
   const saveStatus = useAction(async (leaseStatus: LeaseStatus) => {
-    const parcels = includesSameOwner ? [parcel, ...sameOwnerParcels] : [parcel]
+    if (!includesSameOwner) return saveLeases([parcel], { leaseStatus })
+    const parcels = [parcel, ...sameOwnerParcels]
+    if (!(await confirmLeaseChanges(parcels, { leaseStatus }))) return
     await saveLeases(parcels, { leaseStatus })
-    if (includesSameOwner) showToast(`Status set for ${formatCount(parcels.length, "parcel")}`)
+    showToast(`Status set for ${formatCount(parcels.length, "parcel")}`)
   })
 
   return (

@@ -21,6 +21,7 @@ import { FormSkeleton } from "@/components/ui/skeleton"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocument } from "@/hooks/use-documents"
+import { confirmLeaseChanges } from "./lease-confirmation"
 import { SameOwnerOption, useSameOwnerParcels } from "./same-owner-option"
 import { useLeaseAccess, useSaveLeases } from "./use-parcel-actions"
 
@@ -59,8 +60,10 @@ function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
       const changes: Partial<LeaseFields> = {}
       if (!isEqual(values.contact, defaultValues.contact)) changes.contact = contact
       if (values.accessNotes !== defaultValues.accessNotes) changes.accessNotes = values.accessNotes
+      const otherParcels = includesSameOwner && contact ? sameOwnerParcels : []
+      if (!(await confirmLeaseChanges(otherParcels, { contact }))) return
       await saveLeases([parcel], changes)
-      if (includesSameOwner && contact) await saveLeases(sameOwnerParcels, { contact })
+      await saveLeases(otherParcels, { contact })
       markSaved()
       navigation.goBack()
     }),

@@ -15,6 +15,7 @@ import {
 } from "@/components/land/assignee-filter"
 import { LeaseCapacityCard } from "@/components/land/lease-capacity-card"
 import { SelectionHeader } from "@/components/list-selection"
+import { SaveProgressScreen, useHasSaveProgress } from "@/components/save-progress-screen"
 import { SortButton } from "@/components/sort-button"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -60,6 +61,8 @@ export function ParcelList({
   const [assignee, setAssignee] = useState(initialAssignee)
   const [order, setOrder] = useState<ParcelOrder>("addedMw")
   const { items, isRanking, locationStatus } = useSortedParcels(project.id, order)
+  const isSaving = useHasSaveProgress()
+  if (isSaving) return <SaveProgressScreen title="Parcels" />
 
   const matchesQuery = createSearchMatcher(query)
   const matches = items.filter(
@@ -155,7 +158,9 @@ export function ParcelList({
       {selection.ids ? (
         <ParcelSelectionBar
           projectId={project.id}
-          parcels={parcels.filter(({ id }) => selection.ids?.has(id))}
+          parcels={parcels.filter(
+            (parcel) => selection.ids?.has(parcel.id) && canUpdateLease(actor, parcel),
+          )}
           today={today}
           onSaved={selection.stopSelecting}
         />

@@ -7,14 +7,11 @@ import { Button } from "@/components/ui/button"
 import { BottomBar } from "@/components/ui/screen"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
-import { requestConfirmation } from "@/lib/confirmation"
 import { formatCount } from "@/lib/format-number"
 import { showToast } from "@/lib/toast"
+import { confirmLeaseChanges } from "./lease-confirmation"
 import { LeaseStatusSheet } from "./lease-status-sheet"
 import { useSaveAssignment, useSaveLeases } from "./use-parcel-actions"
-
-/** The earlier statuses of a larger selection are too many to restore after a mistaken tap. */
-const MAX_UNCONFIRMED_COUNT = 5
 
 interface ParcelSelectionBarProps {
   projectId: string
@@ -49,21 +46,14 @@ export function ParcelSelectionBar({
     reportSaved(`${subject} ${assigneeId ? "assigned" : "unassigned"}`)
   })
   const saveFollowUp = useAction(async (followUpDate: CalendarDate | null) => {
+    if (!(await confirmLeaseChanges(parcels, { followUpDate }))) return
     await saveLeases(parcels, { followUpDate })
     reportSaved(`Follow-up ${followUpDate ? "set" : "removed"} for ${subject}`)
   })
   const saveStatus = useAction(async (leaseStatus: LeaseStatus) => {
-    const statusName = LEASE_STATUS_LABELS[leaseStatus].toLowerCase()
-    const isConfirmed =
-      parcels.length <= MAX_UNCONFIRMED_COUNT ||
-      (await requestConfirmation({
-        title: `Mark ${subject} as ${statusName}?`,
-        message: "This replaces the lease status of each one, for everyone.",
-        confirmLabel: "Change status",
-      }))
-    if (!isConfirmed) return
+    if (!(await confirmLeaseChanges(parcels, { leaseStatus }))) return
     await saveLeases(parcels, { leaseStatus })
-    reportSaved(`${subject} marked as ${statusName}`)
+    reportSaved(`${subject} marked as ${LEASE_STATUS_LABELS[leaseStatus].toLowerCase()}`)
   })
 
   const isSaving = assign.isPending || saveFollowUp.isPending || saveStatus.isPending
@@ -84,10 +74,16 @@ export function ParcelSelectionBar({
       <Button
         label="Follow up"
         variant="secondary"
+        isLoading={saveFollowUp.isPending}
         onPress={() => setOpenSheet("followUp")}
         {...buttonProps}
       />
-      <Button label="Set status" onPress={() => setOpenSheet("status")} {...buttonProps} />
+      <Button
+        label="Set status"
+        isLoading={saveStatus.isPending}
+        onPress={() => setOpenSheet("status")}
+        {...buttonProps}
+      />
 
       <AssigneeSheet
         title={`Assign ${subject}`}

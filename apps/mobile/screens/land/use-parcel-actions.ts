@@ -10,6 +10,7 @@ import { splitIntoCalls } from "@acrewatt/domain/sync/split-into-calls"
 import { isEqual, pickBy } from "es-toolkit"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { saveEach } from "@/lib/save-each"
 
 export function useLeaseAccess(parcel: Parcel): Access {
   const access = useAccess("updateLeases")
@@ -25,15 +26,14 @@ export function useSaveLeases(): (
   fields: Partial<LeaseFields>,
 ) => Promise<void> {
   const { writer } = useWorkspace()
-  return async function saveLeases(parcels, fields) {
-    for (const parcel of parcels) {
+  return (parcels, fields) =>
+    saveEach(parcels, async (parcel) => {
       // An unchanged field is not sent, since it would replace a colleague's edit.
       const changes = pickBy(fields, (value, name) => !isEqual(value, parcel[name]))
-      if (Object.keys(changes).length === 0) continue
+      if (Object.keys(changes).length === 0) return
       const update = { parcelId: parcel.id, recordId: null, changes }
       await writer.saveTransition(updateLease, parcel.projectId, update)
-    }
-  }
+    })
 }
 
 export function useSaveAssignment(
