@@ -11,27 +11,29 @@ import type { DraftForm } from "./use-draft-form"
 
 /** Offers the answers of the user's previous record of this template. It never replaces an answer. */
 export function PreviousReportBanner({ form }: { form: DraftForm }): ReactNode {
-  const { projectId, authorId, parcelId, assetId, answers } = form.draft
+  const { projectId, authorId, parcelId, assetId, recordDate, answers } = form.draft
   const records = useDocuments(projectId, "records")
-  const [isCopied, setIsCopied] = useState(false)
+  const [copiedDate, setCopiedDate] = useState<string | null>(null)
   const previous = useMemo(
-    () => findPreviousRecord(records, form.template, { authorId, parcelId, assetId }),
-    [records, form.template, authorId, parcelId, assetId],
+    () => findPreviousRecord(records, form.template, { authorId, parcelId, assetId, recordDate }),
+    [records, form.template, authorId, parcelId, assetId, recordDate],
   )
+  if (copiedDate)
+    return (
+      <Banner tone="info" icon={Copy} message={`Copied from ${copiedDate}. Check each answer.`} />
+    )
   if (!previous) return null
 
+  const date = formatDate(previous.recordDate)
   const copyAnswers = (): void => {
     const previousAnswers = toDraftAnswers(getRepeatableAnswers(form.template, previous.values))
     for (const [key, value] of Object.entries(previousAnswers)) {
       if (!isAnswered(answers[key])) form.setValue(`answers.${key}`, value)
     }
-    setIsCopied(true)
+    setCopiedDate(date)
   }
 
-  const date = formatDate(previous.recordDate)
-  return isCopied ? (
-    <Banner tone="info" icon={Copy} message={`Copied from ${date}. Check each answer.`} />
-  ) : (
+  return (
     <Banner icon={Copy} message={`Start from my previous report (${date})`} onPress={copyAnswers} />
   )
 }

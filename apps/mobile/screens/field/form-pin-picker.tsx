@@ -2,13 +2,14 @@ import { isLocationAnswer } from "@acrewatt/domain/forms/answers"
 import { toManualLocation } from "@acrewatt/domain/forms/field-record"
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import type { Project } from "@acrewatt/domain/projects/project"
-import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
+import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
 import { type ReactNode, useEffect, useMemo } from "react"
 import { Keyboard } from "react-native"
 import { createParcelOverlay } from "@/components/map/overlays/parcel-overlay"
 import { PinPicker } from "@/components/map/pin-picker"
 import { useDocument, useDocuments } from "@/hooks/use-documents"
 import { useThemeColors } from "@/hooks/use-theme-colors"
+import { isFixOutsideParcel } from "./is-fix-outside-parcel"
 import type { DraftForm } from "./use-draft-form"
 
 export type LocationPath = "location" | `answers.${string}`
@@ -33,9 +34,7 @@ export function FormPinPicker({ project, form, path, onClose }: FormPinPickerPro
   const value = form.getValues(path)
   const subjectPoint = asset?.location ?? (parcel ? getInteriorPoint(parcel.geometry) : null)
   const currentPoint = isLocationAnswer(value) ? value : draft.location
-  // A visit that is written up at a desk has a GPS fix far from its parcel.
-  const isOffSiteFix =
-    parcel && currentPoint?.source === "gps" && !isPointInArea(currentPoint, parcel.geometry)
+  const startsOnSubject = !currentPoint || isFixOutsideParcel(currentPoint, parcel)
 
   function confirmPin(point: GeoPoint): void {
     form.setValue(path, toManualLocation(point))
@@ -45,7 +44,7 @@ export function FormPinPicker({ project, form, path, onClose }: FormPinPickerPro
   return (
     <PinPicker
       boundary={project.boundary}
-      initialPoint={isOffSiteFix ? subjectPoint : (currentPoint ?? subjectPoint)}
+      initialPoint={startsOnSubject ? subjectPoint : currentPoint}
       overlays={[parcelOverlay]}
       onConfirm={confirmPin}
       onCancel={onClose}

@@ -4,7 +4,10 @@ import { type ReactNode, useEffect, useEffectEvent, useMemo } from "react"
 import { LocationField } from "@/components/form/location-field"
 import { useDocument, useDocuments } from "@/hooks/use-documents"
 import { useIsDraftStored } from "@/hooks/use-records"
+import { isFixOutsideParcel } from "./is-fix-outside-parcel"
 import type { DraftForm } from "./use-draft-form"
+
+const OUTSIDE_PARCEL_HINT = "This position is outside the parcel. Tap it to drop a pin instead."
 
 /** Links the draft to the parcel that contains its location, unless another parcel was chosen. */
 function useParcelLink({ draft, setValue }: DraftForm): void {
@@ -46,6 +49,7 @@ export function RecordLocationField({
       label="Location"
       isRequired
       title={hasSubjectField ? undefined : subject}
+      hint={isFixOutsideParcel(location, parcel) ? OUTSIDE_PARCEL_HINT : undefined}
       error={form.getError("location")}
       // A stored draft may be reopened far from the site.
       startsSearching={location === null && !isStored}

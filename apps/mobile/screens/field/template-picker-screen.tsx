@@ -66,7 +66,7 @@ export function TemplatePickerScreen({
   return (
     <Screen>
       <ScreenHeader
-        title="New record"
+        title={purpose === "issue" ? "Raise issue" : "New record"}
         subtitle={asset?.label ?? project.name}
         leading={<CloseButton />}
       />
@@ -79,7 +79,11 @@ export function TemplatePickerScreen({
           },
         ]}
         onSelect={openForm}
-        footer={inspectionNote ? <Text variant="secondary">{inspectionNote}</Text> : null}
+        footer={
+          inspectionNote && purpose !== "issue" ? (
+            <Text variant="secondary">{inspectionNote}</Text>
+          ) : null
+        }
       />
     </Screen>
   )

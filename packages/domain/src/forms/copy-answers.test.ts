@@ -8,23 +8,28 @@ const DAILY_REPORT = findTemplate([], {
 })
 const VISIT = findTemplate([], { templateId: "landowner-visit", templateVersion: 1 })
 const SIGNATURE = { path: "M0 0L9 9", width: 600, height: 340 }
+const REPORT = { templateId: DAILY_REPORT.templateId, authorId: "luis", recordDate: "2027-01-06" }
 
 test("finds the author's latest record of the template", () => {
   const records = [
-    { templateId: DAILY_REPORT.templateId, authorId: "luis", createdAt: 1 },
-    { templateId: DAILY_REPORT.templateId, authorId: "luis", createdAt: 2 },
-    { templateId: DAILY_REPORT.templateId, authorId: "priya", createdAt: 3 },
+    { ...REPORT, createdAt: 1 },
+    { ...REPORT, createdAt: 2 },
+    { ...REPORT, authorId: "priya", createdAt: 3 },
   ]
 
-  expect(findPreviousRecord(records, DAILY_REPORT, { authorId: "luis" })).toBe(records[1])
+  expect(findPreviousRecord(records, DAILY_REPORT, REPORT)).toBe(records[1])
+})
+
+test("finds the record before the date of a backdated report", () => {
+  const records = ["2027-01-05", "2027-01-08"].map((recordDate) => ({ ...REPORT, recordDate }))
+
+  expect(findPreviousRecord(records, DAILY_REPORT, REPORT)).toBe(records[0])
 })
 
 test("does not offer a visit to another parcel as the previous report", () => {
-  const records = [
-    { templateId: VISIT.templateId, authorId: "ray", parcelId: "north", createdAt: 1 },
-  ]
+  const visit = { ...REPORT, templateId: VISIT.templateId, parcelId: "north" }
 
-  expect(findPreviousRecord(records, VISIT, { authorId: "ray", parcelId: "south" })).toBeUndefined()
+  expect(findPreviousRecord([visit], VISIT, { ...visit, parcelId: "south" })).toBeUndefined()
 })
 
 test("does not repeat the access notes of an earlier visit", () => {

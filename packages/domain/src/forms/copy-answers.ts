@@ -6,16 +6,25 @@ import type { FieldType, TemplateContent, TemplateDefinition, TemplateField } fr
 
 const REPEATABLE_TYPES: readonly FieldType[] = ["text", "number", "choice", "multi_choice"]
 
-/** Returns the author's latest record of `template`. A lease form or inspection must share its subject. */
+/**
+ * Returns the author's latest record of `template` up to `recordDate`. A lease form or inspection
+ * must share its subject.
+ */
 export function findPreviousRecord(
   records: readonly RecordEntry[],
   { templateId, purpose }: TemplateDefinition,
-  { authorId, parcelId, assetId }: Pick<RecordEntry, "authorId" | "parcelId" | "assetId">,
+  {
+    authorId,
+    parcelId,
+    assetId,
+    recordDate,
+  }: Pick<RecordEntry, "authorId" | "parcelId" | "assetId" | "recordDate">,
 ): RecordEntry | undefined {
   const candidates = records.filter(
     (record) =>
       record.templateId === templateId &&
       record.authorId === authorId &&
+      record.recordDate <= recordDate &&
       (purpose !== "lease" || (parcelId !== null && record.parcelId === parcelId)) &&
       (purpose !== "inspection" || record.assetId === assetId),
   )
