@@ -14,7 +14,10 @@ export function useWidgetInputs(project: Project): WidgetInputs {
   const recordEntries = useRecordEntries(id)
   return {
     recordEntries,
-    effectiveRecords: useMemo(() => groupEffectiveRecords(recordEntries), [recordEntries]),
+    effectiveRecords: useMemo(
+      () => groupEffectiveRecords(recordEntries, timeZone),
+      [recordEntries, timeZone],
+    ),
     issues: useDocuments(id, "issues"),
     parcels: useDocuments(id, "parcels"),
     sites: useDocuments(id, "sites"),

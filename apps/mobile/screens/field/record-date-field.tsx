@@ -1,9 +1,10 @@
 import { addCalendarDays } from "@acrewatt/domain/calendar-date"
+import { type FieldRecord, getMaxCorrectionDate } from "@acrewatt/domain/forms/field-record"
 import type { ReactNode } from "react"
 import { DateField } from "@/components/form/date-field"
 import { FormField } from "@/components/ui/form-field"
 import { ChoicePills } from "@/components/ui/pills"
-import { useDocument } from "@/hooks/use-documents"
+import { useDocuments } from "@/hooks/use-documents"
 import { useToday } from "@/hooks/use-today"
 import type { DraftForm } from "./use-draft-form"
 
@@ -12,10 +13,19 @@ interface RecordDateFieldProps {
   timeZone: string
 }
 
-/** Sets the day that a record counts for. A correction cannot be dated after its original. */
+/** Follows `correctsRecordId` from `recordId` to the first record. */
+function findOriginal(
+  records: readonly FieldRecord[],
+  recordId: string | null,
+): FieldRecord | undefined {
+  const record = recordId === null ? undefined : records.find(({ id }) => id === recordId)
+  return record && (findOriginal(records, record.correctsRecordId) ?? record)
+}
+
+/** Sets the day that a record counts for. */
 export function RecordDateField({ form, timeZone }: RecordDateFieldProps): ReactNode {
   const { projectId, recordDate, correctsRecordId } = form.draft
-  const original = useDocument(projectId, "records", correctsRecordId)
+  const original = findOriginal(useDocuments(projectId, "records"), correctsRecordId)
   const today = useToday(timeZone)
   const yesterday = addCalendarDays(today, -1)
 
@@ -24,7 +34,7 @@ export function RecordDateField({ form, timeZone }: RecordDateFieldProps): React
       <DateField
         label="Date"
         value={recordDate}
-        maxDate={original?.recordDate ?? today}
+        maxDate={original ? getMaxCorrectionDate(original, timeZone) : today}
         isClearable={false}
         onChange={(date) => form.setValue("recordDate", date ?? recordDate)}
       />

@@ -31,7 +31,7 @@ function listCountedRecords(entries, fieldVersions = [NUMBER_FIELD]) {
       fields: [field],
     })),
   )
-  return listAnsweredRecords(groupEffectiveRecords(entries), source)
+  return listAnsweredRecords(groupEffectiveRecords(entries, "UTC"), source)
 }
 
 test("includes a queued record and excludes a draft", () => {
@@ -50,6 +50,15 @@ test("replaces a record with its correction, on the original date", () => {
   ]
 
   expect(listCountedRecords(entries)).toMatchObject([{ id: "b", recordDate: "2027-01-04" }])
+})
+
+test("counts a correction of a backdated record on the later date that it names", () => {
+  const entries = [
+    buildRecord("b", 12, { correctsRecordId: "a", recordDate: "2027-01-05" }),
+    buildRecord("a", 12, { createdAt: Date.parse("2027-01-06T12:00Z") }),
+  ]
+
+  expect(listCountedRecords(entries)).toMatchObject([{ id: "b", recordDate: "2027-01-05" }])
 })
 
 test("counts a correction on the earlier date that it names", () => {

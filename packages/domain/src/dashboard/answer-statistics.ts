@@ -1,5 +1,5 @@
 import { groupBy, mean, sortBy, sum } from "es-toolkit"
-import type { RecordEntry } from "../forms/field-record"
+import { getMaxCorrectionDate, type RecordEntry } from "../forms/field-record"
 import { hasOptions, type TemplateDefinition, type TemplateField } from "../forms/template"
 import { listLatestVersions } from "../forms/template-catalog"
 
@@ -38,9 +38,12 @@ export function listAnswerSources(allVersions: readonly TemplateDefinition[]): A
 
 /**
  * Returns the records whose answers count, in the order of `entries`. Drafts are excluded, and the
- * latest correction of a record replaces it, on the earlier `recordDate` of the two.
+ * latest correction of a record replaces it, at the latest on the day that the record was filed.
  */
-export function groupEffectiveRecords(entries: readonly RecordEntry[]): RecordsByTemplateId {
+export function groupEffectiveRecords(
+  entries: readonly RecordEntry[],
+  timeZone: string,
+): RecordsByTemplateId {
   const recordsByOriginalId = new Map<string | null, RecordEntry>()
   const corrections: RecordEntry[] = []
   for (const entry of entries) {
@@ -50,10 +53,13 @@ export function groupEffectiveRecords(entries: readonly RecordEntry[]): RecordsB
   }
 
   const originalIds = new Map<string | null, string | null>()
+  const maxDates = new Map<string | null, string>()
   for (const correction of sortBy(corrections, ["createdAt", "id"])) {
     const originalId = originalIds.get(correction.correctsRecordId) ?? correction.correctsRecordId
     const replaced = recordsByOriginalId.get(originalId) ?? correction
-    const { recordDate } = replaced.recordDate < correction.recordDate ? replaced : correction
+    const maxDate = maxDates.get(originalId) ?? getMaxCorrectionDate(replaced, timeZone)
+    const recordDate = correction.recordDate < maxDate ? correction.recordDate : maxDate
+    maxDates.set(originalId, maxDate)
     originalIds.set(correction.id, originalId)
     recordsByOriginalId.set(originalId, { ...correction, recordDate })
   }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from "../calendar-date"
+import { type CalendarDate, toCalendarDate } from "../calendar-date"
 import type { GeoPoint } from "../geometry"
 import type { ProjectChild, SyncedDocument } from "../sync/synced-document"
 
@@ -65,6 +65,12 @@ export interface FieldRecord extends ProjectChild {
 export interface RecordEntry extends Omit<FieldRecord, keyof SyncedDocument | "status"> {
   id: string
   status: RecordStatus
+}
+
+/** Returns the latest date that a correction of `original` counts for: the day `original` was filed. */
+export function getMaxCorrectionDate(original: RecordEntry, timeZone: string): CalendarDate {
+  const filingDate = toCalendarDate(original.createdAt, timeZone)
+  return filingDate > original.recordDate ? filingDate : original.recordDate
 }
 
 /** Orders records newest first: by `recordDate`, and within a day by `createdAt`. */

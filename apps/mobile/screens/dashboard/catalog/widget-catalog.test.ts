@@ -93,7 +93,7 @@ test("links each option to the records that it counts", () => {
     correctsRecordId: null,
     values: { landUse },
   }))
-  const inputs = { effectiveRecords: groupEffectiveRecords(entries) }
+  const inputs = { effectiveRecords: groupEffectiveRecords(entries, "UTC") }
 
   const { rows } = computeContent("status_breakdown", "answers/site-survey/landUse", inputs)
 

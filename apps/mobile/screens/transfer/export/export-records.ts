@@ -31,7 +31,11 @@ function getHeading(field: TemplateField): string {
   return field.unit ? `${field.label} (${field.unit})` : field.label
 }
 
-export function buildRecordFeature(context: ExportContext, record: RecordEntry): ExportFeature {
+export function buildRecordFeature(
+  context: ExportContext,
+  record: RecordEntry,
+  isCorrected: boolean,
+): ExportFeature {
   const {
     workspace: { view },
     projectId,
@@ -42,7 +46,7 @@ export function buildRecordFeature(context: ExportContext, record: RecordEntry):
     Date: record.recordDate,
     Form: formName,
     Author: getMemberName(context, record.authorId),
-    Status: RECORD_STATUS_LABELS[record.status],
+    Status: isCorrected ? "Corrected" : RECORD_STATUS_LABELS[record.status],
     Parcel: view.getDocument(projectId, "parcels", record.parcelId ?? "")?.parcelNumber ?? null,
     Asset: view.getDocument(projectId, "assets", record.assetId ?? "")?.label ?? null,
     "Recorded at (UTC)": formatInstant(record.createdAt),

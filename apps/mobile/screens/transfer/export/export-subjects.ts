@@ -71,7 +71,12 @@ async function buildFeatures(
         ({ status }) =>
           isUnsentOnly ? status === "draft" || status === "queued" : status !== "draft",
       )
-      return mapInSteps(entries, onProgress, (entry) => buildRecordFeature(context, entry))
+      const correctedIds = new Set(
+        entries.map((entry) => (entry.status === "draft" ? null : entry.correctsRecordId)),
+      )
+      return mapInSteps(entries, onProgress, (entry) =>
+        buildRecordFeature(context, entry, correctedIds.has(entry.id)),
+      )
     }
     case "issues":
       return mapInSteps(sortBy(listDocuments(subject), ["createdAt"]), onProgress, (issue) =>
