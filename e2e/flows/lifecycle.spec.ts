@@ -23,6 +23,17 @@ test(
   },
 )
 
+test("Mark all done completes every open item of the phase", async ({ app, organization }) => {
+  await seedProject(organization)
+  await app.signIn(organization.members.owner)
+  await app.pressButton(/Cedar Ridge/)
+
+  await app.pressButton("Mark all done")
+  await app.pressButton("Mark as done")
+
+  await expect(app.getText("Ready for Development.")).toBeVisible()
+})
+
 test("an admin moves a project back, and the activity shows the reason", async ({
   app,
   organization,

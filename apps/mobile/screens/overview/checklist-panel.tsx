@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text"
 import { useLoadStatus } from "@/hooks/use-documents"
 import { useIsOffline } from "@/hooks/use-workspace"
 import { ChecklistRow } from "./checklist-row"
+import { MarkAllDoneButton } from "./mark-all-done-button"
 import type { Checklist } from "./use-checklist"
 
 export function ChecklistPanel({
@@ -52,6 +53,7 @@ export function ChecklistPanel({
           <ChecklistRow key={item.id} project={project} item={item} />
         ))}
       </Panel>
+      <MarkAllDoneButton openItems={openItems} />
     </View>
   )
 }
