@@ -38,6 +38,7 @@ import { showToast } from "@/lib/toast"
 import { getSiteAnalyzer } from "@/sync/site-assessments"
 import { ArrayControls, TurbineControls } from "./capacity-controls"
 import { SetbackControls } from "./setback-controls"
+import { SITE_MAP_PADDING } from "./site-overlays"
 import { useSaveSettings } from "./use-save-settings"
 import { useSiteOverlays } from "./use-site-overlays"
 import { YieldStats } from "./yield-stats"
@@ -103,7 +104,11 @@ function BuildableAreaEditor({ project, site, initialType }: BuildableAreaEditor
           isKeyboardVisible && "hidden",
         )}
       >
-        <ThemedMap initialBounds={getBoundingBox(geometry)} overlays={overlays} />
+        <ThemedMap
+          initialBounds={getBoundingBox(geometry)}
+          overlays={overlays}
+          padding={SITE_MAP_PADDING}
+        />
       </View>
       <View aria-live="polite" className="flex-row gap-3 border-b border-border px-4 py-3">
         <YieldStats

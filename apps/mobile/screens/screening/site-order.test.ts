@@ -2,7 +2,7 @@ import { expect, test } from "vitest"
 import { listSiteItems } from "./site-order"
 
 function buildAssessment(name, capacityMw, blockingFindings = []) {
-  const site = { name, status: "candidate" }
+  const site = { id: name, name, status: "candidate" }
   return { site, capacityMw, blockingFindings, score: 80, knownMetricCount: 0, breakdown: [] }
 }
 
@@ -19,6 +19,12 @@ function listNames(order) {
 
 test("keeps a site with a blocking finding last when sorting by capacity", () => {
   expect(listNames("capacity")).toEqual(["Site 9", "Site 10", "Site 2"])
+})
+
+test("returns the current status of a site whose assessment is stale", () => {
+  const sites = SITES.map((site) => ({ ...site, status: "shortlisted" }))
+
+  expect(listSiteItems(sites, ASSESSMENTS, "score")[0].site.status).toBe("shortlisted")
 })
 
 test("sorts the numbers in names by value", () => {

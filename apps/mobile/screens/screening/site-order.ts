@@ -6,7 +6,7 @@ import {
   type SiteAssessment,
 } from "@acrewatt/domain/screening/site-assessment"
 import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
-import { groupBy, orderBy } from "es-toolkit"
+import { groupBy, keyBy, orderBy } from "es-toolkit"
 
 export const SITE_ORDER_LABELS = {
   score: "Best score",
@@ -44,8 +44,10 @@ export function listSiteItems(
   if (assessments?.length !== sites.length)
     return sortByName(sites.map((site) => ({ site, assessment: null, heading: null })))
 
+  // `assessment.site` is stale during a recomputation, and the status filter must not use it.
+  const sitesById = keyBy(sites, ({ id }) => id)
   const items = assessments.map((assessment) => ({
-    site: assessment.site,
+    site: sitesById[assessment.site.id] ?? assessment.site,
     assessment,
     heading: order === "name" ? null : GROUP_HEADINGS[getRankGroup(assessment)],
   }))

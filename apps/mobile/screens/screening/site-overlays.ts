@@ -6,6 +6,9 @@ import type { ThemeColors } from "@/hooks/use-theme-colors"
 import type { MapOverlay } from "@/services/map-services"
 import { EXCLUSION_COLOR_NAMES } from "./exclusion-colors"
 
+/** `bottom` keeps the outline and its turbines clear of the labels at the lower edge of the map. */
+export const SITE_MAP_PADDING = { top: 14, bottom: 42, horizontal: 16 }
+
 export function createLayoutOverlay(
   buildableArea: BuildableArea | undefined,
   colors: ThemeColors,

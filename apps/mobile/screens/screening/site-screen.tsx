@@ -44,13 +44,11 @@ import { MetricSheet } from "./metric-sheet"
 import { NearbyConstraints } from "./nearby-constraints"
 import { SiteMenu } from "./site-menu"
 import { SiteNotices } from "./site-notices"
+import { SITE_MAP_PADDING } from "./site-overlays"
 import { SiteStatusButtons } from "./site-status-buttons"
 import { SiteSummary } from "./site-summary"
 import { useScoreCheck } from "./use-score-check"
 import { useSiteOverlays } from "./use-site-overlays"
-
-/** The bottom keeps the outline clear of the turbine count and the attribution. */
-const MAP_PADDING = { top: 14, bottom: 42, horizontal: 16 }
 
 export function SiteScreen({
   route,
@@ -98,7 +96,7 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
               bounds={getBoundingBox(site.geometry)}
               overlays={overlays}
               onPress={openBuildableArea}
-              padding={MAP_PADDING}
+              padding={SITE_MAP_PADDING}
               className="h-52 md:h-80"
             />
             <View className="pointer-events-none absolute top-2 left-2 items-start gap-1.5">

@@ -156,7 +156,7 @@ export function renderSitesReport(data: ReportData, screening: Screening): strin
   return renderPage(data, {
     kind: "sites",
     heading: project.name,
-    subtitle: `${TECHNOLOGY_LABELS[project.technology]} · ${formatCapacity(project.capacityMw)} target · ${formatCount(siteCount, "candidate site")}`,
+    subtitle: `${TECHNOLOGY_LABELS[project.technology]} · ${formatCapacity(project.capacityMw)} target · ${formatCount(siteCount, "site")}`,
     content: [
       html`<div class="spaced">${plan}</div>`,
       renderSection("Ranking", "Complete sites with no blocking finding first", [
