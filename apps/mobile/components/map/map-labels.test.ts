@@ -1,3 +1,4 @@
+import { toViewPixel } from "@acrewatt/domain/maps/viewport"
 import { expect, test } from "vitest"
 import { layOutLabels } from "./map-labels"
 
@@ -17,6 +18,14 @@ test("moves the label of an area off a pin", () => {
   const label = createLabel("East Bench", 6)
 
   expect(layOutLabels([label], [label.point], viewport)).toMatchObject([{ offsetY: -32 }])
+})
+
+test("clamps the label of a dot to the viewport", () => {
+  const label = { ...createLabel("Collector substation", 6.032), offsetY: 20 }
+
+  const [{ point }] = layOutLabels([label], [], viewport)
+
+  expect(toViewPixel(point, viewport).x).toBeCloseTo(310)
 })
 
 test("omits a label while the map is zoomed out beyond its limit", () => {

@@ -1,5 +1,12 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
-import { getMetresPerPoint, type MapViewport, toViewPixel } from "@acrewatt/domain/maps/viewport"
+import {
+  getMetresPerPoint,
+  type MapViewport,
+  projectPoint,
+  toViewPixel,
+  unprojectPixel,
+} from "@acrewatt/domain/maps/viewport"
+import { clamp } from "es-toolkit"
 import type { LucideIcon } from "lucide-react-native"
 import type { Tone } from "@/lib/tones"
 
@@ -43,7 +50,12 @@ function hasOverlap(box: Box, others: Box[]): boolean {
   )
 }
 
-/** Returns the labels in view that do not overlap an earlier one, each with its final offset. */
+function shiftPoint(point: GeoPoint, offsetX: number, zoom: number): GeoPoint {
+  const { x, y } = projectPoint(point, zoom)
+  return unprojectPixel({ x: x + offsetX, y }, zoom)
+}
+
+/** Returns the labels in view that do not overlap an earlier one, each at its final position. */
 export function layOutLabels(
   labels: readonly MapLabel[],
   pinPoints: GeoPoint[],
@@ -65,14 +77,23 @@ export function layOutLabels(
       label.text.length * MEAN_CHARACTER_WIDTH + LABEL_PADDING + (label.icon ? ICON_WIDTH : 0),
       MAX_LABEL_WIDTH,
     )
-    const getBox = (offset: number): Box => ({ x, y: y + offset, width, height: LABEL_HEIGHT })
+    // An area's label is not clamped to the viewport, because it could move into another area.
+    const centerX =
+      label.offsetY === undefined ? x : clamp(x, width / 2, viewport.width - width / 2)
+    const point = centerX === x ? label.point : shiftPoint(label.point, centerX - x, viewport.zoom)
+    const getBox = (offset: number): Box => ({
+      x: centerX,
+      y: y + offset,
+      width,
+      height: LABEL_HEIGHT,
+    })
     const offsetY =
       label.offsetY ??
       AREA_LABEL_OFFSETS.find((offset) => !hasOverlap(getBox(offset), pinBoxes)) ??
       0
     if (hasOverlap(getBox(offsetY), labelBoxes)) continue
     labelBoxes.push(getBox(offsetY))
-    visibleLabels.push({ ...label, offsetY })
+    visibleLabels.push({ ...label, point, offsetY })
     if (visibleLabels.length === MAX_LABEL_COUNT) break
   }
   return visibleLabels

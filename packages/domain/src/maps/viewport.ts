@@ -40,7 +40,7 @@ export function projectPoint(point: GeoPoint, zoom: number): Pixel {
   }
 }
 
-function unprojectPixel({ x, y }: Pixel, zoom: number): GeoPoint {
+export function unprojectPixel({ x, y }: Pixel, zoom: number): GeoPoint {
   const worldSize = TILE_SIZE * 2 ** zoom
   return {
     longitude: (x / worldSize - 0.5) * 360,
