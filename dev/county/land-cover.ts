@@ -3,6 +3,7 @@ import { range } from "es-toolkit"
 import type { FeatureCollection, Polygon } from "geojson"
 import type { CountyOffset } from "../seed/demo-projects"
 import {
+  COUNTY_HALF_WIDTH_KM,
   createCollection,
   createDisc,
   createFeature,
@@ -12,7 +13,6 @@ import {
   getNoise,
   interpolatePath,
   SECTION_KM,
-  SECTIONS_TO_EDGE,
 } from "./county-geometry"
 
 interface RoundArea {
@@ -20,6 +20,9 @@ interface RoundArea {
   center: CountyOffset
   radiusKm: number
 }
+
+/** Fields extend beyond the county, to fill a viewport that shows every demo project. */
+const QUARTERS_TO_MAP_EDGE = 56
 
 const CROP_COUNT = 5
 const QUARTER_KM = SECTION_KM / 2
@@ -124,12 +127,16 @@ function splitQuarterSection([west, south]: CountyOffset, random: () => number):
 
 export function generateFields(): FeatureCollection {
   const random = randomLcg(0.63)
-  const edges = range(-2 * SECTIONS_TO_EDGE, 2 * SECTIONS_TO_EDGE).map(
+  const edges = range(-QUARTERS_TO_MAP_EDGE, QUARTERS_TO_MAP_EDGE).map(
     (index) => index * QUARTER_KM,
   )
+  const createFields = (corner: CountyOffset): Polygon[] =>
+    corner.every((offsetKm) => Math.abs(offsetKm) <= COUNTY_HALF_WIDTH_KM)
+      ? splitQuarterSection(corner, random)
+      : [createRectangle(corner, QUARTER_KM, QUARTER_KM)]
   return createCollection(
     edges
-      .flatMap((west) => edges.flatMap((south) => splitQuarterSection([west, south], random)))
+      .flatMap((west) => edges.flatMap((south) => createFields([west, south])))
       .map((field) => createFeature(field, { crop: Math.floor(random() * CROP_COUNT) })),
   )
 }
