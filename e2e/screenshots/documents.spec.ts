@@ -122,6 +122,7 @@ test("gallery and viewers", async ({ app, demo, captureScreen }) => {
   await app.pressButton("Add link")
   await captureScreen("gallery-add-link")
   await app.pressButton("Close")
+  await app.pressButton("Discard")
   await app.goOffline()
   await app.pressButton("Video: Site flyover")
   await expect(app.getText("This cannot be shown")).toBeVisible()

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useRef } from "react"
-import { requestConfirmation } from "@/lib/confirmation"
+import { confirmDiscard } from "@/lib/confirmation"
 
 /**
  * Asks before the screen closes with unsaved input, by any route including Android's back button.
@@ -11,16 +11,7 @@ export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
   const isSaved = useRef(false)
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const canClose =
-      isSaved.current ||
-      (await requestConfirmation({
-        title: "Discard your changes?",
-        message: "What you entered on this screen has not been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }))
-    if (canClose) navigation.dispatch(data.action)
+    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action)
   })
 
   return function markSaved() {

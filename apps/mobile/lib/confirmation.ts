@@ -26,3 +26,17 @@ export async function requestConfirmation(confirmation: Confirmation): Promise<b
   confirmationStore.setState({ pending: null })
   return isConfirmed
 }
+
+export type DiscardPrompt = Pick<Confirmation, "title" | "message">
+
+/** Resolves with true if the user agrees to lose unsaved input. */
+export function confirmDiscard(prompt?: DiscardPrompt): Promise<boolean> {
+  return requestConfirmation({
+    title: "Discard your changes?",
+    message: "What you entered has not been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+    ...prompt,
+  })
+}

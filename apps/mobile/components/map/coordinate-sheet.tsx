@@ -2,6 +2,7 @@ import type { GeoPoint } from "@acrewatt/domain/geometry"
 import { MAX_COORDINATE_TEXT_LENGTH, parseCoordinates } from "@acrewatt/domain/maps/coordinate-text"
 import { type ReactNode, useState } from "react"
 import { Button } from "@/components/ui/button"
+import { useUnsavedSheetText } from "@/components/ui/open-sheets"
 import { Sheet } from "@/components/ui/sheet"
 import { TextField } from "@/components/ui/text-field"
 import { getErrorMessage } from "@/lib/error-message"
@@ -15,6 +16,7 @@ interface CoordinateSheetProps {
 function CoordinateForm({ onClose, onSubmit }: CoordinateSheetProps): ReactNode {
   const [text, setText] = useState("")
   const [errorMessage, setErrorMessage] = useState<string>()
+  useUnsavedSheetText(text !== "")
 
   function handleSubmit(): void {
     try {

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from "react"
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form"
 import { NumberField } from "./number-field"
+import { useUnsavedSheetText } from "./open-sheets"
 import { TextField, type TextFieldProps } from "./text-field"
 
 interface ControlProps<Values extends FieldValues, Output> {
@@ -17,6 +18,7 @@ function useBoundProps<Values extends FieldValues, Output>(
   props: ControlProps<Values, Output>,
 ): BoundProps {
   const { field, fieldState } = useController(props)
+  useUnsavedSheetText(fieldState.isDirty)
   return {
     ref: field.ref,
     value: field.value,

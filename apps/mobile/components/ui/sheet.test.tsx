@@ -1,6 +1,10 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { AccessibilityInfo, BackHandler } from "react-native"
+import { GestureDetector } from "react-native-gesture-handler"
 import { useKeyboardState } from "react-native-keyboard-controller"
+import { TextPromptSheet } from "@/components/text-prompt-sheet"
+import { pressButton, typeText } from "@/test-support/render-app"
+import { ConfirmationHost } from "./confirmation-host"
 import { Sheet } from "./sheet"
 import { SheetHost } from "./sheet-host"
 import { Text } from "./text"
@@ -54,6 +58,64 @@ test.each([
   )
 
   expect(onClose).toHaveBeenCalledTimes(expectedCloseCount)
+})
+
+describe("with a text field", () => {
+  const onClose = jest.fn()
+
+  beforeEach(async () => {
+    jest.spyOn(BackHandler, "addEventListener")
+    render(
+      <SheetHost>
+        <TextPromptSheet
+          isOpen
+          title="Reject"
+          fieldLabel="Reason"
+          submitLabel="Save"
+          onClose={onClose}
+        />
+        <ConfirmationHost />
+      </SheetHost>,
+    )
+    await typeText("Reason", "Too steep")
+  })
+
+  test.each([
+    ["the close button", () => fireEvent.press(screen.getByLabelText("Close"))],
+    [
+      "the backdrop",
+      () => fireEvent.press(screen.UNSAFE_getByProps({ accessible: false, tabIndex: -1 })),
+    ],
+    ["the back button", () => jest.mocked(BackHandler).addEventListener.mock.lastCall[1]()],
+    [
+      "a drag",
+      () =>
+        screen
+          .UNSAFE_getByType(GestureDetector)
+          .props.gesture.handlers.onEnd({ translationY: 200 }),
+    ],
+  ])("%s asks, and keeps the typed text on refusal", async (_title, dismissSheet) => {
+    await act(async () => void dismissSheet())
+    await pressButton("Keep editing")
+
+    expect(onClose).not.toHaveBeenCalled()
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Too steep")
+  })
+
+  test("closes once the user discards the typed text", async () => {
+    await pressButton("Close")
+    await pressButton("Discard")
+
+    expect(onClose).toHaveBeenCalledTimes(1)
+  })
+
+  test("closes without asking if the text equals its initial value", async () => {
+    await typeText("Reason", "")
+
+    await pressButton("Close")
+
+    expect(onClose).toHaveBeenCalledTimes(1)
+  })
 })
 
 test("a screen reader reaches only the topmost sheet", () => {

@@ -1,6 +1,6 @@
 import * as Dialog from "@rn-primitives/dialog"
 import X from "lucide-react-native/icons/x"
-import { type ReactNode, type Ref, useEffect, useId, useRef } from "react"
+import { type ReactNode, type Ref, useEffect, useId, useRef, useState } from "react"
 import {
   AccessibilityInfo,
   Keyboard,
@@ -16,8 +16,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { scheduleOnRN } from "react-native-worklets"
 import { cn } from "@/lib/cn"
+import { confirmDiscard, type DiscardPrompt } from "@/lib/confirmation"
 import { IconButton } from "./icon-button"
-import { useIsSheetCovered } from "./open-sheets"
+import { UnsavedFieldsContext, useIsSheetCovered } from "./open-sheets"
 import { Text } from "./text"
 
 const SPRING = { duration: 250, dampingRatio: 1 }
@@ -39,6 +40,15 @@ export interface SheetProps {
   footer?: ReactNode
   /** Applies to the content. Use `gap-0 px-0` for list rows. */
   className?: string
+  /** Is asked before every dismissal, in place of the default prompt about unsaved text. */
+  discardPrompt?: DiscardPrompt
+}
+
+interface SheetBackdropProps {
+  children: ReactNode
+  requestClose: () => Promise<boolean>
+  /** `Dialog.Portal` passes it in a browser. */
+  ref?: Ref<View>
 }
 
 /** Takes the screen reader's focus. `Dialog.Content` requests it too, but is not focusable. */
@@ -61,15 +71,14 @@ function SheetTitle({ title }: { title: string }): ReactNode {
   )
 }
 
-/** In a browser, `Dialog.Portal` passes `ref`. */
-function SheetBackdrop({ children, ref }: { children: ReactNode; ref?: Ref<View> }): ReactNode {
-  // A tap that is meant to dismiss the keyboard must not discard the typed text.
+function SheetBackdrop({ children, requestClose, ref }: SheetBackdropProps): ReactNode {
+  // A tap that is meant to dismiss the keyboard must not dismiss the sheet.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   return (
     <View
       ref={ref}
       collapsable={false}
-      aria-hidden={useIsSheetCovered()}
+      aria-hidden={useIsSheetCovered(requestClose)}
       className="absolute inset-0 justify-end overflow-hidden bg-black/50"
     >
       <Dialog.Overlay
@@ -138,9 +147,13 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
   )
 }
 
-/** A modal bottom sheet. It closes by drag, backdrop, close button and Android's back button. */
+/**
+ * A modal bottom sheet. It closes by drag, backdrop, close button and Android's back button, and
+ * asks first if a field reports unsaved text through `useUnsavedSheetText`.
+ */
 export function Sheet(props: SheetProps): ReactNode {
-  const { isOpen, onClose } = props
+  const { isOpen, onClose, discardPrompt } = props
+  const [unsavedFieldIds] = useState(() => new Set<string>())
   // The portal host has no keys, so a sheet would inherit the back handler of the one it replaces.
   const portalKey = useId()
 
@@ -149,12 +162,21 @@ export function Sheet(props: SheetProps): ReactNode {
     if (isOpen && Keyboard.isVisible()) Keyboard.dismiss()
   }, [isOpen])
 
+  async function requestClose(): Promise<boolean> {
+    const needsConfirmation = discardPrompt !== undefined || unsavedFieldIds.size > 0
+    if (needsConfirmation && !(await confirmDiscard(discardPrompt))) return false
+    onClose()
+    return true
+  }
+
   if (!isOpen) return null
   return (
-    <Dialog.Root open onOpenChange={() => onClose()} style={styles.root}>
+    <Dialog.Root open onOpenChange={() => void requestClose()} style={styles.root}>
       <Dialog.Portal>
-        <SheetBackdrop key={portalKey}>
-          <SheetPanel {...props} />
+        <SheetBackdrop key={portalKey} requestClose={requestClose}>
+          <UnsavedFieldsContext value={unsavedFieldIds}>
+            <SheetPanel {...props} onClose={() => void requestClose()} />
+          </UnsavedFieldsContext>
         </SheetBackdrop>
       </Dialog.Portal>
     </Dialog.Root>

@@ -13,7 +13,7 @@ import { useAction } from "@/hooks/use-action"
 import { useAttachFiles } from "@/hooks/use-attach-files"
 import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { requestConfirmation } from "@/lib/confirmation"
+import type { DiscardPrompt } from "@/lib/confirmation"
 import { suggestTitle } from "@/lib/document-entries"
 import { formatBytes, formatCount } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
@@ -28,6 +28,17 @@ interface UploadButtonProps {
   project: Project
   defaultDiscipline: Discipline | null
   onQueued: (discipline: Discipline) => void
+}
+
+function getDiscardPrompt(attachments: Attachment[]): DiscardPrompt {
+  const hasPhoto = attachments.some(
+    (file) => getDisplayType({ ...file, viewerUrl: null }) === "image",
+  )
+  const photoWarning = hasPhoto ? " A photo taken here is not saved anywhere else." : ""
+  return {
+    title: "Discard this upload?",
+    message: `${formatCount(attachments.length, "file")} will not be added.${photoWarning}`,
+  }
 }
 
 /** Picks files and asks for the title and discipline of each in turn. */
@@ -50,18 +61,6 @@ export function UploadButton({
   })
 
   const cancel = useAction(async () => {
-    const hasPhoto = attachments.some(
-      (file) => getDisplayType({ ...file, viewerUrl: null }) === "image",
-    )
-    const photoWarning = hasPhoto ? " A photo taken here is not saved anywhere else." : ""
-    const isConfirmed = await requestConfirmation({
-      title: "Discard this upload?",
-      message: `${formatCount(attachments.length, "file")} will not be added.${photoWarning}`,
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      isDestructive: true,
-    })
-    if (!isConfirmed) return
     setAttachments([])
     // A save that failed halfway has already queued its MediaItem, which needs the file.
     const unqueued = attachments.filter(
@@ -106,7 +105,12 @@ export function UploadButton({
         onSelectSource={pick.run}
       />
       {attachment && (
-        <Sheet isOpen title="New document" onClose={() => cancel.run()}>
+        <Sheet
+          isOpen
+          title="New document"
+          discardPrompt={getDiscardPrompt(attachments)}
+          onClose={() => cancel.run()}
+        >
           <Text
             variant="secondary"
             numberOfLines={2}

@@ -57,7 +57,7 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
   const { writer } = useWorkspace()
   const authorName = useMemberName(record.authorId)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     defaultValues: { comment: "" },
     resolver: joiResolver(correctionSchema),
   })
@@ -67,6 +67,11 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
     await writer.saveTransition(reviewRecord, record.projectId, input)
     playSuccessHaptic()
     onReviewed()
+  }
+
+  function closeSheet(): void {
+    setIsSheetOpen(false)
+    reset()
   }
 
   const accept = useAction(() => saveReview("accepted", ""))
@@ -90,7 +95,7 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
       />
       <Sheet
         isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
         title="Ask for a correction"
         footer={
           <Button
