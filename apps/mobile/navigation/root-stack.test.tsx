@@ -1,6 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { getAuth } from "firebase-admin/auth"
-import { openPath, renderApp } from "@/test-support/render-app"
+import { Linking } from "react-native"
+import { openPath, pressButton, renderApp, signIn, typeText } from "@/test-support/render-app"
+import { DEV_CONFIG } from "../../../dev/app/dev-config"
 import { getDemoPaths } from "../../../dev/seed/demo-paths"
 import { seedDemoData } from "../../../dev/seed/seed-demo-data"
 import { seedOrganization } from "../../../dev/seed/seed-organization"
@@ -56,3 +58,32 @@ test("every screen of a member opens from its link on the demo data", async () =
 
   await expectScreensToMount({ ...Projects.screens, ...Settings.screens }, organization)
 }, 600_000)
+
+describe("a deep link", () => {
+  afterEach(() => jest.mocked(Linking).getInitialURL.mockResolvedValue(null))
+
+  test("that launched the app opens for the first user only", async () => {
+    const { members } = await seedOrganization()
+    jest.mocked(Linking).getInitialURL.mockResolvedValue(`${DEV_CONFIG.urlSchemes.link}://settings`)
+    await renderApp(members.viewer)
+    await pressButton("Sign out")
+
+    await signIn(members.landman)
+
+    expect(await screen.findByRole("button", { name: "Settings" })).toBeOnTheScreen()
+    expect(screen.queryAllByText("Sign out").length).toBe(0)
+  })
+
+  test("closes an open sheet, after asking about its typed text", async () => {
+    await renderApp((await seedOrganization()).members.viewer)
+    await openPath("/settings/profile")
+    await pressButton(/^Name/)
+    await typeText("Your name", "Renamed")
+
+    await openPath("/members")
+    await pressButton("Discard")
+
+    expect(await screen.findByRole("heading", { name: "Members" })).toBeOnTheScreen()
+    expect(screen.queryAllByLabelText("Your name").length).toBe(0)
+  })
+})

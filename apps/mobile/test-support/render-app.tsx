@@ -30,7 +30,14 @@ export async function typeText(label: string, text: string) {
 /** Follows a deep link such as `/projects/cedar-ridge/field`. */
 export async function openPath(path: string) {
   const [, onUrl] = jest.mocked(Linking).addEventListener.mock.calls.at(-1)!
-  await act(async () => onUrl({ url: `${DEV_CONFIG.urlSchemes.link}:/${path}` }))
+  await act(async () => void onUrl({ url: `${DEV_CONFIG.urlSchemes.link}:/${path}` }))
+}
+
+export async function signIn(member: { email: string }) {
+  await typeText("Email", member.email)
+  await typeText("Password", TEST_PASSWORD)
+  await pressButton("Sign in")
+  await waitFor(() => expect(screen.queryAllByLabelText("Password").length).toBe(0))
 }
 
 /** Starts the app on a new phone and signs `member` in through the sign-in screen. */
@@ -49,12 +56,7 @@ export async function renderApp(
   }
 
   startApp()
-  if (member) {
-    await typeText("Email", member.email)
-    await typeText("Password", TEST_PASSWORD)
-    await pressButton("Sign in")
-    await waitFor(() => expect(screen.queryAllByLabelText("Password").length).toBe(0))
-  }
+  if (member) await signIn(member)
 
   return {
     services,
