@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs"
 import { act, screen, waitFor } from "@testing-library/react-native"
+import { openBrowserAsync } from "expo-web-browser"
 import { Platform } from "react-native"
 import { nativePickers } from "@/test-support/native-modules/pickers"
 import { postMessage } from "@/test-support/native-modules/webview"
@@ -16,20 +17,33 @@ async function openProjectPath(path) {
   await openPath(`/projects/${projectId}/${path}`)
 }
 
-test("the web view of a viewer link stays on the link's origin", async () => {
+async function openViewerLink() {
   await openProjectPath("gallery")
   await pressButton("Add")
   await pressButton(/^Viewer link/)
   await typeText("Name", "Point cloud")
   await typeText("Link", "viewer.test/models/7")
   await pressButton("Add link")
-
   await pressButton("3D model: Point cloud")
+}
 
-  const { onShouldStartLoadWithRequest } = (await screen.findByLabelText("Point cloud")).props
-  expect(onShouldStartLoadWithRequest({ url: "https://viewer.test/help" })).toBe(true)
-  expect(onShouldStartLoadWithRequest({ url: "https://other.test/" })).toBe(false)
-})
+if (Platform.OS === "ios") {
+  test("the web view of a viewer link stays on the link's origin", async () => {
+    await openViewerLink()
+
+    const { onShouldStartLoadWithRequest } = (await screen.findByLabelText("Point cloud")).props
+    expect(onShouldStartLoadWithRequest({ url: "https://viewer.test/help" })).toBe(true)
+    expect(onShouldStartLoadWithRequest({ url: "https://other.test/" })).toBe(false)
+  })
+} else {
+  test("a viewer link opens in a Custom Tab, without the app's permissions", async () => {
+    await openViewerLink()
+
+    await pressButton("Open the viewer")
+
+    expect(openBrowserAsync).toHaveBeenCalledWith("https://viewer.test/models/7")
+  })
+}
 
 test("passes a local model to the viewer page by message", async () => {
   const content = readFileSync(`${SAMPLE_MEDIA_DIRECTORY}/solar-layout.glb`)
