@@ -9,6 +9,8 @@ import { useBottomInset } from "./use-bottom-inset"
 const END_PADDING = 96
 /** More rows than fit a screen. */
 const ROW_COUNT_STEP = 30
+/** By default FlashList never unmounts a row, including those it mounted on a hidden screen. */
+const MAX_RECYCLE_POOL_SIZE = 10
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its first row when this changes. Unlike a `key`, it keeps the rows mounted. */
@@ -59,6 +61,7 @@ export function List<Item>({ data, scrollResetKey, ...props }: ListProps<Item>):
         ref={listRef}
         data={rows}
         onScroll={trackVisibleRows}
+        maxItemsInRecyclePool={MAX_RECYCLE_POOL_SIZE}
         ItemSeparatorComponent={Separator}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
