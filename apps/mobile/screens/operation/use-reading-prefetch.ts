@@ -1,7 +1,6 @@
 import { sumBy } from "es-toolkit"
-import { useEffect } from "react"
+import { useEffect, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
-import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { downloadRecentReadings } from "@/sync/reading-downloads"
 
@@ -12,8 +11,11 @@ const PREFETCH_DELAY_MS = 1500
 export function useReadingPrefetch(projectId: string): void {
   const workspace = useWorkspace()
   const isOnline = useStore(workspace.connection, (state) => state.status === "online")
-  const assets = useDocuments(projectId, "assets")
-  const revisionTotal = sumBy(assets, ({ readingSummary }) => readingSummary?.revision ?? 0)
+  const { view } = workspace
+  // Unlike `useDocuments`, this also updates while another screen is focused.
+  const revisionTotal = useSyncExternalStore(view.subscribe, () =>
+    sumBy(view.listDocuments(projectId, "assets"), (asset) => asset.readingSummary?.revision ?? 0),
+  )
 
   useEffect(() => {
     if (!isOnline || revisionTotal === 0) return undefined
