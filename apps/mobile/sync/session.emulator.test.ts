@@ -5,6 +5,7 @@ import { RemoteError } from "@/services/remote-error"
 import { startProjectClient } from "@/test-support/project-client"
 import { queueRecord } from "@/test-support/queue-record"
 import { waitUntil } from "@/test-support/test-client"
+import { TEST_PASSWORD } from "../../../dev/test-logins"
 import { listQueueItems } from "./queue-items"
 
 test("opens on cached data while Auth is stalled", async () => {
@@ -84,6 +85,23 @@ test("stays signed out after a sign-out with full storage and a restart offline"
   await client.restartApp()
 
   expect(client.session.getState().user).toBeNull()
+})
+
+test("a removed member still has their queue after a sign-out with full storage", async () => {
+  const { client, members, projectId } = await startProjectClient("surveyor")
+  client.goOffline()
+  await queueRecord(client.workspace, projectId)
+  await getAuth().setCustomUserClaims(members.surveyor.id, null)
+  vi.spyOn(console, "warn").mockImplementationOnce(() => {})
+  const writeFile = vi.spyOn(client.fileSystem, "writeFile").mockRejectedValue(new Error("ENOSPC"))
+  await client.session.signOut()
+  writeFile.mockRestore()
+  await client.restartApp()
+
+  await client.services.auth.signInWithPassword(members.surveyor.email, TEST_PASSWORD)
+  await waitUntil(() => client.session.getState().user)
+
+  expect(listQueueItems(client.workspace)).toHaveLength(1)
 })
 
 test("stays signed out after a power loss has emptied the files of the sign-out", async () => {

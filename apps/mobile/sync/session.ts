@@ -3,7 +3,7 @@ import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { AuthUser } from "@/services/auth"
 import type { SyncServices } from "@/services/services"
-import { openSessionStore, type SavedSession } from "@/stores/session-store"
+import { openMembershipStore, openSessionStore } from "@/stores/session-store"
 import { REQUEST_TIMEOUT_MS, runWithTimeout } from "./timeout"
 import { openWorkspace, type Workspace } from "./workspace"
 
@@ -31,24 +31,31 @@ export async function openSession(
   services: SyncServices,
   requestTimeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Session> {
-  const savedSession = await openSessionStore(services.fileSystem)
+  const [savedSession, savedMemberships] = await Promise.all([
+    openSessionStore(services.fileSystem),
+    openMembershipStore(services.fileSystem),
+  ])
   const store = createStore<SessionState>(() => ({
     user: null,
     workspace: null,
     hasExpired: false,
   }))
   const runSerially = pLimit(1)
-  let { lastMemberships, isSigningOut } = savedSession.getState()
+  let { isSigningOut } = savedSession.getState()
+  let lastMemberships =
+    savedMemberships.getState().lastMemberships ?? savedSession.getState().lastMemberships ?? {}
 
-  async function saveSession(session: SavedSession): Promise<void> {
-    if (isEqual(session, savedSession.getState())) return
-    const savedUser = savedSession.getState().user
-    // A save that fails, or that a power loss undoes, must not reopen the previous user's data.
-    if (savedUser && savedUser.id !== session.user?.id) await savedSession.resetValue()
+  async function saveSession(user: AuthUser | null): Promise<void> {
     // Full storage must not block signing in or out.
-    await savedSession
-      .saveChanges(session)
-      .catch((error) => console.warn("Cannot save the session", error))
+    const logError = (error: unknown): void => console.warn("Cannot save the session", error)
+    if (!isEqual(lastMemberships, savedMemberships.getState().lastMemberships))
+      await savedMemberships.saveChanges({ lastMemberships }).catch(logError)
+
+    const saved = savedSession.getState()
+    if (isEqual(user, saved.user) && isSigningOut === saved.isSigningOut) return
+    // A save that fails, or that a power loss undoes, must not reopen the previous user's data.
+    if (saved.user && saved.user.id !== user?.id) await savedSession.resetValue()
+    await savedSession.saveChanges({ user, isSigningOut }).catch(logError)
   }
 
   async function getWorkspace(user: AuthUser): Promise<Workspace | null> {
@@ -71,7 +78,7 @@ export async function openSession(
     // Closed first, so that nothing of one user is sent with another's token.
     if (previous?.userId !== user?.id) previous?.close()
     if (user?.membership) lastMemberships = { ...lastMemberships, [user.id]: user.membership }
-    await saveSession({ user, lastMemberships, isSigningOut })
+    await saveSession(user)
     const workspace = user && (await getWorkspace(user))
     if (workspace !== previous) previous?.close()
     store.setState({ user, workspace, hasExpired })
@@ -92,7 +99,7 @@ export async function openSession(
     isSigningOut = true
     await runSerially(() => applyUser(null))
     await services.auth.signOut().finally(() => (isSigningOut = false))
-    await runSerially(() => saveSession({ ...savedSession.getState(), isSigningOut }))
+    await runSerially(() => saveSession(savedSession.getState().user))
   }
 
   await runSerially(() => applyUser(savedSession.getState().user))
