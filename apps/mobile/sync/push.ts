@@ -5,10 +5,12 @@ import { listInQueueOrder, type Mutation } from "@/stores/mutation-store"
 import type { Connection } from "./connection"
 import { listCreatedMediaIds, removeMediaFiles } from "./local-media"
 import { listReadyMutations } from "./push-order"
+import { saveIgnoredInput } from "./resubmission"
 import { sendMutation } from "./send-mutation"
 import type { SyncContext } from "./sync-context"
 import { createTaskRunner, type TaskRunner } from "./task-runner"
 import { runWithTimeout } from "./timeout"
+import type { Writer } from "./writer"
 
 const PUSH_CONCURRENCY = 12
 const MIN_BYTES_PER_SECOND = 8000
@@ -65,7 +67,11 @@ function getTransferTimeMs(mutation: Mutation): number {
 }
 
 /** Sends the queued mutations. One leaves the queue only after all its local effects are saved. */
-export function startPush(context: SyncContext, connection: Connection): TaskRunner {
+export function startPush(
+  context: SyncContext,
+  connection: Connection,
+  writer: Writer,
+): TaskRunner {
   async function pushMutation(mutation: Mutation): Promise<void> {
     await connection.ensureCalibrated()
     const { outcome, documents } = await runWithTimeout(
@@ -74,6 +80,7 @@ export function startPush(context: SyncContext, connection: Connection): TaskRun
     )
     await cacheDocuments(context, mutation, documents)
     await queueUploads(context, mutation)
+    await saveIgnoredInput(context, writer, mutation, documents)
     await removeDeletedMedia(context, documents)
     if (outcome !== "applied") {
       await context.notices.saveItem({

@@ -13,6 +13,7 @@ import { toRecordEntry } from "@/lib/drafts"
 import type { Draft } from "@/stores/draft-store"
 import { removeAttachmentFiles } from "./attachments"
 import type { Connection } from "./connection"
+import { hasNewInput } from "./resubmission"
 import type { SyncContext } from "./sync-context"
 import type { Writer } from "./writer"
 
@@ -21,25 +22,31 @@ interface SubmitContext extends SyncContext {
   connection: Connection
 }
 
+function buildMediaWrites(
+  { id, projectId, authorId, createdAt }: RecordEntry | Draft,
+  attachments: Attachment[],
+): DocumentWrite[] {
+  return attachments.map((attachment) =>
+    buildMediaCreate(attachment, {
+      projectId,
+      ownerType: "record",
+      ownerId: id,
+      createdBy: authorId,
+      createdAt,
+    }),
+  )
+}
+
 function buildRecordWrites(
   entry: RecordEntry,
   { purpose }: TemplateDefinition,
   attachments: Attachment[],
 ): DocumentWrite[] {
   const { id, ...fields } = entry
-  const { projectId, authorId, createdAt } = entry
   const raisesIssue = purpose === "issue" && entry.correctsRecordId === null
   return [
     buildCreate("records", id, { ...fields, status: "submitted" }),
-    ...attachments.map((attachment) =>
-      buildMediaCreate(attachment, {
-        projectId,
-        ownerType: "record",
-        ownerId: id,
-        createdBy: authorId,
-        createdAt,
-      }),
-    ),
+    ...buildMediaWrites(entry, attachments),
     ...(raisesIssue ? [buildIssueCreate(entry)] : []),
   ]
 }
@@ -67,9 +74,21 @@ function getLeaseUpdate(
   return buildLeaseUpdate({ ...entry, values }, parcel, project.timeZone)
 }
 
+/** A power loss can remove a mutation after the server has stored it, before its uploads are queued. */
+function hasUnqueuedFile(
+  { uploads, view }: SubmitContext,
+  projectId: string,
+  attachments: Attachment[],
+): boolean {
+  return attachments.some(
+    ({ id }) =>
+      !uploads.getItem(id) && view.getDocument(projectId, "media", id)?.uploadState !== "done",
+  )
+}
+
 /**
- * Every step can be repeated. The record is queued after the lease update, so once it exists the
- * lease is not updated again.
+ * Every step can be repeated. The record is queued after the lease update, so once it exists only
+ * the answers that differ from it update the lease.
  */
 async function completeSubmission(
   context: SubmitContext,
@@ -86,21 +105,24 @@ async function completeSubmission(
 
   await context.cache.loadScope(projectId)
   const isNew = !view.getDocument(projectId, "records", id)
-  const leaseUpdate = isNew && template.purpose === "lease" ? getLeaseUpdate(context, entry) : null
+  const leaseUpdate =
+    template.purpose === "lease" &&
+    getLeaseUpdate(context, isNew ? entry : { ...entry, correctsRecordId: id })
   if (leaseUpdate) {
     // Not in the record's group: the record must sync even if the parcel has been reassigned.
     const options = { mutationId: `${draft.submissionId}-lease` }
     await writer.saveTransition(updateLease, projectId, leaseUpdate, options)
   }
-  // A power loss can remove the mutation after the server has stored it, before its uploads are queued.
-  const hasUnqueuedFile = attachments.some(
-    (attachment) =>
-      !context.uploads.getItem(attachment.id) &&
-      view.getDocument(projectId, "media", attachment.id)?.uploadState !== "done",
-  )
-  if (isNew || hasUnqueuedFile) {
-    const writes = buildRecordWrites(entry, template, attachments)
-    await writer.saveWrites({ mutationId: id, projectId, label: template.name, writes })
+  const writes = buildRecordWrites(entry, template, attachments)
+  const isChanged =
+    !isNew &&
+    writes.some((write) =>
+      hasNewInput(write, view.getDocument(projectId, write.collection, write.documentId)),
+    )
+  if (isNew || isChanged || hasUnqueuedFile(context, projectId, attachments)) {
+    // The first submission can still be queued under `id`.
+    const mutationId = isChanged ? `${draft.submissionId}-record` : id
+    await writer.saveWrites({ mutationId, groupId: id, projectId, label: template.name, writes })
   }
   await removeAttachmentFiles(context.files, projectId, hiddenAttachments)
   await context.drafts.softRemoveItem(id)
@@ -128,7 +150,17 @@ export async function resumeSubmissions(context: SubmitContext): Promise<void> {
   }
 }
 
-export async function deleteDraft({ drafts, files }: SyncContext, draft: Draft): Promise<void> {
-  await drafts.removeItem(draft.id)
-  await removeAttachmentFiles(files, draft.projectId, draft.attachments)
+/** If a power loss has restored `draft` after its submission, the files of its record are uploaded. */
+export async function deleteDraft(context: SubmitContext, draft: Draft): Promise<void> {
+  const { id, projectId } = draft
+  const [submittedAttachments, otherAttachments] = partition(
+    draft.attachments,
+    (attachment) => context.view.getDocument(projectId, "media", attachment.id)?.deletedAt === null,
+  )
+  if (hasUnqueuedFile(context, projectId, submittedAttachments)) {
+    const writes = buildMediaWrites(draft, submittedAttachments)
+    await context.writer.saveWrites({ mutationId: id, projectId, label: "Record files", writes })
+  }
+  await context.drafts.removeItem(id)
+  await removeAttachmentFiles(context.files, projectId, otherAttachments)
 }

@@ -94,7 +94,7 @@ export async function openWorkspace(
     connection,
     writer,
     pull,
-    pushRunner: startPush(context, connection),
+    pushRunner: startPush(context, connection, writer),
     uploadRunner: startUploads(context, connection, writer),
     offlineDocuments: await openOfflineDocuments(context, connection),
     close() {

@@ -15,6 +15,11 @@ function isDayHeader(row: Row): row is DayHeader {
   return "recordCount" in row
 }
 
+/** A draft that a power loss has restored can have the id of a submitted record. */
+function getRowKey(row: Row): string {
+  return !isDayHeader(row) && row.status === "draft" ? `draft/${row.id}` : row.id
+}
+
 function RowSeparator({
   leadingItem,
   trailingItem,
@@ -38,7 +43,7 @@ export function RecordList({
   return (
     <List
       data={rows}
-      keyExtractor={(row) => row.id}
+      keyExtractor={getRowKey}
       getItemType={(row) => (isDayHeader(row) ? "day" : "record")}
       ItemSeparatorComponent={RowSeparator}
       renderItem={({ item }) =>

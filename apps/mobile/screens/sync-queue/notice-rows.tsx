@@ -20,6 +20,7 @@ import { useOriginText } from "./use-origin-text"
 const OUTCOME_MESSAGES: Record<Notice["outcome"], string> = {
   superseded: "A later change was made before yours arrived, so the later one was kept.",
   deleted: "It was deleted before your change arrived, so it stays deleted.",
+  locked: "The record had already been sent, so this change was not made.",
 }
 
 export function NoticeRow({ notice }: { notice: Notice }): ReactNode {

@@ -1,0 +1,44 @@
+// A power loss can restore a draft whose record the server already has. The server ignores a repeated
+// create, and with it whatever the user has changed in that draft since.
+import type { CollectionDocument } from "@acrewatt/domain/sync/collections"
+import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import { isEqual } from "es-toolkit"
+import type { Mutation } from "@/stores/mutation-store"
+import type { SyncContext } from "./sync-context"
+import type { Writer } from "./writer"
+
+/** The fields of a record and of its MediaItems that the user can change in a draft. */
+const INPUT_FIELDS = ["values", "parcelId", "assetId", "location", "recordDate", "caption"]
+
+/** Returns true if `write` differs from `stored` in one of `INPUT_FIELDS`. */
+export function hasNewInput(write: DocumentWrite, stored: object = {}): boolean {
+  return INPUT_FIELDS.some((name) => !isEqual(write.fields[name], Reflect.get(stored, name)))
+}
+
+/**
+ * Queues a correction if the server kept another version of the record in `mutation`. A caption
+ * cannot be corrected, so it becomes a notice. `documents` holds the server's result for each write.
+ */
+export async function saveIgnoredInput(
+  { notices }: SyncContext,
+  writer: Writer,
+  mutation: Mutation,
+  documents: CollectionDocument[],
+): Promise<void> {
+  if (mutation.call || mutation.writes[0]?.collection !== "records") return
+  const { projectId, groupId, label, editedAt } = mutation
+
+  for (const [index, write] of mutation.writes.entries()) {
+    if (!hasNewInput(write, documents[index]?.document)) continue
+    // The same for each attempt, so that a retry adds nothing.
+    const id = `${write.documentId}-${mutation.deviceTimeMs}`
+    if (write.collection === "records") {
+      const fields = { ...write.fields, correctsRecordId: write.documentId }
+      const writes = [{ ...write, documentId: id, fields }]
+      await writer.saveWrites({ mutationId: id, projectId, groupId, label, writes })
+    } else if (write.collection === "media") {
+      const captionLabel = `Caption “${String(write.fields.caption)}”`
+      await notices.saveItem({ id, projectId, label: captionLabel, editedAt, outcome: "locked" })
+    }
+  }
+}
