@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { partition, sortBy } from "es-toolkit"
 import type Joi from "joi"
 import pLimit from "p-limit"
 import type { FileSystem } from "@/services/file-system"
@@ -18,7 +18,7 @@ interface LoadedItems<Item> {
   items: Map<string, Item>
   /** The file of each entry of `items`. */
   pathsById: Map<string, string>
-  /** Removal markers and the files that a newer one replaces, oldest first. */
+  /** Removal markers and the files that a newer one replaces, in a safe order of deletion. */
   obsoleteFiles: ItemFile[]
   unreadablePaths: string[]
   lastGeneration: number
@@ -43,21 +43,24 @@ export async function readItemFiles<Item>(
       removalGenerations.set(id, generation)
   }
 
-  const contents = await pLimit(READ_CONCURRENCY).map(sortedFiles, ({ path }) =>
+  const [removedFiles, savedFiles] = partition(
+    sortedFiles,
+    ({ id, generation, extension }) =>
+      extension === "removed" || generation < (removalGenerations.get(id) ?? 0),
+  )
+  const contents = await pLimit(READ_CONCURRENCY).map(savedFiles, ({ path }) =>
     readVersionedFile(files, path, schema).catch(() => undefined),
   )
   const loaded: LoadedItems<Item> = {
     items: new Map(),
     pathsById: new Map(),
-    obsoleteFiles: [],
+    obsoleteFiles: removedFiles,
     unreadablePaths: [],
     lastGeneration: sortedFiles.at(-1)?.generation ?? 0,
   }
-  for (const [index, { id, path, generation, extension }] of sortedFiles.entries()) {
+  for (const [index, { id, path }] of savedFiles.entries()) {
     const item = contents[index]
-    if (extension === "removed" || generation < (removalGenerations.get(id) ?? 0)) {
-      loaded.obsoleteFiles.push({ id, path })
-    } else if (item === undefined) {
+    if (item === undefined) {
       loaded.unreadablePaths.push(path)
     } else {
       loaded.items.set(id, item)
