@@ -27,6 +27,7 @@ test("a lost acknowledgement and a restart give one record, each photo once and 
     await commitBatch(writes)
     throw new RemoteError("unavailable", "The acknowledgement was lost")
   })
+  const put = vi.spyOn(client.services.mediaStore, "put")
   await queueRecord(client.workspace, projectId, 2)
   await waitUntil(() => listQueueItems(client.workspace)[0].state.status === "retrying")
 
@@ -35,6 +36,7 @@ test("a lost acknowledgement and a restart give one record, each photo once and 
 
   expect(await listServerDocuments("records")).toHaveLength(1)
   expect(await listServerDocuments("media")).toHaveLength(2)
+  expect(put).toHaveBeenCalledTimes(2)
   expect(client.workspace.notices.listItems()).toEqual([])
 })
 
@@ -155,16 +157,21 @@ describe("one user on two phones", () => {
     expect(phones.first.workspace.notices.listItems()).toMatchObject([{ outcome: "superseded" }])
   })
 
-  test("a phone whose clock says next year loses with the earlier edit", async () => {
-    const phones = await startTwoPhones(365 * 86_400_000)
+  describe.each([
+    ["next year", 365 * 86_400_000],
+    ["1970", -Date.now()],
+  ])("a phone whose clock says %s", (_, clockOffsetMs) => {
+    test("loses with the earlier edit", async () => {
+      const phones = await startTwoPhones(clockOffsetMs)
 
-    expect(await editInOrder(phones, phones.first, phones.second)).toBe("Later")
-  })
+      expect(await editInOrder(phones, phones.first, phones.second)).toBe("Later")
+    })
 
-  test("a phone whose clock says 1970 wins with the later edit", async () => {
-    const phones = await startTwoPhones(-Date.now())
+    test("wins with the later edit", async () => {
+      const phones = await startTwoPhones(clockOffsetMs)
 
-    expect(await editInOrder(phones, phones.second, phones.first)).toBe("Later")
+      expect(await editInOrder(phones, phones.second, phones.first)).toBe("Later")
+    })
   })
 
   test("an edit to a document that was deleted meanwhile is reported", async () => {

@@ -67,6 +67,7 @@ test.each([
 
 test("a record queued past the grace period is sent once after renewal", async () => {
   const phone = await startProjectClient("surveyor")
+  const put = vi.spyOn(phone.client.services.mediaStore, "put")
   const { recordId } = await queueRefusedRecord(
     phone,
     buildPlanUpdate(phone.scope, subDays(Date.now(), 8)),
@@ -76,6 +77,7 @@ test("a record queued past the grace period is sent once after renewal", async (
   await phone.client.waitUntilSynced()
 
   expect(await phone.listServerDocuments("records")).toMatchObject([{ id: recordId }])
+  expect(put).toHaveBeenCalledOnce()
 })
 
 test("a project archive reports a file that cannot be downloaded", async () => {
