@@ -3,11 +3,12 @@ import { getProduction, type Production } from "@acrewatt/domain/operation/energ
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { CoverageNote } from "@/components/operation/coverage-note"
 import { Banner } from "@/components/ui/banner"
 import { FilterPills } from "@/components/ui/pills"
 import { Stat } from "@/components/ui/stat"
 import { Text } from "@/components/ui/text"
-import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
+import { formatCount, formatNumber } from "@/lib/format-number"
 import { getEnergyQuantity } from "@/lib/units"
 import { METRIC_OPTIONS } from "./asset-display"
 import { MetricChart } from "./metric-chart"
@@ -15,9 +16,6 @@ import { RangeControl } from "./range-control"
 import { useAssetReadings } from "./use-asset-readings"
 import type { ChartSelection } from "./use-chart-selection"
 import { usePendingReadingCount } from "./use-pending-reading-count"
-
-/** The lowest coverage that rounds to 100%. Below it, a note states the coverage. */
-const FULL_COVERAGE = 0.995
 
 const NO_VALUE = { value: "–" }
 
@@ -51,9 +49,7 @@ function ProductionStats({
           className="flex-1"
         />
       </View>
-      {production && production.coverage < FULL_COVERAGE && (
-        <Text variant="caption">{`Readings cover ${formatPercent(production.coverage)} of this period. Gaps aren’t counted.`}</Text>
-      )}
+      {production && <CoverageNote coverage={production.coverage} />}
       {production && capacityFactor === null && (
         <Text variant="caption">The capacity factor needs the asset’s rated power.</Text>
       )}

@@ -1,15 +1,18 @@
 import {
   type FleetOutput,
+  getFleetCoverage,
   KWH_PER_MWH,
   listDailyEnergyMwh,
   sumEnergyKwh,
 } from "@acrewatt/domain/operation/fleet-output"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { useNavigation } from "@react-navigation/native"
+import ChartLine from "lucide-react-native/icons/chart-line"
 import Drone from "lucide-react-native/icons/drone"
 import TrendingDown from "lucide-react-native/icons/trending-down"
 import type { ReactNode } from "react"
 import { DailyChart } from "@/components/charts/daily-chart"
+import { CoverageNote } from "@/components/operation/coverage-note"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Card, Panel, Section } from "@/components/ui/section"
@@ -33,6 +36,7 @@ function OutputCard({ fleetOutput }: { fleetOutput: FleetOutput }): ReactNode {
         days={listDailyEnergyMwh(fleetOutput)}
         formatValue={(energyMwh) => formatEnergy(energyMwh * KWH_PER_MWH)}
       />
+      <CoverageNote coverage={getFleetCoverage(fleetOutput)} />
     </Card>
   )
 }
@@ -53,6 +57,14 @@ export function PlantSection({ project }: { project: Project }): ReactNode {
     <Section title="Plant">
       {isComplete && fleetOutput && <OutputCard fleetOutput={fleetOutput} />}
       <Panel>
+        {isComplete && !fleetOutput && (
+          <ListRow
+            title="No output yet"
+            subtitle="It comes from the assets’ readings"
+            leading={<IconTile icon={ChartLine} />}
+            onPress={() => navigation.navigate("Assets", { projectId })}
+          />
+        )}
         {isComplete && lowOutputCount > 0 && (
           <ListRow
             title="Low output"

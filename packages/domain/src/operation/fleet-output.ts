@@ -1,4 +1,4 @@
-import { compact, sumBy } from "es-toolkit"
+import { compact, meanBy, sumBy } from "es-toolkit"
 import type { CalendarDate } from "../calendar-date"
 import { type Asset, isGenerator } from "./asset"
 import { type DateRange, getRangeEndingOn, listDates } from "./date-range"
@@ -54,6 +54,11 @@ export function listDailyEnergyMwh({
     date,
     value: energyKwh === null ? null : energyKwh / KWH_PER_MWH,
   }))
+}
+
+/** Returns the mean coverage of the generating assets, from 0 to 1. */
+export function getFleetCoverage({ productionByAssetId }: FleetOutput): number {
+  return meanBy([...productionByAssetId.values()], (production) => production?.coverage ?? 0)
 }
 
 export function sumEnergyKwh({ dailyTotals }: FleetOutput): number {

@@ -3,9 +3,12 @@ import {
   ASSET_TYPE_LABELS,
   getLabelSortKey,
 } from "@acrewatt/domain/operation/asset"
-import { type FleetOutput, listDailyEnergyMwh } from "@acrewatt/domain/operation/fleet-output"
+import {
+  type FleetOutput,
+  getFleetCoverage,
+  listDailyEnergyMwh,
+} from "@acrewatt/domain/operation/fleet-output"
 import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
-import { meanBy } from "es-toolkit"
 import { buildChartGeometry } from "@/components/charts/chart-geometry"
 import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
@@ -59,10 +62,7 @@ function renderEnergyChart(output: FleetOutput): Markup {
 }
 
 export function renderProduction(output: FleetOutput): Markup {
-  const coverage = meanBy(
-    [...output.productionByAssetId.values()],
-    (production) => production?.coverage ?? 0,
-  )
+  const coverage = getFleetCoverage(output)
   const caption = `Readings cover ${formatPercent(coverage)} of the period across the generating assets, and missing readings are not estimated.`
   return renderSection("Production", "MWh a day", [
     [renderEnergyChart(output), renderCaption(caption)],
