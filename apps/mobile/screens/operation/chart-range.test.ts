@@ -1,8 +1,23 @@
 import { getRangeEndingOn } from "@acrewatt/domain/operation/date-range"
 import { expect, test } from "vitest"
-import { getNextEndDate, getPreviousEndDate } from "./chart-range"
+import { getDefaultDayCount, getNextEndDate, getPreviousEndDate } from "./chart-range"
 
 const LAST_DATES = ["2014-04-06", "2025-01-20"]
+
+test.each([
+  ["power", ["2025-01-01"], 1],
+  ["energy", ["2025-01-01"], 7],
+  ["power", ["2025-01-01", "2025-01-07"], 7],
+  ["power", ["2025-01-01", "2025-01-08"], 30],
+])("the default range for %s on %j has %i days", (metric, dates, expected) => {
+  const aggregates = Object.fromEntries(dates.map((date) => [date, [100, 24]]))
+  const readingSummary = {
+    lastDates: { [metric]: { 2025: dates.at(-1) } },
+    recentValues: { [metric]: JSON.stringify(aggregates) },
+  }
+
+  expect(getDefaultDayCount({ readingSummary })).toBe(expected)
+})
 
 test.each([
   ["moves back by the length of the range", "2025-01-20", "2025-01-13"],

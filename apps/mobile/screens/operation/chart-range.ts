@@ -2,11 +2,26 @@ import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import { type DateRange, listDates, shiftDate } from "@acrewatt/domain/operation/date-range"
 import type { Metric } from "@acrewatt/domain/operation/metric"
-import { listLastReadingDates, OUTPUT_METRICS } from "@acrewatt/domain/operation/reading-summary"
+import {
+  getRecentDailyEnergy,
+  RECENT_DAY_COUNT,
+  listLastReadingDates,
+  OUTPUT_METRICS,
+} from "@acrewatt/domain/operation/reading-summary"
+import { daysInWeek } from "date-fns/constants"
 
 /** Returns the last date that `metric` can be charted for in each year, in ascending order. */
 export function listLastChartDates(asset: Asset, metric: Metric): CalendarDate[] {
   return listLastReadingDates([asset], metric === "energy" ? OUTPUT_METRICS : [metric])
+}
+
+/** Returns the shortest range, up to `RECENT_DAY_COUNT`, that contains the asset's recent output. */
+export function getDefaultDayCount(asset: Asset): number {
+  const dates = Object.keys(getRecentDailyEnergy(asset)).sort()
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)]
+  if (!firstDate || !lastDate || lastDate >= shiftDate(firstDate, daysInWeek))
+    return RECENT_DAY_COUNT
+  return dates.length === 1 && listLastChartDates(asset, "power").length > 0 ? 1 : daysInWeek
 }
 
 function isInSameYear(first: CalendarDate, second: CalendarDate): boolean {

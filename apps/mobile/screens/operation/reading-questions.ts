@@ -74,7 +74,7 @@ export function buildMappingQuestion({
         {
           value: { energyKind: "meter_total" },
           label: "Meter totals",
-          description: "The energy is the rise from one value to the next",
+          description: "The energy is the rise between values",
         },
       ],
     }

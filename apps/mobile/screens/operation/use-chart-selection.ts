@@ -2,9 +2,13 @@ import type { CalendarDate } from "@acrewatt/domain/calendar-date"
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import { type DateRange, getRangeEndingOn } from "@acrewatt/domain/operation/date-range"
 import { type Metric, METRICS } from "@acrewatt/domain/operation/metric"
-import { RECENT_DAY_COUNT } from "@acrewatt/domain/operation/reading-summary"
 import { useState } from "react"
-import { getNextEndDate, getPreviousEndDate, listLastChartDates } from "./chart-range"
+import {
+  getDefaultDayCount,
+  getNextEndDate,
+  getPreviousEndDate,
+  listLastChartDates,
+} from "./chart-range"
 
 export interface ChartSelection {
   /** The metrics that the asset has readings for. */
@@ -18,10 +22,10 @@ export interface ChartSelection {
   showNext: (() => void) | undefined
 }
 
-/** What the asset's chart shows: at first the 30 days up to its last reading. Null with no readings. */
+/** What the asset's chart shows: at first the days up to its last reading. Null with no readings. */
 export function useChartSelection(asset: Asset): ChartSelection | null {
   const [chosenMetric, selectMetric] = useState<Metric>()
-  const [dayCount, selectDayCount] = useState(RECENT_DAY_COUNT)
+  const [dayCount = getDefaultDayCount(asset), selectDayCount] = useState<number>()
   const [chosenEndDate, setChosenEndDate] = useState<CalendarDate>()
 
   const metrics = METRICS.filter((candidate) => listLastChartDates(asset, candidate).length > 0)
