@@ -26,6 +26,7 @@ function planFeatures(
   context: PlanContext,
 ): Promise<ImportPlan> {
   const { labelColumn, ownerColumn, constraintKind: kind } = settings
+  const filterArea = settings.isLimitedToBoundary ? boundary : null
   switch (settings.target) {
     case "sites":
       return planSites(
@@ -35,12 +36,16 @@ function planFeatures(
         context,
       )
     case "parcels": {
-      const filterArea = settings.isLimitedToBoundary ? boundary : null
       const parcelSettings = { numberColumn: labelColumn, ownerColumn, filterArea }
       return planParcels(features, parcelSettings, view.listDocuments(id, "parcels"), context)
     }
     case "assets":
-      return planAssets(features, settings, view.listDocuments(id, "assets"), context)
+      return planAssets(
+        features,
+        { ...settings, filterArea },
+        view.listDocuments(id, "assets"),
+        context,
+      )
     case "constraints": {
       if (!kind) throw new UserFacingError(MISSING_KIND_MESSAGE)
       const layerSettings = {

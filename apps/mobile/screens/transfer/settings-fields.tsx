@@ -41,6 +41,19 @@ function LabelField({
   )
 }
 
+function BoundarySwitch({ settings, onChange }: FieldsProps): ReactNode {
+  return (
+    <Panel>
+      <SwitchRow
+        title={`Only ${settings.target} in the project`}
+        subtitle="Skip those wholly outside the boundary"
+        isChecked={settings.isLimitedToBoundary}
+        onChange={(isLimitedToBoundary) => onChange({ isLimitedToBoundary })}
+      />
+    </Panel>
+  )
+}
+
 function SiteFields(props: FieldsProps): ReactNode {
   return <LabelField label="Site name" {...props} />
 }
@@ -57,14 +70,7 @@ function ParcelFields(props: FieldsProps): ReactNode {
         noneDescription="Add landowners later"
         onChange={(ownerColumn) => onChange({ ownerColumn })}
       />
-      <Panel>
-        <SwitchRow
-          title="Only parcels in the project"
-          subtitle="Skip those wholly outside the boundary"
-          isChecked={settings.isLimitedToBoundary}
-          onChange={(isLimitedToBoundary) => onChange({ isLimitedToBoundary })}
-        />
-      </Panel>
+      <BoundarySwitch {...props} />
     </>
   )
 }
@@ -116,6 +122,7 @@ function AssetFields(props: FieldsProps): ReactNode {
           onChange={(defaultType) => onChange({ defaultType })}
         />
       </FormField>
+      <BoundarySwitch {...props} />
     </>
   )
 }

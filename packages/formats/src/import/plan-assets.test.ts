@@ -39,6 +39,16 @@ test("a file without type and power keeps those of an existing asset", async () 
   ])
 })
 
+test("an asset outside filterArea is skipped", async () => {
+  // oxfmt-ignore
+  const filterArea = { type: "Polygon", coordinates: [[[0, 40], [2, 40], [1, 42], [0, 40]]] }
+  const features = [buildPoint(1, { name: "Inside" }), buildPoint(3, { name: "Outside" })]
+
+  const { batches } = await planAssets(features, { ...SETTINGS, filterArea }, [], PLAN_CONTEXT)
+
+  expect(applyBatches(batches, [])).toMatchObject([{ label: "Inside" }])
+})
+
 test.each([
   ["2050", "kW", 2050],
   ["2,050", "kW", 2050],

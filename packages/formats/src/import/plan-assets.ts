@@ -1,4 +1,4 @@
-import type { GeoPoint } from "@acrewatt/domain/geometry"
+import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
 import {
   type Asset,
   ASSET_TYPE_LABELS,
@@ -7,7 +7,7 @@ import {
   NEW_ASSET_STATE,
 } from "@acrewatt/domain/operation/asset"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
+import { getInteriorPoint, isPointInArea } from "@acrewatt/geo/point-in-area"
 import {
   getGeometryParts,
   toAreaGeometry,
@@ -35,6 +35,8 @@ interface AssetImportSettings {
   defaultType: AssetType
   powerColumn: string | null
   powerUnit: PowerUnit
+  /** Where given, only the assets inside it are imported. */
+  filterArea: AreaGeometry | null
 }
 
 export function parseAssetType(text: string): AssetType | undefined {
@@ -60,6 +62,9 @@ export function planAssets(
       getGeometry: (asset) => toPointGeometry(asset.location),
       readContent: ([feature]) => {
         const location = getLocation(feature.geometry)
+        if (settings.filterArea && !isPointInArea(location, settings.filterArea)) {
+          throw new UserFacingError("It is outside the project boundary.")
+        }
         const type = parseAssetType(getColumnText(feature, settings.typeColumn))
         const ratedPowerKw = parseRatedPowerKw(
           getColumnText(feature, settings.powerColumn),
