@@ -16,7 +16,7 @@ async function restoreSubmittedDraft() {
     { overrideServices: ({ mediaStore }) => ({ mediaStore: { ...mediaStore, put } }) },
   )
   const parcelId = await seedParcel(scope, { createdBy: members.landman.id })
-  await waitUntil(() => client.workspace.view.getDocument(projectId, "parcels", parcelId))
+  await client.workspace.pull.downloadScope(projectId)
   const fields = { parcelId, photoCount: 1, answers: { leaseStatus: "Negotiating" } }
   const { draft, submit } = await saveDraft(client, projectId, "lease", fields)
   const { contents } = client.fileSystem

@@ -18,7 +18,7 @@ async function submitRecord(client, projectId, templateId, fields) {
 
 async function addParcel(client, scope, createdBy) {
   const parcelId = await seedParcel(scope, { createdBy })
-  await waitUntil(() => client.workspace.view.getDocument(scope.projectId, "parcels", parcelId))
+  await client.workspace.pull.downloadScope(scope.projectId)
   return parcelId
 }
 

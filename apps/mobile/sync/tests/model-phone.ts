@@ -53,6 +53,7 @@ export class ModelPhone {
     private readonly projectId: string,
     private readonly clock: ModelClock,
     private readonly observer: FaultObserver,
+    private readonly hasQueryListeners: boolean,
   ) {}
 
   get workspace() {
@@ -75,7 +76,7 @@ export class ModelPhone {
   async ensureRunning() {
     while (!this.process || this.process.hasEnded) {
       const appProcess = this.startProcess()
-      const database = createModelDatabase(this.services.database)
+      const database = createModelDatabase(this.services.database, this.hasQueryListeners)
       const functions = serializeCalls(this.services.functions)
       const auth = { ...this.services.auth, refreshUser: () => this.refreshUser() }
       const services = injectFaults(

@@ -94,7 +94,7 @@ async function seedOldParcels(scope: Scope, { admin, landman }: SeededOrganizati
 }
 
 /** Three phones in one project: two of an admin, who added the parcels, and one of a landman. */
-export async function createModelWorld() {
+export async function createModelWorld(hasQueryListeners: boolean) {
   const organization = await seedOrganization()
   const { members } = organization
   const scope = await seedProject(organization)
@@ -121,7 +121,7 @@ export async function createModelWorld() {
   }
   const clock = { timeMs: Date.now() }
   const phones = [members.admin, members.admin, members.landman].map(
-    (member) => new ModelPhone(member, scope.projectId, clock, observer),
+    (member) => new ModelPhone(member, scope.projectId, clock, observer, hasQueryListeners),
   )
   await Promise.all(
     phones.map(async (phone) => {

@@ -5,7 +5,6 @@ import { listQueueItems } from "@/sync/queue-items"
 import { listConflictKinds } from "./conflict-oracle"
 import { FAULT_STEPS, setLandmanDemoted, setPlanExpired } from "./fault-steps"
 import { FAULT_KINDS } from "./faulty-services"
-import { HAS_QUERY_LISTENERS } from "./model-database"
 import {
   listChangedTombstones,
   listDivergentDocuments,
@@ -23,6 +22,8 @@ import { MUTATION_STEPS } from "./mutation-steps"
 const MUTATIONS_PER_ROUND = Number(process.env.MODEL_MUTATIONS_PER_ROUND ?? 250)
 const ROUND_COUNT = Number(process.env.MODEL_ROUND_COUNT ?? 1)
 const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1)
+/** These rounds run last, because query listeners slow the emulator even after they have closed. */
+const LISTENER_ROUND_COUNT = Number(process.env.MODEL_LISTENER_ROUND_COUNT ?? 0)
 const MIN_FAULTS_PER_ROUND = MUTATIONS_PER_ROUND / 10
 const POLL_OPTIONS = { timeout: 120_000, interval: 100 }
 
@@ -102,7 +103,8 @@ test.each(range(FIRST_SEED, FIRST_SEED + ROUND_COUNT))(
   async (seed) => {
     // The engine warns each time that storage is full.
     vi.spyOn(console, "warn").mockImplementation(() => {})
-    const world = await createModelWorld()
+    const hasQueryListeners = seed >= FIRST_SEED + ROUND_COUNT - LISTENER_ROUND_COUNT
+    const world = await createModelWorld(hasQueryListeners)
 
     await runSteps(world, seed)
     await endFaults(world)
@@ -116,10 +118,9 @@ test.each(range(FIRST_SEED, FIRST_SEED + ROUND_COUNT))(
     expect.soft(listDuplicates(world, server), "duplicated").toEqual([])
     expect.soft(listWrongValues(world, server), "wrong values").toEqual([])
     expect.soft(listChangedTombstones(world, server), "changed tombstones").toEqual([])
-    if (!HAS_QUERY_LISTENERS) {
-      for (const { workspace } of world.phones)
-        await workspace.pull.downloadScope(world.scope.projectId)
-    }
+    // Also with listeners, since the emulator can omit a write that commits while a listener starts.
+    for (const { workspace } of world.phones)
+      await workspace.pull.downloadScope(world.scope.projectId)
     await expect.poll(() => listDivergentDocuments(world, server), POLL_OPTIONS).toEqual([])
   },
 )
