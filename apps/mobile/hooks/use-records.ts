@@ -5,7 +5,7 @@ import { compact } from "es-toolkit"
 import { useCallback, useMemo, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
-import { getRecordSources, listRecordEntries } from "@/lib/record-entries"
+import { getRecordSources, listRecordEntries, type RecordSources } from "@/lib/record-entries"
 import type { Draft } from "@/stores/draft-store"
 import { subscribeToAll } from "@/stores/subscribe-to-all"
 import { useLoadStatus } from "./use-documents"
@@ -13,8 +13,7 @@ import { useFocusedSubscription } from "./use-focused-subscription"
 import { useTemplate } from "./use-templates"
 import { useWorkspace } from "./use-workspace"
 
-/** Returns a project's records with the user's drafts and queued records, newest first. */
-export function useRecordEntries(projectId: string): readonly RecordEntry[] {
+function useRecordSources(projectId: string): RecordSources {
   const { view, drafts } = useWorkspace()
   // Keeps the project in memory and up to date.
   useLoadStatus(projectId)
@@ -23,8 +22,28 @@ export function useRecordEntries(projectId: string): readonly RecordEntry[] {
     useCallback((listener: () => void) => subscribeToAll([view, drafts], listener), [view, drafts]),
   )
   const getSources = useShallow((id: string) => getRecordSources({ view, drafts }, id))
-  const sources = useSyncExternalStore(subscribe, () => getSources(projectId))
+  return useSyncExternalStore(subscribe, () => getSources(projectId))
+}
+
+/** Returns a project's records with the user's drafts and queued records, newest first. */
+export function useRecordEntries(projectId: string): readonly RecordEntry[] {
+  const sources = useRecordSources(projectId)
   return useMemo(() => listRecordEntries(sources), [sources])
+}
+
+/** Returns the entries of one parcel or asset, without sorting the project's other records. */
+export function useSubjectRecordEntries(
+  projectId: string,
+  subjectField: "parcelId" | "assetId",
+  subjectId: string,
+): readonly RecordEntry[] {
+  const sources = useRecordSources(projectId)
+  return useMemo(() => {
+    const hasSubject = (entry: RecordEntry): boolean => entry[subjectField] === subjectId
+    const records = sources.records.filter(hasSubject)
+    // The second filter is for the drafts.
+    return listRecordEntries({ ...sources, records }).filter(hasSubject)
+  }, [sources, subjectField, subjectId])
 }
 
 export function useDraft(draftId: string | undefined): Draft | undefined {

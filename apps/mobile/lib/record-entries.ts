@@ -10,10 +10,10 @@ import type { Draft } from "@/stores/draft-store"
 import type { Mutation } from "@/stores/mutation-store"
 import type { UserStores } from "@/stores/user-stores"
 import { toRecordEntry } from "./drafts"
-import { memoizeByIdentity } from "./memoize-by-identity"
+import { sortRecords } from "./sort-records"
 
 /** Each property keeps its identity until it changes. */
-interface RecordSources {
+export interface RecordSources {
   projectId: string
   records: readonly FieldRecord[]
   pendingMutations: ReadonlyMap<string, Mutation>
@@ -33,10 +33,6 @@ export function getRecordSources(
     templates: view.listDocuments(projectId, "templates"),
   }
 }
-
-const sortRecords = memoizeByIdentity((records: readonly FieldRecord[]) =>
-  [...records].sort(compareRecordRecency),
-)
 
 /** Returns a project's records with the user's drafts and queued records, newest first. */
 export function listRecordEntries({

@@ -84,8 +84,12 @@ function buildCollectionView(
   if (base && !hasChanged) return { ...base, mutations, pendingMutations }
 
   const listDocuments = once(() => {
-    const unedited = [...(cached?.values() ?? [])].filter((document) => !edited.has(document.id))
-    return [...unedited, ...edited.values()].filter((document) => document.deletedAt === null)
+    const documents: DocumentTypes[CollectionName][] = []
+    for (const document of cached?.values() ?? [])
+      if (document.deletedAt === null && !edited.has(document.id)) documents.push(document)
+    for (const document of edited.values())
+      if (document.deletedAt === null) documents.push(document)
+    return documents
   })
 
   return { cached, mutations, edited, pendingMutations, listDocuments }

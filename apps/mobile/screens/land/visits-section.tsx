@@ -1,14 +1,14 @@
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { useNavigation } from "@react-navigation/native"
-import { type ReactNode, useMemo, useState } from "react"
+import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { RecordRow } from "@/components/form/record-row"
 import { MediaThumbnail } from "@/components/media/media-thumbnail"
 import { Button } from "@/components/ui/button"
 import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
-import { useRecordEntries, useRecordMedia } from "@/hooks/use-records"
+import { useRecordMedia, useSubjectRecordEntries } from "@/hooks/use-records"
 
 const PAGE_SIZE = 5
 const MAX_THUMBNAIL_COUNT = 4
@@ -44,11 +44,7 @@ function VisitRow({ entry }: { entry: RecordEntry }): ReactNode {
 }
 
 export function VisitsSection({ parcel }: { parcel: Parcel }): ReactNode {
-  const allEntries = useRecordEntries(parcel.projectId)
-  const entries = useMemo(
-    () => allEntries.filter((entry) => entry.parcelId === parcel.id),
-    [allEntries, parcel.id],
-  )
+  const entries = useSubjectRecordEntries(parcel.projectId, "parcelId", parcel.id)
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
 
   return (

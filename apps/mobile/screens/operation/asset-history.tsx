@@ -11,7 +11,7 @@ import { Button } from "@/components/ui/button"
 import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useDocuments } from "@/hooks/use-documents"
-import { useRecordEntries } from "@/hooks/use-records"
+import { useSubjectRecordEntries } from "@/hooks/use-records"
 import {
   FlightHistoryRow,
   IssueHistoryRow,
@@ -34,9 +34,8 @@ export function AssetHistory({
   const navigation = useNavigation()
   const issues = useDocuments(projectId, "issues").filter((issue) => issue.assetId === assetId)
   // A record that raised one of `issues` is omitted, because the issue is listed.
-  const records = useRecordEntries(projectId).filter(
-    (record) =>
-      record.assetId === assetId && !issues.some(({ recordId }) => recordId === record.id),
+  const records = useSubjectRecordEntries(projectId, "assetId", assetId).filter(
+    (record) => !issues.some(({ recordId }) => recordId === record.id),
   )
   const flights = useFlights(projectId, assetId)
   const allParcels = useDocuments(projectId, "parcels")
