@@ -9,11 +9,11 @@ test("accepts a negative offset as a separate argument of --time-zone", () => {
   onTestFinished(() => rmSync(directory, { recursive: true }))
   const filePath = path.join(directory, "scada.csv")
   writeFileSync(filePath, "Time,Power\n2024-03-24 08:10,5")
-  const scriptPath = path.join(import.meta.dirname, "read-readings.ts")
+  const scriptPath = path.join(import.meta.dirname, "run-command.js")
 
   const output = execFileSync(
     process.execPath,
-    ["--import", "tsx", scriptPath, filePath, "--time-zone", "-06:00", "--column", "Power"],
+    [scriptPath, "read-readings", filePath, "--time-zone", "-06:00", "--column", "Power"],
     { encoding: "utf8" },
   )
 
