@@ -4,7 +4,6 @@ import { beforeAll, describe, expect, test, vi } from "vitest"
 import { buildFakeReceipt } from "../../../../dev/fakes/fake-receipt"
 import { seedAccount } from "../../../../dev/seed/seed-account"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
-import { seedProject } from "../../../../dev/seed/seed-project"
 import { findUserIdByPhoneNumber } from "../../src/accounts/sign-in/phone-numbers"
 import { addPhoneNumber, callAccountFunction, readMember } from "./support"
 
