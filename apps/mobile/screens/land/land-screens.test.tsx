@@ -1,5 +1,5 @@
 import { toGeoPoint } from "@acrewatt/geo/positions"
-import { fireEvent, screen } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
@@ -90,7 +90,7 @@ test("sets the status of each selected parcel that the landman may update", asyn
   await screen.findByText(/^3 parcels/)
 
   for (const name of ["Select parcels", "Select all", "Set status"]) await pressButton(name)
-  await fireEvent.press(screen.getAllByRole("radio", { name: "Signed" }).at(-1))
+  await pressControl("radio", "Signed")
 
   expect(await screen.findByText(/^1 of 3 parcels/)).toBeOnTheScreen()
 })
