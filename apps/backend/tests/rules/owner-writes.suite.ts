@@ -85,7 +85,7 @@ describe.each(OWNED_COLLECTIONS)("writes to $collection", (owned) => {
     })
   }
 
-  describe.concurrent.each(DENIED_CALLERS)("by $caller", ({ role, getCase }) => {
+  describe.each(DENIED_CALLERS)("by $caller", ({ role, getCase }) => {
     test("denies a create", async () => {
       const { target, member } = getCase()
       const { path, fields } = await prepareDocument(target, collection, role)

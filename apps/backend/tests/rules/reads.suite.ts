@@ -49,7 +49,7 @@ describe.each([...without(MEMBER_PATHS, ""), ...MANAGER_PATHS])("one document of
 })
 
 describe.each([...MEMBER_PATHS, ...MANAGER_PATHS])("reads of orgs/{orgId}%s", (path) => {
-  describe.concurrent.each(ROLES)("by the %s", (role) => {
+  describe.each(ROLES)("by the %s", (role) => {
     const isAllowed = MEMBER_PATHS.includes(path) || hasPermission(role, "manageMembers")
     const outcome = isAllowed ? "allowed" : "denied"
     const assertOutcome = isAllowed ? assertSucceeds : assertFails

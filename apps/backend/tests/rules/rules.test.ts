@@ -1,4 +1,5 @@
 // The suites share one file, so that the coverage report at the end spans all of them.
+// Their tests run one at a time: of concurrent writes by one client, the wrong one can be denied.
 import "./reads.suite"
 import "./owner-writes.suite"
 import "./server-writes.suite"

@@ -72,7 +72,7 @@ describe.each([
     assertFails(updateAs(getCaller(), getPath("/users/owner"), { displayName: "Sam" })))
 })
 
-describe.concurrent.each(ROLES)("the %s on an expired plan", (role) => {
+describe.each(ROLES)("the %s on an expired plan", (role) => {
   test("cannot extend it", () =>
     assertFails(updateAs(expired.members[role], `orgs/${expired.orgId}`, { planExpiresAt: 4e12 })))
 
