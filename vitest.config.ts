@@ -31,6 +31,8 @@ const NON_UNIT_TESTS = [
 export default defineConfig({
   resolve: { alias: { "@": resolvePath("apps/mobile") } },
   test: {
+    // More would only queue at the emulators.
+    maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 40_000 } },

@@ -25,7 +25,7 @@ export default defineConfig({
   reporter: "list",
   forbidOnly: true,
   retries: process.env.CI ? 2 : 0,
-  workers: "50%",
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 40_000 },
   use: {
