@@ -4,6 +4,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
@@ -45,7 +46,7 @@ export function IssuesScreen({
         project={project}
         issues={issues}
         initialStatus={status}
-        floatingButton={raiseButton}
+        floatingButton={raiseButton || <RoleNote access={access} actionText="raise issues" />}
       />
     )
   }

@@ -5,6 +5,7 @@ import FileUp from "lucide-react-native/icons/file-up"
 import LandPlot from "lucide-react-native/icons/land-plot"
 import type { ReactNode } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import type { ButtonProps } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -43,7 +44,7 @@ export function ParcelsScreen({
         project={project}
         initialStatus={leaseStatus}
         initialAssignee={assignee ?? "anyone"}
-        floatingButton={drawButton}
+        floatingButton={drawButton || <RoleNote access={access} actionText="add parcels" />}
       />
     )
   }

@@ -5,6 +5,7 @@ import Bookmark from "lucide-react-native/icons/bookmark"
 import Download from "lucide-react-native/icons/download"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import ListOrdered from "lucide-react-native/icons/list-ordered"
+import Lock from "lucide-react-native/icons/lock"
 import Plus from "lucide-react-native/icons/plus"
 import Ruler from "lucide-react-native/icons/ruler"
 import Scan from "lucide-react-native/icons/scan"
@@ -15,6 +16,7 @@ import { PassThroughView } from "@/components/map/pass-through-view"
 import type { MapHandle } from "@/components/map/themed-map"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { Button } from "@/components/ui/button"
+import { Chip } from "@/components/ui/chip"
 import { IconButton } from "@/components/ui/icon-button"
 import { useAccess } from "@/hooks/use-access"
 import type { LocationFix } from "@/services/location"
@@ -76,6 +78,13 @@ export function MapControls({
           label="Add"
           onPress={onAdd}
           className="min-h-14 rounded-full px-6 shadow-lg"
+        />
+      )}
+      {!hasPanel && !access.isAllowed && access.cause === "role" && (
+        <Chip
+          icon={Lock}
+          label="Read-only for viewers"
+          className="self-end border border-border bg-card"
         />
       )}
       <ActionSheet

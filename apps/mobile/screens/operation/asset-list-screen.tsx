@@ -11,6 +11,7 @@ import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
 import { WhenLoaded } from "@/components/load-states"
 import { AssetRow } from "@/components/operation/asset-row"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -120,6 +121,7 @@ function AssetOverview({ project, initialFilter }: AssetListProps): ReactNode {
         </WhenLoaded>
       )}
       {hasAssets && access.isAllowed && <FloatingButton {...addAction} />}
+      {hasAssets && <RoleNote access={access} actionText="add assets" />}
       <AddAssetSheet project={project} isOpen={isAdding} onClose={() => setIsAdding(false)} />
     </Screen>
   )
