@@ -41,7 +41,7 @@ interface Plan {
 }
 
 const CONTEXT_STYLES = {
-  protectedAreas: { className: "area danger", symbol: "area" },
+  protectedAreas: { className: "protected-land", symbol: "area" },
   roads: { className: "road", symbol: "line" },
   powerLines: { className: "power-line", symbol: "line" },
 } as const

@@ -98,6 +98,8 @@ svg text { font-size: 10px; fill: var(--foreground) }
 .site { stroke: var(--foreground); stroke-dasharray: 4 2.5 }
 .area { fill: var(--tone); fill-opacity: .5; stroke: var(--background); stroke-width: .6 }
 .area.neutral { fill: var(--muted-foreground); fill-opacity: .3 }
+.protected-land { fill: var(--success-text); fill-opacity: .3; stroke: var(--success-text);
+  stroke-width: .8; stroke-dasharray: 2 2 }
 .road { stroke: var(--muted-foreground); stroke-opacity: .35 }
 .power-line { stroke: var(--map-power); stroke-width: 1.2 }
 .point { fill: var(--tone, var(--foreground)); stroke: var(--foreground); stroke-width: .8 }
