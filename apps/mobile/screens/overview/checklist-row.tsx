@@ -13,10 +13,12 @@ import { Chip } from "@/components/ui/chip"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { CheckMark } from "@/components/ui/toggle-rows"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useDocument, useMemberName } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { cn } from "@/lib/cn"
 import { requestConfirmation } from "@/lib/confirmation"
 import { formatDate } from "@/lib/format-date"
 import { playSelectionHaptic } from "@/lib/haptics"
@@ -52,6 +54,8 @@ export function ChecklistRow({
   const linkedDocument = useDocument(project.id, "documents", item.documentId)
   const completerName = useMemberName(item.completedBy ?? "")
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  // With large text a long word needs the full width, so the options button moves under the check mark.
+  const isTextLarge = useIsTextLarge()
 
   function confirmReopening(): Promise<boolean> {
     return requestConfirmation({
@@ -72,13 +76,16 @@ export function ChecklistRow({
 
   return (
     <View className="pb-1">
-      <View className="flex-row items-start">
+      <View className={cn("flex-row items-start", isTextLarge && canEdit && "min-h-24")}>
         <Pressable
           role="checkbox"
           aria-checked={item.done}
           disabled={!canEdit}
           onPress={() => toggle.run()}
-          className="flex-1 flex-row gap-3 py-3 pr-1 pl-4 active:opacity-70"
+          className={cn(
+            "flex-1 flex-row gap-3 py-3 active:opacity-70",
+            isTextLarge ? "pl-3" : "pr-1 pl-4",
+          )}
         >
           <CheckMark isChecked={item.done} />
           <View className="flex-1">
@@ -95,6 +102,7 @@ export function ChecklistRow({
             icon={Ellipsis}
             label={`Options for ${item.label}`}
             onPress={() => setIsSheetOpen(true)}
+            className={cn(isTextLarge && "absolute top-12 left-0")}
           />
         )}
       </View>
