@@ -35,6 +35,7 @@ export interface MapMarker {
   /** The distance below `point`, in points. */
   offsetY: number
   content: ReactElement
+  /** Without it, a press on the marker is reported as a press on the map. */
   onPress?: () => void
 }
 

@@ -135,8 +135,9 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
             latitude={marker.point.latitude}
             offset={[0, marker.offsetY]}
             onClick={(event) => {
+              if (!marker.onPress) return
               event.originalEvent.stopPropagation()
-              marker.onPress?.()
+              marker.onPress()
             }}
           >
             {marker.content}

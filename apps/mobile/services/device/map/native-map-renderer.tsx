@@ -99,7 +99,9 @@ export function NativeMapRenderer({ ref, ...props }: MapRendererProps): ReactEle
           onPress={(event) => {
             event.stopPropagation()
             setSelectedMarkerId(marker.id)
-            marker.onPress?.()
+            // The library reports no map press under a marker. On iOS `nativeEvent` has its anchor.
+            if (marker.onPress) marker.onPress()
+            else void handlePress(event.nativeEvent)
           }}
         >
           {marker.content}
