@@ -4,7 +4,7 @@ import {
   type MetricKey,
   SITE_STATUS_LABELS,
 } from "@acrewatt/domain/screening/candidate-site"
-import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
+import { listDataGaps, SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import { listMetricKeys, METRIC_SCALES } from "@acrewatt/domain/screening/score"
 import {
   describeMetricCount,
@@ -13,10 +13,12 @@ import {
 import { useNavigation } from "@react-navigation/native"
 import { compact, maxBy } from "es-toolkit"
 import Check from "lucide-react-native/icons/check"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { OutlineThumbnail } from "@/components/outline-thumbnail"
 import { ScoreBadge } from "@/components/screening/score-badge"
+import { Banner } from "@/components/ui/banner"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
@@ -110,6 +112,9 @@ export function ComparisonTable({
   technology: Technology
 }): ReactNode {
   const unitSystem = useUnitSystem()
+  const sparseSlopeSiteNames = assessments
+    .filter(({ hasSparseSlopes }) => hasSparseSlopes)
+    .map(({ site }) => site.name)
 
   /** An upper bound cannot be compared, so it is never the best. */
   function buildYieldCell(
@@ -155,6 +160,14 @@ export function ComparisonTable({
           ),
         )}
       />
+      {sparseSlopeSiteNames.length > 0 && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={`${sparseSlopeSiteNames.join(", ")}: ${SPARSE_SLOPES_MESSAGE}`}
+          className="mb-2.5"
+        />
+      )}
       {listMetricKeys(technology).map((key) => (
         <ComparisonRow
           key={key}

@@ -15,6 +15,7 @@ import {
   SITE_STATUS_LABELS,
 } from "@acrewatt/domain/screening/candidate-site"
 import { CONSTRAINT_KIND_LABELS } from "@acrewatt/domain/screening/constraint-layer"
+import { SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import {
   describeMetricCount,
   type SiteAssessment,
@@ -69,6 +70,7 @@ function getAssessmentProperties(assessment: SiteAssessment): FeatureProperties 
     "Estimate has no data for": assessment.uncoveredCauses
       .map((cause) => EXCLUSION_CAUSE_LABELS[cause])
       .join("; "),
+    "Estimate warning": assessment.hasSparseSlopes ? SPARSE_SLOPES_MESSAGE : "",
     ...Object.fromEntries(metricEntries),
   }
 }
