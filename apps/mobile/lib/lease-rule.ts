@@ -2,7 +2,7 @@ import type {
   GenerationType,
   ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
-import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/capacity"
+import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/screening/capacity"
 import { formatArea, formatCapacity, formatDistance, type UnitSystem } from "./units"
 
 /** Returns, for users, when capacity of `type` counts as under lease. */

@@ -14,7 +14,7 @@ import {
   type SiteAssessment,
 } from "@acrewatt/domain/screening/site-assessment"
 import { type Computation, runInSlices } from "@acrewatt/geo/computation"
-import { createSiteAnalyzer } from "@acrewatt/geo/site-analyzer"
+import { createSiteAnalyzer } from "@acrewatt/geo/screening/site-analyzer"
 import { memoizeByIdentity } from "@/lib/memoize-by-identity"
 import { getRegionDataStore } from "./region-data"
 import type { SyncContext } from "./sync-context"

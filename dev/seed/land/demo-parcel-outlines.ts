@@ -1,7 +1,7 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { getPositionsBoundingBox } from "@acrewatt/geo/bounding-box"
-import { clipArea } from "@acrewatt/geo/clipping"
 import { getAreaHa } from "@acrewatt/geo/measurement"
+import { clipArea } from "@acrewatt/geo/outline/clipping"
 import { range } from "es-toolkit"
 import { type CountyOffset, toCountyPosition } from "../demo-projects"
 import type { SeededRandom } from "../demo-values"

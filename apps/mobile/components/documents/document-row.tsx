@@ -13,7 +13,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { useDocument } from "@/hooks/use-documents"
 import type { DocumentEntry } from "@/lib/document-entries"
 import { formatDate } from "@/lib/format-date"
-import { DocumentStatusChip } from "./status-chip"
+import { DocumentStatusChip } from "./document-status-chip"
 
 export function DocumentRow({ entry }: { entry: DocumentEntry }): ReactNode {
   const { document, latestVersion, approvedVersion, changedAt } = entry

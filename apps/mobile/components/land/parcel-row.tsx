@@ -7,8 +7,8 @@ import { OutlineThumbnail } from "@/components/outline-thumbnail"
 import { SyncBadge } from "@/components/sync-badge"
 import { Chip } from "@/components/ui/chip"
 import { ListRow, type ListRowProps } from "@/components/ui/list-row"
+import { DueChip } from "@/components/work/due-chip"
 import { LEASE_STATUS_TONES } from "@/lib/tones"
-import { DueChip } from "./due-chip"
 
 interface ParcelChipsProps {
   parcel: Pick<Parcel, "id" | "projectId" | "leaseStatus" | "followUpDate">

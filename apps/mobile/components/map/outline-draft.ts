@@ -1,7 +1,7 @@
 import type { AreaGeometry, GeoPoint } from "@acrewatt/domain/geometry"
 import { projectPoint } from "@acrewatt/domain/maps/viewport"
 import { getDistanceM } from "@acrewatt/geo/measurement"
-import { getDistanceToLine } from "@acrewatt/geo/planar"
+import { getDistanceToLine } from "@acrewatt/geo/planar/planar"
 import {
   getPolygons,
   getRingVertices,

@@ -1,7 +1,7 @@
 import type { AreaGeometry, BoundingBox, GeoPoint } from "@acrewatt/domain/geometry"
 import { getMetresPerPoint, type MapCamera } from "@acrewatt/domain/maps/viewport"
 import { getAreaHa } from "@acrewatt/geo/measurement"
-import { findOutlineProblem } from "@acrewatt/geo/validation"
+import { findOutlineProblem } from "@acrewatt/geo/outline/validation"
 import { compact, identity } from "es-toolkit"
 import { type ReactNode, useMemo, useRef, useState } from "react"
 import { useAction } from "@/hooks/use-action"

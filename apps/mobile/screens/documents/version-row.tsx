@@ -1,7 +1,7 @@
 import type { DocumentVersion } from "@acrewatt/domain/documents/document"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { DocumentStatusChip } from "@/components/documents/status-chip"
+import { DocumentStatusChip } from "@/components/documents/document-status-chip"
 import { SyncBadge } from "@/components/sync-badge"
 import { Text } from "@/components/ui/text"
 import { CheckRow } from "@/components/ui/toggle-rows"

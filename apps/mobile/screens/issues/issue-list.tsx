@@ -11,13 +11,6 @@ import type { Project } from "@acrewatt/domain/projects/project"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
-import {
-  type AssigneeFilter,
-  AssigneeFilterPill,
-  matchesAssignee,
-} from "@/components/land/assignee-filter"
-import { IssueChips, IssueRow } from "@/components/land/issue-row"
-import { useAssigneeName } from "@/components/land/use-assignee-name"
 import { SelectionHeader } from "@/components/list-selection"
 import { SaveProgressScreen, useHasSaveProgress } from "@/components/save-progress-screen"
 import { StatusBanners } from "@/components/status-banners"
@@ -28,6 +21,13 @@ import { Screen } from "@/components/ui/screen"
 import { SearchField } from "@/components/ui/search-field"
 import { Text } from "@/components/ui/text"
 import { CheckRow } from "@/components/ui/toggle-rows"
+import {
+  type AssigneeFilter,
+  AssigneeFilterPill,
+  matchesAssignee,
+} from "@/components/work/assignee-filter"
+import { IssueChips, IssueRow } from "@/components/work/issue-row"
+import { useAssigneeName } from "@/components/work/use-assignee-name"
 import { useActor } from "@/hooks/use-access"
 import { type Selection, useSelection } from "@/hooks/use-selection"
 import { useToday } from "@/hooks/use-today"

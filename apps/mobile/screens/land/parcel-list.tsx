@@ -8,11 +8,6 @@ import type { Project } from "@acrewatt/domain/projects/project"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
-import {
-  type AssigneeFilter,
-  AssigneeFilterPill,
-  matchesAssignee,
-} from "@/components/land/assignee-filter"
 import { LeaseCapacityCard } from "@/components/land/lease-capacity-card"
 import { SelectionHeader } from "@/components/list-selection"
 import { SaveProgressScreen, useHasSaveProgress } from "@/components/save-progress-screen"
@@ -24,6 +19,11 @@ import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { SearchField } from "@/components/ui/search-field"
 import { Text } from "@/components/ui/text"
+import {
+  type AssigneeFilter,
+  AssigneeFilterPill,
+  matchesAssignee,
+} from "@/components/work/assignee-filter"
 import { useActor } from "@/hooks/use-access"
 import { useDocuments } from "@/hooks/use-documents"
 import { useSelection } from "@/hooks/use-selection"

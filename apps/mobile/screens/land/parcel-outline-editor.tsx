@@ -1,7 +1,7 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
-import { createOutlineSnapper } from "@acrewatt/geo/outline-snapping"
+import { createOutlineSnapper } from "@acrewatt/geo/outline/outline-snapping"
 import { type ReactNode, useMemo } from "react"
 import { OutlineEditor } from "@/components/map/outline-editor"
 import { createBoundaryOverlay } from "@/components/map/overlays/boundary-overlay"

@@ -1,9 +1,9 @@
 import { LEASE_STATUS_LABELS, LEASE_STATUSES, type Parcel } from "@acrewatt/domain/land/parcel"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { HistoryRow } from "@/components/land/history-row"
-import { type HistoryEntry, useHistory } from "@/components/land/use-history"
 import { Section } from "@/components/ui/section"
+import { HistoryRow } from "@/components/work/history-row"
+import { type HistoryEntry, useHistory } from "@/components/work/use-history"
 import { LEASE_STATUS_TONES } from "@/lib/tones"
 
 function StatusChangeRow({

@@ -1,7 +1,7 @@
 import type { GeoPoint } from "@acrewatt/domain/geometry"
 import { getAreaHa, getLengthM } from "@acrewatt/geo/measurement"
+import { findOutlineProblem, type OutlineProblem } from "@acrewatt/geo/outline/validation"
 import { toPosition } from "@acrewatt/geo/positions"
-import { findOutlineProblem, type OutlineProblem } from "@acrewatt/geo/validation"
 import type { Polygon } from "geojson"
 
 export type MeasurementKind = "distance" | "area"

@@ -14,6 +14,7 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import TrendingDown from "lucide-react-native/icons/trending-down"
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { ASSET_HEALTH_ICONS } from "@/components/operation/asset-display"
 import { StatusBanners } from "@/components/status-banners"
 import { Banner } from "@/components/ui/banner"
 import { useFleetOutput } from "@/hooks/use-assets"
@@ -21,7 +22,6 @@ import { formatDate } from "@/lib/format-date"
 import { formatCount, formatPercent } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import { formatEnergy } from "@/lib/units"
-import { ASSET_HEALTH_ICONS } from "./asset-display"
 
 function describeUnderperformance(asset: Asset, figures: Underperformance): string {
   const peers = formatCount(

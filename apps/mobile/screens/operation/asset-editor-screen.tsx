@@ -19,6 +19,7 @@ import { MissingItemScreen } from "@/components/load-states"
 import { LocationCard } from "@/components/map/map-card"
 import { createAssetOverlay } from "@/components/map/overlays/asset-overlay"
 import { PinPicker } from "@/components/map/pin-picker"
+import { OperationGate } from "@/components/operation/operation-gate"
 import { Button } from "@/components/ui/button"
 import { ControlledNumberField, ControlledTextField } from "@/components/ui/controlled-fields"
 import { FormField } from "@/components/ui/form-field"
@@ -36,7 +37,6 @@ import { playSuccessHaptic } from "@/lib/haptics"
 import { toNumberText } from "@/lib/parse-number"
 import { formatCoordinates } from "@/lib/units"
 import { type AssetFields, type AssetFormValues, buildAssetSchema } from "./asset-form"
-import { OperationGate } from "./operation-gate"
 
 export function AssetEditorScreen({
   route,

@@ -7,6 +7,7 @@ import { orderBy } from "es-toolkit"
 import Columns2 from "lucide-react-native/icons/columns-2"
 import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
+import { listFlightDates, useFlights } from "@/components/operation/use-flights"
 import { Button } from "@/components/ui/button"
 import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
@@ -18,7 +19,6 @@ import {
   ParcelHistoryRow,
   RecordHistoryRow,
 } from "./history-rows"
-import { listFlightDates, useFlights } from "./use-flights"
 
 const PAGE_SIZE = 20
 

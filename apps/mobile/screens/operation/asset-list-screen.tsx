@@ -11,6 +11,8 @@ import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
 import { WhenLoaded } from "@/components/load-states"
 import { AssetRow } from "@/components/operation/asset-row"
+import { OperationGate } from "@/components/operation/operation-gate"
+import { useDueAssetIds } from "@/components/operation/use-due-asset-ids"
 import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { MenuButton } from "@/components/ui/action-sheet"
@@ -35,8 +37,6 @@ import {
   matchesFilter,
 } from "./asset-list-items"
 import { HealthSummary } from "./health-summary"
-import { OperationGate } from "./operation-gate"
-import { useDueAssetIds } from "./use-due-asset-ids"
 import { useReadingPrefetch } from "./use-reading-prefetch"
 
 interface AssetListProps {

@@ -11,6 +11,7 @@ import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
+import { describeDateRange } from "@/components/operation/asset-display"
 import { MenuButton } from "@/components/ui/action-sheet"
 import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
@@ -18,8 +19,7 @@ import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDeleteDocument } from "@/hooks/use-delete-document"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
-import { describeDateRange } from "./asset-display"
-import type { ChartSelection } from "./use-chart-selection"
+import type { ChartSelection } from "./chart/use-chart-selection"
 
 export function AssetMenu({
   asset,

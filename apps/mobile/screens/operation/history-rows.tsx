@@ -14,6 +14,7 @@ import Wrench from "lucide-react-native/icons/wrench"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { RecordStatusChip } from "@/components/form/record-status-chip"
+import type { FlightWithImages } from "@/components/operation/use-flights"
 import { Chip } from "@/components/ui/chip"
 import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
@@ -23,7 +24,6 @@ import { useTemplate } from "@/hooks/use-templates"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
 import { ASSET_HEALTH_TONES, ISSUE_STATUS_TONES, LEASE_STATUS_TONES } from "@/lib/tones"
-import type { FlightWithImages } from "./use-flights"
 
 export function RecordHistoryRow({ entry }: { entry: RecordEntry }): ReactNode {
   const { id, projectId, status, values } = entry

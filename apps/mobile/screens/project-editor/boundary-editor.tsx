@@ -2,14 +2,14 @@ import type { AreaGeometry, BoundingBox } from "@acrewatt/domain/geometry"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { expandBoundingBox, getBoundingBox } from "@acrewatt/geo/bounding-box"
-import { MAX_BOUNDARY_VERTEX_COUNT } from "@acrewatt/geo/validation"
+import { MAX_BOUNDARY_VERTEX_COUNT } from "@acrewatt/geo/outline/validation"
 import { maxBy } from "es-toolkit"
 import { type ReactNode, useCallback, useMemo } from "react"
 import { OutlineEditor } from "@/components/map/outline-editor"
 import { createSiteOverlay } from "@/components/map/overlays/site-overlay"
 import { useDocuments } from "@/hooks/use-documents"
 import { useThemeColors } from "@/hooks/use-theme-colors"
-import { describeExcludedSites } from "./boundary-problem"
+import { describeExcludedSites } from "./excluded-sites"
 
 const WORLD_BOUNDS: BoundingBox = [-125, 10, 35, 60]
 const NEIGHBORHOOD_RADIUS_M = 4000

@@ -5,7 +5,7 @@ import {
   type SolarSettings,
   type WindSettings,
 } from "@acrewatt/domain/screening/screening-settings"
-import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/capacity"
+import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/screening/capacity"
 import type { ReactNode } from "react"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
 import { Section } from "@/components/ui/section"

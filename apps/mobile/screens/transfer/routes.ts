@@ -1,9 +1,9 @@
 import { FORM_OPTIONS } from "@/lib/route-options"
-import { ExportScreen } from "./export-screen"
-import { ExportUnsentScreen } from "./export-unsent-screen"
-import { ImportBoundaryScreen } from "./import-boundary-screen"
-import { ImportScreen } from "./import-screen"
-import { PROJECT_IMPORT_TARGETS } from "./import-targets"
+import { ExportScreen } from "./export/export-screen"
+import { ExportUnsentScreen } from "./export/export-unsent-screen"
+import { ImportBoundaryScreen } from "./import/import-boundary-screen"
+import { ImportScreen } from "./import/import-screen"
+import { PROJECT_IMPORT_TARGETS } from "./import/import-targets"
 
 export const TRANSFER_SCREENS = {
   Import: {

@@ -10,7 +10,7 @@ export type ProjectDetails = Pick<
   "name" | "technology" | "capacityMw" | "boundary" | "timeZone"
 >
 
-/** firestore.rules repeats these limits. `@acrewatt/geo/validation` checks the boundary's shape. */
+/** firestore.rules repeats these limits. `@acrewatt/geo/outline/validation` checks the boundary's shape. */
 export const projectDetailsSchema = Joi.object<ProjectDetails>({
   name: Joi.string()
     .trim()

@@ -1,8 +1,8 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { repairArea } from "@acrewatt/geo/outline/repair"
+import { findOutlineProblem } from "@acrewatt/geo/outline/validation"
 import { getGeometryParts, toAreaGeometry } from "@acrewatt/geo/positions"
-import { repairArea } from "@acrewatt/geo/repair"
-import { findOutlineProblem } from "@acrewatt/geo/validation"
 import { isEqual } from "es-toolkit"
 import type { Geometry, Position } from "geojson"
 

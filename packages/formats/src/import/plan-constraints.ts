@@ -17,9 +17,9 @@ import {
   expandBoundingBox,
   getBoundingBox,
 } from "@acrewatt/geo/bounding-box"
+import { repairGeometry } from "@acrewatt/geo/outline/repair"
+import { simplifyToVertexLimit } from "@acrewatt/geo/outline/simplification"
 import { getGeometryParts } from "@acrewatt/geo/positions"
-import { repairGeometry } from "@acrewatt/geo/repair"
-import { simplifyToVertexLimit } from "@acrewatt/geo/simplification"
 import { partition, windowed } from "es-toolkit"
 import { strToU8 } from "fflate"
 import type { Geometry } from "geojson"

@@ -1,5 +1,5 @@
 import { getAreaHa } from "@acrewatt/geo/measurement"
-import { findOutlineProblem } from "@acrewatt/geo/validation"
+import { findOutlineProblem } from "@acrewatt/geo/outline/validation"
 import { range } from "es-toolkit"
 import { expect, test } from "vitest"
 import {

@@ -6,7 +6,7 @@ import {
   type Parcel,
 } from "@acrewatt/domain/land/parcel"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { createOverlapTest } from "@acrewatt/geo/overlap"
+import { createOverlapTest } from "@acrewatt/geo/outline/overlap"
 import { compact } from "es-toolkit"
 import type { LayerFeature } from "../features/feature-layer"
 import { getColumnText, getCreationFields, type ImportPlan, type PlanContext } from "./import-plan"

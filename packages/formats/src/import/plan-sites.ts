@@ -5,8 +5,8 @@ import {
   NEW_SITE_STATE,
 } from "@acrewatt/domain/screening/candidate-site"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { findSiteProblem } from "@acrewatt/geo/containment"
 import { getAreaHa } from "@acrewatt/geo/measurement"
+import { findSiteProblem } from "@acrewatt/geo/outline/containment"
 import type { LayerFeature } from "../features/feature-layer"
 import { getCreationFields, type ImportPlan, type PlanContext } from "./import-plan"
 import { buildOutline } from "./outline"

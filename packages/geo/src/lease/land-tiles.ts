@@ -2,9 +2,9 @@ import type { SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import { FillRule, getBoundsPaths, type Paths64, type Rect64, rectClip, union } from "clipper2-ts"
 import { sumBy } from "es-toolkit"
 import type { Computation } from "../computation"
-import { projectArea } from "../paths"
-import { CENTIMETRES_PER_METRE, type Projection } from "../projection"
-import { createShape, type Shape } from "../shapes"
+import { projectArea } from "../planar/paths"
+import { CENTIMETRES_PER_METRE, type Projection } from "../planar/projection"
+import { createShape, type Shape } from "../planar/shapes"
 
 const MAX_TILE_SIZE_CM = 1500 * CENTIMETRES_PER_METRE
 const MIN_TILE_SIZE_CM = 200 * CENTIMETRES_PER_METRE

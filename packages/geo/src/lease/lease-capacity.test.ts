@@ -4,7 +4,7 @@ import { range } from "es-toolkit"
 import fc from "fast-check"
 import { describe, expect, test } from "vitest"
 import { runToCompletion } from "../computation"
-import { createSiteAnalyzer } from "../site-analyzer"
+import { createSiteAnalyzer } from "../screening/site-analyzer"
 import {
   addHole,
   buildConstraints,

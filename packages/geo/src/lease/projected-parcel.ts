@@ -9,9 +9,9 @@ import {
   type Rect64,
   union,
 } from "clipper2-ts"
-import { projectArea } from "../paths"
-import { simplifyLine } from "../planar"
-import type { Projection } from "../projection"
+import { projectArea } from "../planar/paths"
+import { simplifyLine } from "../planar/planar"
+import type { Projection } from "../planar/projection"
 
 /**
  * Neighbouring outlines rarely meet exactly. Each is widened by this margin, and each setback

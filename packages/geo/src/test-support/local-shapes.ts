@@ -1,6 +1,6 @@
 // Builders of WGS84 geometry from offsets in metres, east and north of an origin.
 import { chunk, range } from "es-toolkit"
-import { createLocalProjection } from "../projection"
+import { createLocalProjection } from "../planar/projection"
 import { getMetresPerDegree } from "../wgs84"
 
 export const ORIGIN = { longitude: -70.6, latitude: -33.4 }

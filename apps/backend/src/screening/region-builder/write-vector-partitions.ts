@@ -4,7 +4,7 @@ import type { ConstraintFeature } from "@acrewatt/domain/screening/constraint-la
 import type { LayerFeature } from "@acrewatt/formats/features/feature-layer"
 import type { ReportProgress } from "@acrewatt/formats/progress"
 import { getBoundingBox, mergeBoundingBoxes } from "@acrewatt/geo/bounding-box"
-import { repairGeometry } from "@acrewatt/geo/repair"
+import { repairGeometry } from "@acrewatt/geo/outline/repair"
 import { groupBy, round } from "es-toolkit"
 import { getPartitionPath } from "../regions/dataset"
 import { findFeatureName } from "./vector-file"

@@ -1,6 +1,6 @@
 import type { BoundingBox } from "@acrewatt/domain/geometry"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
-import { DWELLING_RADIUS_M } from "@acrewatt/geo/site-metrics"
+import { DWELLING_RADIUS_M } from "@acrewatt/geo/screening/site-metrics"
 import type { RegionDataset } from "./dataset"
 import { readRasterLayers } from "./read-raster-layers"
 import { readVectorLayers } from "./read-vector-layers"

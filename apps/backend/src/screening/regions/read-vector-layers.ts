@@ -9,13 +9,13 @@ import {
   getBoundingBox,
   getBoundingBoxPolygon,
 } from "@acrewatt/geo/bounding-box"
-import { clipArea } from "@acrewatt/geo/clipping"
 import { runToCompletion } from "@acrewatt/geo/computation"
 import { getLengthM } from "@acrewatt/geo/measurement"
+import { clipArea } from "@acrewatt/geo/outline/clipping"
+import { projectSite } from "@acrewatt/geo/planar/shapes"
 import { isPointInArea } from "@acrewatt/geo/point-in-area"
 import { getGeometryParts, toGeoPoint } from "@acrewatt/geo/positions"
-import { findNearestFeature, SEARCH_RADII_M } from "@acrewatt/geo/proximity"
-import { projectSite } from "@acrewatt/geo/shapes"
+import { findNearestFeature, SEARCH_RADII_M } from "@acrewatt/geo/screening/proximity"
 import { sortBy } from "es-toolkit"
 import { getPartitionPath, type RegionDataset, type StoredVectorLayer } from "./dataset"
 

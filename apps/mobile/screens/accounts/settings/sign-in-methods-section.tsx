@@ -1,7 +1,7 @@
 import type { SignInMethods } from "@acrewatt/domain/accounts/sign-in-methods"
 import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
-import { ConnectionNeededBanner } from "@/components/accounts/banners"
+import { ConnectionNeededBanner } from "@/components/accounts/connection-needed-banner"
 import { ErrorBanner } from "@/components/error-banner"
 import { Panel, Section } from "@/components/ui/section"
 import { ListSkeleton } from "@/components/ui/skeleton"

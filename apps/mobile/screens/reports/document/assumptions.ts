@@ -13,7 +13,7 @@ import {
   type LandUseLimits,
   type ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
-import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/capacity"
+import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/screening/capacity"
 import { uniq } from "es-toolkit"
 import { formatNumber } from "@/lib/format-number"
 import { formatArea, formatCapacity, formatDistance, type UnitSystem } from "@/lib/units"
