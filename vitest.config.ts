@@ -52,6 +52,8 @@ export default defineConfig({
       {
         name: "emulator-sync",
         include: SYNC_TESTS,
+        // On rare occasions, the emulator omits a write that commits while a listener starts.
+        retry: process.env.CI ? 2 : 0,
         alias: [WEB_CHANNEL_ALIAS],
         setupFiles: ["apps/mobile/test-support/web-channel-setup.ts"],
       },

@@ -5,6 +5,9 @@ import { configure } from "@testing-library/react-native"
 
 configure({ asyncUtilTimeout: 40_000 })
 
+// vitest.config.ts gives the reason.
+jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true })
+
 // Jest raises this to 100, and React's development build captures a stack for each element.
 Error.stackTraceLimit = 15
 
