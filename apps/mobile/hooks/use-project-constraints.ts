@@ -7,7 +7,7 @@ import { useStore } from "zustand"
 import { getRetryDelayMs } from "@/sync/backoff"
 import { getRegionDataStore } from "@/sync/region-data"
 import { combineConstraints } from "@/sync/site-assessments"
-import { useDocuments, useProject } from "./use-documents"
+import { useDocuments, useLoadStatus, useProject } from "./use-documents"
 import { useWorkspace } from "./use-workspace"
 
 interface ProjectConstraints {
@@ -24,6 +24,7 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
   const workspace = useWorkspace()
   const boundary = useProject(projectId)?.boundary
   const layers = useDocuments(projectId, "constraintLayers")
+  const isLoadingLayers = useLoadStatus(projectId) === "loading"
   const { status, connectionCount } = useStore(workspace.connection)
   const store = useMemo(() => getRegionDataStore(workspace, projectId), [workspace, projectId])
   const { isRead, data, error, failureCount } = useStore(store)
@@ -46,9 +47,9 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
     () => combineConstraints(layers, regionConstraints),
     [layers, regionConstraints],
   )
-  const isLoading = !isRead || (!data && !error && status !== "offline")
+  const isLoadingRegion = !isRead || (!data && !error && status !== "offline")
   return {
-    constraints: isLoading ? null : constraints,
+    constraints: isLoadingLayers || isLoadingRegion ? null : constraints,
     regionConstraints: regionConstraints ?? null,
     downloadError: error,
   }

@@ -1,5 +1,6 @@
 import { toGeoPoint } from "@acrewatt/geo/positions"
 import { screen, waitFor } from "@testing-library/react-native"
+import { delay } from "es-toolkit"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { openPath, pressButton, renderApp, typeText } from "@/test-support/render-app"
@@ -8,6 +9,9 @@ import { seedSite, UNCOVERED_OUTLINE } from "../../../../dev/seed/screening/seed
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
 import { readDocument } from "../../../backend/src/core/documents"
+
+/** An upper bound for one site. */
+const ANALYSIS_DURATION_MS = 1500
 
 const UNCOVERED = {
   projectFields: { boundary: UNCOVERED_OUTLINE },
@@ -71,6 +75,24 @@ test("reports no buildable land after a setback that covers the site is saved", 
   await pressButton("Back")
 
   expect(await screen.findByText("No buildable land")).toBeOnTheScreen()
+})
+
+test("shows no score while the project's own layers are downloading", async () => {
+  const organization = await seedOrganization()
+  const scope = await seedProject(organization)
+  const siteId = await seedSite(scope, organization.members.owner.id)
+  const { database, functions } = (await renderApp(organization.members.viewer)).services
+  const { getChanges } = database
+  database.getChanges = (path, ...rest) =>
+    path.endsWith("/constraintLayers") ? new Promise(() => {}) : getChanges(path, ...rest)
+  const callFunction = jest.spyOn(functions, "call")
+
+  await openPath(`/projects/${scope.projectId}/sites/${siteId}`)
+  await waitFor(() => expect(callFunction.mock.lastCall?.[0]).toBe("getProjectConstraints"))
+  await callFunction.mock.results.at(-1).value
+  await delay(ANALYSIS_DURATION_MS)
+
+  expect(screen.queryByLabelText(/^Score /)).not.toBeOnTheScreen()
 })
 
 test("has the server screen a site that was never screened", async () => {
