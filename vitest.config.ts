@@ -52,6 +52,8 @@ export default defineConfig({
       {
         name: "emulator-sync",
         include: SYNC_TESTS,
+        isolate: false,
+        restoreMocks: true,
         // On rare occasions, the emulator omits a write that commits while a listener starts.
         retry: process.env.CI ? 2 : 0,
         alias: [WEB_CHANNEL_ALIAS],
