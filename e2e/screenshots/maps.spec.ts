@@ -112,7 +112,7 @@ test("map on a small phone", async ({ app, demo, captureScreen }) => {
   await app.page.setViewportSize({ width: 320, height: 568 })
   await app.signIn(demo.members.landman)
   await app.openPath("/projects/cedar-ridge/map")
-  await app.pressButton("East Bench")
+  await app.pressButton("Cedar Crest")
   await expect(app.getText("Loading the project…")).toBeHidden()
   await expect(app.getText("Estimate")).toBeVisible()
   await captureScreen("map-site-small")
