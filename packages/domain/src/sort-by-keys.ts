@@ -1,3 +1,5 @@
+import { getNaturalSortKey } from "./natural-sort-key"
+
 type SortKeys = readonly (number | string | boolean)[]
 
 function compareKeys(firstKeys: SortKeys, secondKeys: SortKeys): number {
@@ -21,4 +23,12 @@ export function sortByKeys<Item>(
     .map((item) => ({ item, keys: getKeys(item) }))
     .sort((first, second) => compareKeys(first.keys, second.keys))
     .map(({ item }) => item)
+}
+
+/** Sorts in natural order: T2 before T10. */
+export function sortByLabel<Item>(
+  items: readonly Item[],
+  getLabel: (item: Item) => string,
+): Item[] {
+  return sortByKeys(items, (item) => [getNaturalSortKey(getLabel(item))])
 }

@@ -1,9 +1,8 @@
 import { isFollowUpCompleted } from "@acrewatt/domain/land/lease-form"
 import { LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
 import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
-import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
-import { ASSET_TYPE_LABELS, getLabelSortKey } from "@acrewatt/domain/operation/asset"
-import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
+import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import LandPlot from "lucide-react-native/icons/land-plot"
 import Wrench from "lucide-react-native/icons/wrench"
@@ -42,7 +41,7 @@ export function ParcelField({ form }: { form: DraftForm }): ReactNode {
   const access = useAccess("updateLeases")
   const options = useMemo(
     () =>
-      sortByKeys(parcels, ({ parcelNumber }) => [getNaturalSortKey(parcelNumber)]).map(
+      sortByLabel(parcels, ({ parcelNumber }) => parcelNumber).map(
         ({ id, parcelNumber, ownerRef, leaseStatus }) => ({
           value: id,
           label: `Parcel ${parcelNumber}`,
@@ -92,7 +91,7 @@ export function AssetField({ form }: { form: DraftForm }): ReactNode {
   const assets = useDocuments(form.draft.projectId, "assets")
   const options = useMemo(
     () =>
-      sortByKeys(assets, (asset) => [getLabelSortKey(asset)]).map(({ id, label, type }) => ({
+      sortByLabel(assets, ({ label }) => label).map(({ id, label, type }) => ({
         value: id,
         label,
         description: ASSET_TYPE_LABELS[type],

@@ -1,7 +1,6 @@
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { listSameOwnerParcels } from "@acrewatt/domain/land/update-lease"
-import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
-import { sortBy } from "es-toolkit"
+import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import type { ReactNode } from "react"
 import { Panel } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
@@ -30,7 +29,7 @@ export function SameOwnerOption({
   ...rowProps
 }: SameOwnerOptionProps): ReactNode {
   if (parcels.length === 0) return null
-  const sortedParcels = sortBy(parcels, [({ parcelNumber }) => getNaturalSortKey(parcelNumber)])
+  const sortedParcels = sortByLabel(parcels, ({ parcelNumber }) => parcelNumber)
   return (
     <Panel className={className}>
       <CheckRow

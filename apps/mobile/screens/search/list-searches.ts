@@ -2,10 +2,9 @@ import type { DocumentVersion, ProjectDocument } from "@acrewatt/domain/document
 import type { Issue } from "@acrewatt/domain/issues/issue"
 import { sortIssues } from "@acrewatt/domain/issues/issue-order"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
-import { getNaturalSortKey } from "@acrewatt/domain/natural-sort-key"
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
-import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import { once } from "es-toolkit"
 import { buildDocumentEntries, type DocumentEntry } from "@/lib/document-entries"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
@@ -25,11 +24,6 @@ function createListSearch<Item>(
       .filter(({ text }) => matchesQuery(text))
       .map(({ item }) => item)
   }
-}
-
-/** Sorts T2 before T10, which also puts an exact match before the labels that extend it. */
-function sortByLabel<Item>(items: readonly Item[], getLabel: (item: Item) => string): Item[] {
-  return sortByKeys(items, (item) => [getNaturalSortKey(getLabel(item))])
 }
 
 export function createSiteSearch(sites: readonly CandidateSite[]): ListSearch<CandidateSite> {

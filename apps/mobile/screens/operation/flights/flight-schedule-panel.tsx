@@ -1,7 +1,6 @@
-import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import { setFlightInterval } from "@acrewatt/domain/operation/set-flight-interval"
 import type { Project } from "@acrewatt/domain/projects/project"
-import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import { useNavigation } from "@react-navigation/native"
 import truncate from "es-toolkit/compat/truncate"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
@@ -33,9 +32,7 @@ export function FlightSchedulePanel({ project }: { project: Project }): ReactNod
   const access = useAccess("addDroneFlights")
   const dueAssetIds = useDueAssetIds(project)
   const dueAssets = useDocuments(projectId, "assets").filter(({ id }) => dueAssetIds.has(id))
-  const dueLabels = sortByKeys(dueAssets, (asset) => [getLabelSortKey(asset)]).map(
-    ({ label }) => label,
-  )
+  const dueLabels = sortByLabel(dueAssets, ({ label }) => label).map(({ label }) => label)
   const [isChoosing, setIsChoosing] = useState(false)
   const saveInterval = useAction((intervalDays: number | null) =>
     writer.saveTransition(setFlightInterval, projectId, { intervalDays }),

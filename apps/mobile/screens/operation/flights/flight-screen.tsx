@@ -1,7 +1,6 @@
 import type { MediaItem } from "@acrewatt/domain/media/media-item"
-import { getLabelSortKey } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
-import { sortByKeys } from "@acrewatt/domain/sort-by-keys"
+import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Columns2 from "lucide-react-native/icons/columns-2"
 import Images from "lucide-react-native/icons/images"
@@ -71,9 +70,9 @@ function FlightDetail({ project, flight, initialAssetId }: FlightDetailProps): R
     [flight.images, assetId],
   )
   const hasOtherDates = listFlightDates(useFlights(projectId, assetId)).length > 1
-  const assetOptions = sortByKeys(
+  const assetOptions = sortByLabel(
     assets.filter(({ id }) => flownAssetIds.has(id)),
-    (asset) => [getLabelSortKey(asset)],
+    ({ label }) => label,
   ).map(({ id, label }) => ({ value: id, label }))
 
   function openImage({ id: mediaId }: MediaItem): void {
