@@ -46,8 +46,7 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           className={cn(
             "min-h-13 min-w-0 flex-1 px-4 py-3 text-[16px] font-normal text-foreground web:outline-none",
-            inputProps.multiline &&
-              "min-h-24 web:field-sizing-content web:field-sizing-content web:resize-none",
+            inputProps.multiline && "min-h-24 web:field-sizing-content web:resize-none",
           )}
           {...inputProps}
           onFocus={(event) => {

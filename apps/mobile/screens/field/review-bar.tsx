@@ -8,13 +8,10 @@ import {
   reviewCommentSchema,
   reviewRecord,
 } from "@acrewatt/domain/forms/review-record"
-import { joiResolver } from "@hookform/resolvers/joi"
 import { StackActions, useNavigation } from "@react-navigation/native"
-import Joi from "joi"
 import { type ReactNode, useState } from "react"
-import { useForm } from "react-hook-form"
+import { SingleFieldForm } from "@/components/single-field-form"
 import { Button } from "@/components/ui/button"
-import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { BottomBar } from "@/components/ui/screen"
 import { Sheet } from "@/components/ui/sheet"
 import { useAction } from "@/hooks/use-action"
@@ -23,8 +20,6 @@ import { useRecordEntries } from "@/hooks/use-records"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { formatNumber } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
-
-const correctionSchema = Joi.object({ comment: reviewCommentSchema })
 
 /** Opens the unreviewed record that follows `record` in the Field tab, or else the newest one. */
 export function NextReviewBar({ record }: { record: RecordEntry }): ReactNode {
@@ -57,10 +52,6 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
   const { writer } = useWorkspace()
   const authorName = useMemberName(record.authorId)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { control, handleSubmit, reset } = useForm({
-    defaultValues: { comment: "" },
-    resolver: joiResolver(correctionSchema),
-  })
 
   async function saveReview(outcome: RecordReview["outcome"], comment: string): Promise<void> {
     const input = { recordId: record.id, templateId: record.templateId, outcome, comment }
@@ -69,15 +60,7 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
     onReviewed()
   }
 
-  function closeSheet(): void {
-    setIsSheetOpen(false)
-    reset()
-  }
-
   const accept = useAction(() => saveReview("accepted", ""))
-  const requestCorrection = useAction(() =>
-    handleSubmit(({ comment }) => saveReview("correction_requested", comment))(),
-  )
 
   return (
     <BottomBar>
@@ -95,23 +78,18 @@ export function ReviewBar({ record, onReviewed }: ReviewBarProps): ReactNode {
       />
       <Sheet
         isOpen={isSheetOpen}
-        onClose={closeSheet}
+        onClose={() => setIsSheetOpen(false)}
         title="Ask for a correction"
-        footer={
-          <Button
-            label="Send request"
-            isLoading={requestCorrection.isPending}
-            onPress={requestCorrection.run}
-            className="flex-1"
-          />
-        }
       >
-        <ControlledTextField
-          control={control}
-          name="comment"
-          label="What needs correcting?"
-          hint={`${authorName} files the correction as a new record. This one stays as it is.`}
-          multiline
+        <SingleFieldForm
+          field={{
+            label: "What needs correcting?",
+            hint: `${authorName} files the correction as a new record. This one stays as it is.`,
+            multiline: true,
+          }}
+          schema={reviewCommentSchema}
+          submitLabel="Send request"
+          onSubmit={(comment) => saveReview("correction_requested", comment)}
         />
       </Sheet>
     </BottomBar>

@@ -7,13 +7,13 @@ import Phone from "lucide-react-native/icons/phone"
 import User from "lucide-react-native/icons/user"
 import type { ReactNode } from "react"
 import { Linking, View } from "react-native"
-import { Button } from "@/components/ui/button"
+import { SectionLink } from "@/components/section-link"
 import { IconTile } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
 import { Panel, Section } from "@/components/ui/section"
+import { buildEmailUrl, buildPhoneUrl } from "@/lib/contact-links"
 import { showErrorToast } from "@/lib/toast"
-import { buildEmailUrl, buildPhoneUrl } from "./contact-links"
 import { useLeaseAccess } from "./use-parcel-actions"
 
 function openUrl(url: string): void {
@@ -24,13 +24,10 @@ export function LandownerSection({ parcel }: { parcel: Parcel }): ReactNode {
   const navigation = useNavigation()
   const { id: parcelId, projectId, ownerRef, contact, accessNotes } = parcel
   const editButton = useLeaseAccess(parcel).isAllowed && (
-    <Button
+    <SectionLink
       label={contact ? "Edit" : "Add contact"}
       accessibilityLabel={contact ? "Edit contact and access notes" : "Add contact"}
-      variant="ghost"
-      size="small"
       onPress={() => navigation.navigate("ParcelContact", { projectId, parcelId })}
-      className="-my-2 -mr-3 px-3"
     />
   )
 

@@ -9,6 +9,7 @@ import {
   getBoundingBoxCenter,
   mergeBoundingBoxes,
 } from "@acrewatt/geo/bounding-box"
+import { memoizeByIdentity } from "@/lib/memoize-by-identity"
 
 const MIN_RADIUS = 4
 const MAX_RADIUS = 11
@@ -21,13 +22,7 @@ export interface ProjectMarker {
 }
 
 /** A change to one project must not measure the boundaries of all the others again. */
-const boundingBoxes = new WeakMap<Project, BoundingBox>()
-
-function getProjectBoundingBox(project: Project): BoundingBox {
-  const box = boundingBoxes.get(project) ?? getBoundingBox(project.boundary)
-  boundingBoxes.set(project, box)
-  return box
-}
+const getProjectBoundingBox = memoizeByIdentity(({ boundary }: Project) => getBoundingBox(boundary))
 
 export function getEntriesBoundingBox(entries: readonly PortfolioEntry[]): BoundingBox {
   return mergeBoundingBoxes(entries.map(({ project }) => getProjectBoundingBox(project)))

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useMembers } from "@/hooks/use-documents"
 import { useServices } from "@/hooks/use-services"
+import { buildEmailUrl } from "@/lib/contact-links"
 import { showErrorToast } from "@/lib/toast"
 
 interface ContactCardProps {
@@ -18,8 +19,7 @@ interface ContactCardProps {
 
 function ContactCard({ title, message, email, subject }: ContactCardProps): ReactNode {
   function openMailApp(): void {
-    const recipient = encodeURIComponent(email).replace("%40", "@")
-    Linking.openURL(`mailto:${recipient}?subject=${encodeURIComponent(subject)}`).catch(() =>
+    Linking.openURL(`${buildEmailUrl(email)}?subject=${encodeURIComponent(subject)}`).catch(() =>
       showErrorToast(`There is no mail app on this phone. Write to ${email}.`),
     )
   }
