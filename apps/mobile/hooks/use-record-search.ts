@@ -5,6 +5,7 @@ import { useEffect, useMemo } from "react"
 import { createRecordSearch, indexRecords, type RecordSearch } from "@/lib/record-search"
 import { useDocuments, useMembers } from "./use-documents"
 import { useOrgTemplates } from "./use-templates"
+import { useUnitSystem } from "./use-workspace"
 
 /** Indexes `entries` between frames, so that the first keystroke does not have to. */
 export function useRecordSearch(projectId: string, entries: readonly RecordEntry[]): RecordSearch {
@@ -12,9 +13,10 @@ export function useRecordSearch(projectId: string, entries: readonly RecordEntry
   const members = useMembers()
   const parcels = useDocuments(projectId, "parcels")
   const assets = useDocuments(projectId, "assets")
+  const unitSystem = useUnitSystem()
   const searchRecords = useMemo(
-    () => createRecordSearch({ templates, members, parcels, assets }),
-    [templates, members, parcels, assets],
+    () => createRecordSearch({ templates, members, parcels, assets }, unitSystem),
+    [templates, members, parcels, assets, unitSystem],
   )
 
   useEffect(() => {

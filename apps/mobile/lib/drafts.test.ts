@@ -1,7 +1,11 @@
 import { expect, test } from "vitest"
-import { createDraft, parseAnswers, toDraftAnswers, toRecordEntry } from "./drafts"
+import { createDraft, parseAnswers, toRecordEntry } from "./drafts"
 
-const TEMPLATE = { templateId: "level", version: 1, fields: [{ key: "offset", type: "number" }] }
+const TEMPLATE = {
+  templateId: "level",
+  version: 1,
+  fields: [{ key: "offset", type: "number", unit: "m" }],
+}
 
 function startDraft(timeZone, time) {
   return createDraft({ id: "project", timeZone }, TEMPLATE, {
@@ -27,15 +31,21 @@ test.each([
   ["-0,5", -0.5],
   ["12.05", 12.05],
 ])("submits the text %j as %d", (text, expected) => {
-  expect(parseAnswers(TEMPLATE.fields, { offset: text })).toEqual({ offset: expected })
+  expect(parseAnswers(TEMPLATE.fields, { offset: text }, "metric")).toEqual({ offset: expected })
 })
 
 test("submits no answer for an emptied number", () => {
-  expect(parseAnswers(TEMPLATE.fields, { offset: "" })).toStrictEqual({})
+  expect(parseAnswers(TEMPLATE.fields, { offset: "" }, "us")).toStrictEqual({})
 })
 
-test.each([0, 1500, 1.234, -0.5, 0.000_000_5])("copies %d into a draft unchanged", (offset) => {
-  expect(parseAnswers(TEMPLATE.fields, toDraftAnswers({ offset }))).toEqual({ offset })
+test("submits a number typed in US units in the unit of the template", () => {
+  const draft = { ...startDraft("UTC", "2027-01-08"), unitSystem: "us", answers: { offset: "12" } }
+
+  expect(toRecordEntry(draft, TEMPLATE.fields).values).toEqual({ offset: 3.6576 })
+})
+
+test("submits a number copied from a record unchanged", () => {
+  expect(parseAnswers(TEMPLATE.fields, { offset: 6.5 }, "us")).toEqual({ offset: 6.5 })
 })
 
 test("lists a draft without its half-typed number", () => {

@@ -3,10 +3,12 @@ import { type PartialAnswers, pickVisibleAnswers } from "@acrewatt/domain/forms/
 import type { FieldValues, RecordEntry } from "@acrewatt/domain/forms/field-record"
 import type { TemplateDefinition, TemplateField } from "@acrewatt/domain/forms/template"
 import type { Project } from "@acrewatt/domain/projects/project"
-import { mapValues, omit } from "es-toolkit"
+import { omit } from "es-toolkit"
 import type { Draft } from "@/stores/draft-store"
+import { toStoredNumber } from "./answer-units"
 import { requestConfirmation } from "./confirmation"
-import { parseNumber, toNumberText } from "./parse-number"
+import { parseNumber } from "./parse-number"
+import type { UnitSystem } from "./units"
 
 export function createDraft(
   project: Pick<Project, "id" | "timeZone">,
@@ -23,6 +25,7 @@ export function createDraft(
     correctsRecordId: null,
     location: null,
     isParcelChosen: Boolean(fields.parcelId),
+    unitSystem: "metric",
     answers: {},
     attachments: [],
     pickerFieldKey: null,
@@ -44,25 +47,30 @@ export function confirmDraftDeletion(): Promise<boolean> {
 export function parseAnswers(
   fields: readonly TemplateField[],
   answers: PartialAnswers,
+  unitSystem: UnitSystem,
 ): FieldValues {
   const parsed = { ...answers }
-  for (const { key, type } of fields) {
-    const text = answers[key]
-    if (type === "number" && typeof text === "string") parsed[key] = parseNumber(text)
+  for (const field of fields) {
+    const text = answers[field.key]
+    if (field.type !== "number" || typeof text !== "string") continue
+    const value = parseNumber(text)
+    parsed[field.key] = value === null ? null : toStoredNumber(field, value, unitSystem)
   }
   return pickVisibleAnswers(fields, parsed)
 }
 
-/** The inverse of `parseAnswers`. */
-export function toDraftAnswers(values: FieldValues): PartialAnswers {
-  return mapValues(values, (value) => (typeof value === "number" ? toNumberText(value) : value))
-}
-
 /** Returns `draft` as a record, without any half-typed number. */
 export function toRecordEntry(draft: Draft, fields: readonly TemplateField[]): RecordEntry {
-  const answers = Object.entries(parseAnswers(fields, draft.answers))
+  const answers = Object.entries(parseAnswers(fields, draft.answers, draft.unitSystem))
   return {
-    ...omit(draft, ["isParcelChosen", "answers", "attachments", "pickerFieldKey", "submissionId"]),
+    ...omit(draft, [
+      "isParcelChosen",
+      "unitSystem",
+      "answers",
+      "attachments",
+      "pickerFieldKey",
+      "submissionId",
+    ]),
     values: Object.fromEntries(answers.filter(([, value]) => !Number.isNaN(value))),
     status: "draft",
     review: null,

@@ -3,17 +3,24 @@ import { isLocationAnswer, isSignatureAnswer } from "@acrewatt/domain/forms/answ
 import type { FieldValue, FieldValues } from "@acrewatt/domain/forms/field-record"
 import { hasOptions, isFileFieldType, type TemplateField } from "@acrewatt/domain/forms/template"
 import { format, parseISO } from "date-fns"
+import { getAnswerUnit, toDisplayNumber } from "./answer-units"
 import { formatCount, formatNumber } from "./format-number"
-import { formatCoordinates } from "./units"
+import { formatCoordinates, type UnitSystem } from "./units"
 
 const MAX_FRACTION_DIGITS = 10
 const SUMMARY_ANSWER_COUNT = 3
 
 /** Returns an answer as text for a screen or a report, with its unit. */
-export function formatAnswer(field: TemplateField, value: FieldValue): string {
+export function formatAnswer(
+  field: TemplateField,
+  value: FieldValue,
+  unitSystem: UnitSystem = "metric",
+): string {
   if (typeof value === "boolean") return value ? "Yes" : "No"
-  if (typeof value === "number")
-    return `${formatNumber(value, MAX_FRACTION_DIGITS)} ${field.unit ?? ""}`.trim()
+  if (typeof value === "number") {
+    const text = formatNumber(toDisplayNumber(field, value, unitSystem), MAX_FRACTION_DIGITS)
+    return `${text} ${getAnswerUnit(field, unitSystem) ?? ""}`.trim()
+  }
   if (Array.isArray(value))
     return isFileFieldType(field.type) ? formatCount(value.length, field.type) : value.join(", ")
   if (isLocationAnswer(value)) return formatCoordinates(value)

@@ -15,12 +15,14 @@ const SURVEY = {
   },
 }
 
-const searchRecords = createRecordSearch({
+const CONTEXT = {
   templates: [],
   members: [{ id: "priya", displayName: "Priya Raman" }],
   parcels: [{ id: "north", parcelNumber: "14-220", ownerRef: "Novak Trust" }],
   assets: [{ id: "turbine", label: "T17" }],
-})
+}
+
+const searchRecords = createRecordSearch(CONTEXT)
 
 test.each([
   "CULVERT",
@@ -36,6 +38,10 @@ test.each([
   "priya culvert",
 ])("finds a record by %j", (query) => {
   expect(searchRecords([SURVEY], query)).toEqual([SURVEY])
+})
+
+test("finds a number as a US user reads it", () => {
+  expect(createRecordSearch(CONTEXT, "us")([SURVEY], "21.33")).toEqual([SURVEY])
 })
 
 test("requires every word of the query", () => {

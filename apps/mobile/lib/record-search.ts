@@ -10,7 +10,9 @@ import { BUILT_IN_TEMPLATES } from "@acrewatt/domain/forms/template-catalog"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import type { Asset } from "@acrewatt/domain/operation/asset"
 import type { Computation } from "@acrewatt/geo/computation"
+import { toDisplayNumber } from "./answer-units"
 import { createSearchMatcher, normalizeSearchText } from "./search"
+import type { UnitSystem } from "./units"
 
 const ENTRIES_PER_STEP = 200
 
@@ -33,7 +35,7 @@ export function isSearchableField({ type }: TemplateField): boolean {
 
 interface TemplateTerms {
   name: string
-  keys: string[]
+  fields: TemplateField[]
 }
 
 /** Each array is indexed by version. */
@@ -41,8 +43,10 @@ function getTermsByTemplateId(templates: TemplateDefinition[]): Map<string, Temp
   const termsByTemplateId = new Map<string, TemplateTerms[]>()
   for (const { templateId, version, name, fields } of templates) {
     const termsByVersion = termsByTemplateId.get(templateId) ?? []
-    const keys = fields.filter(isSearchableField).map((field) => field.key)
-    termsByVersion[version] = { name: normalizeSearchText(name), keys }
+    termsByVersion[version] = {
+      name: normalizeSearchText(name),
+      fields: fields.filter(isSearchableField),
+    }
     termsByTemplateId.set(templateId, termsByVersion)
   }
   return termsByTemplateId
@@ -65,15 +69,20 @@ function getNamesById({
 }
 
 /** Returns a search of answers, template, author, parcel and asset. It indexes a record on first use. */
-export function createRecordSearch(context: RecordSearchContext): RecordSearch {
+export function createRecordSearch(
+  context: RecordSearchContext,
+  unitSystem: UnitSystem = "metric",
+): RecordSearch {
   const entryTexts = new WeakMap<RecordEntry, string>()
   const names = getNamesById(context)
   const termsByTemplateId = getTermsByTemplateId([...BUILT_IN_TEMPLATES, ...context.templates])
 
   function indexEntry(entry: RecordEntry): string {
     const terms = termsByTemplateId.get(entry.templateId)?.[entry.templateVersion]
-    const answers =
-      terms?.keys.map((key) => entry.values[key] as string | number | string[] | undefined) ?? []
+    const answers = (terms?.fields ?? []).map((field) => {
+      const value = entry.values[field.key] as string | number | string[] | undefined
+      return typeof value === "number" ? toDisplayNumber(field, value, unitSystem) : value
+    })
     const text = [
       terms?.name,
       names.get(entry.authorId),

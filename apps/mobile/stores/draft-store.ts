@@ -2,6 +2,7 @@ import type { PartialAnswers } from "@acrewatt/domain/forms/answers"
 import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import type { Attachment } from "@acrewatt/domain/media/media-item"
 import Joi from "joi"
+import type { UnitSystem } from "@/lib/units"
 import type { FileSystem } from "@/services/file-system"
 import { type ItemStore, openItemStore } from "./item-store"
 
@@ -22,7 +23,12 @@ export interface Draft extends Pick<
 > {
   /** While false, `parcelId` follows the location. */
   isParcelChosen: boolean
-  /** By field key. The answer to a number field is its text as typed. */
+  /** The user's setting when the draft was started. A later change must not reinterpret `answers`. */
+  unitSystem: UnitSystem
+  /**
+   * By field key. The answer to a number field is its text as typed in `unitSystem`, or the stored
+   * number of the record from which it was copied.
+   */
   answers: PartialAnswers
   attachments: Attachment[]
   /** The field whose picker is open. Android can terminate the app while it is. */
@@ -46,6 +52,7 @@ const draftSchema = Joi.object<Draft>({
   createdAt: Joi.number(),
   recordDate: Joi.string(),
   isParcelChosen: Joi.boolean(),
+  unitSystem: Joi.valid("metric", "us").optional().default("metric"),
   answers: Joi.object(),
   attachments: Joi.array(),
   pickerFieldKey: optionalText,

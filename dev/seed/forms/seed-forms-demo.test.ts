@@ -1,5 +1,5 @@
-import { findAnswerErrors } from "@acrewatt/domain/forms/answer-validation"
-import { pickVisibleAnswers } from "@acrewatt/domain/forms/answers"
+import { findAnswerError } from "@acrewatt/domain/forms/answer-validation"
+import { listVisibleFields, pickVisibleAnswers } from "@acrewatt/domain/forms/answers"
 import { findTemplate } from "@acrewatt/domain/forms/template-catalog"
 import { mapValues } from "es-toolkit"
 import { expect, test } from "vitest"
@@ -15,7 +15,8 @@ test("holds only records that their form could have submitted", () => {
   expect(records.length).toBeGreaterThan(100)
   for (const record of records) {
     const { fields } = findTemplate([DEMO_TEMPLATE], record)
-    expect(findAnswerErrors(fields, record.values)).toEqual({})
+    for (const field of listVisibleFields(fields, record.values))
+      expect(findAnswerError(field, record.values[field.key])).toBeUndefined()
     expect(pickVisibleAnswers(fields, record.values)).toEqual(record.values)
   }
 })

@@ -6,6 +6,7 @@ import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useDocuments } from "@/hooks/use-documents"
 import { useRecordEntries } from "@/hooks/use-records"
 import { useToday } from "@/hooks/use-today"
+import { useUnitSystem } from "@/hooks/use-workspace"
 import type { WidgetInputs } from "./catalog/widget-definition"
 
 /** Reads through the hooks of the lists. Call it once a screen, so that widgets share the work. */
@@ -28,5 +29,6 @@ export function useWidgetInputs(project: Project): WidgetInputs {
     phase,
     timeZone,
     today: useToday(timeZone),
+    unitSystem: useUnitSystem(),
   }
 }

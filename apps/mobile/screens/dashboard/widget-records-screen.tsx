@@ -20,6 +20,7 @@ import { useProject } from "@/hooks/use-documents"
 import { formatAnswer } from "@/lib/format-answer"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
+import type { UnitSystem } from "@/lib/units"
 import { findDefinition } from "./catalog/widget-catalog"
 import type { WidgetDefinition } from "./catalog/widget-definition"
 import { useWidgetCatalog } from "./use-widget-catalog"
@@ -35,9 +36,11 @@ interface WidgetRecordsProps {
 function describeNumberAnswer(
   entry: RecordEntry,
   field: TemplateField | undefined,
+  unitSystem: UnitSystem,
 ): string | undefined {
   if (field?.type !== "number") return undefined
-  return `${formatAnswer(field, Number(entry.values[field.key]))} · ${formatDate(entry.recordDate)}`
+  const answer = formatAnswer(field, Number(entry.values[field.key]), unitSystem)
+  return `${answer} · ${formatDate(entry.recordDate)}`
 }
 
 function WidgetRecords({ project, definition, option }: WidgetRecordsProps): ReactNode {
@@ -60,7 +63,11 @@ function WidgetRecords({ project, definition, option }: WidgetRecordsProps): Rea
           renderItem={({ item }) => (
             <RecordRow
               entry={item}
-              timeLabel={describeNumberAnswer(item, definition.answerSource?.field)}
+              timeLabel={describeNumberAnswer(
+                item,
+                definition.answerSource?.field,
+                inputs.unitSystem,
+              )}
             />
           )}
         />

@@ -17,6 +17,20 @@ test("lists errors in the order of the form", () => {
   ])
 })
 
+test("does not require a hidden field", () => {
+  const answers = { condition: "OK", hasBladeDamage: false }
+
+  expect(listErrorPaths("turbine-inspection", { assetId: "t1", answers })).toEqual([])
+})
+
+test("checks a number in the draft's unit system", () => {
+  const answers = { roadWidthM: "64" }
+
+  expect(listErrorPaths("site-survey", { unitSystem: "us", answers })).not.toContain(
+    "answers.roadWidthM",
+  )
+})
+
 test("requires the asset of an inspection", () => {
   expect(listErrorPaths("turbine-inspection", { answers: { condition: "OK" } })).toEqual([
     "assetId",

@@ -1,7 +1,7 @@
-import { findAnswerErrors } from "@acrewatt/domain/forms/answer-validation"
 import { listVisibleFields } from "@acrewatt/domain/forms/answers"
 import type { TemplateContent } from "@acrewatt/domain/forms/template"
 import { compact } from "es-toolkit"
+import { findInputError } from "@/lib/answer-units"
 import { parseAnswers } from "@/lib/drafts"
 import type { Draft } from "@/stores/draft-store"
 
@@ -33,17 +33,12 @@ export function listDraftErrors(
   template: TemplateContent,
 ): { path: DraftPath; message: string }[] {
   const missingLinks = listRequiredLinks(draft, template).filter((path) => draft[path] === null)
-  const answerErrors = findAnswerErrors(
-    template.fields,
-    parseAnswers(template.fields, draft.answers),
-  )
-  return [
-    ...missingLinks.map((path) => ({ path, message: LINK_MESSAGES[path] })),
-    ...Object.entries(answerErrors).map(([key, message]) => ({
-      path: `answers.${key}` as const,
-      message,
-    })),
-  ]
+  const values = parseAnswers(template.fields, draft.answers, draft.unitSystem)
+  const answerErrors = listVisibleFields(template.fields, values).flatMap((field) => {
+    const message = findInputError(field, values[field.key], draft.unitSystem)
+    return message ? [{ path: `answers.${field.key}` as const, message }] : []
+  })
+  return [...missingLinks.map((path) => ({ path, message: LINK_MESSAGES[path] })), ...answerErrors]
 }
 
 /** An answer that is present but invalid does not count. */

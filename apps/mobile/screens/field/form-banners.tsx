@@ -5,7 +5,6 @@ import MessageSquareWarning from "lucide-react-native/icons/message-square-warni
 import { type ReactNode, useMemo, useState } from "react"
 import { Banner } from "@/components/ui/banner"
 import { useDocument, useDocuments, useMemberName } from "@/hooks/use-documents"
-import { toDraftAnswers } from "@/lib/drafts"
 import { formatDate } from "@/lib/format-date"
 import type { DraftForm } from "./use-draft-form"
 
@@ -26,7 +25,7 @@ export function PreviousReportBanner({ form }: { form: DraftForm }): ReactNode {
 
   const date = formatDate(previous.recordDate)
   const copyAnswers = (): void => {
-    const previousAnswers = toDraftAnswers(getRepeatableAnswers(form.template, previous.values))
+    const previousAnswers = getRepeatableAnswers(form.template, previous.values)
     for (const [key, value] of Object.entries(previousAnswers)) {
       if (!isAnswered(answers[key])) form.setValue(`answers.${key}`, value)
     }

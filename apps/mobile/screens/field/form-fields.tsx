@@ -27,7 +27,7 @@ export function FormFields({
   registerField,
   onOpenPinPicker,
 }: FormFieldsProps): ReactNode {
-  const { answers, correctsRecordId } = form.draft
+  const { answers, correctsRecordId, unitSystem } = form.draft
   const { purpose, fields } = form.template
   const host: FormHost = { ...files, openPinPicker: ({ key }) => onOpenPinPicker(`answers.${key}`) }
 
@@ -60,6 +60,7 @@ export function FormFields({
           <AnswerInput
             field={field}
             value={answers[field.key]}
+            unitSystem={unitSystem}
             error={files.fileErrors[field.key] || form.getError(`answers.${field.key}`)}
             onChange={(value) => form.setValue(`answers.${field.key}`, value)}
             host={host}

@@ -18,6 +18,7 @@ import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Panel } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
+import { useUnitSystem } from "@/hooks/use-workspace"
 import { formatAnswer } from "@/lib/format-answer"
 import { formatBytes } from "@/lib/format-number"
 
@@ -45,6 +46,7 @@ interface AnswerRowProps {
 }
 
 function AnswerRow({ field, value, mediaItems }: AnswerRowProps): ReactNode {
+  const unitSystem = useUnitSystem()
   const label = (
     <Text variant="secondary" className="max-w-full">
       {field.label}
@@ -71,7 +73,7 @@ function AnswerRow({ field, value, mediaItems }: AnswerRowProps): ReactNode {
       {label}
       <View className="max-w-full flex-row items-center gap-2">
         <Text selectable className="shrink font-medium">
-          {formatAnswer(field, value)}
+          {formatAnswer(field, value, unitSystem)}
         </Text>
         {isLocationAnswer(value) && <AccuracyChip location={value} />}
       </View>

@@ -5,8 +5,8 @@ import { pick } from "es-toolkit"
 import { useState } from "react"
 import { useDocument, useProject } from "@/hooks/use-documents"
 import { useActiveTemplates, useTemplate } from "@/hooks/use-templates"
-import { useWorkspace } from "@/hooks/use-workspace"
-import { createDraft, toDraftAnswers } from "@/lib/drafts"
+import { useUnitSystem, useWorkspace } from "@/hooks/use-workspace"
+import { createDraft } from "@/lib/drafts"
 import type { Draft } from "@/stores/draft-store"
 
 export type NewRecordParams = {
@@ -28,6 +28,7 @@ export type FormFillParams = NewRecordParams & {
 export function useInitialDraft(params: FormFillParams): Draft | undefined {
   const { projectId, draftId, correctsRecordId, latitude = NaN, longitude = NaN } = params
   const { drafts, services, clock, userId } = useWorkspace()
+  const unitSystem = useUnitSystem()
   const project = useProject(projectId)
   const original = useDocument(projectId, "records", correctsRecordId)
   const originalTemplate = useTemplate(original)
@@ -51,13 +52,15 @@ export function useInitialDraft(params: FormFillParams): Draft | undefined {
         ...pick(original, ["parcelId", "assetId", "location", "recordDate"]),
         isParcelChosen: parcelId !== null && !isLinkedByLocation,
         correctsRecordId: original.id,
-        answers: toDraftAnswers(getCorrectionAnswers(originalTemplate, original.values)),
+        unitSystem,
+        answers: getCorrectionAnswers(originalTemplate, original.values),
       })
     }
     if (correctsRecordId || !template) return undefined
     const hasPoint = Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180
     return createDraft(project, template, {
       ...identity,
+      unitSystem,
       parcelId: params.parcelId ?? null,
       assetId: params.assetId ?? null,
       location: hasPoint ? toManualLocation({ latitude, longitude }) : null,

@@ -13,6 +13,7 @@ import { IssueRow } from "@/components/work/issue-row"
 import { useDocument } from "@/hooks/use-documents"
 import { useSiteAssessment } from "@/hooks/use-site-assessments"
 import { useTemplate } from "@/hooks/use-templates"
+import { useUnitSystem } from "@/hooks/use-workspace"
 import { formatAnswer } from "@/lib/format-answer"
 import { isSearchableField } from "@/lib/record-search"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
@@ -25,12 +26,13 @@ function SiteResult({ site }: { site: CandidateSite }): ReactNode {
 
 function RecordResult({ entry, query }: { entry: RecordEntry; query: string }): ReactNode {
   const { name = "", fields = [] } = useTemplate(entry) ?? {}
+  const unitSystem = useUnitSystem()
   // If `query` matches the template name, the row keeps its default summary.
   if (createSearchMatcher(query)(normalizeSearchText(name))) return <RecordRow entry={entry} />
 
   const answers = fields.filter(isSearchableField).flatMap((field) => {
     const value = entry.values[field.key]
-    return value === undefined ? [] : [formatAnswer(field, value)]
+    return value === undefined ? [] : [formatAnswer(field, value, unitSystem)]
   })
   return <RecordRow entry={entry} excerpt={findExcerpt(answers, query)} />
 }

@@ -4,7 +4,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import Lock from "lucide-react-native/icons/lock"
 import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
-import { useController, useForm } from "react-hook-form"
+import { useController, useForm, useWatch } from "react-hook-form"
 import { View } from "react-native"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
@@ -20,7 +20,12 @@ import { useAction } from "@/hooks/use-action"
 import { useHardwareBack } from "@/hooks/use-hardware-back"
 import { requestConfirmation } from "@/lib/confirmation"
 import { ConditionField } from "./condition-field"
-import { type FieldSettings, toFieldSettings, toTemplateField } from "./field-settings"
+import {
+  describeUnitConversion,
+  type FieldSettings,
+  toFieldSettings,
+  toTemplateField,
+} from "./field-settings"
 import { toResolverResult } from "./resolver-result"
 
 interface FieldEditorProps {
@@ -58,6 +63,7 @@ export function FieldEditor({
     control,
     name: "isMultiline",
   }).field
+  const unitHint = useWatch({ control, compute: describeUnitConversion })
 
   const save = useAction(() => handleSubmit((settings) => onSave(toTemplateField(settings)))())
   const cancel = useAction(async () => {
@@ -139,6 +145,7 @@ export function FieldEditor({
                   control={control}
                   name="unit"
                   label="Unit"
+                  hint={unitHint}
                   autoCapitalize="none"
                   autoCorrect={false}
                 />

@@ -5,6 +5,7 @@ import {
   type TemplateField,
 } from "@acrewatt/domain/forms/template"
 import { compact } from "es-toolkit"
+import { getAnswerUnit } from "@/lib/answer-units"
 import { parseNumber, toNumberText } from "@/lib/parse-number"
 
 /** The values of the field editor. Each has the name of the `TemplateField` property that it sets. */

@@ -1,4 +1,3 @@
-import { findAnswerError } from "@acrewatt/domain/forms/answer-validation"
 import { listVisibleFields, type PartialAnswers } from "@acrewatt/domain/forms/answers"
 import type { TemplateField } from "@acrewatt/domain/forms/template"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
@@ -8,6 +7,8 @@ import { View } from "react-native"
 import { AnswerInput } from "@/components/form/answer-input"
 import type { FormHost } from "@/components/form/inputs/input-props"
 import { Text } from "@/components/ui/text"
+import { useUnitSystem } from "@/hooks/use-workspace"
+import { findInputError } from "@/lib/answer-units"
 import { parseAnswers } from "@/lib/drafts"
 import { showToast } from "@/lib/toast"
 
@@ -25,7 +26,8 @@ const PREVIEW_HOST: FormHost = {
 /** Renders the inputs of `fields` with their conditions and validation. It saves nothing. */
 export function TemplatePreview({ fields }: { fields: TemplateField[] }): ReactNode {
   const [answers, setAnswers] = useState<PartialAnswers>({})
-  const values = parseAnswers(fields, answers)
+  const unitSystem = useUnitSystem()
+  const values = parseAnswers(fields, answers, unitSystem)
 
   return (
     <View className="gap-5">
@@ -37,7 +39,8 @@ export function TemplatePreview({ fields }: { fields: TemplateField[] }): ReactN
           key={field.key}
           field={field}
           value={answers[field.key]}
-          error={findAnswerError({ ...field, required: false }, values[field.key])}
+          unitSystem={unitSystem}
+          error={findInputError({ ...field, required: false }, values[field.key], unitSystem)}
           onChange={(value) => setAnswers((current) => ({ ...current, [field.key]: value }))}
           host={PREVIEW_HOST}
         />

@@ -1,4 +1,4 @@
-import { groupBy, mean, sortBy, sum } from "es-toolkit"
+import { groupBy, identity, mean, sortBy, sum } from "es-toolkit"
 import { getMaxCorrectionDate, type RecordEntry } from "../forms/field-record"
 import { hasOptions, type TemplateDefinition, type TemplateField } from "../forms/template"
 import { listLatestVersions } from "../forms/template-catalog"
@@ -108,8 +108,9 @@ export function computeStatistic(
   records: readonly RecordEntry[],
   field: TemplateField,
   statistic: Statistic,
+  convertAnswer: (storedValue: number) => number = identity,
 ): number | null {
-  const answers = records.map(({ values }) => Number(values[field.key]))
+  const answers = records.map(({ values }) => convertAnswer(Number(values[field.key])))
   if (statistic === "sum") return sum(answers)
   return answers.length > 0 ? mean(answers) : null
 }

@@ -1,7 +1,6 @@
 import Joi from "joi"
 import { calendarDateSchema } from "../calendar-date-schema"
-import { listVisibleFields } from "./answers"
-import type { FieldValue, FieldValues } from "./field-record"
+import type { FieldValue } from "./field-record"
 import type { FieldType, TemplateField } from "./template"
 
 export const MAX_TEXT_LENGTH = 10_000
@@ -20,7 +19,9 @@ const REQUIRED_MESSAGES: Record<FieldType, string> = {
   signature: "Add a signature",
 }
 
-function describeNumberRange({ min, max, unit }: TemplateField): string {
+type NumberRange = Pick<TemplateField, "min" | "max" | "unit">
+
+export function describeNumberRange({ min, max, unit }: NumberRange): string {
   const suffix = unit ? ` ${unit}` : ""
   if (min !== undefined && max !== undefined) return `Enter a number from ${min} to ${max}${suffix}`
   if (min !== undefined) return `Enter a number of at least ${min}${suffix}`
@@ -68,17 +69,4 @@ export function findAnswerError(
   if (value === undefined) return field.required ? REQUIRED_MESSAGES[field.type] : undefined
   const { schema, message = REQUIRED_MESSAGES[field.type] } = getAnswerRule(field)
   return schema.validate(value, { convert: false }).error ? message : undefined
-}
-
-/** Returns the error message of each visible field that has one, by key and in form order. */
-export function findAnswerErrors(
-  fields: readonly TemplateField[],
-  values: FieldValues,
-): Record<string, string> {
-  const errors: Record<string, string> = {}
-  for (const field of listVisibleFields(fields, values)) {
-    const message = findAnswerError(field, values[field.key])
-    if (message) errors[field.key] = message
-  }
-  return errors
 }

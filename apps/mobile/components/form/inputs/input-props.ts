@@ -3,6 +3,7 @@ import type { FieldValue } from "@acrewatt/domain/forms/field-record"
 import type { TemplateField } from "@acrewatt/domain/forms/template"
 import type { Attachment } from "@acrewatt/domain/media/media-item"
 import type { FormFieldProps } from "@/components/ui/form-field"
+import type { UnitSystem } from "@/lib/units"
 import type { PickedFile } from "@/services/file-picker"
 
 export interface FormFile {
@@ -26,6 +27,7 @@ export interface FormHost {
 export interface InputProps {
   field: TemplateField
   value: PartialAnswers[string]
+  unitSystem: UnitSystem
   error: string | undefined
   /** Receives null when the answer is cleared. */
   onChange: (value: FieldValue | null) => void

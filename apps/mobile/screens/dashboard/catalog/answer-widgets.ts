@@ -15,6 +15,7 @@ import {
 import type { WidgetKey, WidgetKind } from "@acrewatt/domain/dashboard/widget"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import { compact, sortBy } from "es-toolkit"
+import { fromStoredNumber, getAnswerUnit } from "@/lib/answer-units"
 import { formatCount, formatNumber } from "@/lib/format-number"
 import type { WidgetLink } from "./widget-content"
 import { defineWidget, type WidgetDefinition, type WidgetInputs } from "./widget-definition"
@@ -39,17 +40,20 @@ function defineCounter(answerSource: AnswerSource, statistic: Statistic): Widget
     group: template.name,
     answerSource,
     statistic,
-    inputNames: ["effectiveRecords"],
+    inputNames: ["effectiveRecords", "unitSystem"],
     listRecords: ({ effectiveRecords }) => listAnsweredRecords(effectiveRecords, answerSource),
-    computeContent({ effectiveRecords }) {
+    computeContent({ effectiveRecords, unitSystem }) {
       const records = listAnsweredRecords(effectiveRecords, answerSource)
-      const value = computeStatistic(records, field, statistic)
+      const value = computeStatistic(records, field, statistic, (answer) =>
+        fromStoredNumber(field, answer, unitSystem),
+      )
       const link: WidgetLink = { route: "WidgetRecords", ...key }
       if (value === null || records.length === 0) {
         return { type: "counter", value: "–", caption: "No answers yet", link }
       }
       const caption = `${STATISTIC_LABELS[statistic]} of ${formatCount(records.length, "record")}`
-      return { type: "counter", value: formatNumber(value, 2), unit: field.unit, caption, link }
+      const unit = getAnswerUnit(field, unitSystem)
+      return { type: "counter", value: formatNumber(value, 2), unit, caption, link }
     },
   })
 }
@@ -71,7 +75,7 @@ function defineSeries(answerSource: AnswerSource, statistic: Statistic): WidgetD
     group: template.name,
     answerSource,
     statistic,
-    inputNames: ["effectiveRecords", "today"],
+    inputNames: ["effectiveRecords", "today", "unitSystem"],
     listRecords,
     computeContent(inputs) {
       const records = listRecords(inputs)
@@ -79,14 +83,17 @@ function defineSeries(answerSource: AnswerSource, statistic: Statistic): WidgetD
       if (records.length === 0) {
         return { type: "empty", message: `No answers in the last ${SERIES_DAY_COUNT} days.`, link }
       }
+      const unit = getAnswerUnit(field, inputs.unitSystem)
       return {
         type: "series",
         variant: statistic === "sum" ? "columns" : "line",
-        axisTitle: compact([`${STATISTIC_LABELS[statistic]} a day`, field.unit]).join(", "),
+        axisTitle: compact([`${STATISTIC_LABELS[statistic]} a day`, unit]).join(", "),
         days: aggregateRecordsByDay(records, inputs.today, (dayRecords) =>
-          computeStatistic(dayRecords, field, statistic),
+          computeStatistic(dayRecords, field, statistic, (answer) =>
+            fromStoredNumber(field, answer, inputs.unitSystem),
+          ),
         ),
-        unit: field.unit,
+        unit,
         caption: `${template.name} · ${formatCount(records.length, "record")}`,
         link,
       }

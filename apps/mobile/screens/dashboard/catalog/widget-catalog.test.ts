@@ -110,6 +110,19 @@ test("links each option to the records that it counts", () => {
   ])
 })
 
+test("shows a total in the user's units", () => {
+  const survey = { templateVersion: 1, values: { surveyedHa: 20 } }
+  const inputs = {
+    effectiveRecords: new Map([["site-survey", [survey, survey]]]),
+    unitSystem: "us",
+  }
+
+  expect(computeContent("counter", "answers/site-survey/surveyedHa/sum", inputs)).toMatchObject({
+    value: "98.84",
+    unit: "ac",
+  })
+})
+
 test("counts only the checklist items of the current phase", () => {
   const checklistItems = [
     { phase: "screening", done: true },

@@ -14,6 +14,7 @@ import type { FleetOutput } from "@acrewatt/domain/operation/fleet-output"
 import type { Phase } from "@acrewatt/domain/projects/project"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import type { DocumentEntry } from "@/lib/document-entries"
+import type { UnitSystem } from "@/lib/units"
 import type { WidgetContent } from "./widget-content"
 
 /** Everything that widgets are computed from. Each property keeps its identity until it changes. */
@@ -30,6 +31,7 @@ export interface WidgetInputs {
   phase: Phase
   timeZone: string
   today: CalendarDate
+  unitSystem: UnitSystem
 }
 
 export interface WidgetDefinition<

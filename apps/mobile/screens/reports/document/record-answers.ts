@@ -48,7 +48,7 @@ export function listFiles({ media }: ReportData, value: FieldValue | undefined):
 function renderAnswer(data: ReportData, field: TemplateField, value: FieldValue): Content {
   if (isSignatureAnswer(value)) return renderSignature(value)
   if (isLocationAnswer(value)) return renderLocation(value, data.unitSystem)
-  const answer = renderUserText(formatAnswer(field, value))
+  const answer = renderUserText(formatAnswer(field, value, data.unitSystem))
   if (field.type === "photo" || !isFileFieldType(field.type)) return answer
   const fileNames = listFiles(data, value).map(({ fileName, sizeBytes }) =>
     renderCaption(`${fileName} (${formatBytes(sizeBytes)})`),

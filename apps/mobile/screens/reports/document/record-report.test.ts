@@ -16,10 +16,13 @@ function renderHtml(recordFields, dataFields = {}, loadPreviews = loadAllPreview
   return renderRecordReport(buildReportData(dataFields), EMPTY_CONSTRAINTS, subject, loadPreviews)
 }
 
-test("a number is shown with the unit of its field", async () => {
-  const html = await renderHtml({ values: { roadWidthM: 6.5 } })
+test.each([
+  ["metric", "6.5 m"],
+  ["us", "21.33 ft"],
+])("a number is shown in the reader's %s units", async (unitSystem, expected) => {
+  const html = await renderHtml({ values: { roadWidthM: 6.5 } }, { unitSystem })
 
-  expect(getReportText(html)).toContain("Access road width 6.5 m")
+  expect(getReportText(html)).toContain(`Access road width ${expected}`)
 })
 
 test("zero and No count as answers", async () => {
