@@ -1,3 +1,4 @@
+import { isBuiltInTemplate } from "@acrewatt/domain/forms/template-catalog"
 import { type Asset, INSPECTION_TEMPLATE_IDS } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
@@ -15,7 +16,7 @@ import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAssets } from "@/hooks/use-assets"
-import { useOrgTemplates } from "@/hooks/use-templates"
+import { useActiveTemplates } from "@/hooks/use-templates"
 import { formatCount } from "@/lib/format-number"
 import { formatPower } from "@/lib/units"
 import { AssetBanners } from "./asset-banners"
@@ -47,7 +48,9 @@ function AssetDetail({ project, asset }: { project: Project; asset: Asset }): Re
   const navigation = useNavigation()
   const access = useAccess("logInspections")
   const selection = useChartSelection(asset)
-  const hasOwnTemplates = useOrgTemplates().some(({ purpose }) => purpose === "inspection")
+  const hasOwnTemplates = useActiveTemplates().some(
+    ({ templateId, purpose }) => purpose === "inspection" && !isBuiltInTemplate(templateId),
+  )
 
   function logInspection(): void {
     // The asset's position is the default location, since there is no GPS fix inside a tower.
