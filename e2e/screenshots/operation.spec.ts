@@ -61,7 +61,7 @@ test("a viewer's asset, and its deletion", async ({ app, organization, captureSc
   const scope = await seedPlant(organization)
   await app.signIn(organization.members.viewer)
   await app.openPath(`/projects/${scope.projectId}/assets/t01`)
-  await expect(app.getText(/^You can’t log inspections/)).toBeVisible()
+  await expect(app.getText(/^You cannot log inspections/)).toBeVisible()
   await captureScreen("asset-read-only")
 
   await seedDocuments(scope, [buildDelete("assets", "t01")])

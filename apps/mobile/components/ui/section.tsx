@@ -9,7 +9,7 @@ interface ContainerProps {
   className?: string
 }
 
-interface SectionProps extends ContainerProps {
+interface SectionProps extends Partial<ContainerProps> {
   title: string
   /** A small ghost button or a count, at the right of the title. */
   trailing?: ReactNode

@@ -3,12 +3,13 @@ import { getDefaultVersion, listVersions } from "@acrewatt/domain/documents/docu
 import { DISCIPLINE_LABELS } from "@acrewatt/domain/forms/template"
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { StaticScreenProps } from "@react-navigation/native"
-import Lock from "lucide-react-native/icons/lock"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { MissingItemScreen } from "@/components/load-states"
 import { UploadPanel } from "@/components/media/upload-status"
+import { RoleNote } from "@/components/role-note"
 import { ShareMediaButton } from "@/components/share-media-button"
+import { ReadOnlyBanner } from "@/components/status-banners"
 import { Banner } from "@/components/ui/banner"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -74,6 +75,7 @@ function DocumentDetail({
         subtitle={`${project.name} · ${DISCIPLINE_LABELS[document.discipline]}`}
         trailing={headerButtons}
       />
+      <ReadOnlyBanner className="mx-4 mb-2" />
       <ScreenScrollView>
         <View className="gap-3">
           <Text role="heading" variant="title">
@@ -114,7 +116,6 @@ function DocumentDetail({
           </Section>
         )}
         <LinkedRecords document={document} isEditable={editAccess.isAllowed} />
-        {!access.isAllowed && <Banner icon={Lock} message={access.reason} />}
       </ScreenScrollView>
       {access.isAllowed && (
         <BottomBar>
@@ -124,6 +125,7 @@ function DocumentDetail({
           )}
         </BottomBar>
       )}
+      <RoleNote access={access} actionText="add versions" />
     </Screen>
   )
 }

@@ -9,6 +9,7 @@ import { View } from "react-native"
 import { DocumentRow } from "@/components/documents/document-row"
 import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
+import { RoleNote } from "@/components/role-note"
 import { SectionLink } from "@/components/section-link"
 import { EmptyState } from "@/components/ui/empty-state"
 import { IconButton } from "@/components/ui/icon-button"
@@ -66,7 +67,7 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
         message={
           access.isAllowed
             ? "Upload leases, permits and drawings, so that the whole team opens the approved version."
-            : `Leases, permits and drawings will appear here. ${access.reason}`
+            : "Leases, permits and drawings will appear here."
         }
       />
     </WhenLoaded>
@@ -80,9 +81,7 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
           discipline && <SectionLink label="Show all" onPress={() => setDiscipline(null)} />
         }
         className="px-4"
-      >
-        {!access.isAllowed && <Text variant="secondary">{access.reason}</Text>}
-      </Section>
+      />
     </View>
   )
   const results = (
@@ -128,6 +127,7 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
       {access.isAllowed && (
         <UploadButton project={project} defaultDiscipline={discipline} onQueued={showUnfiltered} />
       )}
+      <RoleNote access={access} actionText="upload documents" />
     </Screen>
   )
 }

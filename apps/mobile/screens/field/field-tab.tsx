@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import LayoutList from "lucide-react-native/icons/layout-list"
-import Lock from "lucide-react-native/icons/lock"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
 import Share from "lucide-react-native/icons/share"
@@ -9,8 +8,8 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { WhenLoaded } from "@/components/load-states"
 import { ProjectTabHeader, type ProjectTabProps } from "@/components/project-tab-header"
+import { RoleNote } from "@/components/role-note"
 import { MenuButton } from "@/components/ui/action-sheet"
-import { Banner } from "@/components/ui/banner"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { Screen } from "@/components/ui/screen"
@@ -90,9 +89,6 @@ export function FieldTab({ project }: ProjectTabProps): ReactNode {
     <Screen>
       {header}
       <RecordFilterBar filter={filter} />
-      {!access.isAllowed && access.cause === "role" && (
-        <Banner icon={Lock} message={access.reason} className="mx-4 my-1" />
-      )}
       {filter.visibleEntries.length > 0 ? (
         // A new filter starts at the top of the list.
         <RecordList
@@ -109,6 +105,7 @@ export function FieldTab({ project }: ProjectTabProps): ReactNode {
         />
       )}
       {access.isAllowed && <FloatingButton {...newRecordAction} />}
+      <RoleNote access={access} actionText="file records" />
     </Screen>
   )
 }

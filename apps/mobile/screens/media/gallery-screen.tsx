@@ -4,13 +4,13 @@ import Images from "lucide-react-native/icons/images"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useMemo, useState } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { GridSkeleton } from "@/components/ui/skeleton"
-import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments, useProject } from "@/hooks/use-documents"
 import { useServices } from "@/hooks/use-services"
@@ -60,11 +60,6 @@ export function GalleryScreen({
       />
       <StatusBanners className="mx-4 mb-2" />
       <FilterPills label="Kind" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
-      {!access.isAllowed && access.cause === "role" && (
-        <Text variant="secondary" className="px-4 pt-2">
-          {access.reason}
-        </Text>
-      )}
       {mediaItems.length > 0 ? (
         <GalleryList
           key={filter}
@@ -82,6 +77,7 @@ export function GalleryScreen({
       {access.isAllowed && (
         <AddMediaButton project={project} initialSheet={add} onQueued={() => setFilter("all")} />
       )}
+      <RoleNote access={access} actionText="add to the gallery" />
     </Screen>
   )
 }

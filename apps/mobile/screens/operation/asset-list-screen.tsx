@@ -97,7 +97,7 @@ function AssetOverview({ project, initialFilter }: AssetListProps): ReactNode {
               title="Assets"
               actions={menuActions}
               note={
-                access.isAllowed ? undefined : `You can’t add assets or readings. ${access.reason}`
+                access.isAllowed ? undefined : `You cannot add assets or readings. ${access.reason}`
               }
             />
           </>

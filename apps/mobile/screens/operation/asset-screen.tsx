@@ -9,6 +9,7 @@ import { View } from "react-native"
 import { MissingItemScreen } from "@/components/load-states"
 import { getAssetTitle } from "@/components/operation/asset-display"
 import { OperationGate } from "@/components/operation/operation-gate"
+import { RoleNote } from "@/components/role-note"
 import { Button } from "@/components/ui/button"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
@@ -82,16 +83,12 @@ function AssetDetail({ project, asset }: { project: Project; asset: Asset }): Re
         )}
         <AssetHistory project={project} asset={asset} />
       </ScreenScrollView>
-      <BottomBar>
-        {access.isAllowed ? (
+      {access.isAllowed && (
+        <BottomBar>
           <Button label="Log inspection" icon={Plus} onPress={logInspection} className="flex-1" />
-        ) : (
-          <Text
-            variant="secondary"
-            className="flex-1 text-center"
-          >{`You can’t log inspections. ${access.reason}`}</Text>
-        )}
-      </BottomBar>
+        </BottomBar>
+      )}
+      <RoleNote access={access} actionText="log inspections" />
     </Screen>
   )
 }

@@ -57,7 +57,7 @@ test("lists the asset in the worst health first", async () => {
 test("tells a landman who can log inspections", async () => {
   await openPlant("landman", await seedPlant(organization), "assets/t01")
 
-  expect(await screen.findByText(/^You can’t log inspections/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^You cannot log inspections/)).toBeOnTheScreen()
 })
 
 test("names the colleague who can edit a flight", async () => {

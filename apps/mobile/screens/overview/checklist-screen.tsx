@@ -1,10 +1,10 @@
 import { type Phase, PHASE_LABELS, type Project } from "@acrewatt/domain/projects/project"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
-import Lock from "lucide-react-native/icons/lock"
 import { type ReactNode, useState } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
-import { Banner } from "@/components/ui/banner"
+import { RoleNote } from "@/components/role-note"
+import { StatusBanners } from "@/components/status-banners"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
@@ -33,6 +33,7 @@ function PhaseChecklists({
   return (
     <Screen>
       <ScreenHeader title="Checklists" subtitle={project.name} />
+      <StatusBanners className="mx-4 mb-2" />
       <FilterPills label="Phase" options={PHASE_OPTIONS} value={phase} onChange={setPhase} />
       <ScreenScrollView className="gap-4 pt-3 pb-24">
         {checklist.isAvailable ? (
@@ -42,9 +43,6 @@ function PhaseChecklists({
             {panel}
           </WhenLoaded>
         )}
-        {!access.isAllowed && (
-          <Banner icon={Lock} message={`You cannot change the checklists. ${access.reason}`} />
-        )}
       </ScreenScrollView>
       {access.isAllowed && checklist.isAvailable && (
         <FloatingButton
@@ -52,6 +50,7 @@ function PhaseChecklists({
           onPress={() => navigation.navigate("ChecklistItem", { projectId: project.id, phase })}
         />
       )}
+      <RoleNote access={access} actionText="change the checklists" />
     </Screen>
   )
 }

@@ -8,12 +8,14 @@ import HousePlus from "lucide-react-native/icons/house-plus"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
+import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments, useProject } from "@/hooks/use-documents"
@@ -45,17 +47,12 @@ export function ConstraintLayersScreen({
           <LayerRow key={item.id} layer={item} parts={partsByKey[getLayerKey(item)] ?? []} />
         )}
         ListHeaderComponent={
-          <View className="gap-1 px-4 py-2">
-            <Text role="heading" variant="heading">
-              Added by your team
-            </Text>
-            {!access.isAllowed && (
-              <Text variant="secondary">{`You cannot add layers. ${access.reason}`}</Text>
-            )}
-          </View>
+          <Text role="heading" variant="heading" className="px-4 py-2">
+            Added by your team
+          </Text>
         }
         ListEmptyComponent={
-          <WhenLoaded scopeId={projectId}>
+          <WhenLoaded scopeId={projectId} skeleton={<ListSkeleton rowCount={2} />}>
             <Text variant="secondary" className="px-4">
               Nothing yet. Homes and exclusion areas found on site, and imported GIS layers, count
               in every site's screening.
@@ -71,6 +68,7 @@ export function ConstraintLayersScreen({
       {access.isAllowed && (
         <FloatingButton label="Add constraint" onPress={() => setIsAdding(true)} />
       )}
+      <RoleNote access={access} actionText="add layers" />
       <ActionSheet
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}

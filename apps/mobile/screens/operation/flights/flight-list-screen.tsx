@@ -14,6 +14,7 @@ import {
   getImageAssetId,
   useFlights,
 } from "@/components/operation/use-flights"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { SyncBadge } from "@/components/sync-badge"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -23,7 +24,6 @@ import { List } from "@/components/ui/list"
 import { ListRow } from "@/components/ui/list-row"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useIsPending } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
@@ -50,7 +50,6 @@ function FlightList({ project }: { project: Project }): ReactNode {
     icon: Plus,
     onPress: () => navigation.navigate("FlightEditor", { projectId }),
   }
-  const accessMessage = access.isAllowed ? null : `You can’t add flights. ${access.reason}`
 
   return (
     <Screen>
@@ -61,11 +60,6 @@ function FlightList({ project }: { project: Project }): ReactNode {
           data={flights}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={<FlightSchedulePanel project={project} />}
-          ListFooterComponent={
-            <Text variant="secondary" className="p-4">
-              {accessMessage}
-            </Text>
-          }
           renderItem={({ item }) => <FlightRow flight={item} />}
         />
       ) : (
@@ -74,15 +68,13 @@ function FlightList({ project }: { project: Project }): ReactNode {
           <EmptyState
             icon={Drone}
             title="No flights yet"
-            message={
-              accessMessage ??
-              "Add the images of a flight. Each is matched to the nearest asset by its GPS position."
-            }
+            message="Drone images appear here, each matched to the nearest asset by its GPS position."
             action={access.isAllowed ? addAction : undefined}
           />
         </WhenLoaded>
       )}
       {flights.length > 0 && access.isAllowed && <FloatingButton {...addAction} />}
+      <RoleNote access={access} actionText="add flights" />
     </Screen>
   )
 }
