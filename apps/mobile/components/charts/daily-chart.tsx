@@ -1,7 +1,11 @@
 import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import { format, isThisYear, parseISO } from "date-fns"
 import { type ComponentProps, type ReactNode, useMemo } from "react"
 import { formatDate } from "@/lib/format-date"
 import { TimeSeriesChart } from "./time-series-chart"
+
+/** A range up to this length that ends in the current year is unambiguous without its year. */
+const MAX_DAY_COUNT_WITHOUT_YEAR = 31
 
 interface DailyChartProps extends Omit<
   ComponentProps<typeof TimeSeriesChart>,
@@ -20,5 +24,20 @@ export function DailyChart({ days, ...props }: DailyChartProps): ReactNode {
     return day ? formatDate(day.date) : ""
   }
 
-  return <TimeSeriesChart points={points} formatX={formatDayIndex} {...props} />
+  function formatAxisLabel(dayIndex: number): string {
+    const day = days[Math.round(dayIndex)]
+    const omitsYear =
+      days.length <= MAX_DAY_COUNT_WITHOUT_YEAR &&
+      days.some(({ date }) => isThisYear(parseISO(date)))
+    return day ? format(parseISO(day.date), omitsYear ? "d MMM" : "d MMM yyyy") : ""
+  }
+
+  return (
+    <TimeSeriesChart
+      points={points}
+      formatX={formatDayIndex}
+      formatAxisLabel={formatAxisLabel}
+      {...props}
+    />
+  )
 }

@@ -3,8 +3,16 @@ import { type ReactNode, useMemo, useState } from "react"
 import { type AccessibilityActionEvent, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { Text } from "@/components/ui/text"
+import { cn } from "@/lib/cn"
 import { buildChartGeometry, type ChartPoint } from "./chart-geometry"
 import { AXIS_WIDTH, Plot, PLOT_PADDING, type PlotVariant } from "./plot"
+
+/** `fraction` is the position along the time axis. */
+const AXIS_LABELS = [
+  { fraction: 0, className: "text-left" },
+  { fraction: 0.5, className: "text-center" },
+  { fraction: 1, className: "text-right" },
+]
 
 interface TimeSeriesChartProps {
   /** The quantity and its unit, such as "MWh a day". */
@@ -12,6 +20,8 @@ interface TimeSeriesChartProps {
   /** In ascending order of `x`. */
   points: readonly ChartPoint[]
   formatX: (x: number) => string
+  /** Defaults to `formatX`. */
+  formatAxisLabel?: (x: number) => string
   /** Returns a value with its unit, for the read-out. */
   formatValue: (value: number) => string
   height?: number
@@ -23,6 +33,7 @@ export function TimeSeriesChart({
   title,
   points,
   formatX,
+  formatAxisLabel = formatX,
   formatValue,
   height = 150,
   variant = "line",
@@ -106,10 +117,15 @@ export function TimeSeriesChart({
           )}
         </View>
       </GestureDetector>
-      <View className="flex-row justify-between gap-2" style={{ paddingLeft: AXIS_WIDTH }}>
-        {[startX, (startX + endX) / 2, endX].map((x, index) => (
-          <Text key={index} variant="caption" maxFontSizeMultiplier={1.3}>
-            {formatX(x)}
+      <View className="flex-row" style={{ paddingLeft: AXIS_WIDTH, paddingRight: PLOT_PADDING }}>
+        {AXIS_LABELS.map(({ fraction, className }) => (
+          <Text
+            key={fraction}
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            className={cn("flex-1", className)}
+          >
+            {formatAxisLabel(startX + fraction * (endX - startX))}
           </Text>
         ))}
       </View>

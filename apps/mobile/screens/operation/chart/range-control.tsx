@@ -51,7 +51,7 @@ export function RangeControl({
               aria-checked={isSelected}
               aria-label={range.label}
               onPress={() => selectRange(range.dayCount)}
-              className="min-h-12 flex-1 justify-center active:opacity-70"
+              className="min-h-12 grow justify-center active:opacity-70"
             >
               <View className={cn("items-center rounded-full py-2", isSelected && "bg-muted")}>
                 <Text
