@@ -12,7 +12,7 @@ const RECORD_COUNTS = {
   [DEMO_PROJECTS.cedarRidge.id]: 15,
   [DEMO_PROJECTS.sandCreek.id]: 6,
 }
-const SURVEY_INTERVAL_DAYS = 6
+const SURVEY_INTERVAL_DAYS = 2
 
 // oxfmt-ignore
 const SURVEYS: FieldValues[] = [

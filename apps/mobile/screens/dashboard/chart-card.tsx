@@ -54,7 +54,7 @@ export function ChartCard({ title, ...chartProps }: ChartProps & { title: string
   const { content, onOpenLink } = chartProps
   const caption = "caption" in content ? content.caption : undefined
   return (
-    <Card className="gap-0 pt-1">
+    <Card className="grow gap-0 pt-1">
       <Pressable
         role="button"
         onPress={() => onOpenLink(content.link)}

@@ -13,8 +13,10 @@ import { useWidgetInputs } from "./use-widget-inputs"
 import { WidgetCard } from "./widget-card"
 import { UNAVAILABLE_WIDGET_TITLE } from "./widget-display"
 
-function isHalfWidth({ kind, source }: WidgetKey): boolean {
-  return kind === "counter" && source !== "secured-capacity"
+/** Two counters share a row, and on a tablet so do two charts. */
+function getWidthClassName({ kind, source }: WidgetKey): string {
+  if (source === "secured-capacity") return "w-full"
+  return kind === "counter" ? "w-2/5 grow" : "w-full grow md:w-2/5"
 }
 
 function UnavailableCard({ kind }: { kind: WidgetKind }): ReactNode {
@@ -59,10 +61,7 @@ export function WidgetGrid({ project, widgets }: WidgetGridProps): ReactNode {
         {widgets.map((widget) => {
           const definition = findDefinition(catalog, widget)
           return (
-            <View
-              key={widget.id}
-              className={isHalfWidth(widget) && !isTextLarge ? "grow basis-[40%]" : "w-full"}
-            >
+            <View key={widget.id} className={isTextLarge ? "w-full" : getWidthClassName(widget)}>
               {definition ? (
                 <WidgetCard project={project} definition={definition} inputs={inputs} />
               ) : (

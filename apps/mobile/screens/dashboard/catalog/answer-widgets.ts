@@ -87,7 +87,7 @@ function defineSeries(answerSource: AnswerSource, statistic: Statistic): WidgetD
       return {
         type: "series",
         variant: statistic === "sum" ? "columns" : "line",
-        axisTitle: compact([`${STATISTIC_LABELS[statistic]} a day`, unit]).join(", "),
+        axisTitle: `Daily ${STATISTIC_LABELS[statistic].toLowerCase()}${unit ? ` (${unit})` : ""}`,
         days: aggregateRecordsByDay(records, inputs.today, (dayRecords) =>
           computeStatistic(dayRecords, field, statistic, (answer) =>
             fromStoredNumber(field, answer, inputs.unitSystem),

@@ -35,7 +35,7 @@ export const ASSET_WIDGETS = [
   defineWidget({
     kind: "counter",
     source: "assets/ok",
-    title: "Healthy assets",
+    title: "Assets rated OK",
     group: GROUP,
     inputNames: ["assets"],
     computeContent: ({ assets }) =>
@@ -95,7 +95,7 @@ export const ASSET_WIDGETS = [
       return {
         type: "series",
         variant: "line",
-        axisTitle: "MWh, assets with readings",
+        axisTitle: "MWh from assets with readings",
         days: listDailyEnergyMwh(fleetOutput),
         unit: "MWh",
         link,
