@@ -10,6 +10,8 @@ import { Text } from "./text"
 import { TONE_SOFT_CLASSES, TONE_TEXT_CLASSES } from "./tone-classes"
 
 interface BannerProps {
+  /** Starts the sentence in bold, such as a status that would otherwise read as a verb. */
+  boldPrefix?: string
   message: string
   tone?: Tone
   icon?: LucideIcon
@@ -18,6 +20,7 @@ interface BannerProps {
 }
 
 export function Banner({
+  boldPrefix,
   message,
   tone = "neutral",
   icon = Info,
@@ -32,7 +35,14 @@ export function Banner({
   const content = (
     <>
       <Icon as={icon} className={TONE_TEXT_CLASSES[tone]} />
-      <Text className={cn("flex-1 text-sm font-medium", TONE_TEXT_CLASSES[tone])}>{message}</Text>
+      <Text className={cn("flex-1 text-sm font-medium", TONE_TEXT_CLASSES[tone])}>
+        {boldPrefix ? (
+          <Text
+            className={cn("text-sm font-bold", TONE_TEXT_CLASSES[tone])}
+          >{`${boldPrefix} `}</Text>
+        ) : null}
+        {message}
+      </Text>
     </>
   )
 

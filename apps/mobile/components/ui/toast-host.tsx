@@ -15,7 +15,10 @@ const MESSAGE_DURATION_MS = 3000
 const ERROR_DURATION_MS = 7000
 const HEADER_HEIGHT = 56
 
-/** Shows the current toast under the header, where neither the keyboard nor a sheet covers it. */
+/**
+ * Shows the current toast under the header, where neither the keyboard nor a sheet covers it. It is
+ * large enough to cover a status banner there completely.
+ */
 export function ToastHost(): ReactNode {
   const { toast } = useStore(toastStore)
   const { top } = useSafeAreaInsets()
@@ -37,12 +40,12 @@ export function ToastHost(): ReactNode {
       <Animated.View
         key={toast.message}
         entering={FadeInUp.duration(180)}
-        style={{ maxWidth: "100%" }}
+        style={{ width: "100%" }}
       >
         <View
           role={toast.isError ? "alert" : "status"}
           className={cn(
-            "flex-row items-center gap-2.5 rounded-3xl px-4 py-3 shadow-lg",
+            "min-h-14 w-full max-w-184 flex-row items-center gap-2.5 self-center rounded-xl px-3.5 py-3 shadow-lg",
             toast.isError ? "bg-danger-text" : "bg-foreground",
           )}
         >

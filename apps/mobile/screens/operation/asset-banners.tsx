@@ -46,7 +46,8 @@ export function AssetBanners({ project, asset }: { project: Project; asset: Asse
         <Banner
           tone={ASSET_HEALTH_TONES[health]}
           icon={ASSET_HEALTH_ICONS[health]}
-          message={`${ASSET_HEALTH_LABELS[health]} since the inspection on ${formatDate(toCalendarDate(healthSource.observedAt, project.timeZone))}`}
+          boldPrefix={ASSET_HEALTH_LABELS[health]}
+          message={`since the inspection on ${formatDate(toCalendarDate(healthSource.observedAt, project.timeZone))}`}
           onPress={() =>
             navigation.navigate("Record", {
               projectId: project.id,
