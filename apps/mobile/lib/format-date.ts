@@ -14,6 +14,14 @@ export function formatDate(date: number | CalendarDate): string {
   return format(localDate, isThisYear(localDate) ? "d MMM" : "d MMM yyyy")
 }
 
+/** Returns "Today", "Yesterday" or "Monday 4 Jan". */
+export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = differenceInCalendarDays(parseISO(today), parseISO(date))
+  if (dayCount === 0) return "Today"
+  if (dayCount === 1) return "Yesterday"
+  return `${format(parseISO(date), "EEEE")} ${formatDate(date)}`
+}
+
 export function formatTime(epochMs: number): string {
   return format(epochMs, "HH:mm")
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { formatDayTitle, formatFilingTime, insertDayHeaders } from "./day-groups"
+import { formatFilingTime, insertDayHeaders } from "./day-groups"
 
 test("puts a header with the record count before each day", () => {
   const entries = [
@@ -28,11 +28,3 @@ test.each([
     expect(formatFilingTime(entry, "Pacific/Auckland")).toBe(expectedLabel)
   },
 )
-
-test.each([
-  ["2025-03-10", "Today"],
-  ["2025-03-09", "Yesterday"],
-  ["2025-03-03", "Monday 3 Mar 2025"],
-])("titles %s as %s", (date, expectedTitle) => {
-  expect(formatDayTitle(date, "2025-03-10")).toBe(expectedTitle)
-})

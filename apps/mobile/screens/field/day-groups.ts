@@ -1,6 +1,5 @@
 import { type CalendarDate, toCalendarDate } from "@acrewatt/domain/calendar-date"
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
-import { differenceInCalendarDays, format, parseISO } from "date-fns"
 import { formatDate, formatSiteTime } from "@/lib/format-date"
 
 export interface DayHeader {
@@ -30,11 +29,4 @@ export function formatFilingTime({ createdAt, recordDate }: RecordEntry, timeZon
   return filingDate > recordDate
     ? `Filed ${formatDate(filingDate)}`
     : formatSiteTime(createdAt, timeZone)
-}
-
-export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
-  const dayCount = differenceInCalendarDays(parseISO(today), parseISO(date))
-  if (dayCount === 0) return "Today"
-  if (dayCount === 1) return "Yesterday"
-  return `${format(parseISO(date), "EEEE")} ${formatDate(date)}`
 }

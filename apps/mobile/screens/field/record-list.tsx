@@ -1,13 +1,12 @@
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import { type ReactNode, useMemo } from "react"
-import { View } from "react-native"
+import { DayHeading } from "@/components/day-heading"
 import { RecordRow } from "@/components/form/record-row"
 import { List } from "@/components/ui/list"
 import { Separator } from "@/components/ui/list-row"
-import { Text } from "@/components/ui/text"
 import { useToday } from "@/hooks/use-today"
 import { formatCount } from "@/lib/format-number"
-import { type DayHeader, formatDayTitle, formatFilingTime, insertDayHeaders } from "./day-groups"
+import { type DayHeader, formatFilingTime, insertDayHeaders } from "./day-groups"
 
 type Row = DayHeader | RecordEntry
 
@@ -48,12 +47,11 @@ export function RecordList({
       ItemSeparatorComponent={RowSeparator}
       renderItem={({ item }) =>
         isDayHeader(item) ? (
-          <View className="flex-row items-baseline justify-between gap-3 px-4 pt-3">
-            <Text role="heading" variant="label" className="shrink">
-              {formatDayTitle(item.date, today)}
-            </Text>
-            <Text variant="caption">{formatCount(item.recordCount, "record")}</Text>
-          </View>
+          <DayHeading
+            date={item.date}
+            today={today}
+            countText={formatCount(item.recordCount, "record")}
+          />
         ) : (
           <RecordRow entry={item} timeLabel={formatFilingTime(item, timeZone)} />
         )

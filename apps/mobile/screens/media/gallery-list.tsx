@@ -4,12 +4,13 @@ import { range } from "es-toolkit"
 import Box from "lucide-react-native/icons/box"
 import { type ReactElement, type ReactNode, useMemo } from "react"
 import { useWindowDimensions, View } from "react-native"
+import { DayHeading } from "@/components/day-heading"
 import { MediaThumbnail } from "@/components/media/media-thumbnail"
 import { UploadBadge } from "@/components/media/upload-status"
 import { Chip } from "@/components/ui/chip"
 import { List } from "@/components/ui/list"
 import { Text } from "@/components/ui/text"
-import { formatDate } from "@/lib/format-date"
+import { useToday } from "@/hooks/use-today"
 import { formatCount } from "@/lib/format-number"
 import { buildGalleryRows, type GalleryRow } from "./gallery-rows"
 
@@ -47,6 +48,7 @@ function GalleryTile({
 
 export function GalleryList({ project, mediaItems, onOpen }: GalleryListProps): ReactNode {
   const columnCount = useWindowDimensions().width >= TABLET_MIN_WIDTH ? 5 : 3
+  const today = useToday(project.timeZone)
   const rows = useMemo(
     () => buildGalleryRows(mediaItems, project.timeZone, columnCount),
     [mediaItems, project.timeZone, columnCount],
@@ -54,14 +56,8 @@ export function GalleryList({ project, mediaItems, onOpen }: GalleryListProps): 
 
   function renderRow(row: GalleryRow): ReactElement {
     if (row.type === "date") {
-      return (
-        <View className="flex-row items-baseline justify-between px-4 pt-4 pb-2">
-          <Text role="heading" variant="heading">
-            {formatDate(row.date)}
-          </Text>
-          <Text variant="secondary">{formatCount(row.itemCount, "item")}</Text>
-        </View>
-      )
+      const countText = formatCount(row.itemCount, "item")
+      return <DayHeading date={row.date} today={today} countText={countText} className="pb-2" />
     }
     return (
       <View className="flex-row gap-1.5 px-4 pb-1.5">

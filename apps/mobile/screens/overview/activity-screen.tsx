@@ -1,9 +1,10 @@
+import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import type { StaticScreenProps } from "@react-navigation/native"
-import { isSameDay, isToday, isYesterday } from "date-fns"
 import Activity from "lucide-react-native/icons/activity"
 import { type ReactNode, useState } from "react"
+import { DayHeading } from "@/components/day-heading"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -11,40 +12,33 @@ import { List } from "@/components/ui/list"
 import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { Text } from "@/components/ui/text"
 import { useProject } from "@/hooks/use-documents"
+import { useToday } from "@/hooks/use-today"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { formatDate, formatTime } from "@/lib/format-date"
+import { formatSiteTime } from "@/lib/format-date"
 import { type ActivityEvent, hasTopic, type Topic, TOPIC_LABELS } from "./activity-events"
 import { ActivityRow } from "./activity-row"
 import { useActivity } from "./use-activity"
 
 const TOPIC_OPTIONS = toPillOptions({ all: "All", ...TOPIC_LABELS })
 
-function formatDay(epochMs: number): string {
-  if (isToday(epochMs)) return "Today"
-  return isYesterday(epochMs) ? "Yesterday" : formatDate(epochMs)
-}
-
-function EventList({
-  projectId,
-  events,
-}: {
-  projectId: string
-  events: ActivityEvent[]
-}): ReactNode {
+function EventList({ project, events }: { project: Project; events: ActivityEvent[] }): ReactNode {
+  const clock = getZoneClock(project.timeZone)
+  const today = useToday(project.timeZone)
   return (
     <List
       data={events}
       keyExtractor={(event) => event.id}
       renderItem={({ item, index }) => (
         <>
-          {!isSameDay(item.at, events[index - 1]?.at ?? 0) && (
-            <Text role="heading" variant="heading" className="px-4 pt-4">
-              {formatDay(item.at)}
-            </Text>
+          {clock.getDate(item.at) !== clock.getDate(events[index - 1]?.at ?? 0) && (
+            <DayHeading date={clock.getDate(item.at)} today={today} />
           )}
-          <ActivityRow projectId={projectId} event={item} timeLabel={formatTime(item.at)} />
+          <ActivityRow
+            projectId={project.id}
+            event={item}
+            timeLabel={formatSiteTime(item.at, project.timeZone)}
+          />
         </>
       )}
     />
@@ -67,7 +61,7 @@ function ProjectActivity({ project }: { project: Project }): ReactNode {
       <FilterPills label="Topic" options={TOPIC_OPTIONS} value={topic} onChange={setTopic} />
       <WhenLoaded scopeId={project.id}>
         {events.length > 0 ? (
-          <EventList key={topic} projectId={project.id} events={events} />
+          <EventList key={topic} project={project} events={events} />
         ) : (
           <EmptyState
             icon={Activity}
