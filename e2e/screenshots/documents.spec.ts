@@ -68,7 +68,7 @@ test("first document", async ({ app, organization, captureScreen }) => {
   await captureScreen("document-upload-failed")
   await app.toggleDevSwitch("Uploads fail")
   await app.pressButton("Retry upload")
-  await expect(app.getText("0 of 1 file uploaded")).toBeHidden()
+  await expect(app.getText("Saved on this phone")).toBeHidden()
 })
 
 test("damaged files", async ({ app, organization, captureScreen }) => {

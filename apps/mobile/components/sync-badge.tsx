@@ -11,10 +11,11 @@ interface SyncBadgeProps {
   projectId: ScopeId
   collection: CollectionName
   id: string
+  className?: string
 }
 
 /** Marks a document with a change that the server has not confirmed. Otherwise renders nothing. */
-export function SyncBadge({ projectId, collection, id }: SyncBadgeProps): ReactNode {
+export function SyncBadge({ projectId, collection, id, className }: SyncBadgeProps): ReactNode {
   const { view, pushRunner } = useWorkspace()
   const mutation = useSyncExternalStore(view.subscribe, () =>
     view.getPendingMutations(projectId, collection).get(id),
@@ -22,6 +23,7 @@ export function SyncBadge({ projectId, collection, id }: SyncBadgeProps): ReactN
   const failure = useStore(pushRunner, (state) => mutation && state.failures.get(mutation.id))
 
   if (!mutation) return null
-  if (isRefusal(failure?.error)) return <Chip label="Not sent" tone="danger" icon={CloudAlert} />
-  return <Chip label="Waiting to sync" tone="warning" icon={CloudUpload} />
+  if (isRefusal(failure?.error))
+    return <Chip label="Not sent" tone="danger" icon={CloudAlert} className={className} />
+  return <Chip label="Waiting to sync" tone="warning" icon={CloudUpload} className={className} />
 }

@@ -87,7 +87,9 @@ export function UploadPanel({ mediaItems }: { mediaItems: readonly MediaItem[] }
   const localOnlyHint = mediaItems.some((media) => media.hasPreview)
     ? "Colleagues see previews. Share an original to send it."
     : "Colleagues cannot open it. Share it to send it."
-  const subtitle = status === "localOnly" ? localOnlyHint : count
+  const isSingleLocalFile = mediaItems.length === 1 && status !== "onOtherDevice"
+  const progressText = isSingleLocalFile ? "Saved on this phone" : count
+  const subtitle = status === "localOnly" ? localOnlyHint : progressText
   return (
     <Panel>
       <ListRow

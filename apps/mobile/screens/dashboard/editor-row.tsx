@@ -52,7 +52,12 @@ export function EditorRow({
             {definition?.answerSource ? `${kindLabel} · ${describeSource(definition)}` : kindLabel}
           </Text>
           {showsSyncBadge && (
-            <SyncBadge projectId={widget.projectId} collection="widgets" id={widget.id} />
+            <SyncBadge
+              projectId={widget.projectId}
+              collection="widgets"
+              id={widget.id}
+              className="mt-1"
+            />
           )}
         </View>
         <View className="flex-row">

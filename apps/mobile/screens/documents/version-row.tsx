@@ -1,6 +1,5 @@
 import type { DocumentVersion } from "@acrewatt/domain/documents/document"
 import type { ReactNode } from "react"
-import { View } from "react-native"
 import { DocumentStatusChip } from "@/components/documents/document-status-chip"
 import { SyncBadge } from "@/components/sync-badge"
 import { Text } from "@/components/ui/text"
@@ -27,9 +26,12 @@ export function VersionRow({ version, isSelected, onSelect }: VersionRowProps): 
       onChange={onSelect}
     >
       <Text variant="caption">{`${formatDate(version.uploadedAt)} · ${formatBytes(version.sizeBytes)}`}</Text>
-      <View className="flex-row">
-        <SyncBadge projectId={version.projectId} collection="documentVersions" id={version.id} />
-      </View>
+      <SyncBadge
+        projectId={version.projectId}
+        collection="documentVersions"
+        id={version.id}
+        className="mt-1 self-start"
+      />
     </CheckRow>
   )
 }

@@ -41,7 +41,7 @@ export function RecordDateField({ form, timeZone }: RecordDateFieldProps): React
     )
   }
   return (
-    <FormField label="Date">
+    <FormField label="Date" className="gap-1">
       <ChoicePills
         label="Date"
         options={[

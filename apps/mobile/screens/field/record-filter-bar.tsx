@@ -18,7 +18,7 @@ export function RecordFilterBar({ filter }: { filter: RecordFilter }): ReactNode
   }))
 
   return (
-    <View className="gap-2 pt-1 pb-1">
+    <View className="gap-2 pt-2 pb-1">
       <SearchField
         label="Search records"
         value={filter.query}

@@ -34,7 +34,7 @@ export function ConstraintSketchScreen({
   const site = useDocument(projectId, "sites", siteId)
   const access = useAccess("editConstraintLayers")
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
-  if (!access.isAllowed) return <NoAccessScreen title={SKETCH_NAMES[kind]} reason={access.reason} />
+  if (!access.isAllowed) return <NoAccessScreen title="Add a constraint" reason={access.reason} />
   return (
     <ConstraintSketch
       project={project}

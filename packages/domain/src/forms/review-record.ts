@@ -39,7 +39,8 @@ export const reviewRecord: Transition<ReviewInput> = {
   ],
   apply({ recordId, outcome, comment }, context) {
     const record = context.getDocument("records", recordId)
-    const name = findTemplate(context.listDocuments("templates"), record)?.name ?? "a record"
+    const name = findTemplate(context.listDocuments("templates"), record)?.name
+    const action = outcome === "accepted" ? "Reviewed a record" : "Asked for a correction"
     const isSuperseded = record.review !== null && record.review.reviewedAt > context.editedAt
     const review = { outcome, comment, reviewerId: context.actor.id, reviewedAt: context.editedAt }
     return {
@@ -47,7 +48,7 @@ export const reviewRecord: Transition<ReviewInput> = {
         ? []
         : [buildUpdate("records", recordId, { status: "reviewed", review })],
       subjectIds: [recordId],
-      summary: outcome === "accepted" ? `Reviewed ${name}` : `Asked for a correction to ${name}`,
+      summary: name ? `${action}: ${name}` : action,
       details: { outcome, comment },
       isSuperseded,
     }

@@ -122,7 +122,7 @@ function FlightEditor({
   })
 
   const unmatchedCount = images.filter(({ assetId }) => assetId === null).length
-  const sourceButtonProps = { variant: "secondary", size: "small", className: "flex-1" } as const
+  const sourceButtonProps = { variant: "secondary", size: "small", className: "grow" } as const
   const fields = (
     <View className="gap-5 px-4 pt-2 pb-1">
       <DateField
@@ -140,7 +140,7 @@ function FlightEditor({
         placeholder="Pilot, aircraft, weather"
       />
       <FormField label="Images" hint={describeMatches(images)}>
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label="From files"
             icon={FolderOpen}

@@ -113,7 +113,7 @@ export function FlightMap({ project, images, onImagePress }: FlightMapProps): Re
         bottomInset={bottomInset}
         onPress={openNearestImage}
       />
-      <View className="pointer-events-none absolute top-3 flex-row items-center gap-2 self-center rounded-full bg-card px-3.5 py-2 shadow-md">
+      <View className="pointer-events-none absolute top-3 flex-row items-center gap-2 self-center rounded-full border border-border bg-card px-3.5 py-2 shadow-md">
         <View className="size-2.5 rounded-full bg-info" />
         <Text className="text-sm">Tap a position to see its image</Text>
       </View>

@@ -28,6 +28,7 @@ export function ExportUnsentScreen(): ReactNode {
   const { items, unreadablePaths } = useSyncQueue()
   const draftCount = useStore(workspace.drafts, (state) => state.items.size)
   const files = listUnsentFiles(workspace)
+  const sizeText = formatBytes(sumBy(files, (file) => file.sizeBytes))
   const hasUnsentWork = items.length + draftCount + files.length + unreadablePaths.length > 0
 
   return (
@@ -44,17 +45,19 @@ export function ExportUnsentScreen(): ReactNode {
               <ListRow
                 leading={<IconTile icon={CloudUpload} />}
                 title="Waiting to sync"
-                subtitle={formatCount(items.length, "item")}
+                subtitle={items.length > 0 ? formatCount(items.length, "item") : "None"}
               />
               <ListRow
                 leading={<IconTile icon={FilePen} />}
                 title="Drafts"
-                subtitle={formatCount(draftCount, "form")}
+                subtitle={draftCount > 0 ? formatCount(draftCount, "form") : "None"}
               />
               <ListRow
                 leading={<IconTile icon={Images} />}
                 title="Photos and files"
-                subtitle={`${formatCount(files.length, "file")} · ${formatBytes(sumBy(files, (file) => file.sizeBytes))}`}
+                subtitle={
+                  files.length > 0 ? `${formatCount(files.length, "file")} · ${sizeText}` : "None"
+                }
               />
             </Panel>
             <Banner message="Exporting removes nothing. Your work stays here and still syncs when it can." />
