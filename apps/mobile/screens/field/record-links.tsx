@@ -5,7 +5,7 @@ import { getParcelTitle } from "@acrewatt/domain/land/parcel"
 import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
 import { StackActions, useNavigation } from "@react-navigation/native"
 import FilePen from "lucide-react-native/icons/file-pen"
-import LandPlot from "lucide-react-native/icons/land-plot"
+import Grid2x2 from "lucide-react-native/icons/grid-2x2"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import Wrench from "lucide-react-native/icons/wrench"
 import type { ReactNode } from "react"
@@ -78,7 +78,7 @@ export function RecordLinks({
         <ListRow
           title={getParcelTitle(parcel)}
           subtitle={parcel.ownerRef}
-          leading={<IconTile icon={LandPlot} />}
+          leading={<IconTile icon={Grid2x2} />}
           onPress={() => navigation.navigate("Parcel", { projectId, parcelId: parcel.id })}
         />
       )}

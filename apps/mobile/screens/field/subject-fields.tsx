@@ -4,7 +4,7 @@ import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/upda
 import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
 import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import CalendarCheck from "lucide-react-native/icons/calendar-check"
-import LandPlot from "lucide-react-native/icons/land-plot"
+import Grid2x2 from "lucide-react-native/icons/grid-2x2"
 import Wrench from "lucide-react-native/icons/wrench"
 import { type ReactNode, useMemo } from "react"
 import { Banner } from "@/components/ui/banner"
@@ -61,7 +61,7 @@ export function ParcelField({ form }: { form: DraftForm }): ReactNode {
       <LinkField
         label="Parcel"
         noun="parcel"
-        icon={LandPlot}
+        icon={Grid2x2}
         isRequired={listRequiredLinks(form.draft, form.template).includes("parcelId")}
         error={form.getError("parcelId")}
         options={options}

@@ -2,7 +2,7 @@ import type { LeaseStatus } from "@acrewatt/domain/land/parcel"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import FileUp from "lucide-react-native/icons/file-up"
-import LandPlot from "lucide-react-native/icons/land-plot"
+import Grid2x2 from "lucide-react-native/icons/grid-2x2"
 import type { ReactNode } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { RoleNote } from "@/components/role-note"
@@ -61,7 +61,7 @@ export function ParcelsScreen({
       <StatusBanners className="mx-4 mt-2" />
       <WhenLoaded scopeId={projectId}>
         <EmptyState
-          icon={LandPlot}
+          icon={Grid2x2}
           title="No parcels yet"
           message={
             access.isAllowed

@@ -6,7 +6,7 @@ import { compact } from "es-toolkit"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check"
 import ClipboardPen from "lucide-react-native/icons/clipboard-pen"
-import LandPlot from "lucide-react-native/icons/land-plot"
+import Grid2x2 from "lucide-react-native/icons/grid-2x2"
 import type { ReactNode } from "react"
 import { ParcelChips } from "@/components/land/parcel-row"
 import { IconTile } from "@/components/ui/icon"
@@ -79,7 +79,7 @@ export function WorkRow({ item, project }: { item: WorkItem; project: Project })
         <ListRow
           title={project.name}
           subtitle={`${formatCount(item.work.parcelCount, "parcel")} assigned · ${formatNumber(item.work.signedParcelCount)} signed`}
-          leading={<IconTile icon={LandPlot} />}
+          leading={<IconTile icon={Grid2x2} />}
           onPress={() => navigation.navigate("Parcels", { projectId, assignee: "me" })}
         />
       )
