@@ -143,6 +143,7 @@ test("confirming identity", async ({ app, organization, captureScreen }) => {
   await app.getField("Password").fill(TEST_PASSWORD)
   await app.pressButton("Continue")
   await expect(app.getText("Daniel Okafor is now the owner")).toBeVisible()
+  await expect(app.getText("Daniel Okafor is now the owner")).toBeHidden()
 
   await app.pressButton("Back")
   await app.pressButton(/^Email/)

@@ -82,6 +82,8 @@ function BuildableAreaEditor({ project, site, initialType }: BuildableAreaEditor
     ),
   )
   const layout = analysis?.layouts.find((candidate) => candidate.type === type)
+  const isUpperBound = analysis !== null && listDataGaps(analysis).length > 0
+  const boundPrefix = isUpperBound && layout?.capacityMw ? "≤" : ""
   const overlays = useSiteOverlays(site, layout?.buildableArea, layout?.turbinePositions)
 
   function changeSettings(changes: Partial<WindSettings | SolarSettings>): void {
@@ -117,19 +119,19 @@ function BuildableAreaEditor({ project, site, initialType }: BuildableAreaEditor
               ? { buildableHa: layout.buildableArea.areaHa, capacityMw: layout.capacityMw }
               : null
           }
-          isUpperBound={analysis !== null && listDataGaps(analysis).length > 0}
+          isUpperBound={isUpperBound}
         />
         {layout?.type === "wind" && (
           <Stat
             label="Turbines"
-            value={formatNumber(layout.turbinePositions.length)}
+            value={boundPrefix + formatNumber(layout.turbinePositions.length)}
             className="min-w-16"
           />
         )}
         {layout?.type === "solar" && (
           <Stat
             label="Of the site"
-            value={formatNumber((100 * layout.buildableArea.areaHa) / site.areaHa)}
+            value={boundPrefix + formatNumber((100 * layout.buildableArea.areaHa) / site.areaHa)}
             unit="%"
             className="min-w-16"
           />
