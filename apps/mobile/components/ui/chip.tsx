@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
-import { View } from "react-native"
+import { PixelRatio, View } from "react-native"
 import { cn } from "@/lib/cn"
 import type { Tone } from "@/lib/tones"
 import { Icon } from "./icon"
@@ -15,6 +15,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, tone = "neutral", icon, className }: ChipProps): ReactNode {
+  const iconSize = 13 * Math.min(PixelRatio.getFontScale(), 1.5)
   return (
     <View
       className={cn(
@@ -23,7 +24,7 @@ export function Chip({ label, tone = "neutral", icon, className }: ChipProps): R
         className,
       )}
     >
-      {icon && <Icon as={icon} size={13} className={TONE_TEXT_CLASSES[tone]} />}
+      {icon && <Icon as={icon} size={iconSize} className={TONE_TEXT_CLASSES[tone]} />}
       <Text
         numberOfLines={1}
         className={cn("shrink text-xs font-semibold", TONE_TEXT_CLASSES[tone])}

@@ -28,7 +28,7 @@ export function SearchField({ label, className, ...inputProps }: SearchFieldProp
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={2}
-        className="min-h-12 min-w-0 flex-1 px-2.5 text-[16px] font-normal text-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 px-2.5 py-2.5 text-[16px] font-normal text-foreground web:text-ellipsis web:outline-none"
         {...inputProps}
       />
       {inputProps.value !== "" && (
