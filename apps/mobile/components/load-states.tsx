@@ -60,7 +60,7 @@ export function DownloadBanner({
       icon={isOffline ? CloudOff : CloudAlert}
       message={
         isOffline
-          ? "Not all on this phone yet"
+          ? "Some of this is not on this phone yet."
           : "Some of this did not download. Your work is safe. Tap to try again."
       }
       onPress={isOffline ? undefined : retry.run}

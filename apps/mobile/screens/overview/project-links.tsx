@@ -21,7 +21,7 @@ const LINKS = [
   {
     route: "OfflineDownload",
     title: "Download for offline",
-    subtitle: "Before you leave signal",
+    subtitle: "For work with no signal",
     icon: CloudDownload,
   },
 ] as const
