@@ -6,6 +6,9 @@ import { TONE_SOFT_CLASSES, TONE_TEXT_CLASSES } from "@/components/ui/tone-class
 import { cn } from "@/lib/cn"
 import { getAssessmentTone } from "@/lib/score-tone"
 
+/** Two digits at this scale still fit the circle. */
+const MAX_FONT_SCALE = 1.5
+
 export function ScoreBadge({ assessment }: { assessment: SiteAssessment }): ReactNode {
   const { score } = assessment
   const tone = getAssessmentTone(assessment)
@@ -19,7 +22,12 @@ export function ScoreBadge({ assessment }: { assessment: SiteAssessment }): Reac
         TONE_SOFT_CLASSES[tone],
       )}
     >
-      <Text className={cn("font-bold tabular-nums", TONE_TEXT_CLASSES[tone])}>{score ?? "–"}</Text>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className={cn("font-bold tabular-nums", TONE_TEXT_CLASSES[tone])}
+      >
+        {score ?? "–"}
+      </Text>
     </View>
   )
 }

@@ -10,8 +10,9 @@ export interface ListRowProps {
   title: string
   subtitle?: string
   leading?: ReactNode
-  /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode
+  /** Applies to a pressable row. Defaults to true if `trailing` is undefined. */
+  hasChevron?: boolean
   /** Shown under the subtitle, such as a row of chips. */
   children?: ReactNode
   onPress?: () => void
@@ -25,6 +26,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  hasChevron = trailing === undefined,
   children,
   onPress,
   isDestructive,
@@ -66,7 +68,7 @@ export function ListRow({
       className={cn(rowClassName, "active:bg-muted")}
     >
       {content}
-      {trailing === undefined && <Icon as={ChevronRight} className="text-muted-foreground" />}
+      {hasChevron && <Icon as={ChevronRight} className="text-muted-foreground" />}
     </Pressable>
   )
 }

@@ -17,11 +17,12 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { IconTile } from "@/components/ui/icon"
 import { List } from "@/components/ui/list"
 import { ListRow } from "@/components/ui/list-row"
-import { ChoicePills, toPillOptions } from "@/components/ui/pills"
+import { ChoicePills, FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useProject } from "@/hooks/use-documents"
 import { useActiveTemplates } from "@/hooks/use-templates"
 import { createSearchMatcher, normalizeSearchText } from "@/lib/search"
@@ -42,6 +43,9 @@ export function WidgetPickerScreen({ route }: StaticScreenProps<{ projectId: str
   const { widgets } = useDashboard(projectId)
   const [kind, setKind] = useState<WidgetKind>("counter")
   const [query, setQuery] = useState("")
+  const isTextLarge = useIsTextLarge()
+  // Wrapping pills show every kind, but with large text they leave no room for the list.
+  const KindPills = isTextLarge ? FilterPills : ChoicePills
 
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
 
@@ -89,12 +93,14 @@ export function WidgetPickerScreen({ route }: StaticScreenProps<{ projectId: str
       <ScreenHeader title="Add widget" subtitle={project.name} leading={<CloseButton />} />
       <View className="gap-2 px-4 pt-2">
         <SearchField label="Search widgets" value={query} onChangeText={setQuery} />
-        <ChoicePills
-          label="Kind of widget"
-          options={KIND_OPTIONS}
-          value={kind}
-          onChange={setKind}
-        />
+        <View className={isTextLarge ? "-mx-4" : undefined}>
+          <KindPills
+            label="Kind of widget"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={setKind}
+          />
+        </View>
       </View>
       {rows.length > 0 ? (
         <List

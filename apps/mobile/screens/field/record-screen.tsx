@@ -25,6 +25,7 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { Section } from "@/components/ui/section"
 import { ListSkeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useMemberName, useProject } from "@/hooks/use-documents"
 import { useRecordEntries, useRecordMedia } from "@/hooks/use-records"
@@ -60,6 +61,7 @@ interface RecordDetailProps {
 function RecordDetail({ project, record, template, correction }: RecordDetailProps): ReactNode {
   const { id: recordId, projectId, location, review } = record
   const navigation = useNavigation()
+  const isTextLarge = useIsTextLarge()
   const authorName = useMemberName(record.authorId)
   const mediaItems = useRecordMedia(record)
   const isAuthor = useActor().id === record.authorId
@@ -118,7 +120,7 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
               title={authorName}
               subtitle={`${formatDate(record.recordDate)} · ${formatFilingTime(record, project.timeZone)}`}
               leading={<Avatar name={authorName} />}
-              className="min-w-44 flex-1 p-0"
+              className={isTextLarge ? "w-full p-0" : "min-w-44 flex-1 p-0"}
             />
             <View className="items-end gap-1">
               <RecordStatusChip entry={record} />

@@ -70,12 +70,7 @@ export function StepperRow({
       <View className={isStacked ? "gap-1" : "flex-row items-center gap-2"}>
         <View className={cn("flex-row items-center gap-2.5", !isStacked && "flex-1")}>
           {leading}
-          <View
-            className={cn(
-              "flex-1",
-              isStacked && "flex-row flex-wrap items-center justify-between gap-x-2",
-            )}
-          >
+          <View className="flex-1">
             <Text className="font-medium">{label}</Text>
             {description ? (
               <Text variant="secondary" className="tabular-nums">
