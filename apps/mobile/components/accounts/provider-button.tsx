@@ -1,9 +1,9 @@
 import Building from "lucide-react-native/icons/building"
-import Globe from "lucide-react-native/icons/globe"
 import type { ReactNode } from "react"
 import { Button } from "@/components/ui/button"
 import { useAction } from "@/hooks/use-action"
 import type { IdentityProvider } from "@/services/account-services"
+import { GoogleLogo } from "./google-logo"
 
 interface ProviderButtonProps {
   provider: IdentityProvider
@@ -19,7 +19,7 @@ export function ProviderButton({ provider, onIdToken }: ProviderButtonProps): Re
   return (
     <Button
       label={`Continue with ${provider.name}`}
-      icon={provider.providerId === "google.com" ? Globe : Building}
+      icon={provider.providerId === "google.com" ? GoogleLogo : Building}
       variant="secondary"
       size="small"
       onPress={request.run}

@@ -1,6 +1,6 @@
 import { cva } from "class-variance-authority"
-import type { LucideIcon } from "lucide-react-native"
-import type { ReactNode } from "react"
+import type { LucideProps } from "lucide-react-native"
+import type { ComponentType, ReactNode } from "react"
 import { ActivityIndicator, Pressable } from "react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
@@ -34,7 +34,7 @@ const MAX_FONT_SCALE = 1.5
 export interface ButtonProps {
   label: string
   onPress: () => void
-  icon?: LucideIcon
+  icon?: ComponentType<LucideProps>
   variant?: keyof typeof CONTENT_CLASSES
   size?: "large" | "small"
   isDisabled?: boolean

@@ -1,5 +1,5 @@
-import type { LucideIcon } from "lucide-react-native"
-import type { ReactNode } from "react"
+import type { LucideIcon, LucideProps } from "lucide-react-native"
+import type { ComponentType, ReactNode } from "react"
 import { View } from "react-native"
 import { useResolveClassNames } from "uniwind"
 import { cn } from "@/lib/cn"
@@ -7,7 +7,7 @@ import type { Tone } from "@/lib/tones"
 import { TONE_SOFT_CLASSES, TONE_TEXT_CLASSES } from "./tone-classes"
 
 interface IconProps {
-  as: LucideIcon
+  as: ComponentType<LucideProps>
   size?: number
   /** A text colour class. */
   className?: string

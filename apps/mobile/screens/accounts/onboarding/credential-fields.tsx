@@ -14,7 +14,7 @@ export interface Credentials {
 
 interface CredentialFieldsProps {
   form: UseFormReturn<Credentials>
-  passwordProps: Pick<TextFieldProps, "autoComplete" | "placeholder">
+  passwordProps: Pick<TextFieldProps, "autoComplete" | "hint">
   onSubmit: () => void
 }
 

@@ -54,7 +54,9 @@ export function SignUpScreen({
           form={form}
           passwordProps={{
             autoComplete: "new-password",
-            placeholder: `At least ${MIN_PASSWORD_LENGTH} characters`,
+            hint: form.formState.errors.password
+              ? undefined
+              : `At least ${MIN_PASSWORD_LENGTH} characters.`,
           }}
           onSubmit={signUp.run}
         />
