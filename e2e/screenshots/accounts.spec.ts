@@ -171,6 +171,7 @@ test("confirming identity", async ({ app, organization, captureScreen }) => {
   await app.page.context().setOffline(true)
   await app.goOnline()
   await expect(app.getText(/^Sign in again/)).toBeVisible()
+  await expect(app.getField("Email")).toHaveValue(admin.email)
   await expect(app.getText("Your account has been deleted")).toBeHidden()
   await captureScreen("sign-in-session-ended")
 })

@@ -53,7 +53,7 @@ test("keeps the queue when Auth ends the session, and sends it after the next si
   await queueRecord(client.workspace, projectId)
   await getAuth().updateUser(members.surveyor.id, { disabled: true })
   client.goOnline()
-  await waitUntil(() => client.session.getState().hasExpired)
+  await waitUntil(() => client.session.getState().expiredUser?.id === members.surveyor.id)
 
   await getAuth().updateUser(members.surveyor.id, { disabled: false })
   await client.signIn(members.surveyor)
@@ -68,7 +68,7 @@ test("accepts the same user's sign-in after their refresh token was refused", as
     new RemoteError("unauthenticated", "auth/invalid-refresh-token"),
   )
   await client.workspace.connection.refreshConnection()
-  await waitUntil(() => client.session.getState().hasExpired)
+  await waitUntil(() => client.session.getState().expiredUser?.id === members.surveyor.id)
 
   await client.signIn(members.surveyor)
 

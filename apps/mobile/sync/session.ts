@@ -11,8 +11,8 @@ export interface SessionState {
   user: AuthUser | null
   /** Null while `user` is null or has not joined an organisation. */
   workspace: Workspace | null
-  /** True after Auth ended the session, until the next sign-in. The queue is intact. */
-  hasExpired: boolean
+  /** The user whose session Auth ended, until the next sign-in. Their queue is intact. */
+  expiredUser: AuthUser | null
 }
 
 /** Who is signed in, and their workspace. */
@@ -38,7 +38,7 @@ export async function openSession(
   const store = createStore<SessionState>(() => ({
     user: null,
     workspace: null,
-    hasExpired: false,
+    expiredUser: null,
   }))
   const runSerially = pLimit(1)
   let { isSigningOut } = savedSession.getState()
@@ -81,7 +81,7 @@ export async function openSession(
     await saveSession(user)
     const workspace = user && (await getWorkspace(user))
     if (workspace !== previous) previous?.close()
-    store.setState({ user, workspace, hasExpired })
+    store.setState({ user, workspace, expiredUser: hasExpired ? store.getState().user : null })
   }
 
   /** Applies Auth's answer about `userId`, unless that user has signed out since. */

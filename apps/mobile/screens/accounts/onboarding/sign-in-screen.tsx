@@ -27,10 +27,10 @@ export function SignInScreen({
 }: StaticScreenProps<{ email?: string } | undefined>): ReactNode {
   const navigation = useNavigation()
   const { auth } = useServices()
-  const { hasExpired } = useSessionState()
+  const { expiredUser } = useSessionState()
   const form = useForm<Credentials>({
     resolver: joiResolver(credentialsSchema),
-    defaultValues: { email: route.params?.email ?? "", password: "" },
+    defaultValues: { email: route.params?.email ?? expiredUser?.email ?? "", password: "" },
   })
 
   const signIn = useFormAction(
@@ -55,7 +55,7 @@ export function SignInScreen({
             From first site to running plant.
           </Text>
         </View>
-        {hasExpired && (
+        {expiredUser && (
           <Banner
             tone="warning"
             message="Sign in again to sync. Your unsent work is safe on this phone."
