@@ -6,9 +6,12 @@ import { Text } from "@/components/ui/text"
 import { MediaThumbnail } from "./media-thumbnail"
 import { UploadBadge } from "./upload-status"
 
+/** Slightly under a third, so that rounding cannot wrap the third cell. */
+const CELL_CLASS_NAME = "w-[33.3%] gap-1 p-1 sm:w-[19.9%]"
+
 interface MediaGridProps {
   mediaItems: readonly MediaItem[]
-  /** Follows the thumbnails, such as an `AddMediaTile`. */
+  /** Fills the cell after the thumbnails, such as an `AddMediaTile`. */
   children?: ReactNode
 }
 
@@ -16,13 +19,13 @@ interface MediaGridProps {
 export function MediaGrid({ mediaItems, children }: MediaGridProps): ReactNode {
   const navigation = useNavigation()
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       {mediaItems.map((media) => (
-        <View key={media.id} className="w-28 gap-1">
+        <View key={media.id} className={CELL_CLASS_NAME}>
           <MediaThumbnail
             projectId={media.projectId}
             media={media}
-            className="size-28"
+            className="aspect-square h-auto w-full"
             onPress={() =>
               navigation.navigate("MediaViewer", { projectId: media.projectId, mediaId: media.id })
             }
@@ -36,7 +39,7 @@ export function MediaGrid({ mediaItems, children }: MediaGridProps): ReactNode {
           ) : null}
         </View>
       ))}
-      {children}
+      {children ? <View className={CELL_CLASS_NAME}>{children}</View> : null}
     </View>
   )
 }

@@ -37,7 +37,7 @@ export function IssuePhotos({ project, issue }: { project: Project; issue: Issue
             accessibilityLabel="Add photos"
             isLoading={addPhotos.isPending}
             onPress={() => setIsSheetOpen(true)}
-            className="size-28"
+            className="aspect-square w-full"
           />
         )}
       </MediaGrid>
