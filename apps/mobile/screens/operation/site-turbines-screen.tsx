@@ -101,6 +101,7 @@ function LayoutPreview({
   const colors = useThemeColors()
   const newTurbines = planNewTurbines(turbinePositions, useDocuments(projectId, "assets"))
   const { ratedPowerMw } = getScreeningSettings(project).wind
+  const occupiedCount = turbinePositions.length - newTurbines.length
   const countText = formatCount(newTurbines.length, "turbine")
   const overlays = useMemo(() => {
     const markers = turbinePositions.map((location, index) => ({
@@ -139,9 +140,10 @@ function LayoutPreview({
         />
         {children}
         <Text variant="secondary">
-          {newTurbines.length === 0
-            ? "Every position of this site already has a turbine."
-            : `Each free position gets a turbine of ${formatCapacity(ratedPowerMw)}. You can then move it to where it was built.`}
+          {occupiedCount > 0 &&
+            `${formatCount(occupiedCount, "position already has", "positions already have")} a turbine. `}
+          {newTurbines.length > 0 &&
+            `Each free position gets a turbine of ${formatCapacity(ratedPowerMw)}. You can then move it to where it was built.`}
         </Text>
       </ScreenScrollView>
       <BottomBar>

@@ -5,6 +5,7 @@ import {
   SITE_STATUS_LABELS,
   type SiteStatus,
 } from "@acrewatt/domain/screening/candidate-site"
+import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import {
   getScreeningSettings,
   listGenerationTypes,
@@ -15,7 +16,7 @@ import {
   type GenerationType,
   type ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
-import { resolveMetrics } from "@acrewatt/domain/screening/site-assessment"
+import { resolveMetrics, type SiteAssessment } from "@acrewatt/domain/screening/site-assessment"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { maxBy } from "es-toolkit"
@@ -25,6 +26,8 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { MissingItemScreen } from "@/components/load-states"
 import { MapCard } from "@/components/map/map-card"
+import { RoleNote } from "@/components/role-note"
+import { ReadOnlyBanner } from "@/components/status-banners"
 import { SyncBadge } from "@/components/sync-badge"
 import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
 import { Chip } from "@/components/ui/chip"
@@ -34,6 +37,8 @@ import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
+import { Text } from "@/components/ui/text"
+import { useAccess } from "@/hooks/use-access"
 import { useDocument, useProject } from "@/hooks/use-documents"
 import { useSiteAssessment } from "@/hooks/use-site-assessments"
 import { formatCount } from "@/lib/format-number"
@@ -62,6 +67,7 @@ export function SiteScreen({
 
 function SiteScreening({ project, site }: { project: Project; site: CandidateSite }): ReactNode {
   const navigation = useNavigation()
+  const access = useAccess("shortlistSites")
   const assessment = useSiteAssessment(site)
   const largestLayout = maxBy(assessment?.layouts ?? [], (layout) => layout.buildableArea.areaHa)
   const overlays = useSiteOverlays(site, largestLayout?.buildableArea, assessment?.turbinePositions)
@@ -90,6 +96,7 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
       <ScreenHeader title={site.name} subtitle={project.name} trailing={<SiteMenu site={site} />} />
       <ScreenScrollView>
         <View className="gap-4">
+          <ReadOnlyBanner />
           <View>
             <MapCard
               label="Map of the buildable area"
@@ -160,15 +167,23 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
               title={type === "wind" ? "Setbacks and turbines" : "Setbacks and array"}
               subtitle={describeAssumptions(type, settings, turbineCount)}
               leading={<IconTile icon={TECHNOLOGY_ICONS[type]} />}
+              trailing={
+                project.technology === "hybrid" &&
+                assessment && <LayoutCapacity assessment={assessment} type={type} />
+              }
+              hasChevron
               onPress={() => navigation.navigate("BuildableArea", { ...routeParams, type })}
             />
           ))}
         </Panel>
         {assessment && <NearbyConstraints assessment={assessment} />}
       </ScreenScrollView>
-      <BottomBar>
-        <SiteStatusButtons projectId={project.id} sites={[site]} onSaved={handleStatusSaved} />
-      </BottomBar>
+      {access.isAllowed && (
+        <BottomBar>
+          <SiteStatusButtons projectId={project.id} sites={[site]} onSaved={handleStatusSaved} />
+        </BottomBar>
+      )}
+      <RoleNote access={access} actionText="shortlist or reject sites" />
       {openMetric && (
         <MetricSheet
           site={site}
@@ -179,6 +194,19 @@ function SiteScreening({ project, site }: { project: Project; site: CandidateSit
       )}
     </Screen>
   )
+}
+
+/** The wind or solar part of a hybrid site's estimate. */
+function LayoutCapacity({
+  assessment,
+  type,
+}: {
+  assessment: SiteAssessment
+  type: GenerationType
+}): ReactNode {
+  const capacityMw = assessment.layouts.find((layout) => layout.type === type)?.capacityMw ?? 0
+  const prefix = capacityMw > 0 && listDataGaps(assessment).length > 0 ? "≤" : ""
+  return <Text variant="label">{prefix + formatCapacity(capacityMw)}</Text>
 }
 
 function describeAssumptions(

@@ -82,7 +82,6 @@ export function RankingPreview({ project, weights }: PreviewProps): ReactNode {
                 assessment.site.weights && "Own weights",
               ]).join(" · ")}
               trailing={<ScoreBadge assessment={assessment} />}
-              className="py-2"
             />
           ))}
       </Panel>

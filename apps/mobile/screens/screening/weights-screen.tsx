@@ -101,7 +101,7 @@ function WeightsEditor({
               description={
                 weights[key] === 0
                   ? "Not counted"
-                  : `${formatNumber((100 * weights[key]) / weightSum)}% of the total`
+                  : `${formatNumber((100 * weights[key]) / weightSum, 1)}% of the total`
               }
               leading={<Icon as={METRIC_ICONS[key]} className="text-muted-foreground" />}
               value={weights[key]}
