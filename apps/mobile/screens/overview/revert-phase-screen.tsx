@@ -7,18 +7,22 @@ import Joi from "joi"
 import { type ReactNode, useState } from "react"
 import { useForm } from "react-hook-form"
 import { MissingItemScreen } from "@/components/load-states"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { ControlledTextField } from "@/components/ui/controlled-fields"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Text } from "@/components/ui/text"
+import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useProject } from "@/hooks/use-documents"
 import { useServices } from "@/hooks/use-services"
 import { showToast } from "@/lib/toast"
 import { useOnlineActionBlocker } from "./use-online-action-blocker"
+
+const TITLE = "Move back a phase"
 
 const formSchema = Joi.object<{ reason: string }>({ reason: revertReasonSchema })
 
@@ -46,7 +50,7 @@ function RevertForm({ project }: { project: Project }): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title="Move back a phase" subtitle={project.name} leading={<CloseButton />} />
+      <ScreenHeader title={TITLE} subtitle={project.name} leading={<CloseButton />} />
       <ScreenScrollView>
         {blocker ? <Banner tone="warning" message={blocker} /> : null}
         <Text className="text-muted-foreground">
@@ -78,6 +82,8 @@ function RevertForm({ project }: { project: Project }): ReactNode {
 
 export function RevertPhaseScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactNode {
   const project = useProject(route.params.projectId)
+  const access = useAccess("revertPhase")
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
+  if (!access.isAllowed) return <NoAccessScreen title={TITLE} reason={access.reason} />
   return <RevertForm project={project} />
 }

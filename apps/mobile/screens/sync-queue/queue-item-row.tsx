@@ -1,3 +1,4 @@
+import { PROJECT_DELETED_MESSAGE } from "@acrewatt/domain/projects/project"
 import type { LucideIcon } from "lucide-react-native"
 import Clock from "lucide-react-native/icons/clock"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
@@ -54,6 +55,7 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
 
   const { state, label, uploadProgress } = item
   const { text, icon, tone } = APPEARANCES[state.status]
+  const isProjectDeleted = state.status === "refused" && state.reason === PROJECT_DELETED_MESSAGE
 
   return (
     <ListRow
@@ -76,20 +78,22 @@ export function QueueItemRow({ item }: { item: QueueItem }): ReactNode {
       )}
       {(state.status === "refused" || state.status === "retrying") && (
         <View className="mt-2 flex-row flex-wrap gap-2">
-          <Button
-            label="Retry"
-            accessibilityLabel={`Retry: ${label}`}
-            size="small"
-            variant="secondary"
-            onPress={retry.run}
-            isLoading={retry.isPending}
-          />
+          {!isProjectDeleted && (
+            <Button
+              label="Retry"
+              accessibilityLabel={`Retry: ${label}`}
+              size="small"
+              variant="secondary"
+              onPress={retry.run}
+              isLoading={retry.isPending}
+            />
+          )}
           {state.status === "refused" && (
             <Button
               label="Discard"
               accessibilityLabel={`Discard: ${label}`}
               size="small"
-              variant="ghost"
+              variant={isProjectDeleted ? "secondary" : "ghost"}
               onPress={discardItem}
             />
           )}

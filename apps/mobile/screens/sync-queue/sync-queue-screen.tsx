@@ -9,6 +9,7 @@ import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
+import { Separator } from "@/components/ui/list-row"
 import { BottomBar, Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
@@ -36,15 +37,18 @@ export function SyncQueueScreen(): ReactNode {
 
   const hasNotices = notices.length + orphanedDrafts.length + unreadablePaths.length > 0
   const noticePanel = (
-    <Panel className="rounded-none border-x-0 border-t-0 bg-background">
-      {unreadablePaths.length > 0 && <UnreadableFilesRow paths={unreadablePaths} />}
-      {notices.map((notice) => (
-        <NoticeRow key={notice.id} notice={notice} />
-      ))}
-      {orphanedDrafts.map((draft) => (
-        <OrphanedDraftRow key={draft.id} draft={draft} />
-      ))}
-    </Panel>
+    <>
+      <Panel className="rounded-none border-0 bg-background">
+        {unreadablePaths.length > 0 && <UnreadableFilesRow paths={unreadablePaths} />}
+        {notices.map((notice) => (
+          <NoticeRow key={notice.id} notice={notice} />
+        ))}
+        {orphanedDrafts.map((draft) => (
+          <OrphanedDraftRow key={draft.id} draft={draft} />
+        ))}
+      </Panel>
+      {items.length > 0 && <Separator />}
+    </>
   )
 
   return (
