@@ -24,6 +24,8 @@ interface RecordRowProps {
   timeLabel?: string
   /** Replaces the first answers. */
   excerpt?: string
+  /** Replaces the navigation to the record. */
+  onPress?: () => void
 }
 
 /** Opens the record, or the form of a draft. It has its own gutter, like `ListRow`. */
@@ -31,6 +33,7 @@ export function RecordRow({
   entry,
   timeLabel = formatDate(entry.recordDate),
   excerpt,
+  onPress,
 }: RecordRowProps): ReactNode {
   const { id, projectId } = entry
   const navigation = useNavigation()
@@ -46,7 +49,8 @@ export function RecordRow({
   const summary = excerpt ?? summarizeAnswers(template?.fields ?? [], entry.values)
 
   function openEntry(): void {
-    if (entry.status === "draft") navigation.navigate("FormFill", { projectId, draftId: id })
+    if (onPress) onPress()
+    else if (entry.status === "draft") navigation.navigate("FormFill", { projectId, draftId: id })
     else navigation.navigate("Record", { projectId, recordId: id })
   }
 

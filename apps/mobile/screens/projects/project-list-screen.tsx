@@ -11,6 +11,7 @@ import User from "lucide-react-native/icons/user"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { WhenLoaded } from "@/components/load-states"
+import { RoleNote } from "@/components/role-note"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
@@ -20,7 +21,6 @@ import { FilterPills, toPillOptions } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
-import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments } from "@/hooks/use-documents"
 import { useInterruptedDraft } from "@/hooks/use-interrupted-draft"
@@ -131,14 +131,6 @@ export function ProjectListScreen(): ReactNode {
           data={visibleProjects}
           keyExtractor={(project) => project.id}
           renderItem={({ item }) => <ProjectRow project={item} nowMs={nowMs} />}
-          ListFooterComponent={
-            !access.isAllowed && access.cause === "role" ? (
-              <Text
-                variant="secondary"
-                className="p-4"
-              >{`You cannot create projects. ${access.reason}`}</Text>
-            ) : null
-          }
         />
       ) : (
         <EmptyState
@@ -149,6 +141,7 @@ export function ProjectListScreen(): ReactNode {
         />
       )}
       {access.isAllowed && <FloatingButton {...newProjectAction} />}
+      <RoleNote access={access} actionText="create projects" />
     </Screen>
   )
 }

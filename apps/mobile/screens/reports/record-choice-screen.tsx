@@ -1,50 +1,21 @@
-import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react"
-import { getTemplateIcon } from "@/components/form/template-icon"
+import { RecordRow } from "@/components/form/record-row"
 import { GoBackState } from "@/components/go-back-state"
 import { WhenLoaded } from "@/components/load-states"
 import { EmptyState } from "@/components/ui/empty-state"
-import { IconTile } from "@/components/ui/icon"
 import { List } from "@/components/ui/list"
-import { ListRow } from "@/components/ui/list-row"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
-import { Text } from "@/components/ui/text"
-import { useMemberName } from "@/hooks/use-documents"
 import { useRecordSearch } from "@/hooks/use-record-search"
 import { useRecordEntries } from "@/hooks/use-records"
-import { useTemplate } from "@/hooks/use-templates"
-import { summarizeAnswers } from "@/lib/format-answer"
-import { formatDate } from "@/lib/format-date"
-
-function RecordChoiceRow({ record }: { record: RecordEntry }): ReactNode {
-  const { id: recordId, projectId } = record
-  const navigation = useNavigation()
-  const template = useTemplate(record)
-  const authorName = useMemberName(record.authorId)
-  const summary = summarizeAnswers(template?.fields ?? [], record.values)
-  return (
-    <ListRow
-      title={template?.name ?? "Field record"}
-      subtitle={`${formatDate(record.recordDate)} · ${authorName}`}
-      leading={<IconTile icon={template ? getTemplateIcon(template) : ClipboardList} />}
-      onPress={() => navigation.navigate("Report", { projectId, kind: "record", recordId })}
-    >
-      {summary ? (
-        <Text numberOfLines={1} className="text-sm">
-          {summary}
-        </Text>
-      ) : null}
-    </ListRow>
-  )
-}
 
 export function RecordChoiceScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactNode {
   const { projectId } = route.params
+  const navigation = useNavigation()
   const [query, setQuery] = useState("")
   const deferredQuery = useDeferredValue(query)
   const entries = useRecordEntries(projectId)
@@ -85,7 +56,14 @@ export function RecordChoiceScreen({ route }: StaticScreenProps<{ projectId: str
         <List
           data={matches}
           keyExtractor={(record) => record.id}
-          renderItem={({ item }) => <RecordChoiceRow record={item} />}
+          renderItem={({ item }) => (
+            <RecordRow
+              entry={item}
+              onPress={() =>
+                navigation.navigate("Report", { projectId, kind: "record", recordId: item.id })
+              }
+            />
+          )}
         />
       ) : (
         <WhenLoaded scopeId={projectId}>{emptyState}</WhenLoaded>

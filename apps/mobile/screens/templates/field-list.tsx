@@ -1,8 +1,8 @@
 import { FIELD_TYPE_LABELS, type TemplateField } from "@acrewatt/domain/forms/template"
 import { findFieldProblem } from "@acrewatt/domain/forms/template-validation"
 import { compact } from "es-toolkit"
-import ChevronDown from "lucide-react-native/icons/chevron-down"
-import ChevronUp from "lucide-react-native/icons/chevron-up"
+import ArrowDown from "lucide-react-native/icons/arrow-down"
+import ArrowUp from "lucide-react-native/icons/arrow-up"
 import { type ReactNode, useMemo } from "react"
 import { View } from "react-native"
 import { FieldError } from "@/components/ui/form-field"
@@ -51,13 +51,13 @@ export function FieldList({ fields, onReorder, onSelect }: FieldListProps): Reac
             {problems[index] && <FieldError message={problems[index].message} />}
           </ListRow>
           <IconButton
-            icon={ChevronUp}
+            icon={ArrowUp}
             label={`Move ${field.label} up`}
             isDisabled={index === 0}
             onPress={() => moveField(field, index - 1)}
           />
           <IconButton
-            icon={ChevronDown}
+            icon={ArrowDown}
             label={`Move ${field.label} down`}
             isDisabled={index === fields.length - 1}
             onPress={() => moveField(field, index + 1)}

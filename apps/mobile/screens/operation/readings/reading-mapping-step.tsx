@@ -156,7 +156,7 @@ export function ReadingMappingStep({
               <ListRow
                 key={label}
                 title={label}
-                className="py-2 pr-2"
+                className="py-2"
                 trailing={
                   <AssetSelect
                     label={`Asset for ${label}`}
