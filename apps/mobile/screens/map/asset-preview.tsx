@@ -1,3 +1,4 @@
+import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import {
   type Asset,
   ASSET_HEALTH_LABELS,
@@ -7,6 +8,7 @@ import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import type { ReactNode } from "react"
 import { Chip } from "@/components/ui/chip"
+import { useProject } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import { formatPower } from "@/lib/units"
@@ -14,11 +16,12 @@ import { PreviewPanel } from "./preview-panel"
 
 export function AssetPreview({ asset, onClose }: { asset: Asset; onClose: () => void }): ReactNode {
   const navigation = useNavigation()
+  const timeZone = useProject(asset.projectId)?.timeZone ?? "UTC"
   const subtitle = compact([
     ASSET_TYPE_LABELS[asset.type],
     asset.ratedPowerKw && formatPower(asset.ratedPowerKw),
     asset.healthSource
-      ? `inspected ${formatDate(asset.healthSource.observedAt)}`
+      ? `inspected ${formatDate(toCalendarDate(asset.healthSource.observedAt, timeZone))}`
       : "not inspected yet",
   ]).join(" · ")
 
