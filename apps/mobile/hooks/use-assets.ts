@@ -5,13 +5,14 @@ import type { Project } from "@acrewatt/domain/projects/project"
 import { memoize } from "es-toolkit"
 import { useMemo } from "react"
 import { memoizeByIdentity } from "@/lib/memoize-by-identity"
-import { useDocuments } from "./use-documents"
+import { useDocuments, useProject } from "./use-documents"
 
 /** Returns a project's assets. Their health includes inspections that have not synced yet. */
 export function useAssets(projectId: string): readonly Asset[] {
   const assets = useDocuments(projectId, "assets")
   const records = useDocuments(projectId, "records")
-  return useMemo(() => applyInspections(assets, records), [assets, records])
+  const timeZone = useProject(projectId)?.timeZone ?? "UTC"
+  return useMemo(() => applyInspections(assets, records, timeZone), [assets, records, timeZone])
 }
 
 const getOutputByTimeZone = memoizeByIdentity((assets: readonly Asset[]) =>

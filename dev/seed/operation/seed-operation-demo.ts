@@ -31,7 +31,8 @@ async function seedAssets(
         createdAt: getTimeDaysAgo(inspection.ageDays),
       }),
     }))
-    const assetCreate = buildAssetCreate({ ...asset, ...getAssetHealth(records) }, authorship)
+    const healthFields = getAssetHealth(records, project.timeZone)
+    const assetCreate = buildAssetCreate({ ...asset, ...healthFields }, authorship)
     return [
       ...addReadings(project, assetCreate, generateReadings(asset, siteWind, random)),
       ...records.map(({ id, ...fields }) => buildCreate("records", id, fields)),

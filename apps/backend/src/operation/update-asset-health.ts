@@ -8,18 +8,21 @@ import { createServerStamp } from "../core/audit"
 import { addWrites, getCollection, readDocument, type Scope } from "../core/documents"
 
 /** Recomputes from all of the asset's records, so repeated and unordered events give one result. */
-function recomputeHealth(scope: Scope, assetId: string): Promise<void> {
-  return getFirestore().runTransaction(async (transaction) => {
+async function recomputeHealth(scope: Scope, assetId: string): Promise<void> {
+  const project = await readDocument(scope, "projects", scope.projectId)
+  if (!project) return
+  await getFirestore().runTransaction(async (transaction) => {
     const asset = await readDocument(scope, "assets", assetId, transaction)
     if (asset?.deletedAt !== null) return
     const { docs } = await transaction.get(
       getCollection(scope, "records")
         .where("assetId", "==", assetId)
         .where("deletedAt", "==", null)
-        .select("syncedAt", "createdAt", "correctsRecordId", "values.condition"),
+        .select("syncedAt", "createdAt", "recordDate", "correctsRecordId", "values.condition"),
     )
     const healthFields = getAssetHealth(
       docs.map((record) => decodeDocument<"records">(record.id, { values: {}, ...record.data() })),
+      project.timeZone,
     )
     if (isEqual(healthFields, pick(asset, ["health", "healthSource"]))) return
     addWrites(

@@ -123,18 +123,17 @@ test("setFlightInterval returns the whole project, for the phone's cache", async
 })
 
 describe("updateAssetHealth", () => {
-  function seedInspection(scope, id, condition, createdAt) {
+  function seedInspection(scope, id, condition, createdAt, overrides) {
     const authorship = {
       projectId: scope.projectId,
       createdBy: organization.members.operator.id,
       createdAt,
     }
     return seedDocuments(scope, [
-      buildCreate(
-        "records",
-        id,
-        buildInspection(PRAIRIE_GATE_TURBINES[0], { condition }, authorship),
-      ),
+      buildCreate("records", id, {
+        ...buildInspection(PRAIRIE_GATE_TURBINES[0], { condition }, authorship),
+        ...overrides,
+      }),
     ])
   }
 
@@ -149,10 +148,13 @@ describe("updateAssetHealth", () => {
     )
   })
 
-  test("keeps a newer result when an older inspection syncs late", async () => {
+  test.each([
+    ["syncs late", MIDNIGHT, "2025-01-01"],
+    ["is filed later", MIDNIGHT + 48 * MS_PER_HOUR, "2024-12-30"],
+  ])("keeps a newer result when an older inspection %s", async (_, createdAt, recordDate) => {
     const scope = await seedPlant(organization)
     await seedInspection(scope, "newer", "Fault", MIDNIGHT + MS_PER_HOUR)
-    await seedInspection(scope, "older", "OK", MIDNIGHT)
+    await seedInspection(scope, "older", "OK", createdAt, { recordDate })
 
     await updateAssetHealth.run({
       params: scope,

@@ -1,5 +1,7 @@
 import { isAnswered } from "@acrewatt/domain/forms/answers"
 import { findPreviousRecord, getRepeatableAnswers } from "@acrewatt/domain/forms/copy-answers"
+import { ASSET_HEALTH_LABELS } from "@acrewatt/domain/operation/asset"
+import { getAssetHealth } from "@acrewatt/domain/operation/asset-health"
 import Copy from "lucide-react-native/icons/copy"
 import MessageSquareWarning from "lucide-react-native/icons/message-square-warning"
 import { type ReactNode, useMemo, useState } from "react"
@@ -34,6 +36,38 @@ export function PreviousReportBanner({ form }: { form: DraftForm }): ReactNode {
 
   return (
     <Banner icon={Copy} message={`Start from my previous report (${date})`} onPress={copyAnswers} />
+  )
+}
+
+/** Says so if another inspection, not this one, will set the asset's health. */
+export function NewerInspectionBanner({
+  form,
+  timeZone,
+}: {
+  form: DraftForm
+  timeZone: string
+}): ReactNode {
+  const { projectId, assetId, recordDate } = form.draft
+  const records = useDocuments(projectId, "records")
+  const assetRecords = useMemo(
+    () => (assetId ? records.filter((record) => record.assetId === assetId) : []),
+    [records, assetId],
+  )
+  // The order of inspections does not depend on `condition`, which may not be answered yet.
+  const inspection = { ...form.draft, values: { condition: ASSET_HEALTH_LABELS.ok } }
+  const { health, healthSource } = getAssetHealth([...assetRecords, inspection], timeZone)
+  const newer = assetRecords.find(({ id }) => id === healthSource?.recordId && id !== inspection.id)
+  if (!newer) return null
+
+  const reason =
+    newer.recordDate === recordDate
+      ? "another inspection of that day counts as the later one"
+      : `the inspection on ${formatDate(newer.recordDate)} is newer`
+  return (
+    <Banner
+      tone="info"
+      message={`This goes into the history only. The asset's health will be ${ASSET_HEALTH_LABELS[health]}, because ${reason}.`}
+    />
   )
 }
 

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { AnswerInput } from "@/components/form/answer-input"
 import type { FormHost } from "@/components/form/inputs/input-props"
 import type { DraftPath } from "./draft-errors"
-import { CorrectionBanner, PreviousReportBanner } from "./form-banners"
+import { CorrectionBanner, NewerInspectionBanner, PreviousReportBanner } from "./form-banners"
 import type { LocationPath } from "./form-pin-picker"
 import { RecordDateField } from "./record-date-field"
 import { RecordLocationField } from "./record-location-field"
@@ -48,10 +48,9 @@ export function FormFields({
           <AssetField form={form} />
         </View>
       )}
-      {/* Issues and asset health are ordered by `createdAt`, so their forms cannot be backdated. */}
-      {(purpose === "general" || purpose === "lease") && (
-        <RecordDateField form={form} timeZone={timeZone} />
-      )}
+      {/* An issue has only a `createdAt`, so its form cannot be backdated. */}
+      {purpose !== "issue" && <RecordDateField form={form} timeZone={timeZone} />}
+      {purpose === "inspection" && <NewerInspectionBanner form={form} timeZone={timeZone} />}
       <View ref={registerField("location")} collapsable={false}>
         <RecordLocationField form={form} onOpenPinPicker={() => onOpenPinPicker("location")} />
       </View>

@@ -1,5 +1,6 @@
 import { toCalendarDate } from "@acrewatt/domain/calendar-date"
 import type { Asset } from "@acrewatt/domain/operation/asset"
+import { getObservationTime } from "@acrewatt/domain/operation/asset-health"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { isPointInArea } from "@acrewatt/geo/point-in-area"
 import { useNavigation } from "@react-navigation/native"
@@ -49,21 +50,24 @@ export function AssetHistory({
     [
       ...records.map((entry) => ({
         date: entry.recordDate,
-        createdAt: entry.createdAt,
+        // A correction is listed above its original.
+        timeMs: entry.correctsRecordId
+          ? entry.createdAt
+          : getObservationTime(entry, project.timeZone),
         row: <RecordHistoryRow key={`record-${entry.id}`} entry={entry} />,
       })),
       ...issues.map((issue) => ({
         date: toCalendarDate(issue.createdAt, project.timeZone),
-        createdAt: issue.createdAt,
+        timeMs: issue.createdAt,
         row: <IssueHistoryRow key={`issue-${issue.id}`} project={project} issue={issue} />,
       })),
       ...flights.map((flight) => ({
         date: flight.flownAt,
-        createdAt: flight.createdAt,
+        timeMs: flight.createdAt,
         row: <FlightHistoryRow key={`flight-${flight.id}`} flight={flight} assetId={assetId} />,
       })),
     ],
-    ["date", "createdAt"],
+    ["date", "timeMs"],
     ["desc"],
   )
 

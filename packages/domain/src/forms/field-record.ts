@@ -55,7 +55,7 @@ export interface FieldRecord extends ProjectChild {
   status: "submitted" | "reviewed"
   review: RecordReview | null
   authorId: string
-  /** The observation time. */
+  /** When the form was opened. */
   createdAt: number
   /** The day that the record counts for: that of `createdAt` in the project's time zone, or earlier. */
   recordDate: CalendarDate

@@ -1,39 +1,86 @@
 import { expect, test } from "vitest"
 import { applyInspections, getAssetHealth } from "./asset-health"
 
-function buildRecord(createdAt, condition, correctsRecordId = null) {
-  return { id: `record-${createdAt}`, createdAt, values: { condition }, correctsRecordId }
+const TIME_ZONE = "America/Chicago"
+
+/** `time` is a day of January 2027 and a time in `TIME_ZONE`, such as "08T09:00". */
+function parseTime(time) {
+  return Date.parse(`2027-01-${time}-06:00`)
 }
 
+function buildRecord(filingTime, condition, overrides) {
+  return {
+    id: filingTime,
+    createdAt: parseTime(filingTime),
+    recordDate: `2027-01-${filingTime.slice(0, 2)}`,
+    values: { condition },
+    correctsRecordId: null,
+    ...overrides,
+  }
+}
+
+function buildCorrection(original, recordDate = original.recordDate) {
+  return buildRecord("08T09:00", "Watch", { correctsRecordId: original.id, recordDate })
+}
+
+function getHealth(...records) {
+  return getAssetHealth(records, TIME_ZONE).health
+}
+
+const OLDER = buildRecord("04T09:00", "OK")
+const NEWER = buildRecord("06T23:30", "Fault")
+
 test("follows the newest inspection, whatever the upload order", () => {
-  expect(getAssetHealth([buildRecord(2, "Fault"), buildRecord(1, "OK")])).toEqual({
+  expect(getAssetHealth([NEWER, OLDER, buildRecord("06T08:00", "OK")], TIME_ZONE)).toEqual({
     health: "fault",
-    healthSource: { recordId: "record-2", observedAt: 2 },
+    healthSource: { recordId: NEWER.id, observedAt: NEWER.createdAt },
   })
 })
 
 test("ignores a record whose condition is not a health state", () => {
-  expect(getAssetHealth([buildRecord(1, "Watch"), buildRecord(2, "Muddy")]).health).toBe("watch")
+  expect(getHealth(NEWER, buildRecord("08T09:00", "Muddy"))).toBe("fault")
 })
 
-test("follows a correction of the newest inspection", () => {
-  expect(getAssetHealth([buildRecord(1, "OK"), buildRecord(2, "Watch", "record-1")]).health).toBe(
-    "watch",
-  )
+test("follows a backdated inspection that is the newest, from the start of its day", () => {
+  const backdated = buildRecord("08T09:00", "Watch", { recordDate: "2027-01-07" })
+
+  expect(getAssetHealth([NEWER, backdated], TIME_ZONE)).toEqual({
+    health: "watch",
+    healthSource: { recordId: backdated.id, observedAt: parseTime("07T00:00") },
+  })
+})
+
+test.each(["2027-01-05", "2027-01-06"])(
+  "keeps the result of 6 January when an inspection is backdated to %s",
+  (recordDate) => {
+    expect(getHealth(NEWER, buildRecord("08T09:00", "OK", { recordDate }))).toBe("fault")
+  },
+)
+
+test("follows the later filed of two inspections that are backdated to one day", () => {
+  const first = buildRecord("08T09:00", "Fault", { recordDate: "2027-01-07" })
+  const second = buildRecord("08T09:10", "Watch", { recordDate: "2027-01-07" })
+
+  expect(getHealth(second, first)).toBe("watch")
+})
+
+test("follows a correction of the newest inspection, at the original's time", () => {
+  expect(getAssetHealth([NEWER, buildCorrection(NEWER)], TIME_ZONE)).toMatchObject({
+    health: "watch",
+    healthSource: { observedAt: NEWER.createdAt },
+  })
 })
 
 test("keeps a newer result when an older inspection is corrected", () => {
-  const records = [
-    buildRecord(1, "OK"),
-    buildRecord(2, "Fault"),
-    buildRecord(3, "Watch", "record-1"),
-  ]
+  expect(getHealth(OLDER, NEWER, buildCorrection(OLDER))).toBe("fault")
+})
 
-  expect(getAssetHealth(records).health).toBe("fault")
+test("follows the other inspection when a correction dates the newest before it", () => {
+  expect(getHealth(OLDER, NEWER, buildCorrection(NEWER, "2027-01-03"))).toBe("ok")
 })
 
 test("keeps the server's health while the phone lacks the inspection behind it", () => {
-  const asset = { id: "t1", health: "fault", healthSource: { recordId: "record-2", observedAt: 2 } }
+  const asset = { id: "t1", ...getAssetHealth([NEWER], TIME_ZONE) }
 
-  expect(applyInspections([asset], [{ ...buildRecord(1, "OK"), assetId: "t1" }])).toEqual([asset])
+  expect(applyInspections([asset], [{ ...OLDER, assetId: "t1" }], TIME_ZONE)).toEqual([asset])
 })

@@ -1,10 +1,14 @@
 import { groupBy, sortBy } from "es-toolkit"
 import type { FieldRecord } from "../forms/field-record"
 import { type Asset, ASSET_HEALTH_LABELS, ASSET_HEALTH_STATES, type AssetHealth } from "./asset"
+import { getZoneClock } from "./zone-clock"
 
 type HealthFields = Pick<Asset, "health" | "healthSource">
 
-type AssetRecord = Pick<FieldRecord, "id" | "values" | "createdAt" | "correctsRecordId">
+type AssetRecord = Pick<
+  FieldRecord,
+  "id" | "values" | "createdAt" | "recordDate" | "correctsRecordId"
+>
 
 /** Returns null when the record is not an inspection. */
 export function getInspectionResult({ values }: Pick<FieldRecord, "values">): AssetHealth | null {
@@ -13,17 +17,38 @@ export function getInspectionResult({ values }: Pick<FieldRecord, "values">): As
   )
 }
 
+/** Replaces each corrected record with its latest correction, which takes the original's `createdAt`. */
+function applyCorrections(records: AssetRecord[]): AssetRecord[] {
+  const originalsById = new Map<string | null, AssetRecord>()
+  const recordsByOriginalId = new Map<string, AssetRecord>()
+  for (const record of sortBy(records, ["createdAt", "id"])) {
+    const original = originalsById.get(record.correctsRecordId) ?? record
+    originalsById.set(record.id, original)
+    recordsByOriginalId.set(original.id, { ...record, createdAt: original.createdAt })
+  }
+  return [...recordsByOriginalId.values()]
+}
+
+/** A record for another day has no time of day, so it counts as the earliest of that day. */
+export function getObservationTime(
+  { createdAt, recordDate }: AssetRecord,
+  timeZone: string,
+): number {
+  const { getDate, getDayStart } = getZoneClock(timeZone)
+  return getDate(createdAt) === recordDate ? createdAt : getDayStart(recordDate)
+}
+
 /**
  * Returns the health that follows from all `records` of one asset: the result of the inspection with
- * the latest observation time, in whatever order they were uploaded. A correction replaces the record
- * that it corrects and keeps its observation time.
+ * the latest observation time, in whatever order they were filed or uploaded.
  */
-export function getAssetHealth(records: AssetRecord[]): HealthFields {
-  const observationTimes = new Map<string | null, number>()
+export function getAssetHealth(records: AssetRecord[], timeZone: string): HealthFields {
+  const inspections = applyCorrections(records.filter(getInspectionResult))
+  // Only the latest day's times are needed, and a time zone look-up is slow on a phone.
+  const latestDate = sortBy(inspections, ["recordDate"]).at(-1)?.recordDate
   let latestResult: HealthFields = { health: "ok", healthSource: null }
-  for (const record of sortBy(records, ["createdAt", "id"])) {
-    const observedAt = observationTimes.get(record.correctsRecordId) ?? record.createdAt
-    observationTimes.set(record.id, observedAt)
+  for (const record of inspections.filter(({ recordDate }) => recordDate === latestDate)) {
+    const observedAt = getObservationTime(record, timeZone)
     const health = getInspectionResult(record)
     if (health !== null && observedAt >= (latestResult.healthSource?.observedAt ?? -Infinity)) {
       latestResult = { health, healthSource: { recordId: record.id, observedAt } }
@@ -36,6 +61,7 @@ export function getAssetHealth(records: AssetRecord[]): HealthFields {
 export function applyInspections(
   assets: readonly Asset[],
   records: readonly FieldRecord[],
+  timeZone: string,
 ): Asset[] {
   const recordsByAssetId = groupBy(
     records.filter(({ assetId }) => assetId !== null),
@@ -47,7 +73,7 @@ export function applyInspections(
     const hasSourceRecord =
       asset.healthSource === null ||
       assetRecords.some(({ id }) => id === asset.healthSource?.recordId)
-    const healthFields = getAssetHealth(assetRecords)
+    const healthFields = getAssetHealth(assetRecords, timeZone)
     return hasSourceRecord && healthFields.healthSource ? { ...asset, ...healthFields } : asset
   })
 }

@@ -76,7 +76,11 @@ export function getReportData(workspace: Workspace, project: Project): ReportDat
     records: listRecordEntries(getRecordSources(workspace, id)).filter(
       ({ status }) => status !== "draft",
     ),
-    assets: applyInspections(view.listDocuments(id, "assets"), view.listDocuments(id, "records")),
+    assets: applyInspections(
+      view.listDocuments(id, "assets"),
+      view.listDocuments(id, "records"),
+      project.timeZone,
+    ),
     checklistItems: view.listDocuments(id, "checklistItems"),
     documentEntries: buildDocumentEntries(
       view.listDocuments(id, "documents"),
