@@ -37,6 +37,21 @@ export interface Draft extends Pick<
   submissionId: string | null
 }
 
+/** The fields that the user can change. A new field of `Draft` is one unless it is excluded here. */
+export type DraftInputField = Exclude<
+  keyof Draft,
+  | "id"
+  | "projectId"
+  | "templateId"
+  | "templateVersion"
+  | "correctsRecordId"
+  | "authorId"
+  | "createdAt"
+  | "isParcelChosen"
+  | "pickerFieldKey"
+  | "submissionId"
+>
+
 const optionalText = Joi.string().allow(null)
 
 const draftSchema = Joi.object<Draft>({

@@ -1,18 +1,30 @@
 // A power loss can restore a draft whose record the server already has. The server ignores a repeated
 // create, and with it whatever the user has changed in that draft since.
+import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
+import type { MediaItem } from "@acrewatt/domain/media/media-item"
 import type { CollectionDocument } from "@acrewatt/domain/sync/collections"
 import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import { isEqual } from "es-toolkit"
+import type { DraftInputField } from "@/stores/draft-store"
 import type { Mutation } from "@/stores/mutation-store"
 import type { SyncContext } from "./sync-context"
 import type { Writer } from "./writer"
 
-/** The fields of a record and of its MediaItems that the user can change in a draft. */
-const INPUT_FIELDS = ["values", "parcelId", "assetId", "location", "recordDate", "caption"]
+/** The field of a record or of its MediaItems that stores each input of a draft. */
+const INPUT_FIELDS: Record<DraftInputField, keyof FieldRecord | keyof MediaItem> = {
+  answers: "values",
+  attachments: "caption",
+  parcelId: "parcelId",
+  assetId: "assetId",
+  location: "location",
+  recordDate: "recordDate",
+}
 
 /** Returns true if `write` differs from `stored` in one of `INPUT_FIELDS`. */
 export function hasNewInput(write: DocumentWrite, stored: object = {}): boolean {
-  return INPUT_FIELDS.some((name) => !isEqual(write.fields[name], Reflect.get(stored, name)))
+  return Object.values(INPUT_FIELDS).some(
+    (name) => !isEqual(write.fields[name], Reflect.get(stored, name)),
+  )
 }
 
 /**
