@@ -1,4 +1,5 @@
 import { applyInspections } from "@acrewatt/domain/operation/asset-health"
+import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
 import type { DocumentTypes } from "@acrewatt/domain/sync/collections"
 import { mapInSteps, type ReportProgress } from "@acrewatt/formats/progress"
 import type { ExportFeature, ExportLayer } from "@acrewatt/formats/writers/export-layer"
@@ -63,8 +64,10 @@ async function buildFeatures(
       return assessments.map((assessment) => buildSiteFeature(context, assessment.site, assessment))
     }
     case "parcels":
-      return mapInSteps(sortBy(listDocuments(subject), ["parcelNumber"]), onProgress, (parcel) =>
-        buildParcelFeature(context, parcel),
+      return mapInSteps(
+        sortByLabel(listDocuments(subject), ({ parcelNumber }) => parcelNumber),
+        onProgress,
+        (parcel) => buildParcelFeature(context, parcel),
       )
     case "records": {
       const entries = listRecordEntries(getRecordSources(workspace, projectId)).filter(
@@ -87,8 +90,10 @@ async function buildFeatures(
         listDocuments(subject),
         view.listDocuments(projectId, "records"),
       )
-      return mapInSteps(sortBy(assets, ["label"]), onProgress, (asset) =>
-        buildAssetFeature(context, asset),
+      return mapInSteps(
+        sortByLabel(assets, ({ label }) => label),
+        onProgress,
+        (asset) => buildAssetFeature(context, asset),
       )
     }
   }
