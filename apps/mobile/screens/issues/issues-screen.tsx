@@ -1,6 +1,6 @@
 import type { IssueFilter } from "@acrewatt/domain/issues/issue-filter"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import type { StaticScreenProps } from "@react-navigation/native"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
@@ -12,21 +12,8 @@ import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments, useProject } from "@/hooks/use-documents"
-import { useActiveTemplates } from "@/hooks/use-templates"
+import { useOpenIssueForm } from "@/hooks/use-open-issue-form"
 import { IssueList } from "./issue-list"
-
-/** Opens the issue report, or the choice of forms if the organisation has its own. */
-function RaiseIssueButton({ projectId }: { projectId: string }): ReactNode {
-  const navigation = useNavigation()
-  const templates = useActiveTemplates().filter(({ purpose }) => purpose === "issue")
-
-  function openForm(): void {
-    if (templates.length > 1) navigation.navigate("TemplatePicker", { projectId, purpose: "issue" })
-    else navigation.navigate("FormFill", { projectId, templateId: "issue-report" })
-  }
-
-  return <FloatingButton label="Raise issue" onPress={openForm} />
-}
 
 export function IssuesScreen({
   route,
@@ -35,10 +22,13 @@ export function IssuesScreen({
   const project = useProject(projectId)
   const issues = useDocuments(projectId, "issues")
   const access = useAccess("editIssues")
+  const openIssueForm = useOpenIssueForm()
 
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
 
-  const raiseButton = access.isAllowed && <RaiseIssueButton projectId={projectId} />
+  const raiseButton = access.isAllowed && (
+    <FloatingButton label="Raise issue" onPress={() => openIssueForm({ projectId })} />
+  )
   if (issues.length > 0) {
     return (
       <IssueList

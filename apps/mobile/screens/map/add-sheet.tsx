@@ -9,6 +9,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { useAccess } from "@/hooks/use-access"
+import { useOpenIssueForm } from "@/hooks/use-open-issue-form"
 import { formatCoordinates } from "@/lib/units"
 
 interface AddSheetProps {
@@ -23,6 +24,7 @@ export function AddSheet({ project, point, onClose }: AddSheetProps): ReactNode 
   const recordAccess = useAccess("addRecords")
   const siteAccess = useAccess("editSites")
   const constraintAccess = useAccess("editConstraintLayers")
+  const openIssueForm = useOpenIssueForm()
   const params = { projectId: project.id, ...point }
 
   function getNote(): string | undefined {
@@ -53,7 +55,7 @@ export function AddSheet({ project, point, onClose }: AddSheetProps): ReactNode 
           label: "Issue",
           description: "Something that needs fixing",
           icon: TriangleAlert,
-          onPress: () => navigation.navigate("FormFill", { ...params, templateId: "issue-report" }),
+          onPress: () => openIssueForm(params),
         },
         constraintAccess.isAllowed && {
           label: "Home",

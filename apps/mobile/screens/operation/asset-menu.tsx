@@ -17,6 +17,7 @@ import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useCreatorAccess } from "@/hooks/use-creator-access"
 import { useDeleteDocument } from "@/hooks/use-delete-document"
+import { useOpenIssueForm } from "@/hooks/use-open-issue-form"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import type { ChartSelection } from "./chart/use-chart-selection"
@@ -33,6 +34,7 @@ export function AssetMenu({
   const { writer } = useWorkspace()
   const canAddReadings = useAccess("addReadings").isAllowed
   const canReportIssues = useAccess("editIssues").isAllowed
+  const openIssueForm = useOpenIssueForm()
   const editAccess = useCreatorAccess("editAssets", asset.createdBy)
   // Energy that is computed from power has no readings of its own to delete.
   const showsStoredMetric =
@@ -78,13 +80,7 @@ export function AssetMenu({
         canReportIssues && {
           label: "Report an issue",
           icon: TriangleAlert,
-          onPress: () =>
-            navigation.navigate("FormFill", {
-              projectId,
-              assetId,
-              templateId: "issue-report",
-              ...asset.location,
-            }),
+          onPress: () => openIssueForm({ projectId, assetId, ...asset.location }),
         },
         canAddReadings && {
           label: "Enter a reading",
