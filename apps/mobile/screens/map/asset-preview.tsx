@@ -7,7 +7,9 @@ import {
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
 import type { ReactNode } from "react"
+import { useLogInspection } from "@/components/operation/use-log-inspection"
 import { Chip } from "@/components/ui/chip"
+import { useAccess } from "@/hooks/use-access"
 import { useProject } from "@/hooks/use-documents"
 import { formatDate } from "@/lib/format-date"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
@@ -16,6 +18,8 @@ import { PreviewPanel } from "./preview-panel"
 
 export function AssetPreview({ asset, onClose }: { asset: Asset; onClose: () => void }): ReactNode {
   const navigation = useNavigation()
+  const access = useAccess("logInspections")
+  const logInspection = useLogInspection(asset)
   const timeZone = useProject(asset.projectId)?.timeZone ?? "UTC"
   const subtitle = compact([
     ASSET_TYPE_LABELS[asset.type],
@@ -35,6 +39,7 @@ export function AssetPreview({ asset, onClose }: { asset: Asset; onClose: () => 
         <Chip label={ASSET_HEALTH_LABELS[asset.health]} tone={ASSET_HEALTH_TONES[asset.health]} />
       }
       onOpen={() => navigation.navigate("Asset", { projectId: asset.projectId, assetId: asset.id })}
+      action={access.isAllowed && { label: "Log inspection", onPress: logInspection }}
       onClose={onClose}
     />
   )

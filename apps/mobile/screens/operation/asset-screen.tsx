@@ -1,5 +1,4 @@
-import { isBuiltInTemplate } from "@acrewatt/domain/forms/template-catalog"
-import { type Asset, INSPECTION_TEMPLATE_IDS } from "@acrewatt/domain/operation/asset"
+import type { Asset } from "@acrewatt/domain/operation/asset"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit"
@@ -9,6 +8,7 @@ import { View } from "react-native"
 import { MissingItemScreen } from "@/components/load-states"
 import { getAssetTitle } from "@/components/operation/asset-display"
 import { OperationGate } from "@/components/operation/operation-gate"
+import { useLogInspection } from "@/components/operation/use-log-inspection"
 import { RoleNote } from "@/components/role-note"
 import { Button } from "@/components/ui/button"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
@@ -17,7 +17,6 @@ import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAccess } from "@/hooks/use-access"
 import { useAssets } from "@/hooks/use-assets"
-import { useActiveTemplates } from "@/hooks/use-templates"
 import { formatCount } from "@/lib/format-number"
 import { formatPower } from "@/lib/units"
 import { AssetBanners } from "./asset-banners"
@@ -46,23 +45,9 @@ export function AssetScreen({
 }
 
 function AssetDetail({ project, asset }: { project: Project; asset: Asset }): ReactNode {
-  const navigation = useNavigation()
   const access = useAccess("logInspections")
   const selection = useChartSelection(asset)
-  const hasOwnTemplates = useActiveTemplates().some(
-    ({ templateId, purpose }) => purpose === "inspection" && !isBuiltInTemplate(templateId),
-  )
-
-  function logInspection(): void {
-    // The asset's position is the default location, since there is no GPS fix inside a tower.
-    const params = { projectId: project.id, assetId: asset.id, ...asset.location }
-    if (hasOwnTemplates) navigation.navigate("TemplatePicker", { ...params, purpose: "inspection" })
-    else
-      navigation.navigate("FormFill", {
-        ...params,
-        templateId: INSPECTION_TEMPLATE_IDS[asset.type],
-      })
-  }
+  const logInspection = useLogInspection(asset)
 
   return (
     <Screen>
