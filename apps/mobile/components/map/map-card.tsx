@@ -9,7 +9,7 @@ import { createSelectionOverlay } from "./overlays/selection-overlay"
 import { ThemedMap, type ThemedMapProps } from "./themed-map"
 
 const LOCATION_RADIUS_M = 400
-const PADDING = { top: 16, bottom: 20, horizontal: 16 }
+const PADDING = { top: 16, bottom: 28, horizontal: 16 }
 
 interface CardProps {
   /** The accessible name. */

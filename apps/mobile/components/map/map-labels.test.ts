@@ -20,6 +20,26 @@ test("moves the label of an area off a pin", () => {
   expect(layOutLabels([label], [label.point], viewport)).toMatchObject([{ offsetY: -32 }])
 })
 
+test("moves the label of an area sideways when a column of pins is at its end", () => {
+  const pinPoints = [49.997, 50, 50.003].map((latitude) => ({ latitude, longitude: 5.992 }))
+
+  const [{ point }] = layOutLabels([createLabel("East Bench", 6)], pinPoints, viewport)
+
+  expect(toViewPixel(point, viewport).x).toBeCloseTo(viewport.width / 2 + 24)
+})
+
+test("keeps the label of a dot that has a pin on it", () => {
+  const label = { ...createLabel("T1", 6), offsetY: 22 }
+
+  expect(layOutLabels([label], [label.point], viewport)).toHaveLength(1)
+})
+
+test("omits the label of a dot where it would hide a pin", () => {
+  const label = { ...createLabel("T1", 6), offsetY: 22 }
+
+  expect(layOutLabels([label], [{ latitude: 49.998, longitude: 6 }], viewport)).toEqual([])
+})
+
 test("clamps the label of a dot to the viewport", () => {
   const label = { ...createLabel("Collector substation", 6.032), offsetY: 20 }
 

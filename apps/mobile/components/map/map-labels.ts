@@ -6,7 +6,7 @@ import {
   toViewPixel,
   unprojectPixel,
 } from "@acrewatt/domain/maps/viewport"
-import { clamp } from "es-toolkit"
+import { clamp, minBy, sumBy } from "es-toolkit"
 import type { LucideIcon } from "lucide-react-native"
 import type { Tone } from "@/lib/tones"
 
@@ -31,8 +31,10 @@ const ICON_WIDTH = 16
 const MAX_LABEL_WIDTH = 160
 const MEAN_CHARACTER_WIDTH = 7
 const PIN_SIZE = 32
-/** The vertical offsets that are tried, in order, so that an area's label overlaps no pin. */
-const AREA_LABEL_OFFSETS = [0, -16, 16, -32, 32]
+/** A dot's label is omitted if it covers more of the pins than this, in square points. */
+const MAX_PIN_OVERLAP_AREA = PIN_SIZE ** 2 / 4
+/** An area's label takes the first of these offsets at which it covers the least of the pins. */
+const AREA_LABEL_OFFSETS = [0, -24, 24].flatMap((x) => [0, -16, 16, -32, 32].map((y) => ({ x, y })))
 
 /** A rectangle on screen, by its centre. */
 interface Box {
@@ -42,12 +44,29 @@ interface Box {
   height: number
 }
 
-function hasOverlap(box: Box, others: Box[]): boolean {
-  return others.some(
+function getOverlapLength(distance: number, firstLength: number, secondLength: number): number {
+  const length = (firstLength + secondLength) / 2 - Math.abs(distance)
+  return clamp(length, 0, Math.min(firstLength, secondLength))
+}
+
+function getOverlapArea(box: Box, others: Box[]): number {
+  return sumBy(
+    others,
     (other) =>
-      Math.abs(other.x - box.x) < (other.width + box.width) / 2 &&
-      Math.abs(other.y - box.y) < (other.height + box.height) / 2,
+      getOverlapLength(other.x - box.x, other.width, box.width) *
+      getOverlapLength(other.y - box.y, other.height, box.height),
   )
+}
+
+/** It is not clamped to the viewport, because it could move into another area. */
+function positionAreaLabel(box: Box, pinBoxes: Box[]): Box | undefined {
+  const candidates = AREA_LABEL_OFFSETS.map(({ x, y }) => ({ ...box, x: box.x + x, y: box.y + y }))
+  return minBy(candidates, (candidate) => getOverlapArea(candidate, pinBoxes))
+}
+
+function positionDotLabel(box: Box, pinBoxes: Box[], viewportWidth: number): Box | undefined {
+  const clampedBox = { ...box, x: clamp(box.x, box.width / 2, viewportWidth - box.width / 2) }
+  return getOverlapArea(clampedBox, pinBoxes) > MAX_PIN_OVERLAP_AREA ? undefined : clampedBox
 }
 
 function shiftPoint(point: GeoPoint, offsetX: number, zoom: number): GeoPoint {
@@ -77,23 +96,15 @@ export function layOutLabels(
       label.text.length * MEAN_CHARACTER_WIDTH + LABEL_PADDING + (label.icon ? ICON_WIDTH : 0),
       MAX_LABEL_WIDTH,
     )
-    // An area's label is not clamped to the viewport, because it could move into another area.
-    const centerX =
-      label.offsetY === undefined ? x : clamp(x, width / 2, viewport.width - width / 2)
-    const point = centerX === x ? label.point : shiftPoint(label.point, centerX - x, viewport.zoom)
-    const getBox = (offset: number): Box => ({
-      x: centerX,
-      y: y + offset,
-      width,
-      height: LABEL_HEIGHT,
-    })
-    const offsetY =
-      label.offsetY ??
-      AREA_LABEL_OFFSETS.find((offset) => !hasOverlap(getBox(offset), pinBoxes)) ??
-      0
-    if (hasOverlap(getBox(offsetY), labelBoxes)) continue
-    labelBoxes.push(getBox(offsetY))
-    visibleLabels.push({ ...label, point, offsetY })
+    const preferredBox = { x, y: y + (label.offsetY ?? 0), width, height: LABEL_HEIGHT }
+    const box =
+      label.offsetY === undefined
+        ? positionAreaLabel(preferredBox, pinBoxes)
+        : positionDotLabel(preferredBox, pinBoxes, viewport.width)
+    if (!box || getOverlapArea(box, labelBoxes) > 0) continue
+    labelBoxes.push(box)
+    const point = box.x === x ? label.point : shiftPoint(label.point, box.x - x, viewport.zoom)
+    visibleLabels.push({ ...label, point, offsetY: Math.round(box.y - y) })
     if (visibleLabels.length === MAX_LABEL_COUNT) break
   }
   return visibleLabels

@@ -157,10 +157,12 @@ function MeasuredMap({
       />
       {isInteractive && (
         <View
-          className="pointer-events-none absolute left-3 items-start gap-2"
+          className="pointer-events-none absolute left-3 flex-row items-end gap-2"
           style={{ bottom: bottomInset + 8 }}
         >
-          {style.isFallback && <Chip label="No base map" className="bg-card" />}
+          {style.isFallback && (
+            <Chip label="No base map" className="border border-border bg-card" />
+          )}
           <ScaleBar cameraStore={cameraStore} />
         </View>
       )}

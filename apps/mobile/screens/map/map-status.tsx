@@ -11,7 +11,7 @@ export function MapStatus({ projectId }: { projectId: string }): ReactNode {
     <>
       <StatusBanners className="w-full max-w-xl self-center shadow-md" />
       {loadStatus === "loading" && (
-        <Chip label="Loading the project…" className="self-center bg-card shadow-md" />
+        <Chip label="Loading the project…" className="self-center border border-border bg-card" />
       )}
       <DownloadBanner scopeId={projectId} className="w-full max-w-xl self-center shadow-md" />
     </>

@@ -4,7 +4,8 @@ import { getBoundingBox, getBoundingBoxCenter } from "@acrewatt/geo/bounding-box
 import { type RefObject, useEffect, useEffectEvent, useMemo } from "react"
 import { createSelectionOverlay } from "@/components/map/overlays/selection-overlay"
 import type { MapHandle } from "@/components/map/themed-map"
-import { useThemeColors } from "@/hooks/use-theme-colors"
+import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
+import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import type { MapOverlay } from "@/services/map-services"
 import { getItemGeometry, type MapItem } from "./map-selection"
 
@@ -32,5 +33,13 @@ export function useSelectionOverlay(
   })
   useEffect(() => revealSelection(), [document?.id, padding.bottom])
 
-  return useMemo(() => createSelectionOverlay(geometry, colors), [geometry, colors])
+  // The mark covers an asset's dot, so it takes over the colour of its health.
+  const centerColor =
+    item?.kind === "asset"
+      ? getToneColor(colors, ASSET_HEALTH_TONES[item.document.health])
+      : undefined
+  return useMemo(
+    () => createSelectionOverlay(geometry, colors, centerColor),
+    [geometry, colors, centerColor],
+  )
 }

@@ -8,6 +8,7 @@ import { createOverlayData } from "./overlay-data"
 export function createSelectionOverlay(
   geometry: AreaGeometry | Point | null,
   colors: ThemeColors,
+  centerColor = colors.foreground,
 ): MapOverlay {
   return {
     id: "selection",
@@ -34,7 +35,12 @@ export function createSelectionOverlay(
         id: "selection-center",
         type: "circle",
         filter: ["==", ["get", "shape"], "Point"],
-        paint: { "circle-radius": 3, "circle-color": colors.foreground },
+        paint: {
+          "circle-radius": 7,
+          "circle-color": centerColor,
+          "circle-stroke-color": colors.background,
+          "circle-stroke-width": 3,
+        },
       },
     ],
   }

@@ -118,9 +118,10 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
           style={{
             marginBottom: props.attributionInset + 2,
             marginRight: 8,
-            background: "color-mix(in srgb, var(--color-card) 80%, transparent)",
+            background: "var(--color-card)",
             borderRadius: "6px",
             color: props.attributionColor,
+            fontFamily: "var(--font-normal)",
             fontSize: 10,
           }}
         />
