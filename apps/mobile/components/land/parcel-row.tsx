@@ -28,12 +28,18 @@ export function ParcelChips({ parcel, today }: ParcelChipsProps): ReactNode {
   )
 }
 
-interface ParcelRowProps extends Pick<ListRowProps, "subtitle" | "trailing"> {
+interface ParcelRowProps extends Pick<ListRowProps, "subtitle" | "trailing" | "children"> {
   parcel: Parcel
   today: CalendarDate
 }
 
-export function ParcelRow({ parcel, today, subtitle, trailing }: ParcelRowProps): ReactNode {
+export function ParcelRow({
+  parcel,
+  today,
+  subtitle,
+  trailing,
+  children,
+}: ParcelRowProps): ReactNode {
   const navigation = useNavigation()
   return (
     <ListRow
@@ -51,6 +57,7 @@ export function ParcelRow({ parcel, today, subtitle, trailing }: ParcelRowProps)
         navigation.navigate("Parcel", { projectId: parcel.projectId, parcelId: parcel.id })
       }
     >
+      {children}
       <ParcelChips parcel={parcel} today={today} />
     </ListRow>
   )

@@ -27,7 +27,7 @@ import {
   matchesAssignee,
 } from "@/components/work/assignee-filter"
 import { IssueChips, IssueRow } from "@/components/work/issue-row"
-import { useAssigneeName } from "@/components/work/use-assignee-name"
+import { useAssignmentText } from "@/components/work/use-assignee-name"
 import { useActor } from "@/hooks/use-access"
 import { type Selection, useSelection } from "@/hooks/use-selection"
 import { useToday } from "@/hooks/use-today"
@@ -47,11 +47,10 @@ interface IssueListRowProps {
 }
 
 function IssueListRow({ issue, today, selection }: IssueListRowProps): ReactNode {
-  const assigneeName = useAssigneeName(issue.assigneeId)
-  const event = issue.closedAt
-    ? `closed ${formatDate(issue.closedAt)}`
-    : `raised ${formatDate(issue.createdAt)}`
-  const subtitle = `${assigneeName} · ${event}`
+  const assignmentText = useAssignmentText(issue.assigneeId)
+  const subtitle = issue.closedAt
+    ? `${assignmentText} · closed ${formatDate(issue.closedAt)}`
+    : assignmentText
 
   if (!selection.ids) return <IssueRow issue={issue} today={today} subtitle={subtitle} />
   return (

@@ -20,9 +20,15 @@ function openUrl(url: string): void {
   Linking.openURL(url).catch(() => showErrorToast("That could not be opened on this device."))
 }
 
+/** The subtitle of the contact person's row, which does not repeat their name. */
+function describeOwner({ ownerRef, contact }: Parcel): string {
+  if (!ownerRef) return "No owner of record"
+  return ownerRef === contact?.name ? "Owner of record" : `Owner of record: ${ownerRef}`
+}
+
 export function LandownerSection({ parcel }: { parcel: Parcel }): ReactNode {
   const navigation = useNavigation()
-  const { id: parcelId, projectId, ownerRef, contact, accessNotes } = parcel
+  const { id: parcelId, projectId, contact, accessNotes } = parcel
   const editButton = useLeaseAccess(parcel).isAllowed && (
     <SectionLink
       label={contact ? "Edit" : "Add contact"}
@@ -36,7 +42,7 @@ export function LandownerSection({ parcel }: { parcel: Parcel }): ReactNode {
       <Panel>
         <ListRow
           title={contact?.name || "No contact person"}
-          subtitle={ownerRef ? `Owner of record: ${ownerRef}` : "No owner of record"}
+          subtitle={describeOwner(parcel)}
           leading={<IconTile icon={User} />}
         />
         {contact?.phone ? (

@@ -36,7 +36,7 @@ export function DownloadSteps({
     constraints: {
       icon: Layers,
       title: "Constraints and photos",
-      subtitle: "With readings, for screening and reports",
+      subtitle: "Screening layers, photo previews and readings",
     },
     map: { icon: MapIcon, title: "Base map", subtitle: `The boundary and ${margin} around it` },
   }

@@ -18,7 +18,7 @@ interface DownloadSummaryProps {
 
 function StatusChip({ copy, isRunning }: { copy: OfflineCopy; isRunning: boolean }): ReactNode {
   if (isRunning) return <Chip tone="info" label="Downloading" />
-  if (!copy.receipt) return <Chip label="Not downloaded" />
+  if (!copy.receipt) return <Chip label="Not ready for offline" />
   return copy.isOutdated ? (
     <Chip tone="warning" label="Needs an update" />
   ) : (

@@ -69,13 +69,14 @@ beforeAll(async () => {
   ])
 })
 
-test("previews a pressed parcel with its lease status and area", async () => {
+test("previews a pressed parcel with its lease status, owner and area", async () => {
   await openMap()
 
   await nativeMap.press(toPoint([0.4, 0.4]))
 
   expect(screen.getByText("Parcel 14-220")).toBeOnTheScreen()
   expect(screen.getByText("Negotiating")).toBeOnTheScreen()
+  expect(screen.getByText("Owned by Hansen Farms")).toBeOnTheScreen()
   expect(screen.getByText("64 ha")).toBeOnTheScreen()
 })
 
@@ -167,6 +168,6 @@ test("removes a downloaded project with its base map", async () => {
   await pressButton("Remove")
   await pressButton("Remove download")
 
-  expect(await screen.findByText("Not downloaded")).toBeOnTheScreen()
+  expect(await screen.findByText("Not ready for offline")).toBeOnTheScreen()
   expect(offlinePacks.size).toBe(0)
 })

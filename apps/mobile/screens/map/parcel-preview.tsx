@@ -5,8 +5,9 @@ import Plus from "lucide-react-native/icons/plus"
 import type { ReactNode } from "react"
 import { ParcelStats } from "@/components/land/parcel-stats"
 import { Chip } from "@/components/ui/chip"
-import { useAccess, useActor } from "@/hooks/use-access"
-import { useMemberName } from "@/hooks/use-documents"
+import { Text } from "@/components/ui/text"
+import { useAssignmentText } from "@/components/work/use-assignee-name"
+import { useAccess } from "@/hooks/use-access"
 import { formatDate } from "@/lib/format-date"
 import { LEASE_STATUS_TONES } from "@/lib/tones"
 import { PreviewPanel } from "./preview-panel"
@@ -19,13 +20,11 @@ export function ParcelPreview({
   onClose: () => void
 }): ReactNode {
   const navigation = useNavigation()
-  const actor = useActor()
   const access = useAccess("addRecords")
-  const memberName = useMemberName(parcel.assigneeId ?? actor.id)
-  const assigneeName = parcel.assigneeId === actor.id ? "you" : memberName
+  const assignmentText = useAssignmentText(parcel.assigneeId)
   const params = { projectId: parcel.projectId, parcelId: parcel.id }
   const subtitle = compact([
-    parcel.assigneeId ? `Assigned to ${assigneeName}` : "Not assigned",
+    assignmentText,
     parcel.followUpDate && `follow up on ${formatDate(parcel.followUpDate)}`,
   ]).join(" · ")
 
@@ -52,6 +51,7 @@ export function ParcelPreview({
       }
       onClose={onClose}
     >
+      {parcel.ownerRef ? <Text numberOfLines={1}>{`Owned by ${parcel.ownerRef}`}</Text> : null}
       <ParcelStats parcel={parcel} />
     </PreviewPanel>
   )
