@@ -17,6 +17,7 @@ export interface StepStack {
   pushStep: (step: ReactElement) => void
   /** Cancels the running task, or else returns to the previous step. */
   goBack: () => void
+  goToFirstStep: () => void
 }
 
 export function useStepStack(): StepStack {
@@ -34,7 +35,7 @@ export function useStepStack(): StepStack {
     else setSteps((current) => current.slice(0, -1))
   }
 
-  return { steps, task, pushStep, goBack }
+  return { steps, task, pushStep, goBack, goToFirstStep: () => setSteps([]) }
 }
 
 interface StepStackScreenProps {

@@ -74,7 +74,7 @@ export function planAssets(
           geometry: toPointGeometry(location),
           description: compact([
             type && ASSET_TYPE_LABELS[type],
-            ratedPowerKw && `${ratedPowerKw} kW`,
+            ratedPowerKw && `${ratedPowerKw.toLocaleString("en-US")} kW`,
           ]).join(" · "),
           geometryFields: { location },
           attributeFields: {

@@ -53,6 +53,7 @@ function ProjectImport({
           boundary={project.boundary}
           noun={noun}
           onImport={(summary) => importPlan(plan, summary)}
+          onRestart={stack.goToFirstStep}
         />,
       )
     })

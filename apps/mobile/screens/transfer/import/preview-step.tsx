@@ -33,7 +33,7 @@ const NEARBY_DISTANCE_M = 10_000
 const ACTION_LABELS: Record<ImportAction, string> = {
   create: "New",
   update: "Updated",
-  unchanged: "Same",
+  unchanged: "Unchanged",
 }
 
 /** Returns how far the first feature is from the project, or null if any feature is near it. */
@@ -66,9 +66,16 @@ interface PreviewStepProps {
   noun: string
   /** `summary` is what will be written, such as "48 parcels". */
   onImport: (summary: string) => void
+  onRestart: () => void
 }
 
-export function PreviewStep({ plan, boundary, noun, onImport }: PreviewStepProps): ReactNode {
+export function PreviewStep({
+  plan,
+  boundary,
+  noun,
+  onImport,
+  onRestart,
+}: PreviewStepProps): ReactNode {
   const unitSystem = useUnitSystem()
   const rows = useMemo(() => [...plan.skippedFeatures, ...plan.features], [plan])
   const counts: Partial<Record<ImportAction, number>> = useMemo(
@@ -121,13 +128,15 @@ export function PreviewStep({ plan, boundary, noun, onImport }: PreviewStepProps
         ListHeaderComponent={header}
         renderItem={({ item }) => <FeatureRow feature={item} />}
       />
-      <BottomBar>
-        <Button
-          label={hasChanges ? `Import ${summary}` : "Nothing new to import"}
-          isDisabled={!hasChanges}
-          onPress={() => onImport(summary)}
-          className="flex-1"
-        />
+      <BottomBar className="flex-col">
+        {hasChanges ? (
+          <Button label={`Import ${summary}`} onPress={() => onImport(summary)} />
+        ) : (
+          <>
+            <Banner message="Nothing new to import" />
+            <Button label="Choose another file" onPress={onRestart} />
+          </>
+        )}
       </BottomBar>
     </>
   )
