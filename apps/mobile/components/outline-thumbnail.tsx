@@ -6,6 +6,9 @@ import { useThemeColors } from "@/hooks/use-theme-colors"
 import { buildOutlinePath } from "@/lib/outline-path"
 import type { Tone } from "@/lib/tones"
 
+/** A fixed radius would touch the corners of a square outline in a small thumbnail. */
+const CORNER_RADIUS_RATIO = 14 / 64
+
 interface OutlineThumbnailProps {
   geometry: AreaGeometry
   size?: number
@@ -23,7 +26,7 @@ export function OutlineThumbnail({
   const color = tone === "neutral" ? colors.foreground : colors[tone]
 
   return (
-    <View aria-hidden className="rounded-xl bg-muted">
+    <View aria-hidden className="bg-muted" style={{ borderRadius: size * CORNER_RADIUS_RATIO }}>
       <Svg width={size} height={size}>
         <Path
           d={path}

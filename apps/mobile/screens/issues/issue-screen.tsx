@@ -11,7 +11,7 @@ import { Banner } from "@/components/ui/banner"
 import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Section } from "@/components/ui/section"
-import { ListSkeleton } from "@/components/ui/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { IssueChips } from "@/components/work/issue-row"
 import { useAccess, useActor } from "@/hooks/use-access"
@@ -81,6 +81,19 @@ function IssueDetail({ project, issue }: { project: Project; issue: Issue }): Re
   )
 }
 
+function IssueSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="px-4 pt-2">
+      <Skeleton className="h-7 w-4/5" />
+      <Skeleton className="h-6 w-1/2" />
+      <Skeleton className="h-4" />
+      <Skeleton className="h-4 w-2/3" />
+      <Skeleton className="h-28" />
+      <Skeleton className="h-36" />
+    </SkeletonGroup>
+  )
+}
+
 export function IssueScreen({
   route,
 }: StaticScreenProps<{ projectId: string; issueId: string }>): ReactNode {
@@ -89,6 +102,6 @@ export function IssueScreen({
   const issue = useDocument(projectId, "issues", issueId)
 
   if (!project || !issue)
-    return <MissingItemScreen scopeId={projectId} noun="issue" skeleton={<ListSkeleton />} />
+    return <MissingItemScreen scopeId={projectId} noun="issue" skeleton={<IssueSkeleton />} />
   return <IssueDetail key={issueId} project={project} issue={issue} />
 }

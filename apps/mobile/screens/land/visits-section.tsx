@@ -1,11 +1,12 @@
 import type { RecordEntry } from "@acrewatt/domain/forms/field-record"
 import type { Parcel } from "@acrewatt/domain/land/parcel"
 import { useNavigation } from "@react-navigation/native"
-import { type ReactNode, useState } from "react"
+import { Fragment, type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { RecordRow } from "@/components/form/record-row"
 import { MediaThumbnail } from "@/components/media/media-thumbnail"
 import { Button } from "@/components/ui/button"
+import { Separator } from "@/components/ui/list-row"
 import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useRecordMedia, useSubjectRecordEntries } from "@/hooks/use-records"
@@ -55,8 +56,11 @@ export function VisitsSection({ parcel }: { parcel: Parcel }): ReactNode {
         </Text>
       ) : (
         <View className="-mx-4">
-          {entries.slice(0, visibleCount).map((entry) => (
-            <VisitRow key={entry.id} entry={entry} />
+          {entries.slice(0, visibleCount).map((entry, index) => (
+            <Fragment key={entry.id}>
+              {index > 0 && <Separator />}
+              <VisitRow entry={entry} />
+            </Fragment>
           ))}
         </View>
       )}

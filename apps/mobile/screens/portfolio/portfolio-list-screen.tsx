@@ -33,7 +33,7 @@ const EMPTY_STATES = {
   projects: {
     icon: MapPinned,
     title: "No projects here",
-    message: "A project is listed here while it is in this phase.",
+    message: "Projects appear here as your team adds and advances them.",
   },
   openIssues: {
     icon: CircleCheck,

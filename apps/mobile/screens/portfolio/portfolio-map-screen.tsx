@@ -34,7 +34,7 @@ const MIN_ZOOM_STEP = 1
 
 function MapLegend(): ReactNode {
   return (
-    <View className="pointer-events-none flex-row flex-wrap items-center justify-center gap-x-3 self-center rounded-3xl bg-card px-3.5 py-1.5">
+    <View className="pointer-events-none flex-row flex-wrap items-center justify-center gap-x-3 self-center rounded-3xl border border-border bg-card px-3.5 py-1.5">
       {TECHNOLOGIES.map((technology) => (
         <View key={technology} className="flex-row items-center gap-1.5">
           <View

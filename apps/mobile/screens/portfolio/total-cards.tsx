@@ -104,9 +104,12 @@ function PhaseCard({ totals: { phases }, onOpenList }: TotalCardProps): ReactNod
   const maxCapacityMw = Math.max(...phases.map(({ capacityMw }) => capacityMw))
   return (
     <Card className="gap-1 overflow-hidden px-0 pb-2">
-      <Text role="heading" className="px-4 font-semibold">
-        Capacity by phase
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
+        <Text role="heading" className="font-semibold">
+          Capacity by phase
+        </Text>
+        <Text variant="caption">Coloured by technology</Text>
+      </View>
       <View>
         {phases.map((total) => (
           <BarButton

@@ -90,6 +90,13 @@ function MemberDetails({ member }: { member: User }): ReactNode {
 export function MemberScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   const member = useDocument(ORG_SCOPE, "users", route.params.userId)
   if (!member)
-    return <MissingItemScreen scopeId={ORG_SCOPE} noun="membership" skeleton={<ListSkeleton />} />
+    return (
+      <MissingItemScreen
+        scopeId={ORG_SCOPE}
+        noun="membership"
+        title="Member"
+        skeleton={<ListSkeleton />}
+      />
+    )
   return <MemberDetails key={member.id} member={member} />
 }

@@ -9,13 +9,15 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { ConnectionNeededBanner } from "@/components/accounts/connection-needed-banner"
 import { WhenLoaded } from "@/components/load-states"
+import { RoleNote } from "@/components/role-note"
+import { ReadOnlyBanner } from "@/components/status-banners"
+import { Banner } from "@/components/ui/banner"
 import { EmptyState } from "@/components/ui/empty-state"
 import { FloatingButton } from "@/components/ui/floating-button"
 import { List } from "@/components/ui/list"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { SearchField } from "@/components/ui/search-field"
-import { Text } from "@/components/ui/text"
 import { useAccess, useOrganization } from "@/hooks/use-access"
 import { useMembers } from "@/hooks/use-documents"
 import { useNow } from "@/hooks/use-now"
@@ -56,10 +58,9 @@ export function MembersScreen(): ReactNode {
       <ScreenHeader title="Members" subtitle={organization?.name} />
       <View className="gap-2 px-4 py-2">
         <SearchField label="Search members" value={query} onChangeText={setQuery} />
-        {access.isAllowed ? (
-          <ConnectionNeededBanner />
-        ) : (
-          <Text variant="secondary">{`You cannot invite members. ${access.reason}`}</Text>
+        {access.isAllowed ? <ConnectionNeededBanner /> : <ReadOnlyBanner />}
+        {!access.isAllowed && access.cause === "connection" && (
+          <Banner message={`You cannot invite members. ${access.reason}`} />
         )}
       </View>
       {entries.length > 0 ? (
@@ -101,6 +102,7 @@ export function MembersScreen(): ReactNode {
           onPress={() => navigation.navigate("InviteMember")}
         />
       )}
+      <RoleNote access={access} actionText="invite members" />
     </Screen>
   )
 }

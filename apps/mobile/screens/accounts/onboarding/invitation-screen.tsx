@@ -81,6 +81,7 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
   const navigation = useNavigation()
   const firstRouteName = useNavigationState((state) => state.routeNames[0] ?? "SignIn")
   const { fileSystem, functions } = useServices()
+  const { value: code, error: codeError } = invitationCodeSchema.validate(route.params.code)
 
   function closeScreen(): void {
     if (navigation.canGoBack()) navigation.goBack()
@@ -88,8 +89,8 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
   }
 
   async function openInvitation(): Promise<InvitationPreview | undefined> {
-    const { value: code, error } = invitationCodeSchema.validate(route.params.code)
-    if (error) throw new UserFacingError("The link is incomplete. Open it again from the email.")
+    if (codeError)
+      throw new UserFacingError("The link is incomplete. Open it again from the email.")
     const store = await openInvitationStore(fileSystem)
     if (code === store.getState().acceptedCode) {
       closeScreen()
@@ -119,7 +120,7 @@ export function InvitationScreen({ route }: StaticScreenProps<{ code: string }>)
       >
         <View className="gap-3">
           <Button label="Continue to Acrewatt" onPress={closeScreen} />
-          <Button label="Try again" variant="secondary" onPress={reload} />
+          {!codeError && <Button label="Try again" variant="secondary" onPress={reload} />}
         </View>
       </StepScreen>
     )
