@@ -1,13 +1,14 @@
 import { tz } from "@date-fns/tz"
-import { addDays, format, parseISO } from "date-fns"
+import { format } from "date-fns"
+import { millisecondsInDay } from "date-fns/constants"
 
 /** A date with no time or zone, as `YYYY-MM-DD`. It is the same date for every viewer. */
 export type CalendarDate = string
 
 export const CALENDAR_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/
 
-export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return format(addDays(parseISO(date), dayCount), "yyyy-MM-dd")
+export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10)
 }
 
 /** Returns the date on which `epochMs` falls in the IANA zone `timeZone`. */

@@ -1,4 +1,4 @@
-import { addCalendarDays } from "@acrewatt/domain/calendar-date"
+import { shiftDate } from "@acrewatt/domain/calendar-date"
 import { type FieldRecord, getMaxCorrectionDate } from "@acrewatt/domain/forms/field-record"
 import type { ReactNode } from "react"
 import { DateField } from "@/components/form/date-field"
@@ -27,7 +27,7 @@ export function RecordDateField({ form, timeZone }: RecordDateFieldProps): React
   const { projectId, recordDate, correctsRecordId } = form.draft
   const original = findOriginal(useDocuments(projectId, "records"), correctsRecordId)
   const today = useToday(timeZone)
-  const yesterday = addCalendarDays(today, -1)
+  const yesterday = shiftDate(today, -1)
 
   if (original || recordDate < yesterday || recordDate > today) {
     return (
@@ -47,7 +47,7 @@ export function RecordDateField({ form, timeZone }: RecordDateFieldProps): React
         options={[
           { label: "Today", value: today },
           { label: "Yesterday", value: yesterday },
-          { label: "Earlier", value: addCalendarDays(today, -2) },
+          { label: "Earlier", value: shiftDate(today, -2) },
         ]}
         value={recordDate}
         onChange={(date) => form.setValue("recordDate", date)}

@@ -1,15 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants"
 import { range, uniq } from "es-toolkit"
-import type { CalendarDate } from "../calendar-date"
+import { type CalendarDate, shiftDate } from "../calendar-date"
 
 /** Both dates are included. */
 export interface DateRange {
   startDate: CalendarDate
   endDate: CalendarDate
-}
-
-export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10)
 }
 
 export function getRangeEndingOn(endDate: CalendarDate, dayCount: number): DateRange {

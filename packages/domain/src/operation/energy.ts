@@ -1,7 +1,8 @@
 import { millisecondsInHour } from "date-fns/constants"
 import { sumBy } from "es-toolkit"
+import { shiftDate } from "../calendar-date"
 import type { DailyAggregates } from "./daily-aggregate"
-import { type DateRange, shiftDate } from "./date-range"
+import type { DateRange } from "./date-range"
 import { getZoneClock } from "./zone-clock"
 
 export interface Production {

@@ -1,6 +1,5 @@
-import type { CalendarDate } from "../calendar-date"
+import { type CalendarDate, shiftDate } from "../calendar-date"
 import type { MediaItem } from "../media/media-item"
-import { shiftDate } from "./date-range"
 import type { DroneFlight } from "./drone-flight"
 
 type FlightImage = Pick<MediaItem, "id" | "ownerType" | "ownerId">

@@ -1,6 +1,6 @@
-import type { CalendarDate } from "@acrewatt/domain/calendar-date"
+import { type CalendarDate, shiftDate } from "@acrewatt/domain/calendar-date"
 import type { Asset } from "@acrewatt/domain/operation/asset"
-import { type DateRange, listDates, shiftDate } from "@acrewatt/domain/operation/date-range"
+import { type DateRange, listDates } from "@acrewatt/domain/operation/date-range"
 import type { Metric } from "@acrewatt/domain/operation/metric"
 import {
   getRecentDailyEnergy,
