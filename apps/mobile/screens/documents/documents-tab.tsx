@@ -23,7 +23,7 @@ import { useAccess } from "@/hooks/use-access"
 import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useHardwareBack } from "@/hooks/use-hardware-back"
 import { type DocumentFilter, filterDocumentEntries } from "@/lib/document-entries"
-import { FolderGrid } from "./folder-grid"
+import { DisciplineGrid } from "./discipline-grid"
 import { UploadButton } from "./upload-button"
 
 const STATUS_OPTIONS = toPillOptions({ all: "All", ...DOCUMENT_STATUS_LABELS })
@@ -74,7 +74,7 @@ export function DocumentsTab({ project }: ProjectTabProps): ReactNode {
   )
   const listHeader = (
     <View className="gap-5 pt-2">
-      <FolderGrid entries={matches} openDiscipline={discipline} onChange={setDiscipline} />
+      <DisciplineGrid entries={matches} openDiscipline={discipline} onChange={setDiscipline} />
       <Section
         title={discipline ? DISCIPLINE_LABELS[discipline] : "All documents"}
         trailing={

@@ -69,7 +69,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
   const colors = useThemeColors()
   const assets = useAssets(projectId)
   const assetOverlay = useMemo(() => createAssetOverlay(assets, colors), [assets, colors])
-  const [isPlacingPin, setIsPlacingPin] = useState(!asset)
+  const [isPickingLocation, setIsPickingLocation] = useState(!asset)
   const { control, handleSubmit, formState } = useForm<AssetFormValues, unknown, AssetFields>({
     resolver: joiResolver(
       buildAssetSchema(assets.filter(({ id }) => id !== asset?.id)),
@@ -108,10 +108,10 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
 
   function setAssetLocation(point: GeoPoint): void {
     setLocation(point)
-    setIsPlacingPin(false)
+    setIsPickingLocation(false)
   }
 
-  if (isPlacingPin) {
+  if (isPickingLocation) {
     return (
       <PinPicker
         title="Place the asset"
@@ -119,7 +119,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
         initialPoint={location}
         overlays={[assetOverlay]}
         onConfirm={setAssetLocation}
-        onCancel={() => setIsPlacingPin(false)}
+        onCancel={() => setIsPickingLocation(false)}
       />
     )
   }
@@ -167,7 +167,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
             <LocationCard
               label="Move the pin"
               point={location}
-              onPress={() => setIsPlacingPin(true)}
+              onPress={() => setIsPickingLocation(true)}
               className="h-40"
             />
           ) : (
@@ -175,7 +175,7 @@ function AssetEditor({ project, asset }: AssetEditorProps): ReactNode {
               label="Place on map"
               icon={MapPin}
               variant="secondary"
-              onPress={() => setIsPlacingPin(true)}
+              onPress={() => setIsPickingLocation(true)}
             />
           )}
         </FormField>

@@ -14,14 +14,18 @@ import { playSelectionHaptic } from "@/lib/haptics"
 /** In a narrower window, or with larger text, the longest name needs the width of the icon. */
 const ICON_MIN_WINDOW_WIDTH = 360
 
-interface FolderGridProps {
+interface DisciplineGridProps {
   entries: readonly DocumentEntry[]
   openDiscipline: Discipline | null
   onChange: (discipline: Discipline | null) => void
 }
 
 /** One folder for each discipline. Pressing the open one closes it. */
-export function FolderGrid({ entries, openDiscipline, onChange }: FolderGridProps): ReactNode {
+export function DisciplineGrid({
+  entries,
+  openDiscipline,
+  onChange,
+}: DisciplineGridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions()
   const hasIcons = width / fontScale >= ICON_MIN_WINDOW_WIDTH
   const counts: Partial<Record<Discipline, number>> = countBy(
