@@ -69,3 +69,12 @@ export function toTemplateField(settings: FieldSettings): TemplateField {
   }
   return field
 }
+
+export function describeUnitConversion(settings: FieldSettings): string {
+  const field = toTemplateField(settings)
+  if (!field.unit) return ""
+  const usUnit = getAnswerUnit(field, "us")
+  return usUnit === field.unit
+    ? `Everyone enters this in ${field.unit}.`
+    : `Members who use US units enter and read this in ${usUnit}.`
+}
