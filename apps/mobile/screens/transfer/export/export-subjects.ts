@@ -89,6 +89,7 @@ async function buildFeatures(
       const assets = applyInspections(
         listDocuments(subject),
         view.listDocuments(projectId, "records"),
+        view.getDocument(projectId, "projects", projectId)?.timeZone ?? "UTC",
       )
       return mapInSteps(
         sortByLabel(assets, ({ label }) => label),
