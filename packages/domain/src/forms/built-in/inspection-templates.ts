@@ -7,7 +7,7 @@ export const CONDITION_FIELD: TemplateField = {
   type: "choice",
   required: true,
   options: Object.values(ASSET_HEALTH_LABELS),
-  hint: "This becomes the health of the asset.",
+  hint: "The newest inspection sets the asset's health.",
 }
 
 const CLOSING_FIELDS: TemplateField[] = [
