@@ -7,6 +7,7 @@ import { useStore } from "zustand"
 import { getRetryDelayMs } from "@/sync/backoff"
 import { getRegionDataStore } from "@/sync/region-data"
 import { combineConstraints } from "@/sync/site-assessments"
+import { planSlopeDownload, type SlopeStatus } from "@/sync/slope-downloads"
 import { useDocuments, useLoadStatus, useProject } from "./use-documents"
 import { useWorkspace } from "./use-workspace"
 
@@ -17,13 +18,19 @@ interface ProjectConstraints {
   regionConstraints: Constraints | null
   /** The failure of the last download, or null. */
   downloadError: unknown
+  /** Whether the phone has the slope windows that the sites need. */
+  slopeStatus: SlopeStatus | "downloading"
 }
 
-/** Downloads the region data when the phone has none, when the boundary changes, and once a day. */
+/**
+ * Downloads the region data when the phone has none, when the boundary changes, and once a day. A new
+ * or changed site gets its slope windows.
+ */
 export function useProjectConstraints(projectId: string): ProjectConstraints {
   const workspace = useWorkspace()
   const boundary = useProject(projectId)?.boundary
   const layers = useDocuments(projectId, "constraintLayers")
+  const sites = useDocuments(projectId, "sites")
   const isLoadingLayers = useLoadStatus(projectId) === "loading"
   const { status, connectionCount } = useStore(workspace.connection)
   const store = useMemo(() => getRegionDataStore(workspace, projectId), [workspace, projectId])
@@ -34,7 +41,7 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
     if (boundary && status === "online") store.refreshData(getBoundingBox(boundary)).catch(noop)
   }, [store, boundary, status])
 
-  useEffect(() => refreshData(), [refreshData, connectionCount])
+  useEffect(() => refreshData(), [refreshData, connectionCount, sites])
 
   useEffect(() => {
     if (failureCount === 0 || error instanceof UserFacingError) return
@@ -47,10 +54,16 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
     () => combineConstraints(layers, regionConstraints),
     [layers, regionConstraints],
   )
-  const isLoadingRegion = !isRead || (!data && !error && status !== "offline")
+  const slopeStatus = useMemo(
+    () => planSlopeDownload(constraints, sites).status,
+    [constraints, sites],
+  )
+  const canDownload = !error && status !== "offline"
+  const isLoadingRegion = !isRead || (!data && canDownload)
   return {
     constraints: isLoadingLayers || isLoadingRegion ? null : constraints,
     regionConstraints: regionConstraints ?? null,
     downloadError: error,
+    slopeStatus: slopeStatus === "incomplete" && canDownload ? "downloading" : slopeStatus,
   }
 }

@@ -1,20 +1,24 @@
 import type { BoundingBox } from "@acrewatt/domain/geometry"
 import type { Project } from "@acrewatt/domain/projects/project"
-import type { Constraints } from "@acrewatt/domain/screening/constraints"
+import type { Constraints, SlopeWindows } from "@acrewatt/domain/screening/constraints"
 import type {
   ProjectConstraintsRequest,
   ProjectConstraintsResponse,
+  SlopeWindowsRequest,
 } from "@acrewatt/domain/screening/project-constraints"
 import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { millisecondsInDay } from "date-fns/constants"
-import { isEqual } from "es-toolkit"
+import { isEqual, omit } from "es-toolkit"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
+import { planSlopeDownload } from "./slope-downloads"
 import type { SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
-const DOWNLOAD_KEY = "constraints"
-/** The function can run for a minute, and its response can be tens of megabytes. */
+const CONSTRAINTS_KEY = "constraints"
+/** The windows have their own file, so that a new site does not rewrite the larger one. */
+const SLOPE_WINDOWS_KEY = "slope-windows"
+/** A function can run for a minute, and its response can be tens of megabytes. */
 const DOWNLOAD_TIMEOUT_MS = 180_000
 
 interface RegionData {
@@ -22,6 +26,12 @@ interface RegionData {
   version: string
   boundingBox: BoundingBox
   checkedAt: number
+}
+
+interface StoredSlopeWindows {
+  /** The version of the region data with which the windows were downloaded. */
+  version: string
+  slopeWindows: SlopeWindows
 }
 
 interface RegionDataState {
@@ -38,14 +48,31 @@ interface RegionDataState {
 interface RegionDataStore extends StoreApi<RegionDataState> {
   /** Resolves with the stored copy, without a request. */
   readData: () => Promise<RegionData | null>
-  /** Asks the server, unless the copy is for `boundingBox` and younger than `maxAgeMs`. */
+  /**
+   * Asks the server, unless the copy is for `boundingBox` and younger than `maxAgeMs`. Then downloads
+   * the slope windows that the project's sites lack.
+   */
   refreshData: (boundingBox: BoundingBox, maxAgeMs?: number) => Promise<void>
 }
 
-function createRegionDataStore(
-  { services, downloads, clock }: SyncContext,
+function setSlopeWindows(data: RegionData, slopeWindows: SlopeWindows): RegionData {
+  return { ...data, constraints: { ...data.constraints, slopeWindows } }
+}
+
+async function readStoredData(
+  { downloads }: SyncContext,
   projectId: string,
-): RegionDataStore {
+): Promise<RegionData | null> {
+  const [data, stored] = await Promise.all([
+    downloads.readValue<RegionData>(projectId, CONSTRAINTS_KEY),
+    downloads.readValue<StoredSlopeWindows>(projectId, SLOPE_WINDOWS_KEY),
+  ])
+  if (!data) return null
+  return stored?.version === data.version ? setSlopeWindows(data, stored.slopeWindows) : data
+}
+
+function createRegionDataStore(context: SyncContext, projectId: string): RegionDataStore {
+  const { services, downloads, clock, cache, view } = context
   const store = createStore<RegionDataState>(() => ({
     isRead: false,
     data: null,
@@ -53,13 +80,20 @@ function createRegionDataStore(
     failureCount: 0,
   }))
   const runSerially = pLimit(1)
-  const initialRead = downloads
-    .readValue<RegionData>(projectId, DOWNLOAD_KEY)
-    .then((data) => store.setState({ isRead: true, data: data ?? null }))
+  const initialRead = readStoredData(context, projectId).then((data) =>
+    store.setState({ isRead: true, data }),
+  )
 
   async function readData(): Promise<RegionData | null> {
     await initialRead
     return store.getState().data
+  }
+
+  function callFunction<Response>(name: string, request: object): Promise<Response> {
+    return runWithTimeout(
+      () => services.functions.call<Response>(name, request, DOWNLOAD_TIMEOUT_MS),
+      DOWNLOAD_TIMEOUT_MS,
+    )
   }
 
   async function downloadData(
@@ -70,34 +104,60 @@ function createRegionDataStore(
       boundingBox,
       knownVersion: stored?.version ?? null,
     }
-    const { version, constraintsJson } = await runWithTimeout(
-      () =>
-        services.functions.call<ProjectConstraintsResponse>(
-          "getProjectConstraints",
-          request,
-          DOWNLOAD_TIMEOUT_MS,
-        ),
-      DOWNLOAD_TIMEOUT_MS,
+    const { version, constraintsJson } = await callFunction<ProjectConstraintsResponse>(
+      "getProjectConstraints",
+      request,
     )
     const constraints: Constraints =
       constraintsJson === null ? stored?.constraints : JSON.parse(constraintsJson)
     return { constraints, version, boundingBox, checkedAt: clock.getTimeMs() }
   }
 
-  async function refreshData(
+  async function saveSlopeWindows({ version, constraints }: RegionData): Promise<void> {
+    const { slopeWindows } = constraints
+    if (!slopeWindows) return
+    const stored: StoredSlopeWindows = { version, slopeWindows }
+    await downloads.writeValue(projectId, SLOPE_WINDOWS_KEY, stored)
+  }
+
+  async function refreshConstraints(
     boundingBox: BoundingBox,
     maxAgeMs = millisecondsInDay,
-  ): Promise<void> {
+  ): Promise<RegionData> {
     const stored = await readData()
     const isCurrent =
       stored &&
       isEqual(stored.boundingBox, boundingBox) &&
       Math.abs(clock.getTimeMs() - stored.checkedAt) < maxAgeMs
-    if (isCurrent) return
+    if (isCurrent) return stored
+
+    const data = await downloadData(boundingBox, stored)
+    store.setState({ data, error: null, failureCount: 0 })
+    const constraints = omit(data.constraints, ["slopeWindows"])
+    await downloads.writeValue(projectId, CONSTRAINTS_KEY, { ...data, constraints })
+    await saveSlopeWindows(data)
+    return data
+  }
+
+  /** Saves each response before the next request, so an interrupted download keeps its progress. */
+  async function downloadSlopeWindows(stored: RegionData): Promise<void> {
+    // Before the project is read from disk, the windows of its sites would seem unused.
+    if (!(projectId in cache.getState().scopes)) return
+    const sites = view.listDocuments(projectId, "sites")
+    const { boxes, retainedWindows } = planSlopeDownload(stored.constraints, sites)
+    if (boxes.length === 0) return
+
+    const request: SlopeWindowsRequest = { boxes }
+    const newWindows = await callFunction<SlopeWindows>("getSlopeWindows", request)
+    const data = setSlopeWindows(stored, { ...retainedWindows, ...newWindows })
+    store.setState({ data, error: null, failureCount: 0 })
+    await saveSlopeWindows(data)
+    await downloadSlopeWindows(data)
+  }
+
+  async function refreshData(boundingBox: BoundingBox, maxAgeMs?: number): Promise<void> {
     try {
-      const data = await downloadData(boundingBox, stored)
-      store.setState({ data, error: null, failureCount: 0 })
-      await downloads.writeValue(projectId, DOWNLOAD_KEY, data)
+      await downloadSlopeWindows(await refreshConstraints(boundingBox, maxAgeMs))
     } catch (error) {
       store.setState(({ failureCount }) => ({ error, failureCount: failureCount + 1 }))
       throw error

@@ -1,4 +1,9 @@
-import { type AreaGeometry, type GeoPoint, RADIANS_PER_DEGREE } from "@acrewatt/domain/geometry"
+import {
+  type AreaGeometry,
+  type BoundingBox,
+  type GeoPoint,
+  RADIANS_PER_DEGREE,
+} from "@acrewatt/domain/geometry"
 import { sumBy } from "es-toolkit"
 import type { Position } from "geojson"
 import { forEachRingEdge, getPolygons, toGeoPoint } from "./positions"
@@ -63,4 +68,13 @@ function getSineSquared(degrees: number): number {
 export function getLengthM(line: Position[]): number {
   const points = line.map(toGeoPoint)
   return sumBy(points, (point, index) => getDistanceM(points[index - 1] ?? point, point))
+}
+
+export function getDiagonalM([west, south, east, north]: BoundingBox): number {
+  // With the midpoint, a box wider than 180° is not measured across the antimeridian.
+  return getLengthM([
+    [west, south],
+    [(west + east) / 2, (south + north) / 2],
+    [east, north],
+  ])
 }

@@ -1,5 +1,6 @@
 import type { BackendDependencies } from "../dependencies"
 import { defineGetProjectConstraints } from "./get-project-constraints"
+import { defineGetSlopeWindows } from "./get-slope-windows"
 import { defineScreenSite } from "./screen-site"
 import { setSiteStatus } from "./set-site-status"
 
@@ -7,6 +8,7 @@ export function createScreeningFunctions({ regionsDirectory }: BackendDependenci
   return {
     screenSite: defineScreenSite(regionsDirectory),
     getProjectConstraints: defineGetProjectConstraints(regionsDirectory),
+    getSlopeWindows: defineGetSlopeWindows(regionsDirectory),
     setSiteStatus,
   }
 }

@@ -40,6 +40,12 @@ const RASTER_METRIC_KEYS: Record<RasterKind, MetricKey> = {
   irradiance: "irradianceKwhM2",
 }
 
+const MISSING_SLOPES_MESSAGES = {
+  incomplete:
+    "Detailed terrain for some sites is not on this phone yet. It downloads when you have a connection.",
+  full: "These sites cover too much land to keep all their detailed terrain on a phone. Delete some, or split the project.",
+}
+
 function describeSources(layers: { source: MetricSource }[]): string {
   const lines = layers.map(({ source }) => `${source.name}, ${formatDate(source.at)}`)
   return uniq(lines).join("\n") || "No data for this area"
@@ -48,7 +54,9 @@ function describeSources(layers: { source: MetricSource }[]): string {
 /** The region data that the phone has for a project, by kind. */
 export function RegionSources({ project }: { project: Project }): ReactNode {
   const workspace = useWorkspace()
-  const { constraints, regionConstraints, downloadError } = useProjectConstraints(project.id)
+  const { constraints, regionConstraints, downloadError, slopeStatus } = useProjectConstraints(
+    project.id,
+  )
   const refresh = useAction(async () => {
     await downloadRegionData(workspace, project)
     showToast("The data is up to date")
@@ -69,7 +77,7 @@ export function RegionSources({ project }: { project: Project }): ReactNode {
         />
       }
     >
-      {!constraints && <ListSkeleton rowCount={3} />}
+      {!constraints && !regionConstraints && <ListSkeleton rowCount={3} />}
       {constraints && !regionConstraints && (
         <Banner
           tone="warning"
@@ -79,6 +87,16 @@ export function RegionSources({ project }: { project: Project }): ReactNode {
               ? getErrorMessage(downloadError)
               : "Not on this phone yet. It downloads when you have a connection."
           }
+        />
+      )}
+      {(slopeStatus === "incomplete" || slopeStatus === "full") && (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          message={
+            downloadError ? getErrorMessage(downloadError) : MISSING_SLOPES_MESSAGES[slopeStatus]
+          }
+          className="mb-3"
         />
       )}
       {regionConstraints && (

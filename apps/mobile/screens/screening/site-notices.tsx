@@ -36,7 +36,12 @@ export function SiteNotices({ assessment }: { assessment: SiteAssessment }): Rea
         />
       )}
       {assessment.hasSparseSlopes && (
-        <Banner tone="warning" icon={TriangleAlert} message={SPARSE_SLOPES_MESSAGE} />
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={SPARSE_SLOPES_MESSAGE}
+          onPress={() => navigation.navigate("ConstraintLayers", { projectId })}
+        />
       )}
     </>
   )

@@ -46,10 +46,15 @@ export interface RasterLayer {
   isSubsampled?: boolean
 }
 
+/** Elevation layers at full resolution, by the `getSlopeWindowKey` of the box that they cover. */
+export type SlopeWindows = Record<string, RasterLayer[]>
+
 /** The data from which the sites of one area are screened. It is serializable as JSON. */
 export interface Constraints {
   vectorLayers: VectorLayer[]
   rasterLayers: RasterLayer[]
+  /** Where an elevation layer is subsampled, these replace the elevation layers at each site. */
+  slopeWindows?: SlopeWindows
 }
 
 export const EMPTY_CONSTRAINTS: Constraints = { vectorLayers: [], rasterLayers: [] }

@@ -2,7 +2,7 @@ import { CONSTRAINT_KIND_LABELS } from "./constraint-layer"
 import type { Exclusion, ExclusionCause, SiteAnalysis, SiteLayout } from "./site-analysis"
 
 export const SPARSE_SLOPES_MESSAGE =
-  "In a project this large, slope is only sampled. On a site this small, steep land is a rough estimate. For exact figures, screen it in a smaller project."
+  "Slope and steep land are rough estimates until the site's detailed terrain is downloaded."
 
 /** Returns the causes that limit building but lack data, so that the buildable area is an upper bound. */
 export function listDataGaps({ layouts, uncoveredCauses }: SiteAnalysis): ExclusionCause[] {

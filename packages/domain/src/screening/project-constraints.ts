@@ -1,5 +1,12 @@
 import type { BoundingBox } from "../geometry"
 
+export const MAX_SLOPE_WINDOWS_PER_REQUEST = 100
+
+/** The data of a call of `getSlopeWindows`, which returns at least the first box's window. */
+export interface SlopeWindowsRequest {
+  boxes: BoundingBox[]
+}
+
 /** The data of a call of `getProjectConstraints`. */
 export interface ProjectConstraintsRequest {
   /** Of the project's boundary, which may not have reached the server yet. */

@@ -37,6 +37,6 @@ export interface SiteAnalysis extends SourcedMetrics {
   layouts: SiteLayout[]
   /** The causes whose data does not cover the site, so that they may remove more than is shown. */
   uncoveredCauses: ExclusionCause[]
-  /** True if subsampling has left too few slopes in the site for an accurate result. */
+  /** True while a slope window of the site is missing, so that subsampled slopes are used. */
   hasSparseSlopes: boolean
 }

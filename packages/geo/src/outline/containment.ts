@@ -1,7 +1,7 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { difference, EndType, FillRule, inflatePaths, JoinType } from "clipper2-ts"
 import { getBoundingBox } from "../bounding-box"
-import { getLengthM } from "../measurement"
+import { getDiagonalM } from "../measurement"
 import { projectArea } from "../planar/paths"
 import { DEGREE_GRID } from "../planar/projection"
 
@@ -37,8 +37,7 @@ export function findSiteProblem(site: AreaGeometry, boundary: AreaGeometry): str
 }
 
 export function findSiteSizeProblem(site: AreaGeometry): string | null {
-  const box = getBoundingBox(site)
-  return getLengthM([box.slice(0, 2), box.slice(2)]) > MAX_SITE_DIAGONAL_KM * 1000
+  return getDiagonalM(getBoundingBox(site)) > MAX_SITE_DIAGONAL_KM * 1000
     ? `A site can be at most ${MAX_SITE_DIAGONAL_KM} km across. Split it into smaller sites.`
     : null
 }

@@ -1,15 +1,14 @@
-import type { RasterLayer } from "@acrewatt/domain/screening/constraints"
+import type { BoundingBox } from "@acrewatt/domain/geometry"
 import { FillRule, type Paths64, Rect64Utils, union } from "clipper2-ts"
-import { chunk, range } from "es-toolkit"
+import { chunk, clamp, range } from "es-toolkit"
+import type { Position } from "geojson"
 import type { Computation } from "../computation"
-import { getAreaHa, SQUARE_METRES_PER_HECTARE } from "../measurement"
 import { createShape, type ProjectedSite, type Shape } from "../planar/shapes"
 import { findCellWindow } from "./raster-grid"
 import { findSample, listSiteRasters, readCellValue, type SiteRaster } from "./raster-sampling"
+import type { SlopeSource } from "./slope-windows"
 
 const ROWS_PER_SHAPE = 64
-/** From this many samples, the standard error of a site's steep fraction is at most 0.025. */
-const MIN_SLOPE_SAMPLE_COUNT = 400
 
 /** A comparison with a slope limit is exact where the limit is a multiple of this width. */
 const SLOPE_CLASS_WIDTH_PCT = 0.25
@@ -52,30 +51,35 @@ function computeSlopePct(raster: SiteRaster, column: number, row: number): numbe
   return 100 * Math.hypot(columnGradient, rowGradient)
 }
 
-/** Returns true if the finest raster is subsampled and has too few cells in the site. */
-export function areSlopesSparse(site: ProjectedSite, elevationLayers: RasterLayer[]): boolean {
-  const [raster] = listSiteRasters(site, elevationLayers)
-  if (!raster?.layer.isSubsampled) return false
-  const cellAreaHa = (raster.widthM * raster.heightM) / SQUARE_METRES_PER_HECTARE
-  return getAreaHa(site.geometry) / cellAreaHa < MIN_SLOPE_SAMPLE_COUNT
-}
-
 /** Returns the cells around the site that are steeper than `maxSlopePct` in the finest raster. */
 export function* findSteepLand(
   site: ProjectedSite,
-  elevationLayers: RasterLayer[],
+  sources: SlopeSource[],
   maxSlopePct: number,
 ): Computation<Shape[]> {
-  const rasters = listSiteRasters(site, elevationLayers)
+  const shapes: Shape[] = []
+  for (const source of sources) shapes.push(...(yield* findSteepCells(site, source, maxSlopePct)))
+  return shapes
+}
+
+function* findSteepCells(
+  site: ProjectedSite,
+  { box, layers }: SlopeSource,
+  maxSlopePct: number,
+): Computation<Shape[]> {
+  const rasters = listSiteRasters(site, layers)
   const shapes: Shape[] = []
   for (const [rasterIndex, raster] of rasters.entries()) {
-    const window = findCellWindow(raster.layer.grid, site.box, 0)
+    const window = findCellWindow(raster.layer.grid, box, 0)
     if (!window) continue
     const finerRasters = rasters.slice(0, rasterIndex)
+    // The finer rasters may be cropped to `box`, which the centre of a coarser cell can lie beyond.
+    const getSamplePosition = (column: number, row: number): Position =>
+      clampPosition(raster.toPosition([column + 0.5, row + 0.5]), box)
     const isSteep = (column: number, row: number): boolean =>
       (readSlopePct(raster, column, row) ?? 0) > maxSlopePct &&
       (finerRasters.length === 0 ||
-        !findSample(finerRasters, raster.toPosition([column + 0.5, row + 0.5]), readSlopePct))
+        !findSample(finerRasters, getSamplePosition(column, row), readSlopePct))
 
     for (const rows of chunk(range(window.startRow, window.endRow), ROWS_PER_SHAPE)) {
       const rectangles: Paths64 = []
@@ -94,6 +98,13 @@ export function* findSteepLand(
     }
   }
   return shapes
+}
+
+function clampPosition(
+  [longitude = NaN, latitude = NaN]: Position,
+  [west, south, east, north]: BoundingBox,
+): Position {
+  return [clamp(longitude, west, east), clamp(latitude, south, north)]
 }
 
 /** Returns one rectangle, in cell coordinates, for each run of consecutive `columns`. */

@@ -130,6 +130,13 @@ test("ignores the slope of a coarse raster where a finer one has data", () => {
   ).toBeCloseTo(100, 2)
 })
 
+test("ignores a coarse cell whose centre is beyond a finer raster that covers the site", () => {
+  const coarse = buildRasterLayer("elevation", (eastM) => eastM, { cellSizeM: 400 })
+  const cropped = buildRasterLayer("elevation", () => 0, { cellSizeM: 20, cellCount: 54 })
+
+  expect(computeArea([coarse, cropped], { maxSlopePct: 10 }).areaHa).toBeCloseTo(100, 2)
+})
+
 test("returns a large site without seams between its tiles", () => {
   const result = computeArea([roads], { roads: 50 }, buildRectangle(-4000, -4000, 4000, 4000))
 

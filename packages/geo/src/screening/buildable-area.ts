@@ -1,10 +1,6 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import { CONSTRAINT_KINDS, type ConstraintKind } from "@acrewatt/domain/screening/constraint-layer"
-import {
-  type Constraints,
-  getRasterLayers,
-  getVectorLayers,
-} from "@acrewatt/domain/screening/constraints"
+import { type Constraints, getVectorLayers } from "@acrewatt/domain/screening/constraints"
 import type {
   BuildableArea,
   Exclusion,
@@ -28,6 +24,7 @@ import { getPathsAreaHa, unprojectArea } from "../planar/paths"
 import { CENTIMETRES_PER_METRE } from "../planar/projection"
 import { findShapes, type ProjectedSite, projectSite, type Shape } from "../planar/shapes"
 import { findSteepLand } from "../raster/slope"
+import { listSlopeSources } from "../raster/slope-windows"
 import { subtractSetback } from "./setback-subtraction"
 
 /** A large site is processed in tiles, which bounds the cost of each Clipper operation. */
@@ -117,12 +114,12 @@ function listRules(
   })
   if (maxSlopePct === null) return setbackRules
 
-  const elevationLayers = getRasterLayers(constraints, "elevation")
+  const slopeSources = listSlopeSources(site.geometry, constraints)
   const slopeRule: ExclusionRule = {
     cause: "slope",
     setbackM: 0,
-    dependencies: [maxSlopePct, ...elevationLayers],
-    findShapes: () => findSteepLand(site, elevationLayers, maxSlopePct),
+    dependencies: [maxSlopePct, ...slopeSources.flatMap(({ layers }) => layers)],
+    findShapes: () => findSteepLand(site, slopeSources, maxSlopePct),
   }
   return [...setbackRules, slopeRule]
 }

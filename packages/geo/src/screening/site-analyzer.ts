@@ -1,10 +1,6 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { Technology } from "@acrewatt/domain/projects/project"
-import {
-  type Constraints,
-  getRasterLayers,
-  getVectorLayers,
-} from "@acrewatt/domain/screening/constraints"
+import { type Constraints, getVectorLayers } from "@acrewatt/domain/screening/constraints"
 import { listGenerationTypes } from "@acrewatt/domain/screening/default-settings"
 import type {
   GenerationType,
@@ -18,7 +14,7 @@ import type {
 import { isEqual } from "es-toolkit"
 import type { Computation } from "../computation"
 import { projectSite } from "../planar/shapes"
-import { areSlopesSparse } from "../raster/slope"
+import { listMissingWindowBoxes } from "../raster/slope-windows"
 import { createBuildableAreaCalculator } from "./buildable-area"
 import { estimateCapacity } from "./capacity"
 import { isSiteCovered } from "./coverage"
@@ -74,7 +70,7 @@ function* measureSite(
       ),
   )
   if (metrics.slopePct === undefined) uncoveredCauses.push("slope")
-  const hasSparseSlopes = areSlopesSparse(site, getRasterLayers(constraints, "elevation"))
+  const hasSparseSlopes = listMissingWindowBoxes(geometry, constraints).length > 0
   return { metrics, metricSources, uncoveredCauses, hasSparseSlopes }
 }
 

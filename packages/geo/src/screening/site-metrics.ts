@@ -24,6 +24,7 @@ import {
   type SiteRaster,
 } from "../raster/raster-sampling"
 import { readSlopePct } from "../raster/slope"
+import { listSlopeSources } from "../raster/slope-windows"
 import { isSiteCovered } from "./coverage"
 import { countFeaturesWithin } from "./feature-count"
 import { findNearestFeature } from "./proximity"
@@ -41,10 +42,11 @@ export function* computeSiteMetrics(
   const site = projectSite(geometry)
   const listRasters = (kind: RasterKind): SiteRaster[] =>
     listSiteRasters(site, getRasterLayers(constraints, kind))
+  const slopeLayers = uniq(listSlopeSources(geometry, constraints).flatMap(({ layers }) => layers))
   const measurements: Record<MetricKey, Measurement | null> = {
     windSpeedMs: yield* measureRasterMean(site, listRasters("windSpeed"), readCellValue),
     irradianceKwhM2: yield* measureRasterMean(site, listRasters("irradiance"), readCellValue),
-    slopePct: yield* measureRasterMean(site, listRasters("elevation"), readSlopePct),
+    slopePct: yield* measureRasterMean(site, listSiteRasters(site, slopeLayers), readSlopePct),
     gridDistanceKm: yield* measureGridDistance(site, getVectorLayers(constraints, "powerLines")),
     protectedOverlapPct: yield* measureOverlap(
       site,

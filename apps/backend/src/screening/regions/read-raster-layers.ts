@@ -5,13 +5,15 @@ import type { BoundingBox } from "@acrewatt/domain/geometry"
 import type { RasterGrid, RasterLayer } from "@acrewatt/domain/screening/constraints"
 import { createGridTransform, findCellWindow, getCellSize } from "@acrewatt/geo/raster/raster-grid"
 import { encodeSlopePct, readSlopePct } from "@acrewatt/geo/raster/slope"
-import { chunk, groupBy, range, uniq } from "es-toolkit"
+import { chunk, compact, groupBy, range, uniq } from "es-toolkit"
 import { getTilePath, type RegionDataset, type StoredRasterLayer, TILE_CELL_COUNT } from "./dataset"
 
 /** A larger window is subsampled, which bounds memory use and the size of a download. */
 const MAX_VALUE_COUNT = 500_000
 /** A slope is one character of JSON, so the time to compute it sets its limit. */
 const ENCODED_SLOPES_PER_VALUE = 4
+/** For all layers of one slope window together. A slope takes at most 2 bytes of a response. */
+const MAX_WINDOW_SLOPE_COUNT = 8_000_000
 /** The slope of a cell needs its neighbours. */
 const MARGIN_CELL_COUNT = 2
 /** Bounds the elevations that are in memory while slopes are computed. */
@@ -27,41 +29,71 @@ interface Sampling {
   grid: RasterGrid
 }
 
+interface DatasetRaster extends StoredRasterLayer {
+  directory: string
+}
+
 export async function readRasterLayers(
   datasets: RegionDataset[],
   box: BoundingBox,
   maxValueCount = MAX_VALUE_COUNT,
 ): Promise<RasterLayer[]> {
-  const layers = await Promise.all(
-    datasets.flatMap(({ directory, rasterLayers }) =>
-      rasterLayers.map((layer) =>
-        readWindow(path.join(directory, layer.directoryName), layer, box, maxValueCount),
-      ),
-    ),
-  )
-  return layers.filter((layer) => layer !== null)
+  const reads = listRasters(datasets).map((raster) => readLayer(raster, box, maxValueCount))
+  return compact(await Promise.all(reads))
 }
 
-async function readWindow(
-  layerDirectory: string,
-  layer: StoredRasterLayer,
+/** Returns the encoded slopes of each elevation layer that reaches `box`. */
+export async function readSlopeWindow(
+  datasets: RegionDataset[],
+  box: BoundingBox,
+): Promise<RasterLayer[]> {
+  const rasters = listRasters(datasets).filter(
+    ({ kind, grid }) => kind === "elevation" && findCellWindow(grid, box, 0),
+  )
+  const maxSlopeCount = Math.min(
+    MAX_VALUE_COUNT * ENCODED_SLOPES_PER_VALUE,
+    MAX_WINDOW_SLOPE_COUNT / rasters.length,
+  )
+  const reads = rasters.map((raster) => readSlopeLayer(raster, box, maxSlopeCount))
+  return compact(await Promise.all(reads))
+}
+
+function listRasters(datasets: RegionDataset[]): DatasetRaster[] {
+  return datasets.flatMap(({ directory, rasterLayers }) =>
+    rasterLayers.map((layer) => ({
+      ...layer,
+      directory: path.join(directory, layer.directoryName),
+    })),
+  )
+}
+
+async function readLayer(
+  raster: DatasetRaster,
   box: BoundingBox,
   maxValueCount: number,
 ): Promise<RasterLayer | null> {
-  const { kind, source } = layer
-  const sampling = findSampling(layer.grid, box, maxValueCount)
+  const { kind, source } = raster
+  const sampling = findSampling(raster.grid, box, maxValueCount)
   if (!sampling) return null
-  if (kind !== "elevation" || sampling.stride === 1) {
-    const values = await readValues(layerDirectory, sampling.columns, sampling.rows)
-    return { kind, source, grid: sampling.grid, values }
-  }
-
   // Subsampled elevations understate slopes, so these are computed here from the stored cells.
-  const slopeSampling =
-    findSampling(layer.grid, box, maxValueCount * ENCODED_SLOPES_PER_VALUE) ?? sampling
-  const encodedSlopes = await readEncodedSlopes(layerDirectory, layer, slopeSampling)
-  const isSubsampled = slopeSampling.stride > 1
-  return { kind, source, grid: slopeSampling.grid, values: [], encodedSlopes, isSubsampled }
+  if (kind === "elevation" && sampling.stride > 1) {
+    return readSlopeLayer(raster, box, maxValueCount * ENCODED_SLOPES_PER_VALUE)
+  }
+  const values = await readValues(raster.directory, sampling.columns, sampling.rows)
+  return { kind, source, grid: sampling.grid, values }
+}
+
+async function readSlopeLayer(
+  raster: DatasetRaster,
+  box: BoundingBox,
+  maxSlopeCount: number,
+): Promise<RasterLayer | null> {
+  const { kind, source } = raster
+  const sampling = findSampling(raster.grid, box, maxSlopeCount)
+  if (!sampling) return null
+  const encodedSlopes = await readEncodedSlopes(raster, sampling)
+  const isSubsampled = sampling.stride > 1
+  return { kind, source, grid: sampling.grid, values: [], encodedSlopes, isSubsampled }
 }
 
 /** Returns null if `box` is outside `grid`. */
@@ -94,8 +126,7 @@ function findSampling(grid: RasterGrid, box: BoundingBox, maxCellCount: number):
 }
 
 async function readEncodedSlopes(
-  layerDirectory: string,
-  { kind, source, grid }: StoredRasterLayer,
+  { directory, kind, source, grid }: DatasetRaster,
   { columns, rows }: Sampling,
 ): Promise<string> {
   const transform = createGridTransform(grid)
@@ -107,7 +138,7 @@ async function readEncodedSlopes(
   const encodedRows: string[] = []
   for (const sampledRows of chunk(rows, ROWS_PER_STRIP)) {
     const stripRows = addNeighbours(sampledRows, grid.rowCount)
-    const values = await readValues(layerDirectory, stripColumns, stripRows)
+    const values = await readValues(directory, stripColumns, stripRows)
     for (const row of sampledRows) {
       const cellSize = getCellSize(transform, transform.toPosition([middleColumn, row + 0.5]))
       const strip = { layer: { kind, source, grid: stripGrid, values }, ...transform, ...cellSize }

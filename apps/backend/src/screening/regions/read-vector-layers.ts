@@ -10,7 +10,7 @@ import {
   getBoundingBoxPolygon,
 } from "@acrewatt/geo/bounding-box"
 import { runToCompletion } from "@acrewatt/geo/computation"
-import { getLengthM } from "@acrewatt/geo/measurement"
+import { getDiagonalM } from "@acrewatt/geo/measurement"
 import { clipArea } from "@acrewatt/geo/outline/clipping"
 import { projectSite } from "@acrewatt/geo/planar/shapes"
 import { isPointInArea } from "@acrewatt/geo/point-in-area"
@@ -92,7 +92,7 @@ async function readToNearestFeature(
   readFeatures: (box: BoundingBox) => Promise<ConstraintFeature[]>,
 ): Promise<ConstraintFeature[]> {
   const area = projectSite(getBoundingBoxPolygon(box))
-  const diagonalM = getLengthM([box.slice(0, 2), box.slice(2)])
+  const diagonalM = getDiagonalM(box)
   for (const radiusM of SEARCH_RADII_M) {
     const features = await readFeatures(expandBoundingBox(box, radiusM))
     const nearest = runToCompletion(findNearestFeature(area, [{ ...layer, features }]))
