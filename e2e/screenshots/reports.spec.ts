@@ -91,6 +91,10 @@ test("reports of the demo projects", async ({ app, demo, captureScreen }) => {
     await captureScreen(name)
     await report.printToPdf(getPdfPath(name))
   }
+
+  await app.page.getByRole("radio", { name: "Shortlisted only" }).click()
+  await expect(report.getPreview().getByText(/Shortlist: 1 of 6 sites/)).toBeVisible()
+  await captureScreen("report-sites-shortlist")
 })
 
 test("a report that cannot be saved", async ({ app, organization, captureScreen }) => {

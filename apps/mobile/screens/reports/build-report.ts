@@ -12,7 +12,7 @@ import type { LoadPreviews } from "./document/photos"
 import { type PunchListFilter, renderPunchListReport } from "./document/punch-list-report"
 import { renderRecordReport } from "./document/record-report"
 import { getReportData, type ReportData } from "./document/report-data"
-import { renderSitesReport } from "./document/sites-report"
+import { renderSitesReport, type SiteFilter } from "./document/sites-report"
 import { renderStatusReport } from "./document/status-report"
 import { readPreviews } from "./read-previews"
 
@@ -21,7 +21,7 @@ const MAX_HTML_LENGTH = 14_000_000
 /** Leaves room for the kind and the date in a file name. */
 const MAX_FILE_PREFIX_LENGTH = 32
 
-export interface ReportOptions extends PunchListFilter {
+export interface ReportOptions extends PunchListFilter, SiteFilter {
   /** Applies to the status report. */
   includesPhotos: boolean
 }
@@ -30,6 +30,7 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   includesPhotos: true,
   includesClosed: false,
   assigneeId: null,
+  isShortlistOnly: false,
 }
 
 export interface ReportRequest extends ReportOptions {
@@ -66,7 +67,7 @@ async function renderReport(
   }
 
   const screening = { constraints, assessments: await readSiteAssessments(workspace, project) }
-  if (request.kind === "sites") return renderSitesReport(data, screening)
+  if (request.kind === "sites") return renderSitesReport(data, screening, request)
 
   const sites = screening.assessments.map(({ site }) => site)
   const estimate = await runInSlices(computeLeaseEstimate({ project, sites, parcels, constraints }))
@@ -92,10 +93,12 @@ export async function buildReport(
   }
 
   const projectName = Array.from(project.name).slice(0, MAX_FILE_PREFIX_LENGTH).join("").trim()
+  const isShortlist = request.kind === "sites" && request.isShortlistOnly
+  const title = isShortlist ? "site shortlist" : REPORT_TITLES[request.kind].toLowerCase()
   return {
     html,
     paper: data.unitSystem === "us" ? "letter" : "a4",
-    baseName: `${projectName} ${REPORT_TITLES[request.kind].toLowerCase()} ${data.today}`,
+    baseName: `${projectName} ${title} ${data.today}`,
     missingPhotoCount,
   }
 }

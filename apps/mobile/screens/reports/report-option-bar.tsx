@@ -9,6 +9,11 @@ const PHOTO_OPTIONS = [
   { value: false, label: "Without photos" },
 ]
 
+const SITE_OPTIONS = [
+  { value: false, label: "All sites" },
+  { value: true, label: "Shortlisted only" },
+]
+
 interface ReportOptionBarProps {
   projectId: string
   request: ReportRequest
@@ -42,6 +47,16 @@ function PunchListOptionBar({ projectId, request, onChange }: ReportOptionBarPro
 export function ReportOptionBar(props: ReportOptionBarProps): ReactNode {
   const { request, onChange } = props
   if (request.kind === "punchList") return <PunchListOptionBar {...props} />
+  if (request.kind === "sites") {
+    return (
+      <FilterPills
+        label="Sites"
+        options={SITE_OPTIONS}
+        value={request.isShortlistOnly}
+        onChange={(isShortlistOnly) => onChange({ isShortlistOnly })}
+      />
+    )
+  }
   if (request.kind !== "status") return null
   return (
     <FilterPills

@@ -4,6 +4,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import LandPlot from "lucide-react-native/icons/land-plot"
 import ListChecks from "lucide-react-native/icons/list-checks"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
+import Star from "lucide-react-native/icons/star"
 import { type ReactNode, useState } from "react"
 import { useStore } from "zustand"
 import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
@@ -26,6 +27,13 @@ const EMPTY_STATES = {
     icon: LandPlot,
     title: "No sites to compare",
     message: "Add a candidate site, and this report shows its score, outline and capacity.",
+    actionLabel: "Open sites",
+    route: "Sites",
+  },
+  shortlist: {
+    icon: Star,
+    title: "No shortlisted sites",
+    message: "Sites appear here once the owner or an admin has shortlisted them.",
     actionLabel: "Open sites",
     route: "Sites",
   },
@@ -63,7 +71,7 @@ function ReportDetail({ project, params }: { project: Project; params: ReportPar
   const isLive = useStore(useWorkspace().pull, (state) => state.statuses[projectId] === "live")
   const [hasBeenLive, setHasBeenLive] = useState(isLive)
   if (isLive && !hasBeenLive) setHasBeenLive(true)
-  const { constraints, regionConstraints } = useProjectConstraints(projectId)
+  const { constraints, regionConstraints, slopeStatus } = useProjectConstraints(projectId)
   const sites = useDocuments(projectId, "sites")
   const issues = useDocuments(projectId, "issues")
 
@@ -80,7 +88,7 @@ function ReportDetail({ project, params }: { project: Project; params: ReportPar
       return <EmptyReport projectId={projectId} kind={kind} />
     }
     const hasEstimates = kind === "status" || kind === "sites"
-    if (hasEstimates && !constraints) return <ReportSkeleton />
+    if (hasEstimates && (!constraints || slopeStatus === "downloading")) return <ReportSkeleton />
 
     // A report of a stale copy is rendered again after the first pull. Later edits need a refresh.
     const revision = JSON.stringify([
@@ -88,7 +96,12 @@ function ReportDetail({ project, params }: { project: Project; params: ReportPar
       refreshCount,
       hasBeenLive,
       regionConstraints !== null,
+      slopeStatus === "complete",
     ])
+    const isShortlistEmpty =
+      kind === "sites" &&
+      options.isShortlistOnly &&
+      !sites.some(({ status }) => status === "shortlisted")
     return (
       <>
         <ReportOptionBar
@@ -96,7 +109,16 @@ function ReportDetail({ project, params }: { project: Project; params: ReportPar
           request={request}
           onChange={(changes) => setOptions({ ...options, ...changes })}
         />
-        <ReportPreview key={revision} project={project} request={request} onRetry={refreshReport} />
+        {isShortlistEmpty ? (
+          <EmptyReport projectId={projectId} kind="shortlist" />
+        ) : (
+          <ReportPreview
+            key={revision}
+            project={project}
+            request={request}
+            onRetry={refreshReport}
+          />
+        )}
       </>
     )
   }

@@ -3,8 +3,16 @@ import { expect, test } from "vitest"
 import { buildReportData, buildScreening, getReportText } from "@/test-support/report-fixtures"
 import { renderSitesReport } from "./sites-report"
 
-function renderText(siteFields, dataFields = {}) {
-  return getReportText(renderSitesReport(buildReportData(dataFields), buildScreening(siteFields)))
+const DECIDED_SITES = [
+  { name: "Long Draw", status: "shortlisted" },
+  { name: "Dry Fork", status: "candidate" },
+  { name: "Crane Meadow", status: "rejected" },
+]
+
+function renderText(siteFields, dataFields = {}, filter = { isShortlistOnly: false }) {
+  return getReportText(
+    renderSitesReport(buildReportData(dataFields), buildScreening(siteFields), filter),
+  )
 }
 
 test("a score is shown with its metric count", () => {
@@ -52,6 +60,19 @@ test("the overview plan shows no buildable land on a rejected site", () => {
 
   expect(overviewText).toContain("Rejected sites")
   expect(overviewText).not.toContain("Buildable land")
+})
+
+test("a shortlist report names only the shortlisted sites", () => {
+  const text = renderText(DECIDED_SITES, {}, { isShortlistOnly: true })
+
+  expect(text).toContain("1. Long Draw")
+  expect(text).not.toMatch(/Dry Fork|Crane Meadow|Rejected sites/)
+})
+
+test("a shortlist report states how many sites were screened", () => {
+  expect(renderText(DECIDED_SITES, {}, { isShortlistOnly: true })).toContain(
+    "Shortlist: 1 of 3 sites",
+  )
 })
 
 test("sites beyond the detailed ones are counted", () => {

@@ -35,6 +35,10 @@ import {
 const MAX_RANKED_SITE_COUNT = 200
 const MAX_DETAILED_SITE_COUNT = 30
 
+export interface SiteFilter {
+  isShortlistOnly: boolean
+}
+
 /** For a hybrid site, draws the layout whose area is the site's `buildableHa`. */
 function createBuildableLayer(assessments: SiteAssessment[]): PlanLayer {
   const areas = assessments.map(({ layouts, buildableHa }) =>
@@ -130,10 +134,21 @@ function renderSiteDetail(data: ReportData, assessment: SiteAssessment, index: n
   </div>`
 }
 
-export function renderSitesReport(data: ReportData, screening: Screening): string {
+export function renderSitesReport(
+  data: ReportData,
+  screening: Screening,
+  { isShortlistOnly }: SiteFilter,
+): string {
   const { project, unitSystem } = data
-  const siteCount = screening.assessments.length
-  const rankedSites = screening.assessments.slice(0, MAX_RANKED_SITE_COUNT)
+  const assessments = screening.assessments.filter(
+    ({ site }) => !isShortlistOnly || site.status === "shortlisted",
+  )
+  const siteCount = assessments.length
+  const totalText = formatCount(screening.assessments.length, "site")
+  const countText = isShortlistOnly
+    ? `Shortlist: ${formatNumber(siteCount)} of ${totalText}`
+    : totalText
+  const rankedSites = assessments.slice(0, MAX_RANKED_SITE_COUNT)
   const detailedSites = rankedSites.slice(0, MAX_DETAILED_SITE_COUNT)
   const [rejectedSites, activeSites] = partition(
     rankedSites,
@@ -156,7 +171,7 @@ export function renderSitesReport(data: ReportData, screening: Screening): strin
   return renderPage(data, {
     kind: "sites",
     heading: project.name,
-    subtitle: `${TECHNOLOGY_LABELS[project.technology]} · ${formatCapacity(project.capacityMw)} target · ${formatCount(siteCount, "site")}`,
+    subtitle: `${TECHNOLOGY_LABELS[project.technology]} · ${formatCapacity(project.capacityMw)} target · ${countText}`,
     content: [
       html`<div class="spaced">${plan}</div>`,
       renderSection("Ranking", "Complete sites with no blocking finding first", [
