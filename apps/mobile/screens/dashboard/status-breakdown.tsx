@@ -15,7 +15,7 @@ export function StatusBreakdown({ content, onOpenLink }: StatusBreakdownProps): 
   const totalText = formatNumber(content.totalCount)
 
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2">
+    <View className="grow flex-row flex-wrap content-center items-center justify-center gap-x-5 gap-y-2">
       <Pressable
         role="button"
         aria-label={`All: ${totalText}`}
