@@ -2,10 +2,12 @@ import { partition, sortBy } from "es-toolkit"
 import type Joi from "joi"
 import pLimit from "p-limit"
 import type { FileSystem } from "@/services/file-system"
-import { readVersionedFile } from "./versioned-file"
+import { readVersionedFile, writeVersionedFile } from "./versioned-file"
 
 /** `{id}.{generation}.json` holds an item, and a non-empty `{id}.{generation}.removed` removes it. */
 const FILE_NAME_PATTERN = /^(.+)\.(\d+)\.(json|removed)$/
+/** While `{first}-{last}.uncommitted` exists, the files of those generations do not count. */
+const BATCH_MARKER_PATTERN = /^(\d+)-(\d+)\.uncommitted$/
 
 const READ_CONCURRENCY = 32
 
@@ -18,10 +20,38 @@ interface LoadedItems<Item> {
   items: Map<string, Item>
   /** The file of each entry of `items`. */
   pathsById: Map<string, string>
-  /** Removal markers and the files that a newer one replaces, in a safe order of deletion. */
+  /** Removal markers, and replaced or uncommitted files, in a safe order of deletion. */
   obsoleteFiles: ItemFile[]
   unreadablePaths: string[]
   lastGeneration: number
+}
+
+/** Writes all `items` or none, with consecutive generations from `firstGeneration`. */
+export async function writeItemFiles(
+  files: FileSystem,
+  directory: string,
+  items: { id: string }[],
+  firstGeneration: number,
+): Promise<ItemFile[]> {
+  const lastGeneration = firstGeneration + items.length - 1
+  const markerPath =
+    items.length > 1 ? `${directory}/${firstGeneration}-${lastGeneration}.uncommitted` : null
+  const writtenFiles: ItemFile[] = []
+
+  if (markerPath) await writeVersionedFile(files, markerPath, null)
+  try {
+    for (const [index, item] of items.entries()) {
+      const path = `${directory}/${item.id}.${firstGeneration + index}.json`
+      await writeVersionedFile(files, path, item)
+      writtenFiles.push({ id: item.id, path })
+    }
+  } catch (error) {
+    for (const { path } of writtenFiles) await files.removePath(path)
+    if (markerPath) await files.removePath(markerPath)
+    throw error
+  }
+  if (markerPath) await files.removePath(markerPath)
+  return writtenFiles
 }
 
 /** Reads the newest readable generation of each item in `directory`. */
@@ -30,7 +60,12 @@ export async function readItemFiles<Item>(
   directory: string,
   schema: Joi.ObjectSchema<Item>,
 ): Promise<LoadedItems<Item>> {
-  const itemFiles = (await files.listNames(directory)).flatMap((name) => {
+  const names = await files.listNames(directory)
+  const uncommittedBatches = names.flatMap((name) => {
+    const [, first, last] = BATCH_MARKER_PATTERN.exec(name) ?? []
+    return first ? [{ path: `${directory}/${name}`, first: Number(first), last: Number(last) }] : []
+  })
+  const itemFiles = names.flatMap((name) => {
     const [, id, generation, extension] = FILE_NAME_PATTERN.exec(name) ?? []
     const path = `${directory}/${name}`
     return id ? [{ id, path, generation: Number(generation), extension }] : []
@@ -46,7 +81,9 @@ export async function readItemFiles<Item>(
   const [removedFiles, savedFiles] = partition(
     sortedFiles,
     ({ id, generation, extension }) =>
-      extension === "removed" || generation < (removalGenerations.get(id) ?? 0),
+      extension === "removed" ||
+      generation < (removalGenerations.get(id) ?? 0) ||
+      uncommittedBatches.some(({ first, last }) => generation >= first && generation <= last),
   )
   const contents = await pLimit(READ_CONCURRENCY).map(savedFiles, ({ path }) =>
     readVersionedFile(files, path, schema).catch(() => undefined),
@@ -55,8 +92,11 @@ export async function readItemFiles<Item>(
     items: new Map(),
     pathsById: new Map(),
     obsoleteFiles: removedFiles,
-    unreadablePaths: [],
-    lastGeneration: sortedFiles.at(-1)?.generation ?? 0,
+    unreadablePaths: uncommittedBatches.map(({ path }) => path),
+    lastGeneration: Math.max(
+      sortedFiles.at(-1)?.generation ?? 0,
+      ...uncommittedBatches.map(({ last }) => last),
+    ),
   }
   for (const [index, { id, path }] of savedFiles.entries()) {
     const item = contents[index]

@@ -3,8 +3,8 @@ import type Joi from "joi"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { FileSystem } from "@/services/file-system"
-import { type ItemFile, readItemFiles } from "./item-files"
-import { validateContent, writeVersionedFile } from "./versioned-file"
+import { type ItemFile, readItemFiles, writeItemFiles } from "./item-files"
+import { validateContent } from "./versioned-file"
 
 /**
  * expo-file-system has no fsync, so a power loss can leave a new file empty until the operating
@@ -14,7 +14,7 @@ export const FLUSH_DELAY_MS = 60_000
 
 export interface ItemStoreState<Item> {
   items: ReadonlyMap<string, Item>
-  /** Files that failed to load. They stay on disk. */
+  /** Files that failed to load, and the marker of each interrupted `saveItems`. They stay on disk. */
   unreadablePaths: string[]
 }
 
@@ -23,6 +23,8 @@ export interface ItemStore<Item> extends StoreApi<ItemStoreState<Item>> {
   getItem: (id: string) => Item | undefined
   listItems: () => Item[]
   saveItem: (item: Item) => Promise<void>
+  /** Saves all `items` or none, even if the process ends meanwhile. */
+  saveItems: (items: Item[]) => Promise<void>
   removeItem: (id: string) => Promise<void>
   /**
    * Removes an item whose work has just been saved in other files, such as a submitted draft. A power
@@ -77,15 +79,19 @@ export async function openItemStore<Item extends { id: string }>(
     }
   }
 
-  async function saveItem(item: Item): Promise<void> {
+  async function saveItems(newItems: Item[]): Promise<void> {
     // An item that `schema` refuses would be saved now and unreadable after the next start.
-    validateContent(item, schema)
+    for (const item of newItems) validateContent(item, schema)
     await purgeObsoleteFiles()
-    const path = `${directory}/${item.id}.${++lastGeneration}.json`
-    await writeVersionedFile(files, path, item)
-    markCurrentFileObsolete(item.id)
-    pathsById.set(item.id, path)
-    store.setState(({ items }) => ({ items: new Map(items).set(item.id, item) }))
+    const firstGeneration = lastGeneration + 1
+    lastGeneration += newItems.length
+    for (const { id, path } of await writeItemFiles(files, directory, newItems, firstGeneration)) {
+      markCurrentFileObsolete(id)
+      pathsById.set(id, path)
+    }
+    const items = new Map(store.getState().items)
+    for (const item of newItems) items.set(item.id, item)
+    store.setState({ items })
   }
 
   async function removeItem(id: string): Promise<void> {
@@ -113,7 +119,8 @@ export async function openItemStore<Item extends { id: string }>(
     ...store,
     getItem: (id) => store.getState().items.get(id),
     listItems: () => [...store.getState().items.values()],
-    saveItem: (item) => runSerially(saveItem, item),
+    saveItem: (item) => runSerially(saveItems, [item]),
+    saveItems: (items) => runSerially(saveItems, items),
     removeItem: (id) => runSerially(removeItem, id),
     softRemoveItem: (id) => runSerially(softRemoveItem, id),
     purgeObsoleteFiles: () => runSerially(purgeObsoleteFiles),

@@ -35,16 +35,31 @@ export interface WriteRequest extends QueueOptions {
   writes: DocumentWrite[]
 }
 
-/** Queues changes. Each method resolves once the change is on disk and in the local view. */
+interface BatchRequest extends Pick<WriteRequest, "projectId" | "label"> {
+  batches: DocumentWrite[][]
+}
+
+/**
+ * Queues changes. Each method stores its whole change or nothing, and resolves once that is on disk
+ * and in the local view.
+ */
 export interface Writer {
   /** Writes documents that the user owns, all or none. A new MediaItem's file is then uploaded. */
   saveWrites: (request: WriteRequest) => Promise<void>
+  /** Queues one mutation for each batch, as one row of the sync queue. */
+  saveBatches: (request: BatchRequest) => Promise<void>
   /** Calls the Cloud Function of `transition`. Rejects at once if the transition refuses. */
   saveTransition: <Input extends object>(
     transition: Transition<Input>,
     projectId: string,
     input: Input,
     options?: QueueOptions,
+  ) => Promise<void>
+  /** Queues one call for each of `inputs`, which must change different documents. */
+  saveTransitions: <Input extends object>(
+    transition: Transition<Input>,
+    projectId: string,
+    inputs: Input[],
   ) => Promise<void>
 }
 
@@ -66,9 +81,12 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
   const runSerially = pLimit(1)
   let lastSequence = listInQueueOrder(mutations).at(-1)?.sequence ?? 0
 
-  async function queueMutation(request: WriteRequest, call: Mutation["call"]): Promise<void> {
+  function isQueued({ mutationId }: QueueOptions = {}): boolean {
+    return mutationId !== undefined && mutations.getItem(mutationId) !== undefined
+  }
+
+  function buildMutation(request: WriteRequest, call: Mutation["call"] = null): Mutation {
     const { projectId, label, mutationId: id = services.createId(), groupId = id } = request
-    if (mutations.getItem(id)) return
     if (!call) assertWithinLimits(request.writes)
     const writes = request.writes.map((write) => ({
       ...write,
@@ -76,16 +94,7 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
         view.getDocument(projectId, write.collection, write.documentId)?.mutationId ?? null,
     }))
     const sequence = ++lastSequence
-    await mutations.saveItem({
-      id,
-      sequence,
-      projectId,
-      groupId,
-      label,
-      writes,
-      call,
-      ...clock.getEditTimes(),
-    })
+    return { id, sequence, projectId, groupId, label, writes, call, ...clock.getEditTimes() }
   }
 
   function runLocalQuery(projectId: string, query: DocumentQuery): CollectionDocument[] {
@@ -99,30 +108,54 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
     return documents.flatMap((document) => (document ? [{ collection, document }] : []))
   }
 
+  /** The scope of `projectId` must be loaded. */
+  function buildCall<Input extends object>(
+    transition: Transition<Input>,
+    projectId: string,
+    uncheckedInput: Input,
+    { mutationId = services.createId(), groupId }: QueueOptions = {},
+  ): Mutation {
+    const input = Joi.attempt(uncheckedInput, transition.inputSchema, { presence: "required" })
+    const project = view.getDocument(projectId, "projects", projectId)
+    if (project?.deletedAt !== null) throw new UserFacingError(PROJECT_DELETED_MESSAGE)
+
+    const { writes, summary } = applyTransition(transition, input, {
+      actor: { id: context.userId, role: connection.getState().role },
+      project,
+      mutationId,
+      deviceId: context.deviceId,
+      editedAt: clock.getTimeMs(),
+      documents: transition.listQueries(input).flatMap((query) => runLocalQuery(projectId, query)),
+    })
+    const request = { mutationId, groupId, projectId, label: summary, writes }
+    return buildMutation(request, { name: transition.name, input })
+  }
+
   return {
-    saveWrites: (request) => runSerially(queueMutation, request, null),
-
-    saveTransition: (transition, projectId, uncheckedInput, options) =>
+    saveWrites: (request) =>
       runSerially(async () => {
-        const mutationId = options?.mutationId ?? services.createId()
-        if (mutations.getItem(mutationId)) return
-        const input = Joi.attempt(uncheckedInput, transition.inputSchema, { presence: "required" })
-        await cache.loadScope(projectId)
-        const project = view.getDocument(projectId, "projects", projectId)
-        if (project?.deletedAt !== null) throw new UserFacingError(PROJECT_DELETED_MESSAGE)
+        if (!isQueued(request)) await mutations.saveItem(buildMutation(request))
+      }),
 
-        const { writes, summary } = applyTransition(transition, input, {
-          actor: { id: context.userId, role: connection.getState().role },
-          project,
-          mutationId,
-          deviceId: context.deviceId,
-          editedAt: clock.getTimeMs(),
-          documents: transition
-            .listQueries(input)
-            .flatMap((query) => runLocalQuery(projectId, query)),
-        })
-        const request = { ...options, mutationId, projectId, label: summary, writes }
-        await queueMutation(request, { name: transition.name, input })
+    saveBatches: ({ projectId, label, batches }) =>
+      runSerially(async () => {
+        const groupId = services.createId()
+        await mutations.saveItems(
+          batches.map((writes) => buildMutation({ projectId, groupId, label, writes })),
+        )
+      }),
+
+    saveTransition: (transition, projectId, input, options) =>
+      runSerially(async () => {
+        if (isQueued(options)) return
+        await cache.loadScope(projectId)
+        await mutations.saveItem(buildCall(transition, projectId, input, options))
+      }),
+
+    saveTransitions: (transition, projectId, inputs) =>
+      runSerially(async () => {
+        await cache.loadScope(projectId)
+        await mutations.saveItems(inputs.map((input) => buildCall(transition, projectId, input)))
       }),
   }
 }

@@ -4,14 +4,8 @@ import type { Workspace } from "@/sync/workspace"
 import type { WriteRequest } from "@/sync/writer"
 
 /** Queues any number of writes as one row of the sync queue. */
-export async function saveInBatches(
-  { writer, services }: Workspace,
-  request: WriteRequest,
-): Promise<void> {
-  const groupId = services.createId()
+export function saveInBatches({ writer }: Workspace, request: WriteRequest): Promise<void> {
   const batches: DocumentWrite[][] = []
   request.writes.forEach(createBatchWriter(batches))
-  for (const writes of batches) {
-    await writer.saveWrites({ ...request, groupId, writes })
-  }
+  return writer.saveBatches({ ...request, batches })
 }

@@ -12,7 +12,6 @@ import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactNode, useMemo, useState } from "react"
 import { View } from "react-native"
 import { SelectionHeader } from "@/components/list-selection"
-import { SaveProgressScreen, useHasSaveProgress } from "@/components/save-progress-screen"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
 import { List } from "@/components/ui/list"
@@ -92,8 +91,6 @@ export function IssueList({
       })),
     [issues, status],
   )
-  const isSaving = useHasSaveProgress()
-  if (isSaving) return <SaveProgressScreen title="Issues" />
 
   const matchesQuery = createSearchMatcher(query)
   const matches = items.filter(
@@ -167,6 +164,7 @@ export function IssueList({
       )}
       {selection.ids ? (
         <IssueSelectionBar
+          projectId={project.id}
           issues={issues.filter((issue) => selection.ids?.has(issue.id) && isSelectable(issue))}
           today={today}
           onSaved={selection.stopSelecting}

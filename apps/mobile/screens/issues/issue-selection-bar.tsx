@@ -9,53 +9,67 @@ import { DateSheet } from "@/components/work/date-sheet"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { formatCount } from "@/lib/format-number"
-import { saveEach } from "@/lib/save-each"
 import { showToast } from "@/lib/toast"
 
 interface IssueSelectionBarProps {
+  projectId: string
   issues: Issue[]
   today: CalendarDate
   onSaved: () => void
 }
 
-export function IssueSelectionBar({ issues, today, onSaved }: IssueSelectionBarProps): ReactNode {
+export function IssueSelectionBar({
+  projectId,
+  issues,
+  today,
+  onSaved,
+}: IssueSelectionBarProps): ReactNode {
   const { writer } = useWorkspace()
   const [openSheet, setOpenSheet] = useState<"assignee" | "dueDate" | null>(null)
   const closeSheet = (): void => setOpenSheet(null)
   const subject = formatCount(issues.length, "issue")
 
-  const assign = useAction(async (changes: Partial<IssueAssignment>) => {
-    await saveEach(issues, ({ id: issueId, projectId }) =>
-      writer.saveTransition(assignIssue, projectId, { issueId, changes }),
-    )
+  async function saveChanges(changes: Partial<IssueAssignment>): Promise<void> {
+    const inputs = issues.map(({ id }) => ({ issueId: id, changes }))
+    await writer.saveTransitions(assignIssue, projectId, inputs)
     showToast(`${subject} updated`)
     onSaved()
-  })
+  }
 
-  const buttonProps = { isDisabled: issues.length === 0 || assign.isPending, className: "flex-1" }
+  const saveDueDate = useAction((dueDate: CalendarDate | null) => saveChanges({ dueDate }))
+  const assign = useAction((assigneeId: string | null) => saveChanges({ assigneeId }))
+
+  const isSaving = saveDueDate.isPending || assign.isPending
+  const buttonProps = { isDisabled: issues.length === 0 || isSaving, className: "flex-1" }
   return (
     <BottomBar>
       <Button
         label="Due date"
         variant="secondary"
+        isLoading={saveDueDate.isPending}
         onPress={() => setOpenSheet("dueDate")}
         {...buttonProps}
       />
-      <Button label="Assign" onPress={() => setOpenSheet("assignee")} {...buttonProps} />
+      <Button
+        label="Assign"
+        isLoading={assign.isPending}
+        onPress={() => setOpenSheet("assignee")}
+        {...buttonProps}
+      />
 
       <DateSheet
         title={`Due date of ${subject}`}
         isOpen={openSheet === "dueDate"}
         onClose={closeSheet}
         today={today}
-        onSave={(dueDate) => assign.run({ dueDate })}
+        onSave={saveDueDate.run}
       />
       <AssigneeSheet
         title={`Assign ${subject}`}
         action="editIssues"
         isOpen={openSheet === "assignee"}
         onClose={closeSheet}
-        onSelect={(assigneeId) => assign.run({ assigneeId })}
+        onSelect={assign.run}
       />
     </BottomBar>
   )

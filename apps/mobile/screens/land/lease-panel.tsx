@@ -24,7 +24,7 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
   const assigneeName = useAssigneeName(parcel.assigneeId)
   const saveAssignment = useSaveAssignment(parcel.projectId)
   const assign = useAction((assigneeId: string | null) => saveAssignment([parcel.id], assigneeId))
-  const saveLeases = useSaveLeases()
+  const saveLeases = useSaveLeases(parcel.projectId)
   const sameOwnerParcels = useSameOwnerParcels(parcel)
   const [includesSameOwner, setIncludesSameOwner] = useState(false)
   const [openSheet, setOpenSheet] = useState<"status" | "followUp" | "assignee" | null>(null)

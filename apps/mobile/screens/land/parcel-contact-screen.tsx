@@ -40,7 +40,7 @@ const formSchema = Joi.object<ContactValues>({
 function ContactForm({ parcel }: { parcel: Parcel }): ReactNode {
   const navigation = useNavigation()
   const access = useLeaseAccess(parcel)
-  const saveLeases = useSaveLeases()
+  const saveLeases = useSaveLeases(parcel.projectId)
   const sameOwnerParcels = useSameOwnerParcels(parcel)
   const [includesSameOwner, setIncludesSameOwner] = useState(false)
   const [defaultValues] = useState({

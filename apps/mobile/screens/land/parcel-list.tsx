@@ -10,7 +10,6 @@ import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { LeaseCapacityCard } from "@/components/land/lease-capacity-card"
 import { SelectionHeader } from "@/components/list-selection"
-import { SaveProgressScreen, useHasSaveProgress } from "@/components/save-progress-screen"
 import { SortButton } from "@/components/sort-button"
 import { StatusBanners } from "@/components/status-banners"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -61,8 +60,6 @@ export function ParcelList({
   const [assignee, setAssignee] = useState(initialAssignee)
   const [order, setOrder] = useState<ParcelOrder>("addedMw")
   const { items, isRanking, locationStatus } = useSortedParcels(project.id, order)
-  const isSaving = useHasSaveProgress()
-  if (isSaving) return <SaveProgressScreen title="Parcels" />
 
   const matchesQuery = createSearchMatcher(query)
   const matches = items.filter(

@@ -28,7 +28,7 @@ export function ParcelSelectionBar({
 }: ParcelSelectionBarProps): ReactNode {
   const canAssign = useAccess("assignParcels").isAllowed
   const saveAssignment = useSaveAssignment(projectId)
-  const saveLeases = useSaveLeases()
+  const saveLeases = useSaveLeases(projectId)
   const [openSheet, setOpenSheet] = useState<"assignee" | "followUp" | "status" | null>(null)
   const closeSheet = (): void => setOpenSheet(null)
   const subject = formatCount(parcels.length, "parcel")
@@ -67,6 +67,7 @@ export function ParcelSelectionBar({
         <Button
           label="Assign"
           variant="secondary"
+          isLoading={assign.isPending}
           onPress={() => setOpenSheet("assignee")}
           {...buttonProps}
         />

@@ -7,10 +7,9 @@ import {
   updateLease,
 } from "@acrewatt/domain/land/update-lease"
 import { splitIntoCalls } from "@acrewatt/domain/sync/split-into-calls"
-import { isEqual, pickBy } from "es-toolkit"
+import { isEmptyObject, isEqual, pickBy } from "es-toolkit"
 import { useAccess, useActor } from "@/hooks/use-access"
 import { useWorkspace } from "@/hooks/use-workspace"
-import { saveEach } from "@/lib/save-each"
 
 export function useLeaseAccess(parcel: Parcel): Access {
   const access = useAccess("updateLeases")
@@ -21,29 +20,27 @@ export function useLeaseAccess(parcel: Parcel): Access {
 }
 
 /** Each parcel is its own call, so that a conflict or refusal on one does not affect the others. */
-export function useSaveLeases(): (
-  parcels: Parcel[],
-  fields: Partial<LeaseFields>,
-) => Promise<void> {
+export function useSaveLeases(
+  projectId: string,
+): (parcels: Parcel[], fields: Partial<LeaseFields>) => Promise<void> {
   const { writer } = useWorkspace()
-  return (parcels, fields) =>
-    saveEach(parcels, async (parcel) => {
+  return function saveLeases(parcels, fields) {
+    const updates = parcels.flatMap((parcel) => {
       // An unchanged field is not sent, since it would replace a colleague's edit.
       const changes = pickBy(fields, (value, name) => !isEqual(value, parcel[name]))
-      if (Object.keys(changes).length === 0) return
-      const update = { parcelId: parcel.id, recordId: null, changes }
-      await writer.saveTransition(updateLease, parcel.projectId, update)
+      return isEmptyObject(changes) ? [] : { parcelId: parcel.id, recordId: null, changes }
     })
+    return writer.saveTransitions(updateLease, projectId, updates)
+  }
 }
 
 export function useSaveAssignment(
   projectId: string,
 ): (parcelIds: string[], assigneeId: string | null) => Promise<void> {
   const { view, writer } = useWorkspace()
-  return async function saveAssignment(allParcelIds, assigneeId) {
+  return function saveAssignment(allParcelIds, assigneeId) {
     const parcels = allParcelIds.flatMap((id) => view.getDocument(projectId, "parcels", id) ?? [])
-    for (const parcelIds of splitIntoCalls(parcels)) {
-      await writer.saveTransition(assignParcels, projectId, { parcelIds, assigneeId })
-    }
+    const inputs = splitIntoCalls(parcels).map((parcelIds) => ({ parcelIds, assigneeId }))
+    return writer.saveTransitions(assignParcels, projectId, inputs)
   }
 }

@@ -53,7 +53,7 @@ export function ChecklistPanel({
           <ChecklistRow key={item.id} project={project} item={item} />
         ))}
       </Panel>
-      <MarkAllDoneButton openItems={openItems} />
+      <MarkAllDoneButton projectId={project.id} openItems={openItems} />
     </View>
   )
 }

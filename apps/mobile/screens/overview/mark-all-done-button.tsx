@@ -9,7 +9,12 @@ import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import { formatCount } from "@/lib/format-number"
 
-export function MarkAllDoneButton({ openItems }: { openItems: PhaseChecklistItem[] }): ReactNode {
+interface MarkAllDoneButtonProps {
+  projectId: string
+  openItems: PhaseChecklistItem[]
+}
+
+export function MarkAllDoneButton({ projectId, openItems }: MarkAllDoneButtonProps): ReactNode {
   const { writer } = useWorkspace()
   const access = useAccess("manageChecklists")
 
@@ -20,8 +25,8 @@ export function MarkAllDoneButton({ openItems }: { openItems: PhaseChecklistItem
       confirmLabel: "Mark as done",
     })
     if (!isConfirmed) return
-    for (const { id, projectId } of openItems)
-      await writer.saveTransition(setChecklistItemDone, projectId, { itemId: id, done: true })
+    const inputs = openItems.map(({ id }) => ({ itemId: id, done: true }))
+    await writer.saveTransitions(setChecklistItemDone, projectId, inputs)
   })
 
   if (!access.isAllowed || openItems.length < 2) return null

@@ -35,7 +35,7 @@ export function LayerRow({
   parts: ConstraintLayer[]
 }): ReactNode {
   const { projectId, name, kind } = layer
-  const { services, writer } = useWorkspace()
+  const { writer } = useWorkspace()
   const access = useCreatorAccess("editConstraintLayers", layer.createdBy)
   const creatorName = useMemberName(layer.createdBy)
   const [openSheet, setOpenSheet] = useState<"actions" | "rename" | null>(null)
@@ -47,11 +47,8 @@ export function LayerRow({
           "feature",
         )
 
-  async function savePartWrites(label: string, partWrites: DocumentWrite[]): Promise<void> {
-    const groupId = services.createId()
-    for (const writes of splitLayerWrites(partWrites)) {
-      await writer.saveWrites({ projectId, groupId, label, writes })
-    }
+  function savePartWrites(label: string, partWrites: DocumentWrite[]): Promise<void> {
+    return writer.saveBatches({ projectId, label, batches: splitLayerWrites(partWrites) })
   }
 
   async function renameLayer(newName: string): Promise<void> {

@@ -17,10 +17,9 @@ export function useSiteActions(projectId: string, sites: CandidateSite[]): SiteA
 
   return {
     async saveStatus(status, rejectionReason) {
-      for (const siteIds of splitIntoCalls(sites.filter((site) => site.status !== status))) {
-        const input = { siteIds, status, rejectionReason }
-        await writer.saveTransition(setSiteStatusTransition, projectId, input)
-      }
+      const calls = splitIntoCalls(sites.filter((site) => site.status !== status))
+      const inputs = calls.map((siteIds) => ({ siteIds, status, rejectionReason }))
+      await writer.saveTransitions(setSiteStatusTransition, projectId, inputs)
     },
 
     async deleteSites() {
