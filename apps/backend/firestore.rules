@@ -335,7 +335,16 @@ service cloud.firestore {
             && data.uploadState in ['pending', 'done'];
         }
 
+        // The trigger that deletes a document's files has already run. A new document is created
+        // together with its first file, so it need not exist.
+        function isOfDeletedDocument(data) {
+          let documentPath = /databases/$(database)/documents/orgs/$(orgId)/projects/$(projectId)/documents/$(data.ownerId);
+          return data.ownerType == 'document' && exists(documentPath)
+            && get(documentPath).data.deletedAt != null;
+        }
+
         allow create: if isValid(request.resource.data)
+          && !isOfDeletedDocument(request.resource.data)
           && isOwnCreate('createdBy', ['projectId', 'createdAt', 'ownerType', 'ownerId', 'kind',
             'storageKey', 'viewerUrl', 'sizeBytes', 'fileName', 'mimeType', 'caption', 'capturedAt',
             'location', 'hasPreview', 'uploadState']);

@@ -1,10 +1,8 @@
-import type { MediaPreview } from "@acrewatt/domain/media/media-item"
 import { listOfflineImages } from "@acrewatt/domain/media/offline-images"
-import { getCollectionPath } from "@acrewatt/domain/sync/collections"
 import pLimit from "p-limit"
 import { getPreviewPath } from "@/stores/local-paths"
+import { fetchServerDocument } from "./server-document"
 import type { SyncContext } from "./sync-context"
-import { runWithTimeout } from "./timeout"
 
 const CONCURRENT_REQUEST_COUNT = 6
 
@@ -26,16 +24,13 @@ export async function readStoredPreview(
 
 /** Stores a preview on the phone and returns its base64 text, or undefined if it has not synced. */
 export async function downloadPreview(
-  { downloads, services, orgId, requestTimeoutMs }: SyncContext,
+  context: SyncContext,
   projectId: string,
   mediaId: string,
 ): Promise<string | undefined> {
-  const path = `${getCollectionPath(orgId, projectId, "mediaPreviews")}/${mediaId}`
-  const preview = (await runWithTimeout(
-    () => services.database.getDocument(path),
-    requestTimeoutMs,
-  )) as MediaPreview | undefined
-  if (preview) await downloads.writeValue(projectId, getPreviewKey(mediaId), preview.jpegBase64)
+  const preview = await fetchServerDocument(context, projectId, "mediaPreviews", mediaId)
+  if (preview)
+    await context.downloads.writeValue(projectId, getPreviewKey(mediaId), preview.jpegBase64)
   return preview?.jpegBase64
 }
 

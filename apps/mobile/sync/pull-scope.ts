@@ -6,6 +6,7 @@ import {
 } from "@acrewatt/domain/sync/collections"
 import { compact } from "es-toolkit"
 import type { ChangePage, RemoteDocument } from "@/services/remote-database"
+import { fetchServerDocument } from "./server-document"
 import { isProjectDeleted, type SyncContext } from "./sync-context"
 import { runWithTimeout } from "./timeout"
 
@@ -50,10 +51,7 @@ async function pullCollection(
   const { services, orgId, requestTimeoutMs } = context
   const path = getCollectionPath(orgId, scopeId, collection)
   if (collection === "orgs") {
-    const organization = await runWithTimeout(
-      () => services.database.getDocument(`${path}/${orgId}`),
-      requestTimeoutMs,
-    )
+    const organization = await fetchServerDocument(context, scopeId, collection, orgId)
     return cacheDocuments(context, scopeId, collection, compact([organization]))
   }
 

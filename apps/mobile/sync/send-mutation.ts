@@ -9,10 +9,12 @@ import type {
   TransitionRequest,
   TransitionResponse,
 } from "@acrewatt/domain/sync/transition"
+import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { LONG_CALL_TIMEOUT_MS } from "@/services/cloud-functions"
 import type { RemoteDocument, RemoteWrite } from "@/services/remote-database"
 import { isRemoteError, RemoteError } from "@/services/remote-error"
 import type { Mutation, QueuedWrite } from "@/stores/mutation-store"
+import { fetchServerDocument } from "./server-document"
 import type { SyncContext } from "./sync-context"
 
 /**
@@ -35,11 +37,22 @@ function getSettledOutcome(
 ): MutationOutcome | null {
   // Ids are unique to one create, so an existing document means that an acknowledgement was lost.
   if (write.operation === "create" || stored.mutationId === mutationId) return "applied"
+  // The end of an upload is not a user's edit, so it conflicts with no edit and no deletion.
+  if (write.fields.uploadState === "done") return stored.deletedAt === null ? null : "applied"
   if (stored.deletedAt !== null) return write.operation === "delete" ? "applied" : "deleted"
-  // Only the phone that has the file reports its upload, so no other edit can supersede that.
-  if (write.fields.uploadState === "done") return null
   const hasConflict = stored.mutationId !== write.baseMutationId
   return hasConflict && stored.updatedAt > editedAt ? "superseded" : null
+}
+
+/** The rules refuse a new file of a deleted project document, and give no reason. */
+async function assertDocumentNotDeleted(
+  context: SyncContext,
+  { projectId, writes: [write] }: DirectWrites,
+): Promise<void> {
+  if (write?.fields.ownerType !== "document") return
+  const documentId = String(write.fields.ownerId)
+  const document = await fetchServerDocument(context, projectId, "documents", documentId)
+  if (document?.deletedAt) throw new UserFacingError("The document has been deleted.")
 }
 
 /** Sends the writes of a document's owner. Sending them again has no further effect. */
@@ -111,7 +124,12 @@ export async function sendMutation(
   mutation: Mutation,
 ): Promise<TransitionResponse> {
   const stamp = { mutationId: mutation.id, editedAt: await resolveEditTime(context, mutation) }
-  if (!mutation.call) return sendDirectWrites(context, mutation, stamp)
+  if (!mutation.call) {
+    return sendDirectWrites(context, mutation, stamp).catch(async (error: unknown) => {
+      if (isRemoteError(error, "refused")) await assertDocumentNotDeleted(context, mutation)
+      throw error
+    })
+  }
 
   const { name, input } = mutation.call
   const request: TransitionRequest<object> = {

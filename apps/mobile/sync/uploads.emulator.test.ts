@@ -6,6 +6,7 @@ import { queueRecord } from "@/test-support/queue-record"
 import { waitUntil } from "@/test-support/test-client"
 import { seedDocuments } from "../../../dev/seed/seed-documents"
 import { discardQueueItem, listQueueItems } from "./queue-items"
+import { isProjectDeleted } from "./sync-context"
 
 test("a failed upload is sent by a retry", async () => {
   const { client, projectId, listServerDocuments } = await startProjectClient("surveyor")
@@ -36,6 +37,23 @@ test("deleting a photo during its upload reports no conflict", async () => {
   await client.waitUntilSynced()
 
   expect(workspace.notices.listItems()).toEqual([])
+})
+
+test("a photo whose project is deleted during its upload stays on the phone only", async () => {
+  const { client, scope, projectId } = await startProjectClient("surveyor")
+  const { workspace, services } = client
+  const remove = vi.spyOn(services.mediaStore, "remove")
+  vi.spyOn(services.mediaStore, "put").mockImplementation(async () => {
+    await seedDocuments(scope, [buildDelete("projects", projectId)])
+    await waitUntil(() => isProjectDeleted(workspace, projectId))
+  })
+
+  await queueRecord(workspace, projectId, 1)
+  await waitUntil(() => isProjectDeleted(workspace, projectId))
+  await waitUntil(() => workspace.uploadRunner.getState().progress.size === 0)
+
+  expect(remove).toHaveBeenCalledOnce()
+  expect(workspace.uploads.listItems()).toHaveLength(1)
 })
 
 test("a photo that the server deletes before its preview is sent leaves the queue", async () => {

@@ -1,4 +1,3 @@
-import { getCollectionPath } from "@acrewatt/domain/sync/collections"
 import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { sortBy } from "es-toolkit"
@@ -8,6 +7,7 @@ import { getOriginalPath, getPreviewPath } from "@/stores/local-paths"
 import type { Upload } from "@/stores/upload-store"
 import type { Connection } from "./connection"
 import { sendDirectWrites } from "./send-mutation"
+import { fetchServerDocument } from "./server-document"
 import { isProjectDeleted, type SyncContext } from "./sync-context"
 import { createTaskRunner, type TaskRunner } from "./task-runner"
 import { runWithTimeout } from "./timeout"
@@ -30,11 +30,10 @@ export function startUploads(
   writer: Writer,
 ): TaskRunner {
   const { files, uploads, mutations, preferences, clock, requestTimeoutMs } = context
-  const { mediaStore, database } = context.services
+  const { mediaStore } = context.services
 
   async function isDeletedOnServer(projectId: string, mediaId: string): Promise<boolean> {
-    const path = `${getCollectionPath(context.orgId, projectId, "media")}/${mediaId}`
-    const media = await runWithTimeout(() => database.getDocument(path), requestTimeoutMs)
+    const media = await fetchServerDocument(context, projectId, "media", mediaId)
     return Boolean(media?.deletedAt)
   }
 
@@ -96,12 +95,12 @@ export function startUploads(
       if (uploads.getItem(id)) await uploads.saveItem({ ...upload, isPreviewPending: false })
     } else if (mediaStore) {
       await uploadOriginal(mediaStore, upload, onProgress)
-      if (!uploads.getItem(id)) return
-      // An update behind a queued deletion would be reported as a conflict.
-      if (context.view.getDocument(projectId, "media", id)?.deletedAt) {
-        await uploads.removeItem(id)
+      // The server may have removed the project's files before this one arrived.
+      if (isProjectDeleted(context, projectId)) {
+        await runWithTimeout(() => mediaStore.remove(upload.storageKey), requestTimeoutMs)
         return
       }
+      // Also if the MediaItem has been deleted: the push then removes the file from the MediaStore.
       const writes = [buildUpdate("media", id, { uploadState: "done" })]
       await writer.saveWrites({ mutationId: `${id}-uploaded`, projectId, groupId, label, writes })
       await uploads.softRemoveItem(id)

@@ -152,6 +152,24 @@ describe("records and their files", () => {
   )
 })
 
+describe("a new file of a document", () => {
+  async function addFile(documentState: object) {
+    const path = await seedDocument(active, "documents", "owner", documentState)
+    return createAsOwner(active, "media", {
+      ownerType: "document",
+      ownerId: path.split("/").at(-1),
+    })
+  }
+
+  test("is allowed while the document exists", async () => {
+    await assertSucceeds(addFile({ deletedAt: null }))
+  })
+
+  test("is denied once the document is deleted", async () => {
+    await assertFails(addFile({ deletedAt: 1 }))
+  })
+})
+
 describe("a document of a contractor", () => {
   test("can be deleted by them while it is a first draft", async () => {
     const path = await seedDocument(active, "documents", "contractor", { currentVersion: 1 })
