@@ -52,6 +52,10 @@ export type DraftInputField = Exclude<
   | "submissionId"
 >
 
+export function listAttachmentIds({ attachments }: Pick<Draft, "attachments">): string[] {
+  return attachments.map(({ id }) => id)
+}
+
 const optionalText = Joi.string().allow(null)
 
 const draftSchema = Joi.object<Draft>({

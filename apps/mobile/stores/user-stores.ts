@@ -1,9 +1,10 @@
 import type { FileSystem } from "@/services/file-system"
 import { openCheckpointStore, type PullCheckpoint } from "./checkpoint-store"
 import { openCursorStore, type PullCursor } from "./cursor-store"
+import { type Discard, openDiscardStore } from "./discard-store"
 import { createDocumentCache, type DocumentCache } from "./document-cache"
 import { createDownloadCache, type DownloadCache } from "./download-cache"
-import { type Draft, openDraftStore } from "./draft-store"
+import { type Draft, listAttachmentIds, openDraftStore } from "./draft-store"
 import type { ItemStore } from "./item-store"
 import { createLocalView, type LocalView } from "./local-view"
 import { type Mutation, openMutationStore } from "./mutation-store"
@@ -17,6 +18,9 @@ export interface UserStores {
   /** The user's own directory. See local-paths.ts. */
   files: FileSystem
   drafts: ItemStore<Draft>
+  /** The attachments that `drafts` held when it was opened. */
+  initialDraftMediaIds: ReadonlySet<string>
+  discards: ItemStore<Discard>
   mutations: ItemStore<Mutation>
   uploads: ItemStore<Upload>
   notices: ItemStore<Notice>
@@ -32,9 +36,10 @@ export async function openUserStores(
   files: FileSystem,
   createId: () => string,
 ): Promise<UserStores> {
-  const [drafts, mutations, uploads, notices, cursors, checkpoints, preferences] =
+  const [drafts, discards, mutations, uploads, notices, cursors, checkpoints, preferences] =
     await Promise.all([
       openDraftStore(files),
+      openDiscardStore(files),
       openMutationStore(files),
       openUploadStore(files),
       openNoticeStore(files),
@@ -48,6 +53,8 @@ export async function openUserStores(
   return {
     files,
     drafts,
+    initialDraftMediaIds: new Set(drafts.listItems().flatMap(listAttachmentIds)),
+    discards,
     mutations,
     uploads,
     notices,

@@ -96,7 +96,17 @@ test("uploads the photo of a record whose restored draft is deleted", async () =
   await pullProject()
 
   await deleteDraft(client.workspace, draft)
-  await client.waitUntilSynced()
 
-  expect(await listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
+  await expect.poll(() => listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
+})
+
+test("uploads the photo of a record that was not pulled when its restored draft was deleted", async () => {
+  const { client, draft, listServerDocuments } = await restoreSubmittedDraft()
+
+  await deleteDraft(client.workspace, draft)
+  await client.workspace.pull.clearProject(draft.projectId)
+  await client.restartApp()
+  client.goOnline()
+
+  await expect.poll(() => listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
 })

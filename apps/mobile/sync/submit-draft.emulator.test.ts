@@ -227,3 +227,14 @@ test("removes the files of a deleted draft", async () => {
 
   expect(await client.workspace.files.listNames(getMediaDirectory(projectId))).toEqual([])
 })
+
+test("removes the files of a draft of an earlier run, which the server does not have", async () => {
+  const { client, projectId } = await startProjectClient("surveyor")
+  const { draft } = await saveDraft(client, projectId, "site-survey", { photoCount: 2 })
+  await client.restartApp()
+  const { workspace } = client
+
+  await deleteDraft(workspace, draft)
+
+  await expect.poll(() => workspace.files.listNames(getMediaDirectory(projectId))).toEqual([])
+})

@@ -11,8 +11,8 @@ import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-
 import { partition } from "es-toolkit"
 import { toRecordEntry } from "@/lib/drafts"
 import type { Draft } from "@/stores/draft-store"
-import { removeAttachmentFiles } from "./attachments"
 import type { Connection } from "./connection"
+import { discardAttachments } from "./discards"
 import { hasNewInput } from "./resubmission"
 import type { SyncContext } from "./sync-context"
 import type { Writer } from "./writer"
@@ -23,7 +23,7 @@ interface SubmitContext extends SyncContext {
 }
 
 function buildMediaWrites(
-  { id, projectId, authorId, createdAt }: RecordEntry | Draft,
+  { id, projectId, authorId, createdAt }: RecordEntry,
   attachments: Attachment[],
 ): DocumentWrite[] {
   return attachments.map((attachment) =>
@@ -95,7 +95,7 @@ async function completeSubmission(
   draft: Draft,
   template: TemplateDefinition,
 ): Promise<void> {
-  const { writer, view } = context
+  const { writer, view, drafts } = context
   const { id, projectId } = draft
   const entry = toRecordEntry(draft, template.fields)
   const mediaIds = listMediaIds(template.fields, entry.values)
@@ -124,8 +124,7 @@ async function completeSubmission(
     const mutationId = isChanged ? `${draft.submissionId}-record` : id
     await writer.saveWrites({ mutationId, groupId: id, projectId, label: template.name, writes })
   }
-  await removeAttachmentFiles(context.files, projectId, hiddenAttachments)
-  await context.drafts.softRemoveItem(id)
+  await discardAttachments(context, projectId, hiddenAttachments, () => drafts.softRemoveItem(id))
 }
 
 /** Queues a validated draft as a record, with its files and its effect on a parcel or issue. */
@@ -150,17 +149,9 @@ export async function resumeSubmissions(context: SubmitContext): Promise<void> {
   }
 }
 
-/** If a power loss has restored `draft` after its submission, the files of its record are uploaded. */
-export async function deleteDraft(context: SubmitContext, draft: Draft): Promise<void> {
-  const { id, projectId } = draft
-  const [submittedAttachments, otherAttachments] = partition(
-    draft.attachments,
-    (attachment) => context.view.getDocument(projectId, "media", attachment.id)?.deletedAt === null,
+export function deleteDraft(context: SyncContext, draft: Draft): Promise<void> {
+  const { id, projectId, attachments } = draft
+  return discardAttachments(context, projectId, attachments, () =>
+    context.drafts.softRemoveItem(id),
   )
-  if (hasUnqueuedFile(context, projectId, submittedAttachments)) {
-    const writes = buildMediaWrites(draft, submittedAttachments)
-    await context.writer.saveWrites({ mutationId: id, projectId, label: "Record files", writes })
-  }
-  await context.drafts.removeItem(id)
-  await removeAttachmentFiles(context.files, projectId, otherAttachments)
 }

@@ -6,6 +6,7 @@ import { FLUSH_DELAY_MS } from "@/stores/item-store"
 import { SCOPES_DIRECTORY } from "@/stores/local-paths"
 import { openUserStores } from "@/stores/user-stores"
 import { type Connection, type ConnectionOptions, openConnection } from "./connection"
+import { startDiscards } from "./discards"
 import { type OfflineDocuments, openOfflineDocuments } from "./offline-documents"
 import { type Pull, startPull } from "./pull"
 import { startPush } from "./push"
@@ -81,11 +82,12 @@ export async function openWorkspace(
   const connection = openConnection(context, options)
   const writer = createWriter(context, connection)
   await resumeSubmissions({ ...context, writer, connection })
+  startDiscards(context, connection, writer)
   const pull = startPull(context, connection)
   pull.retainScope(ORG_SCOPE)
   watchOrganization(context, connection, pull)
   const purgeTimer = setInterval(() => {
-    for (const store of [stores.drafts, stores.mutations, stores.uploads])
+    for (const store of [stores.drafts, stores.discards, stores.mutations, stores.uploads])
       void store.purgeObsoleteFiles()
   }, FLUSH_DELAY_MS / 4)
 

@@ -1,7 +1,7 @@
 import { MAX_FILES_PER_RECORD, toAnswerList } from "@acrewatt/domain/forms/answers"
 import { isFileFieldType, type TemplateField } from "@acrewatt/domain/forms/template"
 import type { Project } from "@acrewatt/domain/projects/project"
-import { partition, without } from "es-toolkit"
+import { without } from "es-toolkit"
 import { useEffect, useEffectEvent, useState } from "react"
 import type { FormFile, FormHost } from "@/components/form/inputs/input-props"
 import { useAction } from "@/hooks/use-action"
@@ -11,7 +11,7 @@ import { useServices } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import type { PickedFile } from "@/services/file-picker"
-import { removeAttachmentFiles } from "@/sync/attachments"
+import { discardAttachments } from "@/sync/discards"
 import type { DraftForm } from "./use-draft-form"
 
 const FILE_LIMIT_MESSAGE = `A record holds at most ${MAX_FILES_PER_RECORD} files. Add the rest to another record.`
@@ -24,7 +24,7 @@ export interface DraftFiles extends Omit<FormHost, "openPinPicker"> {
 export function useDraftFiles(project: Project, form: DraftForm): DraftFiles {
   const { draft, template, getValues, setValue, autosave } = form
   const { filePicker } = useServices()
-  const { files } = useWorkspace()
+  const workspace = useWorkspace()
   const attachFiles = useAttachFiles(project)
   const mediaItems = useDocuments(project.id, "media")
   const [fileErrors, setFileErrors] = useState<Record<string, string>>({})
@@ -78,11 +78,13 @@ export function useDraftFiles(project: Project, form: DraftForm): DraftFiles {
       isDestructive: true,
     })
     if (!isConfirmed) return
-    const [removed, remaining] = partition(getValues().attachments, ({ id }) => id === mediaId)
-    setValue(`answers.${key}`, without(toAnswerList(getValues().answers[key]), mediaId))
-    setValue("attachments", remaining)
-    await autosave.saveNow()
-    await removeAttachmentFiles(files, project.id, removed)
+    const removed = getValues().attachments.filter(({ id }) => id === mediaId)
+    await discardAttachments(workspace, project.id, removed, () => {
+      const remaining = getValues().attachments.filter(({ id }) => id !== mediaId)
+      setValue(`answers.${key}`, without(toAnswerList(getValues().answers[key]), mediaId))
+      setValue("attachments", remaining)
+      return autosave.saveNow()
+    })
   })
 
   function setCaption(mediaId: string, caption: string): void {
