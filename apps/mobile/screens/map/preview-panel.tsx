@@ -36,7 +36,7 @@ export function PreviewPanel({
         variant={action ? "secondary" : "primary"}
         label="Details"
         onPress={onOpen}
-        className="flex-1"
+        className="flex-1 px-1"
       />
       {action && <Button className="flex-1 px-1" {...action} />}
     </>
