@@ -4,6 +4,7 @@ import type { DocumentFields } from "@acrewatt/domain/sync/document-write"
 import { clamp } from "es-toolkit"
 import { COUNTY_TIME_ZONE, DEMO_PROJECTS, type DemoProject } from "../demo-projects"
 import { createSeededRandom, getTimeDaysAgo, type SeededRandom } from "../demo-values"
+import { getWorkingTime } from "../forms/demo-record"
 import type { SeededOrganization } from "../seed-organization"
 import { buildLandowner } from "./demo-landowners"
 import { listParcelOutlines } from "./demo-parcel-outlines"
@@ -51,6 +52,10 @@ const STATUS_SEQUENCES: Record<LeaseStatus, LeaseStatus[]> = {
   declined: ["contacted", "declined"],
 }
 
+function getWorkingTimeDaysAgo(dayCount: number): number {
+  return getWorkingTime(getTimeDaysAgo(dayCount), createSeededRandom(dayCount * 1000))
+}
+
 function buildStatusChanges(
   status: LeaseStatus,
   ageDays: number,
@@ -59,7 +64,7 @@ function buildStatusChanges(
   const intervalDays = random.getInteger(12, 35)
   return STATUS_SEQUENCES[status].map((leaseStatus, index, { length }) => ({
     leaseStatus,
-    at: getTimeDaysAgo(ageDays + (length - 1 - index) * intervalDays),
+    at: getWorkingTimeDaysAgo(ageDays + (length - 1 - index) * intervalDays),
   }))
 }
 
@@ -97,7 +102,7 @@ function listCampaignParcels(
         id: `${project.id}-${parcelNumber}`,
         projectId: project.id,
         createdBy: admin.id,
-        createdAt: getTimeDaysAgo((project.phaseAgesDays[0] ?? 0) - 10),
+        createdAt: getWorkingTimeDaysAgo((project.phaseAgesDays[0] ?? 0) - 10),
         parcelNumber,
         ownerRef,
         geometry,
