@@ -96,7 +96,8 @@ function WeightsEditor({
           {metricKeys.map((key) => (
             <StepperRow
               key={key}
-              label={METRIC_LABELS[key]}
+              // A no-break space keeps "500 m" on one line.
+              label={METRIC_LABELS[key].replace(/(\d) /, "$1\u00a0")}
               accessibilityLabel={`${METRIC_LABELS[key]} weight`}
               description={
                 weights[key] === 0

@@ -92,7 +92,7 @@ export function SyncQueueScreen(): ReactNode {
             icon={Share}
             variant="secondary"
             onPress={() => navigation.navigate("ExportUnsent")}
-            className="flex-1"
+            className="flex-1 px-2"
           />
         )}
         <Button
@@ -100,7 +100,7 @@ export function SyncQueueScreen(): ReactNode {
           icon={RefreshCw}
           onPress={syncNow.run}
           isLoading={syncNow.isPending}
-          className="flex-1"
+          className="flex-1 px-2"
         />
       </BottomBar>
     </Screen>
