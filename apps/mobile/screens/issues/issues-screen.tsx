@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAccess } from "@/hooks/use-access"
 import { useDocuments, useProject } from "@/hooks/use-documents"
-import { useOpenIssueForm } from "@/hooks/use-open-issue-form"
+import { useOpenIssueForm } from "@/hooks/use-open-form"
 import { IssueList } from "./issue-list"
 
 export function IssuesScreen({

@@ -9,7 +9,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { ActionSheet } from "@/components/ui/action-sheet"
 import { useAccess } from "@/hooks/use-access"
-import { useOpenIssueForm } from "@/hooks/use-open-issue-form"
+import { useOpenIssueForm } from "@/hooks/use-open-form"
 import { formatCoordinates } from "@/lib/units"
 
 interface AddSheetProps {
