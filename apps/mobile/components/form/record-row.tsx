@@ -10,9 +10,11 @@ import { UploadChip } from "@/components/media/upload-status"
 import { Chip } from "@/components/ui/chip"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useDocument, useMemberName } from "@/hooks/use-documents"
 import { useDraft, useRecordMedia } from "@/hooks/use-records"
 import { useTemplate } from "@/hooks/use-templates"
+import { cn } from "@/lib/cn"
 import { summarizeAnswers } from "@/lib/format-answer"
 import { formatDate } from "@/lib/format-date"
 import { RecordStatusChip } from "./record-status-chip"
@@ -43,6 +45,7 @@ export function RecordRow({
   const authorName = useMemberName(entry.authorId)
   const mediaItems = useRecordMedia(entry)
   const draft = useDraft(id)
+  const isTextLarge = useIsTextLarge()
 
   const cover = [...mediaItems, ...(draft?.attachments ?? [])].find((media) => media.hasPreview)
   const subject = asset?.label ?? (parcel && getParcelTitle(parcel))
@@ -68,8 +71,8 @@ export function RecordRow({
         </View>
       )}
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-3">
-          <Text numberOfLines={2} className="flex-1 font-semibold">
+        <View className={isTextLarge ? undefined : "flex-row items-baseline gap-3"}>
+          <Text numberOfLines={2} className={cn("font-semibold", !isTextLarge && "flex-1")}>
             {template?.name ?? "Field record"}
           </Text>
           <Text variant="caption" className="tabular-nums">
