@@ -32,6 +32,11 @@ const SCORE_METHOD =
 const LIMITS =
   "Capacities are screening estimates, not a design or an energy assessment. “Up to” means that constraint data does not cover the land, so the real figure may be lower. Setbacks are local law and need checking for each site."
 
+/** Prevents a line break between a number and its unit. */
+export function joinUnits(text: string): string {
+  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`)
+}
+
 function describeCapacity(
   type: GenerationType,
   { wind, solar }: ScreeningSettings,
@@ -72,7 +77,7 @@ export function renderAssumptions(
     listGenerationTypes(project.technology).map((type) => [
       renderProperty(
         `${GENERATION_LABELS[type]} capacity`,
-        describeCapacity(type, settings, unitSystem),
+        joinUnits(describeCapacity(type, settings, unitSystem)),
       ),
       renderProperty(
         `${GENERATION_LABELS[type]} setbacks`,

@@ -111,7 +111,8 @@ function renderItemPlan(data: ReportData, constraints: Constraints, items: Punch
       { label: "Assets", className: "point", symbol: "point", points },
     ],
   })
-  return html`<div class="spaced">${plan}</div>`
+  const caption = renderCaption("Each pin has its item's number and the colour of its priority.")
+  return html`<div class="spaced">${plan} ${caption}</div>`
 }
 
 function renderCounts({ today }: ReportData, issues: readonly Issue[]): Markup {

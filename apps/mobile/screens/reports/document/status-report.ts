@@ -12,7 +12,7 @@ import { compact } from "es-toolkit"
 import { describeLeaseRule } from "@/lib/lease-rule"
 import { formatArea, formatCapacity, formatCoordinates } from "@/lib/units"
 import type { LeaseEstimate } from "@/sync/lease-calculator"
-import { renderAssumptions } from "./assumptions"
+import { joinUnits, renderAssumptions } from "./assumptions"
 import {
   renderColumns,
   renderFigures,
@@ -87,7 +87,7 @@ function renderLeaseRules({ project, parcels, unitSystem }: ReportData): Content
       "Capacity of the sites",
       "Rejected sites are left out. Land in two sites counts once.",
     ),
-    parcels.length > 0 && renderProperty("Under signed lease", rules.join(" ")),
+    parcels.length > 0 && renderProperty("Under signed lease", joinUnits(rules.join(" "))),
   ]
 }
 
