@@ -153,7 +153,10 @@ test("many rows: 10,000 records", async ({ app, organization, captureState }) =>
   })
   await app.restartApp()
   await expect(app.getField("Search projects")).toBeVisible()
-  await captureState("many-rows", organization)
+  await captureState("many-rows", organization, difference(MEMBER_SCREENS, ["MyWork"]))
+  // The rows are only in the cache. Online, My work would list what the server has.
+  await app.goOffline()
+  await captureState("many-rows", organization, ["MyWork"])
 })
 
 test.describe("narrow", () => {

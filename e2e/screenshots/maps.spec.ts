@@ -90,9 +90,12 @@ test("map tools", async ({ app, demo, captureScreen }) => {
   await expect(app.getText("Ready for offline")).toBeVisible()
   await captureScreen("offline-download")
 
-  await app.pressButton("Back")
+  // An open map keeps the style that it has loaded.
+  await app.openPath("/")
   await app.page.context().grantPermissions(["geolocation"])
   await app.goOffline()
+  await app.openPath("/projects/north-fork/map")
+  await expect(app.getText("No base map")).toBeVisible()
   await captureScreen("map-without-tiles")
 
   await app.goOnline()
@@ -105,7 +108,11 @@ test("map of a plant", async ({ app, demo, captureScreen }) => {
   await app.signIn(demo.members.operator)
   await app.openPath("/projects/prairie-gate/map?kind=asset&id=t17")
   await expect(app.getButton("Details")).toBeVisible()
+  await expect(app.getText("Loading the project…")).toBeHidden()
   await captureScreen("map-asset")
+
+  await app.pressButton("Log inspection")
+  await expect(app.getButton("Submit")).toBeVisible()
 })
 
 test("map on a small phone", async ({ app, demo, captureScreen }) => {
