@@ -6,10 +6,11 @@ import { nativeLocation } from "@/test-support/native-modules/expo-location"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
-import { pressButton, pressControl, typeText } from "@/test-support/render-app"
+import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
 import { COUNTY_CENTER } from "../../../../dev/seed/demo-projects"
 import { seedParcel } from "../../../../dev/seed/land/seed-parcel"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
+import { seedProject } from "../../../../dev/seed/seed-project"
 
 let organization
 
@@ -46,6 +47,20 @@ test("highlights a required photo field and does not submit @acceptance-05", asy
   expect(await screen.findByRole("alert")).toHaveTextContent("Add at least 1 photo")
   await pressButton("Close")
   expect(await screen.findByText("Draft · 1")).toBeOnTheScreen()
+})
+
+test("names the limits of a number in feet for a user who has chosen US units", async () => {
+  const scope = await seedProject(organization)
+  await renderApp(organization.members.surveyor)
+  await openPath("/settings")
+  await pressControl("radio", "US")
+  await screen.findByText("Acres, feet and miles")
+  await openPath(`/projects/${scope.projectId}/form?templateId=site-survey`)
+  await typeText("Access road width", "120")
+
+  await pressButton("Submit")
+
+  expect(await screen.findByText("Enter a number from 3.29 to 98.42 ft")).toBeOnTheScreen()
 })
 
 test("saves a manual pin when location is denied @acceptance-10", async () => {
