@@ -48,6 +48,7 @@ export type DraftInputField = Exclude<
   | "authorId"
   | "createdAt"
   | "isParcelChosen"
+  | "unitSystem"
   | "pickerFieldKey"
   | "submissionId"
 >
