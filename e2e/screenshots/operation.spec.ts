@@ -5,7 +5,7 @@ import { seedPlant } from "../../dev/seed/operation/seed-plant"
 import { seedSite } from "../../dev/seed/screening/seed-site"
 import { seedDocuments } from "../../dev/seed/seed-documents"
 import { seedProject } from "../../dev/seed/seed-project"
-import { addDroneImages, buildScadaExport } from "../support/operation-page"
+import { addDroneImages, buildScadaExport, logInspection } from "../support/operation-page"
 import { expect, test } from "../support/screenshot-fixtures"
 import { chooseFile } from "../support/transfer-page"
 
@@ -67,6 +67,18 @@ test("a viewer's asset, and its deletion", async ({ app, organization, captureSc
   await seedDocuments(scope, [buildDelete("assets", "t01")])
   await expect(app.getText("No readings yet")).toBeHidden()
   await captureScreen("asset-deleted")
+})
+
+test("a backdated inspection", async ({ app, organization, captureScreen }) => {
+  const { projectId } = await seedPlant(organization)
+  await app.signIn(organization.members.operator)
+  await app.openPath(`/projects/${projectId}/assets/t01`)
+  await logInspection(app, "Fault", "Yaw motor seized")
+  await app.pressButton("Log inspection")
+  await app.chooseOption("Yesterday")
+  await expect(app.getText(/^This goes into the history only/)).toBeVisible()
+  await expect(app.getText("Record saved")).toBeHidden()
+  await captureScreen("inspection-backdated")
 })
 
 test("adding assets", async ({ app, organization, captureScreen }) => {
