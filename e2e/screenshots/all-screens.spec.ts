@@ -46,7 +46,7 @@ const test = base.extend<Fixtures>({
   captureState: async ({ app, captureScreen }, provide, testInfo) => {
     const skeletons = app.page
       .getByRole("progressbar", { name: "Loading" })
-      .or(app.getText(/^(Screening…|Loading the preview)$/))
+      .or(app.getText(/^(Screening…|Loading the project…|Loading the preview)$/))
     const waitForResponses = trackRequests(app.page, /:runQuery|:batchGet|\/us-central1\//)
 
     async function waitUntilLoaded(name: string) {

@@ -13,7 +13,7 @@ export function ScaleBar({ cameraStore }: { cameraStore: StoreApi<MapCamera> }):
       accessible
       role="img"
       aria-label={`Scale: ${label}`}
-      className="rounded-md bg-card/70 px-1.5 pt-0.5 pb-1.5"
+      className="rounded-md bg-card px-1.5 pt-0.5 pb-1.5"
     >
       <Text className="text-xs">{label}</Text>
       <View className="h-0.5 bg-foreground" style={{ width }} />
