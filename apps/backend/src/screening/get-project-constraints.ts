@@ -12,7 +12,7 @@ import { listDatasets } from "./regions/dataset"
 import { boundingBoxSchema, TOO_LARGE_MESSAGE, validateBoxSize } from "./requested-box"
 
 /** Part of `version`. Raising it makes phones replace copies that were computed differently. */
-const METHOD_VERSION = 2
+const METHOD_VERSION = 3
 /** Leaves room for escaping within the 32 MB that a function may return. */
 const MAX_JSON_BYTES = 24_000_000
 

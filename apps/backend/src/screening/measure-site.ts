@@ -8,9 +8,11 @@ import { getBoundingBox } from "@acrewatt/geo/bounding-box"
 import { runToCompletion } from "@acrewatt/geo/computation"
 import { findSiteProblem } from "@acrewatt/geo/outline/containment"
 import { findOutlineProblem } from "@acrewatt/geo/outline/validation"
+import { listSlopeWindowBoxes } from "@acrewatt/geo/raster/slope-windows"
 import { computeSiteMetrics } from "@acrewatt/geo/screening/site-metrics"
 import type { RegionDataset } from "./regions/dataset"
 import { readConstraints } from "./regions/read-constraints"
+import { readSlopeWindows } from "./regions/read-raster-layers"
 
 interface MeasurementContext {
   boundary: AreaGeometry
@@ -30,8 +32,11 @@ export async function measureSite(
     await readConstraints(datasets, getBoundingBox(geometry)),
     projectLayers,
   )
+  // A single window would equal the slopes in `constraints`, which are of the same box.
+  const boxes = listSlopeWindowBoxes(geometry, constraints)
+  const slopeWindows = boxes.length > 1 ? await readSlopeWindows(datasets, boxes) : {}
   return {
-    ...runToCompletion(computeSiteMetrics(geometry, constraints)),
+    ...runToCompletion(computeSiteMetrics(geometry, { ...constraints, slopeWindows })),
     constraintsFetchedAt: Date.now(),
     screenedGeometryHash: hashGeometry(geometry),
   }

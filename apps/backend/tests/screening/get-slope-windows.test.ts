@@ -42,6 +42,23 @@ test("refuses a box that is too large", async () => {
   ).rejects.toThrow("too much land")
 })
 
+test.each([
+  ["no boxes", []],
+  ["101 boxes", range(101).map(() => BOX)],
+  ["a box of three numbers", [BOX.slice(1)]],
+  ["a latitude of 90.1", [[0, 90, 0.1, 90.1]]],
+])("refuses a request with %s", async (_, boxes) => {
+  await expect(callFunction(getSlopeWindows, viewer, { boxes })).rejects.toMatchObject({
+    code: "invalid-argument",
+  })
+})
+
+test("refuses a caller who is signed out", async () => {
+  await expect(callFunction(getSlopeWindows, null, { boxes: [BOX] })).rejects.toMatchObject({
+    code: "unauthenticated",
+  })
+})
+
 test("refuses a caller who is not a member of the organisation in their token", async () => {
   await expect(
     callFunction(getSlopeWindows, { ...viewer, id: "non-member" }, { boxes: [BOX] }),

@@ -17,7 +17,7 @@ import {
 } from "./raster-grid"
 
 /** A mean over a smaller share of a site's cells does not describe the site. */
-const MIN_COVERED_FRACTION = 0.75
+export const MIN_COVERED_FRACTION = 0.75
 
 /** A raster layer with its transform and its cell size at one site. */
 export interface SiteRaster extends GridTransform, CellSize {

@@ -7,16 +7,16 @@ import {
   type SlopeWindows,
 } from "@acrewatt/domain/screening/constraints"
 import { sumBy } from "es-toolkit"
-import { getBoundingBox, getPositionsBoundingBox } from "../bounding-box"
+import { getBoundingBox } from "../bounding-box"
 import { getDiagonalM } from "../measurement"
 import { getPolygons } from "../positions"
 
 /** The parts of a larger site have one window each, which omits the land between them. */
 const MAX_SHARED_WINDOW_DIAGONAL_M = 10_000
 
-/** The elevation layers from which the slopes within `box` are read. */
+/** The elevation layers from which the slopes of `geometry`, a site or one part of it, are read. */
 export interface SlopeSource {
-  box: BoundingBox
+  geometry: AreaGeometry
   layers: RasterLayer[]
 }
 
@@ -28,15 +28,18 @@ export function countSlopes(windows: SlopeWindows): number {
   return sumBy(Object.values(windows).flat(), ({ grid }) => grid.columnCount * grid.rowCount)
 }
 
-/** Returns the boxes of the windows that a site needs: none unless a layer is subsampled. */
+/** Returns the parts of a site that need one window each: none unless a layer is subsampled. */
+function listWindowParts(geometry: AreaGeometry, { rasterLayers }: Constraints): AreaGeometry[] {
+  if (!rasterLayers.some(({ isSubsampled }) => isSubsampled)) return []
+  if (getDiagonalM(getBoundingBox(geometry)) <= MAX_SHARED_WINDOW_DIAGONAL_M) return [geometry]
+  return getPolygons(geometry).map((coordinates) => ({ type: "Polygon", coordinates }))
+}
+
 export function listSlopeWindowBoxes(
   geometry: AreaGeometry,
-  { rasterLayers }: Constraints,
+  constraints: Constraints,
 ): BoundingBox[] {
-  if (!rasterLayers.some(({ isSubsampled }) => isSubsampled)) return []
-  const box = getBoundingBox(geometry)
-  if (getDiagonalM(box) <= MAX_SHARED_WINDOW_DIAGONAL_M) return [box]
-  return getPolygons(geometry).map((rings) => getPositionsBoundingBox(rings.flat()))
+  return listWindowParts(geometry, constraints).map(getBoundingBox)
 }
 
 export function listMissingWindowBoxes(
@@ -51,10 +54,10 @@ export function listMissingWindowBoxes(
 /** The project's layers serve a site that needs no window, and replace a missing window. */
 export function listSlopeSources(geometry: AreaGeometry, constraints: Constraints): SlopeSource[] {
   const projectLayers = getRasterLayers(constraints, "elevation")
-  const boxes = listSlopeWindowBoxes(geometry, constraints)
-  if (boxes.length === 0) return [{ box: getBoundingBox(geometry), layers: projectLayers }]
-  return boxes.map((box) => ({
-    box,
-    layers: constraints.slopeWindows?.[getSlopeWindowKey(box)] ?? projectLayers,
+  const parts = listWindowParts(geometry, constraints)
+  if (parts.length === 0) return [{ geometry, layers: projectLayers }]
+  return parts.map((part) => ({
+    geometry: part,
+    layers: constraints.slopeWindows?.[getSlopeWindowKey(getBoundingBox(part))] ?? projectLayers,
   }))
 }

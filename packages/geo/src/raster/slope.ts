@@ -1,11 +1,21 @@
 import type { BoundingBox } from "@acrewatt/domain/geometry"
 import { FillRule, type Paths64, Rect64Utils, union } from "clipper2-ts"
-import { chunk, clamp, range } from "es-toolkit"
+import { chunk, clamp, range, sumBy } from "es-toolkit"
 import type { Position } from "geojson"
+import { getBoundingBox } from "../bounding-box"
 import type { Computation } from "../computation"
-import { createShape, type ProjectedSite, type Shape } from "../planar/shapes"
+import { getAreaHa } from "../measurement"
+import { createShape, type ProjectedSite, projectSite, type Shape } from "../planar/shapes"
 import { findCellWindow } from "./raster-grid"
-import { findSample, listSiteRasters, readCellValue, type SiteRaster } from "./raster-sampling"
+import {
+  findSample,
+  listSiteRasters,
+  type Measurement,
+  measureRasterMean,
+  MIN_COVERED_FRACTION,
+  readCellValue,
+  type SiteRaster,
+} from "./raster-sampling"
 import type { SlopeSource } from "./slope-windows"
 
 const ROWS_PER_SHAPE = 64
@@ -51,6 +61,24 @@ function computeSlopePct(raster: SiteRaster, column: number, row: number): numbe
   return 100 * Math.hypot(columnGradient, rowGradient)
 }
 
+/** Returns the mean of the slopes of `sources`, weighted by their areas. */
+export function* measureMeanSlope(sources: SlopeSource[]): Computation<Measurement | null> {
+  const parts: (Measurement & { areaHa: number })[] = []
+  for (const { geometry, layers } of sources) {
+    const part = projectSite(geometry)
+    const measurement = yield* measureRasterMean(part, listSiteRasters(part, layers), readSlopePct)
+    if (measurement) parts.push({ ...measurement, areaHa: getAreaHa(geometry) })
+  }
+
+  const coveredHa = sumBy(parts, ({ areaHa }) => areaHa)
+  const totalHa = sumBy(sources, ({ geometry }) => getAreaHa(geometry))
+  if (coveredHa === 0 || coveredHa < totalHa * MIN_COVERED_FRACTION) return null
+  return {
+    value: sumBy(parts, ({ value, areaHa }) => value * areaHa) / coveredHa,
+    sources: parts.flatMap((part) => part.sources),
+  }
+}
+
 /** Returns the cells around the site that are steeper than `maxSlopePct` in the finest raster. */
 export function* findSteepLand(
   site: ProjectedSite,
@@ -64,9 +92,10 @@ export function* findSteepLand(
 
 function* findSteepCells(
   site: ProjectedSite,
-  { box, layers }: SlopeSource,
+  { geometry, layers }: SlopeSource,
   maxSlopePct: number,
 ): Computation<Shape[]> {
+  const box = getBoundingBox(geometry)
   const rasters = listSiteRasters(site, layers)
   const shapes: Shape[] = []
   for (const [rasterIndex, raster] of rasters.entries()) {

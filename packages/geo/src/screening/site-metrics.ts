@@ -23,7 +23,7 @@ import {
   readCellValue,
   type SiteRaster,
 } from "../raster/raster-sampling"
-import { readSlopePct } from "../raster/slope"
+import { measureMeanSlope } from "../raster/slope"
 import { listSlopeSources } from "../raster/slope-windows"
 import { isSiteCovered } from "./coverage"
 import { countFeaturesWithin } from "./feature-count"
@@ -42,11 +42,10 @@ export function* computeSiteMetrics(
   const site = projectSite(geometry)
   const listRasters = (kind: RasterKind): SiteRaster[] =>
     listSiteRasters(site, getRasterLayers(constraints, kind))
-  const slopeLayers = uniq(listSlopeSources(geometry, constraints).flatMap(({ layers }) => layers))
   const measurements: Record<MetricKey, Measurement | null> = {
     windSpeedMs: yield* measureRasterMean(site, listRasters("windSpeed"), readCellValue),
     irradianceKwhM2: yield* measureRasterMean(site, listRasters("irradiance"), readCellValue),
-    slopePct: yield* measureRasterMean(site, listSiteRasters(site, slopeLayers), readSlopePct),
+    slopePct: yield* measureMeanSlope(listSlopeSources(geometry, constraints)),
     gridDistanceKm: yield* measureGridDistance(site, getVectorLayers(constraints, "powerLines")),
     protectedOverlapPct: yield* measureOverlap(
       site,

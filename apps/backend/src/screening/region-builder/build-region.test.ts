@@ -169,6 +169,15 @@ test.each([
   },
 )
 
+test("does not alias with ridges whose period equals the stride", async () => {
+  const values = buildValues(240, (column) => (column % 3 === 0 ? 3 : 0))
+  await addRegion([{ kind: "elevation", values }], { box: SITE_BOX })
+
+  const ratio = (await measureSteepAreaHa(2000)) / (await measureSteepAreaHa(100_000))
+
+  expect(Math.abs(ratio - 1)).toBeLessThan(0.05)
+})
+
 test("keeps the mean slope of a plane in a large window", async () => {
   await addRegion([
     { kind: "elevation", values: buildValues(800, (column) => 0.05 * column * 116.15) },

@@ -2,9 +2,10 @@ import { readFile } from "node:fs/promises"
 import path from "node:path"
 import { gunzipSync } from "node:zlib"
 import type { BoundingBox } from "@acrewatt/domain/geometry"
-import type { RasterGrid, RasterLayer } from "@acrewatt/domain/screening/constraints"
+import type { RasterGrid, RasterLayer, SlopeWindows } from "@acrewatt/domain/screening/constraints"
 import { createGridTransform, findCellWindow, getCellSize } from "@acrewatt/geo/raster/raster-grid"
 import { encodeSlopePct, readSlopePct } from "@acrewatt/geo/raster/slope"
+import { countSlopes, getSlopeWindowKey } from "@acrewatt/geo/raster/slope-windows"
 import { chunk, compact, groupBy, range, uniq } from "es-toolkit"
 import { getTilePath, type RegionDataset, type StoredRasterLayer, TILE_CELL_COUNT } from "./dataset"
 
@@ -14,12 +15,16 @@ const MAX_VALUE_COUNT = 500_000
 const ENCODED_SLOPES_PER_VALUE = 4
 /** For all layers of one slope window together. A slope takes at most 2 bytes of a response. */
 const MAX_WINDOW_SLOPE_COUNT = 8_000_000
+/** A page ends with the window that reaches this count, which bounds its time and size. */
+const PAGE_SLOPE_COUNT = 1_000_000
 /** The slope of a cell needs its neighbours. */
 const MARGIN_CELL_COUNT = 2
 /** Bounds the elevations that are in memory while slopes are computed. */
 const ROWS_PER_STRIP = 64
 /** Values keep two decimals. */
 const STEPS_PER_UNIT = 100
+/** The fractional parts of its multiples are evenly distributed and have no period. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2
 
 /** The stored columns and rows to read, and the grid that they form. */
 interface Sampling {
@@ -42,8 +47,21 @@ export async function readRasterLayers(
   return compact(await Promise.all(reads))
 }
 
+/** Returns one page: the windows of the first of `boxes`. A repeated box is read once. */
+export async function readSlopeWindows(
+  datasets: RegionDataset[],
+  boxes: BoundingBox[],
+): Promise<SlopeWindows> {
+  const windows: SlopeWindows = {}
+  for (const box of boxes) {
+    windows[getSlopeWindowKey(box)] ??= await readSlopeWindow(datasets, box)
+    if (countSlopes(windows) >= PAGE_SLOPE_COUNT) break
+  }
+  return windows
+}
+
 /** Returns the encoded slopes of each elevation layer that reaches `box`. */
-export async function readSlopeWindow(
+async function readSlopeWindow(
   datasets: RegionDataset[],
   box: BoundingBox,
 ): Promise<RasterLayer[]> {
@@ -104,25 +122,33 @@ function findSampling(grid: RasterGrid, box: BoundingBox, maxCellCount: number):
     (boxWindow.endColumn - boxWindow.startColumn) * (boxWindow.endRow - boxWindow.startRow)
   const stride = Math.ceil(Math.sqrt(cellCount / maxCellCount))
   const window = findCellWindow(grid, box, MARGIN_CELL_COUNT * stride) ?? boxWindow
-  const columns = range(window.startColumn, window.endColumn, stride)
-  const rows = range(window.startRow, window.endRow, stride)
-
-  // Each output cell is centred on the stored cell that it samples.
-  const cornerOffset = (1 - stride) / 2
+  const columns = listSampleIndexes(window.startColumn, window.endColumn, stride)
+  const rows = listSampleIndexes(window.startRow, window.endRow, stride)
   return {
     columns,
     rows,
     stride,
     grid: {
       crs: grid.crs,
-      originX: grid.originX + (window.startColumn + cornerOffset) * grid.stepX,
-      originY: grid.originY + (window.startRow + cornerOffset) * grid.stepY,
+      originX: grid.originX + window.startColumn * grid.stepX,
+      originY: grid.originY + window.startRow * grid.stepY,
       stepX: grid.stepX * stride,
       stepY: grid.stepY * stride,
       columnCount: columns.length,
       rowCount: rows.length,
     },
   }
+}
+
+/**
+ * Returns one index from each block of `stride` cells. The offset within the block varies, because a
+ * constant one aliases with the periodic stripes that resampling leaves in an elevation model.
+ */
+function listSampleIndexes(startIndex: number, endIndex: number, stride: number): number[] {
+  return range(startIndex, endIndex, stride).map((blockStart, blockIndex) => {
+    const offset = Math.floor(((blockIndex * GOLDEN_RATIO) % 1) * stride)
+    return Math.min(blockStart + offset, endIndex - 1)
+  })
 }
 
 async function readEncodedSlopes(
