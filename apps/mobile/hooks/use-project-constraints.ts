@@ -35,20 +35,6 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
   const { status, connectionCount } = useStore(workspace.connection)
   const store = useMemo(() => getRegionDataStore(workspace, projectId), [workspace, projectId])
   const { isRead, data, error, failureCount } = useStore(store)
-
-  const refreshData = useCallback(() => {
-    // The store keeps the error.
-    if (boundary && status === "online") store.refreshData(getBoundingBox(boundary)).catch(noop)
-  }, [store, boundary, status])
-
-  useEffect(() => refreshData(), [refreshData, connectionCount, sites])
-
-  useEffect(() => {
-    if (failureCount === 0 || error instanceof UserFacingError) return
-    const timer = setTimeout(refreshData, getRetryDelayMs(failureCount))
-    return () => clearTimeout(timer)
-  }, [refreshData, failureCount, error])
-
   const regionConstraints = data?.constraints
   const constraints = useMemo(
     () => combineConstraints(layers, regionConstraints),
@@ -58,6 +44,24 @@ export function useProjectConstraints(projectId: string): ProjectConstraints {
     () => planSlopeDownload(constraints, sites).status,
     [constraints, sites],
   )
+
+  const refreshData = useCallback(() => {
+    // The store keeps the error.
+    if (boundary && status === "online") store.refreshData(getBoundingBox(boundary)).catch(noop)
+  }, [store, boundary, status])
+
+  useEffect(() => refreshData(), [refreshData, connectionCount])
+
+  useEffect(() => {
+    if (slopeStatus === "incomplete") refreshData()
+  }, [refreshData, slopeStatus, sites])
+
+  useEffect(() => {
+    if (failureCount === 0 || error instanceof UserFacingError) return
+    const timer = setTimeout(refreshData, getRetryDelayMs(failureCount))
+    return () => clearTimeout(timer)
+  }, [refreshData, failureCount, error])
+
   const canDownload = !error && status !== "offline"
   const isLoadingRegion = !isRead || (!data && canDownload)
   return {

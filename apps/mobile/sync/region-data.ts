@@ -114,9 +114,7 @@ function createRegionDataStore(context: SyncContext, projectId: string): RegionD
   }
 
   async function saveSlopeWindows({ version, constraints }: RegionData): Promise<void> {
-    const { slopeWindows } = constraints
-    if (!slopeWindows) return
-    const stored: StoredSlopeWindows = { version, slopeWindows }
+    const stored: StoredSlopeWindows = { version, slopeWindows: constraints.slopeWindows ?? {} }
     await downloads.writeValue(projectId, SLOPE_WINDOWS_KEY, stored)
   }
 
@@ -135,7 +133,8 @@ function createRegionDataStore(context: SyncContext, projectId: string): RegionD
     store.setState({ data, error: null, failureCount: 0 })
     const constraints = omit(data.constraints, ["slopeWindows"])
     await downloads.writeValue(projectId, CONSTRAINTS_KEY, { ...data, constraints })
-    await saveSlopeWindows(data)
+    // Restores the file after the offline copy was removed, and empties it for a new version.
+    if (stored?.constraints.slopeWindows) await saveSlopeWindows(data)
     return data
   }
 
