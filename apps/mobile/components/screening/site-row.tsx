@@ -1,5 +1,5 @@
 import { type CandidateSite, SITE_STATUS_LABELS } from "@acrewatt/domain/screening/candidate-site"
-import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
+import { listDataGaps, SPARSE_SLOPES_LABEL } from "@acrewatt/domain/screening/data-gaps"
 import {
   describeMetricCount,
   type SiteAssessment,
@@ -67,6 +67,7 @@ export function SiteRow({ site, assessment, selection }: SiteRowProps): ReactNod
       {assessment?.blockingFindings.map((finding) => (
         <Chip key={finding} label={finding} tone="danger" icon={OctagonAlert} />
       ))}
+      {assessment?.hasSparseSlopes && <Chip label={SPARSE_SLOPES_LABEL} tone="warning" />}
       {site.weights && <Chip label="Own weights" icon={Scale} />}
       <SyncBadge projectId={projectId} collection="sites" id={siteId} />
     </View>

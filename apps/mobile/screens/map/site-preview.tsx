@@ -1,5 +1,5 @@
 import { SITE_STATUS_LABELS } from "@acrewatt/domain/screening/candidate-site"
-import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
+import { listDataGaps, SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import {
   describeMetricCount,
   type SiteAssessment,
@@ -41,6 +41,7 @@ function SiteFigures({ assessment }: { assessment: SiteAssessment }): ReactNode 
           Some constraints are not mapped here, so less may be buildable.
         </Text>
       )}
+      {assessment.hasSparseSlopes && <Text variant="secondary">{SPARSE_SLOPES_MESSAGE}</Text>}
     </>
   )
 }

@@ -5,6 +5,7 @@ import {
   type SolarSettings,
   type WindSettings,
 } from "@acrewatt/domain/screening/screening-settings"
+import { TURBINE_POSITIONS_MESSAGE } from "@acrewatt/domain/screening/site-analysis"
 import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/screening/capacity"
 import type { ReactNode } from "react"
 import { ChoicePills, toPillOptions } from "@/components/ui/pills"
@@ -46,7 +47,7 @@ export function TurbineControls({ wind, onChange }: TurbineControlsProps): React
       ))}
       <Text variant="secondary" className="mt-2">
         The estimate is the number of towers that fit on buildable land at this spacing, times the
-        rated power. The positions are indicative: they ignore wakes, noise and access.
+        rated power. {TURBINE_POSITIONS_MESSAGE}
       </Text>
     </Section>
   )

@@ -1,6 +1,8 @@
 import { CONSTRAINT_KIND_LABELS } from "./constraint-layer"
 import type { Exclusion, ExclusionCause, SiteAnalysis, SiteLayout } from "./site-analysis"
 
+export const SPARSE_SLOPES_LABEL = "Rough slope data"
+
 export const SPARSE_SLOPES_MESSAGE =
   "Slope and steep land are rough estimates until the site's detailed terrain is downloaded."
 

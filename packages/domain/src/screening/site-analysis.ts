@@ -26,6 +26,9 @@ export interface CapacityEstimate {
   turbinePositions: GeoPoint[]
 }
 
+export const TURBINE_POSITIONS_MESSAGE =
+  "The positions are indicative: they ignore wakes, noise and access. Setbacks are measured to the tower, which may stand on the site's outline, so blades may overhang neighbouring land."
+
 /** What fits on a site under the setbacks of one generation type. */
 export interface SiteLayout extends CapacityEstimate {
   type: GenerationType

@@ -13,6 +13,7 @@ import {
   type LandUseLimits,
   type ScreeningSettings,
 } from "@acrewatt/domain/screening/screening-settings"
+import { TURBINE_POSITIONS_MESSAGE } from "@acrewatt/domain/screening/site-analysis"
 import { SOLAR_DENSITY_MW_PER_HA } from "@acrewatt/geo/screening/capacity"
 import { uniq } from "es-toolkit"
 import { formatNumber } from "@/lib/format-number"
@@ -45,7 +46,7 @@ function describeCapacity(
   if (type === "wind") {
     const spacing = formatDistance(getTurbineSpacingM(wind), unitSystem)
     const size = `${formatDistance(wind.rotorDiameterM, unitSystem)} rotor, ${formatDistance(wind.hubHeightM, unitSystem)} hub`
-    return `The number of turbines (${size}) that fit on buildable land ${spacing} apart, times ${formatCapacity(wind.ratedPowerMw)}. The positions ignore wakes, noise and access.`
+    return `The number of turbines (${size}) that fit on buildable land ${spacing} apart, times ${formatCapacity(wind.ratedPowerMw)}. ${TURBINE_POSITIONS_MESSAGE}`
   }
   const density = SOLAR_DENSITY_MW_PER_HA[solar.arrayType]
   return `${ARRAY_TYPE_LABELS[solar.arrayType]} at ${formatNumber(density, 2)} MWdc per buildable hectare (${formatArea(1 / density, unitSystem)} per MW), Berkeley Lab's figure for US plants built in 2019.`
@@ -59,7 +60,9 @@ function describeSetbacks(
     (kind) => `${CONSTRAINT_KIND_LABELS[kind]} ${formatDistance(setbacksM[kind], unitSystem)}`,
   )
   const slopeLimit =
-    maxSlopePct === null ? "No slope limit" : `Slopes over ${formatNumber(maxSlopePct)}% left out`
+    maxSlopePct === null
+      ? "No slope limit"
+      : `Slopes over ${formatNumber(maxSlopePct, 2)}% left out`
   return [...setbacks, slopeLimit].map((text) => text.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")
 }
 

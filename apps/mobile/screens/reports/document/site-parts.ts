@@ -1,17 +1,18 @@
 // The parts about candidate sites that the status report and the site comparison share.
 import { SITE_STATUS_LABELS } from "@acrewatt/domain/screening/candidate-site"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
-import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
+import { listDataGaps, SPARSE_SLOPES_LABEL } from "@acrewatt/domain/screening/data-gaps"
 import {
   describeMetricCount,
   type SiteAssessment,
 } from "@acrewatt/domain/screening/site-assessment"
 import { getInteriorPoint } from "@acrewatt/geo/point-in-area"
+import { formatCount } from "@/lib/format-number"
 import { getAssessmentTone } from "@/lib/score-tone"
 import { SITE_STATUS_TONES } from "@/lib/tones"
 import { formatArea, formatCapacity, type UnitSystem } from "@/lib/units"
-import { renderChip, renderTable } from "./blocks"
-import { html, type Markup } from "./html"
+import { renderCaption, renderChip, renderNotice, renderTable } from "./blocks"
+import { type Content, html, type Markup } from "./html"
 import type { PlanLayer, PlanMarker } from "./plan"
 
 export interface Screening {
@@ -51,10 +52,20 @@ export function listSiteMarkers(assessments: SiteAssessment[]): PlanMarker[] {
   }))
 }
 
+export function renderSparseSlopesNotice(assessments: SiteAssessment[]): Content {
+  const siteCount = assessments.filter(({ hasSparseSlopes }) => hasSparseSlopes).length
+  const message = `Slope and steep land are rough estimates for ${formatCount(siteCount, "site")} whose detailed terrain has not been downloaded.`
+  return siteCount > 0 && renderNotice(message, "warning")
+}
+
+function renderSiteName({ site, hasSparseSlopes }: SiteAssessment): Markup {
+  return html`<b>${site.name}</b>${hasSparseSlopes && renderCaption(SPARSE_SLOPES_LABEL)}`
+}
+
 export function renderSiteTable(assessments: SiteAssessment[], unitSystem: UnitSystem): Markup {
   return renderTable(assessments, [
     { title: "No.", widthPct: 5, renderCell: (row) => assessments.indexOf(row) + 1 },
-    { title: "Site", widthPct: 20, renderCell: ({ site }) => html`<b>${site.name}</b>` },
+    { title: "Site", widthPct: 20, renderCell: renderSiteName },
     { title: "Status", widthPct: 13, renderCell: renderSiteStatus },
     { title: "Score out of 100", widthPct: 21, renderCell: renderScore },
     {

@@ -29,6 +29,7 @@ import {
   renderScore,
   renderSiteStatus,
   renderSiteTable,
+  renderSparseSlopesNotice,
   type Screening,
 } from "./site-parts"
 
@@ -177,6 +178,7 @@ export function renderSitesReport(
       renderSection("Ranking", "Complete sites with no blocking finding first", [
         renderOmission(rankedSites.length, siteCount, "sites"),
         renderSiteTable(rankedSites, unitSystem),
+        renderSparseSlopesNotice(rankedSites),
       ]),
       renderSection("Site by site", "Each plan has its own scale", [
         ...detailedSites.map((assessment, index) => renderSiteDetail(data, assessment, index)),

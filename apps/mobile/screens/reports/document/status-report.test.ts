@@ -56,6 +56,16 @@ test("capacity under lease is an upper bound where constraint data is missing", 
   )
 })
 
+test("a site without its slope window is marked and counted", async () => {
+  const screening = buildScreening([{ name: "Dry Fork" }, { name: "Long Draw" }])
+  screening.assessments[0].hasSparseSlopes = true
+
+  const text = await renderText({}, { screening })
+
+  expect(text).toContain("Dry Fork Rough slope data")
+  expect(text).toContain("rough estimates for 1 site whose")
+})
+
 test("land is totalled by lease status in the user's units", async () => {
   const parcels = ["signed", "signed", "declined"].map((leaseStatus) =>
     buildParcel({ leaseStatus }),

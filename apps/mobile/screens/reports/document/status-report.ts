@@ -24,7 +24,7 @@ import type { Content } from "./html"
 import { renderPage } from "./page"
 import { type LoadPreviews, renderPhotoRows } from "./photos"
 import type { ReportData } from "./report-data"
-import { renderSiteTable, type Screening } from "./site-parts"
+import { renderSiteTable, renderSparseSlopesNotice, type Screening } from "./site-parts"
 import { listDevelopmentFigures, listOperationFigures } from "./status-figures"
 import { renderAssetHealth, renderProduction } from "./status-operation"
 import { renderPhases, renderProjectPlan } from "./status-overview"
@@ -119,6 +119,7 @@ function renderDevelopment(data: ReportData, { screening, estimate }: StatusOpti
         renderSection("Sites", sitesNote, [
           renderSiteTable(listedSites, data.unitSystem),
           renderOmission(listedSites.length, activeSites.length, "sites"),
+          renderSparseSlopesNotice(activeSites),
         ]),
       renderAssetHealth(data),
     ],
