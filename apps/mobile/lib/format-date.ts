@@ -22,7 +22,7 @@ export function formatDayTitle(date: CalendarDate, today: CalendarDate): string 
   return `${format(parseISO(date), "EEEE")} ${formatDate(date)}`
 }
 
-export function formatTime(epochMs: number): string {
+function formatTime(epochMs: number): string {
   return format(epochMs, "HH:mm")
 }
 
