@@ -22,10 +22,9 @@ const PACKAGES_TO_TRANSFORM = [
 ]
 
 function buildProject(platform) {
-  const babelTransform = [
-    "babel-jest",
-    { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
-  ]
+  // `engine` selects the transforms that Metro applies for a phone.
+  const caller = { name: "metro", bundler: "jest", engine: "hermes", platform }
+  const babelTransform = ["babel-jest", { presets: ["babel-preset-expo"], caller }]
   return {
     preset: `jest-expo/${platform}`,
     rootDir: `${import.meta.dirname}/../..`,

@@ -9,7 +9,10 @@ configure({ asyncUtilTimeout: 40_000 })
 jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true })
 
 // Jest raises this to 100, and React's development build captures a stack for each element.
-Error.stackTraceLimit = 15
+// While the modules load, jest-expo needs the deep stack to find their mocks.
+beforeAll(() => {
+  Error.stackTraceLimit = 5
+})
 
 // Where `Buffer` exists, this library takes Expo's TextDecoder for Node's. A phone has no `Buffer`.
 const nodeBuffer = globalThis.Buffer

@@ -3,17 +3,30 @@
 import { readdirSync } from "node:fs"
 import path from "node:path"
 import { sortBy } from "es-toolkit"
+import { Platform } from "react-native"
 
 const APP_DIRECTORY = path.dirname(__dirname)
 
-/** It runs last, because its demo data slows each later query of the emulator. */
-const DEMO_DATA_TEST = "root-stack.test.tsx"
+/** It mounts every screen. It runs last, because its demo data slows each later query. */
+const ALL_SCREENS_TEST = "root-stack.test.tsx"
+
+/** The iOS preset runs every file. The Android preset runs those whose code differs by platform. */
+const ANDROID_TESTS = [
+  ALL_SCREENS_TEST,
+  "form-fill-screen.test.tsx",
+  "media-viewer-screen.test.tsx",
+  "native-date-input.test.tsx",
+  "number-field.test.tsx",
+  "report-screen.test.tsx",
+  "sheet.test.tsx",
+]
 
 const testPaths = readdirSync(APP_DIRECTORY, { recursive: true, encoding: "utf8" })
   .filter((filePath) => filePath.endsWith(".test.tsx") && !filePath.includes("node_modules"))
+  .filter((filePath) => Platform.OS === "ios" || ANDROID_TESTS.includes(path.basename(filePath)))
   .sort()
 
-for (const testPath of sortBy(testPaths, [(filePath) => filePath.endsWith(DEMO_DATA_TEST)])) {
+for (const testPath of sortBy(testPaths, [(filePath) => filePath.endsWith(ALL_SCREENS_TEST)])) {
   describe(testPath, () => {
     require(path.join(APP_DIRECTORY, testPath))
   })
