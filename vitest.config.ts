@@ -21,6 +21,13 @@ const WEB_CHANNEL_ALIAS = {
   replacement: resolvePath("node_modules/@firebase/firestore/dist/index.esm.js"),
 }
 
+const SYNC_OPTIONS = {
+  alias: [WEB_CHANNEL_ALIAS],
+  restoreMocks: true,
+  // On rare occasions, the emulator omits a write that commits while a listener starts.
+  retry: process.env.CI ? 2 : 0,
+}
+
 const NON_UNIT_TESTS = [
   ...configDefaults.exclude,
   ...BACKEND_TESTS,
@@ -50,14 +57,16 @@ export default defineConfig({
       },
       { name: "emulator-backend", include: BACKEND_TESTS, isolate: false },
       {
+        ...SYNC_OPTIONS,
         name: "emulator-sync",
         include: SYNC_TESTS,
+        exclude: [...configDefaults.exclude, `${ISOLATED_DIRECTORIES}/**`],
         isolate: false,
-        restoreMocks: true,
-        // On rare occasions, the emulator omits a write that commits while a listener starts.
-        retry: process.env.CI ? 2 : 0,
-        alias: [WEB_CHANNEL_ALIAS],
-        setupFiles: ["apps/mobile/test-support/web-channel-setup.ts"],
+      },
+      {
+        ...SYNC_OPTIONS,
+        name: "emulator-isolated",
+        include: [`${ISOLATED_DIRECTORIES}/**/*.emulator.test.ts`],
       },
       { name: "reference", include: REFERENCE_TESTS },
     ].map((test) => ({ extends: true, test })),

@@ -1,4 +1,5 @@
 // The real session and sync engine against the emulators, with no screens. For vitest.
+import "./web-channel-setup"
 import { randomUUID } from "node:crypto"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { deleteApp } from "firebase/app"
