@@ -39,7 +39,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] },
   },
   projects: [
-    { name: "flows", testDir: "flows" },
+    { name: "flows", testDir: "flows", fullyParallel: true },
     { name: "benchmarks", testDir: "benchmarks", timeout: 600_000 },
     {
       name: "screenshots",
