@@ -1,6 +1,6 @@
 import path from "node:path"
-import { execa } from "execa"
 import { exitWithMessage } from "./prerequisites"
+import { runCommand } from "./run-command"
 
 const [
   outputDirectory = exitWithMessage(
@@ -9,14 +9,6 @@ const [
   ...playwrightArguments
 ] = process.argv.slice(2)
 
-const { exitCode } = await execa(
-  "playwright",
-  ["test", "--config", "e2e/playwright.config.ts", "--project=screenshots", ...playwrightArguments],
-  {
-    env: { SCREENSHOT_DIRECTORY: path.resolve(outputDirectory) },
-    preferLocal: true,
-    reject: false,
-    stdio: "inherit",
-  },
-)
-process.exit(exitCode ?? 1)
+process.env.SCREENSHOT_DIRECTORY = path.resolve(outputDirectory)
+const testArguments = ["test", "--config", "e2e/playwright.config.ts", "--project=screenshots"]
+process.exit(await runCommand("playwright", [...testArguments, ...playwrightArguments]))

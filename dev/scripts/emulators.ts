@@ -50,6 +50,8 @@ export async function startEmulators({
         METADATA_SERVER_DETECTION: "none",
         NO_UPDATE_NOTIFIER: "1",
         FUNCTIONS_DISCOVERY_TIMEOUT: "90",
+        // With no network, the CLI's `npm view firebase-functions` would delay the start by 10 s.
+        npm_config_offline: "true",
       },
       // Outside the terminal's process group: a second SIGINT would leave the Java process running.
       detached: true,

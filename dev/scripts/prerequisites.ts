@@ -1,6 +1,6 @@
 import { connect } from "node:net"
 import which from "which"
-import { DEV_HOST } from "../settings"
+import { BACKEND_PORTS, DEV_HOST } from "../settings"
 
 export function exitWithMessage(message: string): never {
   console.error(`\n${message}\n`)
@@ -13,12 +13,16 @@ export function requireCommand(command: string, installHint: string): void {
   }
 }
 
-export function isPortInUse(port: number): Promise<boolean> {
+function isPortInUse(port: number): Promise<boolean> {
   const socket = connect(port, DEV_HOST)
   return new Promise<boolean>((resolve) => {
     socket.once("connect", () => resolve(true))
     socket.once("error", () => resolve(false))
   }).finally(() => socket.destroy())
+}
+
+export async function isBackendRunning(): Promise<boolean> {
+  return (await isPortInUse(BACKEND_PORTS.hub)) && isPortInUse(BACKEND_PORTS.demoFiles)
 }
 
 export async function requireFreePorts(portsByService: Record<string, number>): Promise<void> {

@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs"
 import path from "node:path"
-import { execa } from "execa"
+import { runCommand } from "./run-command"
 
 const [dataDirectory, ...vitestArguments] = process.argv.slice(2)
 
@@ -10,10 +10,5 @@ if (dataDirectory === undefined || !existsSync(dataDirectory)) {
   process.exit(1)
 }
 
-const { exitCode } = await execa("vitest", ["run", "--project", "reference", ...vitestArguments], {
-  env: { REFERENCE_DATA_DIRECTORY: path.resolve(dataDirectory) },
-  preferLocal: true,
-  reject: false,
-  stdio: "inherit",
-})
-process.exit(exitCode ?? 1)
+process.env.REFERENCE_DATA_DIRECTORY = path.resolve(dataDirectory)
+process.exit(await runCommand("vitest", ["run", "--project", "reference", ...vitestArguments]))
