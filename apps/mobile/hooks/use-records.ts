@@ -5,13 +5,18 @@ import { compact } from "es-toolkit"
 import { useCallback, useMemo, useSyncExternalStore } from "react"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
+import { memoizeByIdentity } from "@/lib/memoize-by-identity"
 import { getRecordSources, listRecordEntries, type RecordSources } from "@/lib/record-entries"
 import type { Draft } from "@/stores/draft-store"
 import { subscribeToAll } from "@/stores/subscribe-to-all"
-import { useLoadStatus } from "./use-documents"
+import { useDocuments, useLoadStatus } from "./use-documents"
 import { useFocusedSubscription } from "./use-focused-subscription"
 import { useTemplate } from "./use-templates"
 import { useWorkspace } from "./use-workspace"
+
+const getCorrectedIds = memoizeByIdentity(
+  (records: readonly RecordEntry[]) => new Set(records.map((record) => record.correctsRecordId)),
+)
 
 function useRecordSources(projectId: string): RecordSources {
   const { view, drafts } = useWorkspace()
@@ -44,6 +49,11 @@ export function useSubjectRecordEntries(
     // The second filter is for the drafts.
     return listRecordEntries({ ...sources, records }).filter(hasSubject)
   }, [sources, subjectField, subjectId])
+}
+
+export function useIsCorrected({ id, projectId }: RecordEntry): boolean {
+  const records = useDocuments(projectId, "records")
+  return getCorrectedIds(records).has(id)
 }
 
 export function useDraft(draftId: string | undefined): Draft | undefined {

@@ -31,7 +31,7 @@ async function seedAssets(
         createdAt: getTimeDaysAgo(inspection.ageDays),
       }),
     }))
-    const healthFields = getAssetHealth(records, project.timeZone)
+    const healthFields = getAssetHealth(asset.id, records, project.timeZone)
     const assetCreate = buildAssetCreate({ ...asset, ...healthFields }, authorship)
     return [
       ...addReadings(project, assetCreate, generateReadings(asset, siteWind, random)),

@@ -137,6 +137,11 @@ describe("updateAssetHealth", () => {
     ])
   }
 
+  async function runTrigger(scope, recordId) {
+    const data = await getCollection(scope, "records").doc(recordId).get()
+    await updateAssetHealth.run({ params: scope, data })
+  }
+
   test("sets the health when an inspection arrives", async () => {
     const scope = await seedPlant(organization)
 
@@ -156,14 +161,29 @@ describe("updateAssetHealth", () => {
     await seedInspection(scope, "newer", "Fault", MIDNIGHT + MS_PER_HOUR)
     await seedInspection(scope, "older", "OK", createdAt, { recordDate })
 
-    await updateAssetHealth.run({
-      params: scope,
-      data: await getCollection(scope, "records").doc("older").get(),
-    })
+    await runTrigger(scope, "older")
 
     expect(await readDocument(scope, "assets", "t01")).toMatchObject({
       health: "fault",
       healthSource: { recordId: "newer" },
     })
+  })
+
+  test("moves the result to the asset that a correction names", async () => {
+    const scope = await seedPlant(organization)
+    await seedInspection(scope, "original", "Fault", MIDNIGHT + MS_PER_HOUR)
+    await runTrigger(scope, "original")
+    await seedInspection(scope, "correction", "Fault", MIDNIGHT + 2 * MS_PER_HOUR, {
+      assetId: "t02",
+      correctsRecordId: "original",
+    })
+
+    await runTrigger(scope, "correction")
+
+    const assets = await Promise.all(["t01", "t02"].map((id) => readDocument(scope, "assets", id)))
+    expect(assets).toMatchObject([
+      { health: "ok", healthSource: null },
+      { health: "fault", healthSource: { observedAt: MIDNIGHT + MS_PER_HOUR } },
+    ])
   })
 })

@@ -2,12 +2,11 @@ import { RECORD_STATUS_LABELS, type RecordEntry } from "@acrewatt/domain/forms/f
 import type { ReactNode } from "react"
 import { SyncBadge } from "@/components/sync-badge"
 import { Chip } from "@/components/ui/chip"
-import { useDocuments } from "@/hooks/use-documents"
+import { useIsCorrected } from "@/hooks/use-records"
 import { RECORD_STATUS_TONES } from "@/lib/tones"
 
 function CorrectionChip({ entry }: { entry: RecordEntry }): ReactNode {
-  const records = useDocuments(entry.projectId, "records")
-  const isCorrected = records.some((record) => record.correctsRecordId === entry.id)
+  const isCorrected = useIsCorrected(entry)
   return isCorrected ? (
     <Chip label="Corrected" />
   ) : (

@@ -47,17 +47,16 @@ export function NewerInspectionBanner({
   form: DraftForm
   timeZone: string
 }): ReactNode {
-  const { projectId, assetId, recordDate } = form.draft
+  const { id, projectId, assetId, createdAt, recordDate, correctsRecordId } = form.draft
   const records = useDocuments(projectId, "records")
-  const assetRecords = useMemo(
-    () => (assetId ? records.filter((record) => record.assetId === assetId) : []),
-    [records, assetId],
-  )
-  // The order of inspections does not depend on `condition`, which may not be answered yet.
-  const inspection = { ...form.draft, values: { condition: ASSET_HEALTH_LABELS.ok } }
-  const { health, healthSource } = getAssetHealth([...assetRecords, inspection], timeZone)
-  const newer = assetRecords.find(({ id }) => id === healthSource?.recordId && id !== inspection.id)
-  if (!newer) return null
+  const result = useMemo(() => {
+    // The order of inspections does not depend on `condition`, which may not be answered yet.
+    const values = { condition: ASSET_HEALTH_LABELS.ok }
+    const inspection = { id, assetId, createdAt, recordDate, correctsRecordId, values }
+    return assetId ? getAssetHealth(assetId, [...records, inspection], timeZone) : null
+  }, [records, id, assetId, createdAt, recordDate, correctsRecordId, timeZone])
+  const newer = useDocument(projectId, "records", result?.healthSource?.recordId)
+  if (!result || !newer || newer.id === id) return null
 
   const reason =
     newer.recordDate === recordDate
@@ -66,7 +65,7 @@ export function NewerInspectionBanner({
   return (
     <Banner
       tone="info"
-      message={`This goes into the history only. The asset's health will be ${ASSET_HEALTH_LABELS[health]}, because ${reason}.`}
+      message={`This goes into the history only. The asset's health will be ${ASSET_HEALTH_LABELS[result.health]}, because ${reason}.`}
     />
   )
 }

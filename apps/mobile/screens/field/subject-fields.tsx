@@ -1,8 +1,10 @@
+import { toManualLocation } from "@acrewatt/domain/forms/field-record"
 import { isFollowUpCompleted } from "@acrewatt/domain/land/lease-form"
 import { LEASE_STATUS_LABELS, type Parcel } from "@acrewatt/domain/land/parcel"
 import { canUpdateLease, LEASE_ACCESS_MESSAGE } from "@acrewatt/domain/land/update-lease"
 import { ASSET_TYPE_LABELS } from "@acrewatt/domain/operation/asset"
 import { sortByLabel } from "@acrewatt/domain/sort-by-keys"
+import { isEqual } from "es-toolkit"
 import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import Grid2x2 from "lucide-react-native/icons/grid-2x2"
 import Wrench from "lucide-react-native/icons/wrench"
@@ -99,6 +101,17 @@ export function AssetField({ form }: { form: DraftForm }): ReactNode {
     [assets],
   )
 
+  function chooseAsset(id: string): void {
+    // A form that is opened from an asset starts with a pin on it, which follows the choice.
+    const isPinOnAsset = assets.some(({ location }) =>
+      isEqual(toManualLocation(location), form.draft.location),
+    )
+    const chosenAsset = assets.find((asset) => asset.id === id)
+    form.setValue("assetId", id)
+    if (isPinOnAsset && chosenAsset)
+      form.setValue("location", toManualLocation(chosenAsset.location))
+  }
+
   return (
     <LinkField
       label="Asset"
@@ -108,7 +121,7 @@ export function AssetField({ form }: { form: DraftForm }): ReactNode {
       error={form.getError("assetId")}
       options={options}
       value={form.draft.assetId}
-      onChange={(id) => form.setValue("assetId", id)}
+      onChange={chooseAsset}
     />
   )
 }

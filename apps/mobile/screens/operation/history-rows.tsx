@@ -20,6 +20,7 @@ import { IconTile } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Text } from "@/components/ui/text"
 import { useMemberName } from "@/hooks/use-documents"
+import { useIsCorrected } from "@/hooks/use-records"
 import { useTemplate } from "@/hooks/use-templates"
 import { formatDate } from "@/lib/format-date"
 import { formatCount } from "@/lib/format-number"
@@ -30,7 +31,11 @@ export function RecordHistoryRow({ entry }: { entry: RecordEntry }): ReactNode {
   const navigation = useNavigation()
   const template = useTemplate(entry)
   const authorName = useMemberName(entry.authorId)
+  const isCorrected = useIsCorrected(entry)
   const health = status === "draft" ? null : getInspectionResult(entry)
+  const healthChip = health ? (
+    <Chip label={ASSET_HEALTH_LABELS[health]} tone={ASSET_HEALTH_TONES[health]} />
+  ) : undefined
   const detail = typeof values.findings === "string" ? values.findings : authorName
 
   function openEntry(): void {
@@ -42,11 +47,7 @@ export function RecordHistoryRow({ entry }: { entry: RecordEntry }): ReactNode {
     <ListRow
       title={template?.name ?? "Field record"}
       leading={<IconTile icon={ClipboardCheck} />}
-      trailing={
-        health ? (
-          <Chip label={ASSET_HEALTH_LABELS[health]} tone={ASSET_HEALTH_TONES[health]} />
-        ) : undefined
-      }
+      trailing={isCorrected ? <Chip label="Corrected" /> : healthChip}
       onPress={openEntry}
       className="py-2"
     >
@@ -57,7 +58,7 @@ export function RecordHistoryRow({ entry }: { entry: RecordEntry }): ReactNode {
           detail,
         ]).join(" · ")}
       </Text>
-      {status !== "submitted" && (
+      {status !== "submitted" && !isCorrected && (
         <View className="mt-1 flex-row flex-wrap gap-1.5">
           <RecordStatusChip entry={entry} />
         </View>

@@ -13,6 +13,7 @@ function buildRecord(filingTime, condition, overrides) {
     id: filingTime,
     createdAt: parseTime(filingTime),
     recordDate: `2027-01-${filingTime.slice(0, 2)}`,
+    assetId: "t1",
     values: { condition },
     correctsRecordId: null,
     ...overrides,
@@ -24,14 +25,14 @@ function buildCorrection(original, recordDate = original.recordDate) {
 }
 
 function getHealth(...records) {
-  return getAssetHealth(records, TIME_ZONE).health
+  return getAssetHealth("t1", records, TIME_ZONE).health
 }
 
 const OLDER = buildRecord("04T09:00", "OK")
 const NEWER = buildRecord("06T23:30", "Fault")
 
 test("follows the newest inspection, whatever the upload order", () => {
-  expect(getAssetHealth([NEWER, OLDER, buildRecord("06T08:00", "OK")], TIME_ZONE)).toEqual({
+  expect(getAssetHealth("t1", [NEWER, OLDER, buildRecord("06T08:00", "OK")], TIME_ZONE)).toEqual({
     health: "fault",
     healthSource: { recordId: NEWER.id, observedAt: NEWER.createdAt },
   })
@@ -44,7 +45,7 @@ test("ignores a record whose condition is not a health state", () => {
 test("follows a backdated inspection that is the newest, from the start of its day", () => {
   const backdated = buildRecord("08T09:00", "Watch", { recordDate: "2027-01-07" })
 
-  expect(getAssetHealth([NEWER, backdated], TIME_ZONE)).toEqual({
+  expect(getAssetHealth("t1", [NEWER, backdated], TIME_ZONE)).toEqual({
     health: "watch",
     healthSource: { recordId: backdated.id, observedAt: parseTime("07T00:00") },
   })
@@ -65,7 +66,7 @@ test("follows the later filed of two inspections that are backdated to one day",
 })
 
 test("follows a correction of the newest inspection, at the original's time", () => {
-  expect(getAssetHealth([NEWER, buildCorrection(NEWER)], TIME_ZONE)).toMatchObject({
+  expect(getAssetHealth("t1", [NEWER, buildCorrection(NEWER)], TIME_ZONE)).toMatchObject({
     health: "watch",
     healthSource: { observedAt: NEWER.createdAt },
   })
@@ -79,8 +80,28 @@ test("follows the other inspection when a correction dates the newest before it"
   expect(getHealth(OLDER, NEWER, buildCorrection(NEWER, "2027-01-03"))).toBe("ok")
 })
 
-test("keeps the server's health while the phone lacks the inspection behind it", () => {
-  const asset = { id: "t1", ...getAssetHealth([NEWER], TIME_ZONE) }
+test.each([
+  ["its previous inspection", [OLDER, NEWER], { recordId: OLDER.id }],
+  ["no inspection", [NEWER], null],
+])("returns an asset to %s when a correction names another asset", (_, records, healthSource) => {
+  const assets = [
+    { id: "t1", health: "fault", healthSource: { recordId: NEWER.id } },
+    { id: "t2", health: "ok", healthSource: null },
+  ]
+  const correction = { ...buildCorrection(NEWER), assetId: "t2" }
 
-  expect(applyInspections([asset], [{ ...OLDER, assetId: "t1" }], TIME_ZONE)).toEqual([asset])
+  expect(applyInspections(assets, [...records, correction], TIME_ZONE)).toMatchObject([
+    { health: "ok", healthSource },
+    { health: "watch", healthSource: { observedAt: NEWER.createdAt } },
+  ])
+})
+
+test("ignores a correction with no asset, which the rules accept from any contributor", () => {
+  expect(getHealth(NEWER, { ...buildCorrection(NEWER), assetId: null })).toBe("fault")
+})
+
+test("keeps the server's health while the phone lacks the inspection behind it", () => {
+  const asset = { id: "t1", ...getAssetHealth("t1", [NEWER], TIME_ZONE) }
+
+  expect(applyInspections([asset], [OLDER], TIME_ZONE)).toEqual([asset])
 })

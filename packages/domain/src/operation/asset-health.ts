@@ -7,7 +7,7 @@ type HealthFields = Pick<Asset, "health" | "healthSource">
 
 type AssetRecord = Pick<
   FieldRecord,
-  "id" | "values" | "createdAt" | "recordDate" | "correctsRecordId"
+  "id" | "assetId" | "values" | "createdAt" | "recordDate" | "correctsRecordId"
 >
 
 /** Returns null when the record is not an inspection. */
@@ -38,12 +38,13 @@ export function getObservationTime(
   return getDate(createdAt) === recordDate ? createdAt : getDayStart(recordDate)
 }
 
-/**
- * Returns the health that follows from all `records` of one asset: the result of the inspection with
- * the latest observation time, in whatever order they were filed or uploaded.
- */
-export function getAssetHealth(records: AssetRecord[], timeZone: string): HealthFields {
-  const inspections = applyCorrections(records.filter(getInspectionResult))
+/** Corrections are applied before grouping, because one can name another asset than its original. */
+function groupInspectionsByAssetId(records: readonly AssetRecord[]): Record<string, AssetRecord[]> {
+  const inspections = records.filter((record) => record.assetId && getInspectionResult(record))
+  return groupBy(applyCorrections(inspections), ({ assetId }) => String(assetId))
+}
+
+function getLatestResult(inspections: AssetRecord[], timeZone: string): HealthFields {
   // Only the latest day's times are needed, and a time zone look-up is slow on a phone.
   const latestDate = sortBy(inspections, ["recordDate"]).at(-1)?.recordDate
   let latestResult: HealthFields = { health: "ok", healthSource: null }
@@ -57,23 +58,33 @@ export function getAssetHealth(records: AssetRecord[], timeZone: string): Health
   return latestResult
 }
 
+/**
+ * Returns the result of the asset's inspection with the latest observation time, in whatever order
+ * `records` were filed or uploaded. They must include corrections and originals on other assets.
+ */
+export function getAssetHealth(
+  assetId: string,
+  records: readonly AssetRecord[],
+  timeZone: string,
+): HealthFields {
+  return getLatestResult(groupInspectionsByAssetId(records)[assetId] ?? [], timeZone)
+}
+
 /** Returns `assets` with the health that the server will compute once it has all of `records`. */
 export function applyInspections(
   assets: readonly Asset[],
   records: readonly FieldRecord[],
   timeZone: string,
 ): Asset[] {
-  const recordsByAssetId = groupBy(
-    records.filter(({ assetId }) => assetId !== null),
-    ({ assetId }) => String(assetId),
-  )
+  const assetRecords = records.filter(({ assetId }) => assetId !== null)
+  const recordIds = new Set(assetRecords.map(({ id }) => id))
+  const inspectionsByAssetId = groupInspectionsByAssetId(assetRecords)
   return assets.map((asset) => {
-    const assetRecords = recordsByAssetId[asset.id] ?? []
+    const inspections = inspectionsByAssetId[asset.id] ?? []
     // During a pull, the asset can arrive before the inspection that its health comes from.
-    const hasSourceRecord =
-      asset.healthSource === null ||
-      assetRecords.some(({ id }) => id === asset.healthSource?.recordId)
-    const healthFields = getAssetHealth(assetRecords, timeZone)
-    return hasSourceRecord && healthFields.healthSource ? { ...asset, ...healthFields } : asset
+    const canRecompute = asset.healthSource
+      ? recordIds.has(asset.healthSource.recordId)
+      : inspections.length > 0
+    return canRecompute ? { ...asset, ...getLatestResult(inspections, timeZone) } : asset
   })
 }
