@@ -1,7 +1,9 @@
+import { groupBy } from "es-toolkit"
 import type { ProjectChild } from "../sync/synced-document"
 import type { DailyAggregates } from "./daily-aggregate"
 import type { Metric } from "./metric"
 import { packReadings, type Reading, type ReadingRun, unpackReadings } from "./reading"
+import { getZoneClock } from "./zone-clock"
 
 /**
  * The readings of one asset and metric in one period of the project's time zone. A month block holds
@@ -23,6 +25,12 @@ export const MAX_BLOCK_VALUES_LENGTH = 900_000
 
 export function getBlockId({ assetId, metric, period }: BlockKey): string {
   return `${assetId}_${metric}_${period}`
+}
+
+/** Returns the readings of each month block, by its `period`. */
+export function groupByMonth(readings: Reading[], timeZone: string): Record<string, Reading[]> {
+  const { getDate } = getZoneClock(timeZone)
+  return groupBy(readings, ({ at }) => getDate(at).slice(0, 7))
 }
 
 export function encodeMonthValues(readings: Reading[]): string {

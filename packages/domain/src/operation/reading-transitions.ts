@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants"
-import { groupBy, sumBy } from "es-toolkit"
+import { sumBy } from "es-toolkit"
 import Joi from "joi"
 import { calendarDateSchema } from "../calendar-date-schema"
 import { buildUpdate } from "../sync/document-write"
@@ -11,6 +11,7 @@ import { buildBlockWrites, listBlockQueries } from "./block-changes"
 import { type DateRange, listMonths } from "./date-range"
 import { isPossibleValue, type Metric, METRIC_DEFINITIONS, METRICS } from "./metric"
 import { mergeReadings, type ReadingRun, unpackReadings } from "./reading"
+import { groupByMonth } from "./reading-block"
 import {
   type ImportReadingsInput,
   MAX_CALL_SPAN_MS,
@@ -105,8 +106,7 @@ export const importReadings: Transition<ImportReadingsInput> = {
   listQueries: (input) => listBlockQueries({ ...input, months: listPossibleMonths(input.runs) }),
   apply(input, context) {
     const asset = getMonitoredAsset(input.assetId, context)
-    const { getDate } = getZoneClock(context.project.timeZone)
-    const readingsByMonth = groupBy(unpackReadings(input.runs), ({ at }) => getDate(at).slice(0, 7))
+    const readingsByMonth = groupByMonth(unpackReadings(input.runs), context.project.timeZone)
     const writes = buildBlockWrites(
       { ...input, months: Object.keys(readingsByMonth) },
       (stored, month) => mergeReadings(stored, readingsByMonth[month] ?? []),

@@ -214,6 +214,23 @@ test("refuses monthly energy totals", async () => {
   )
 })
 
+/** Plans 29 days of one-minute readings. Every second row is 1 s late. */
+function planJitteredImport(startDate) {
+  const lines = range(29 * 1440).map((index) => {
+    const time = new Date(Date.parse(startDate) + index * MS_PER_MINUTE + (index % 2) * 1000)
+    return `${time.toISOString()},1500.5`
+  })
+  return planImport("Time,Power (kW)", lines.join("\n"))
+}
+
+test("refuses readings that exceed the block of their month", async () => {
+  await expect(planJitteredImport("2024-01-02")).rejects.toThrow("5- or 10-minute averages")
+})
+
+test("accepts as many readings when they span two months", async () => {
+  expect((await planJitteredImport("2024-01-17")).series).toHaveLength(1)
+})
+
 test("splits three years of readings into calls that the function accepts", () => {
   const durationMs = 60 * MS_PER_MINUTE
   const readings = range(3 * 8760).map((index) => ({

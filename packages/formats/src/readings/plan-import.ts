@@ -6,6 +6,11 @@ import {
 } from "@acrewatt/domain/operation/metric"
 import { getEndTime, packReadings, type Reading } from "@acrewatt/domain/operation/reading"
 import {
+  encodeMonthValues,
+  groupByMonth,
+  MAX_BLOCK_VALUES_LENGTH,
+} from "@acrewatt/domain/operation/reading-block"
+import {
   type ImportReadingsInput,
   MAX_CALL_SPAN_MS,
   MAX_READINGS_PER_CALL,
@@ -136,6 +141,7 @@ export async function planReadingImport(
       const storedReadings = readings
         .map(({ at, durationMs, value }) => ({ at, durationMs, value: toStoredValue(value, unit) }))
         .filter(({ value }) => isPossibleValue(metric, value))
+      checkBlockSizes(storedReadings, heading, projectTimeZone)
       for (const { timedRow } of duplicates) duplicateRows.add(timedRow.row)
       recordSkipped("impossible_value", readings.length - storedReadings.length)
       if (storedReadings.length > 0)
@@ -151,6 +157,20 @@ function checkSingleSource({ series }: ReadingImportPlan, assetId: string, metri
   if (series.some((other) => other.assetId === assetId && other.metric === metric)) {
     throw new UserFacingError(
       `Two columns give the ${METRIC_DEFINITIONS[metric].label.toLowerCase()} of the same asset. Remove one of them.`,
+    )
+  }
+}
+
+function exceedsBlockSize(readings: Reading[]): boolean {
+  return encodeMonthValues(readings).length > MAX_BLOCK_VALUES_LENGTH
+}
+
+/** The server repeats this check with the readings that it already has. */
+function checkBlockSizes(readings: Reading[], heading: string, timeZone: string): void {
+  if (!exceedsBlockSize(readings)) return
+  if (Object.values(groupByMonth(readings, timeZone)).some(exceedsBlockSize)) {
+    throw new UserFacingError(
+      `“${heading}” has too many unevenly spaced readings in one month. Import 5- or 10-minute averages.`,
     )
   }
 }
