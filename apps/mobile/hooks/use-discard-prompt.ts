@@ -4,17 +4,17 @@ import { confirmDiscard } from "@/lib/confirmation"
 
 /**
  * Asks before the screen closes with unsaved input, by any route including Android's back button.
- * Returns a function to call after saving, before navigating away.
+ * Returns a function to call after saving, before navigating away. Passing false restores the prompt.
  */
-export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
+export function useDiscardPrompt(hasUnsavedInput: boolean): (isSaved?: boolean) => void {
   const navigation = useNavigation()
-  const isSaved = useRef(false)
+  const isSavedRef = useRef(false)
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action)
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action)
   })
 
-  return function markSaved() {
-    isSaved.current = true
+  return function markSaved(isSaved = true) {
+    isSavedRef.current = isSaved
   }
 }

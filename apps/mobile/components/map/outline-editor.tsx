@@ -56,7 +56,7 @@ export function OutlineEditor({
   const metresPerPoint = camera ? getMetresPerPoint(camera) : 0
   const outline = useOutlineDraft(initialGeometry)
   const { draft, selectedVertex } = outline
-  const allowClosing = useDiscardPrompt(outline.hasEdits)
+  const setCanClose = useDiscardPrompt(outline.hasEdits)
 
   const geometry = useMemo(() => toDraftGeometry(draft), [draft])
   const problem = useMemo(
@@ -80,8 +80,14 @@ export function OutlineEditor({
   }, [draft, geometry, isClosed, isInvalid, selectedVertex, problem, colors])
 
   const finish = useAction(async () => {
-    allowClosing()
-    await onFinish(geometry)
+    // `onFinish` navigates away before it resolves.
+    setCanClose(true)
+    try {
+      await onFinish(geometry)
+    } catch (error) {
+      setCanClose(false)
+      throw error
+    }
   })
 
   const cancel = useAction(async () => {
@@ -95,7 +101,7 @@ export function OutlineEditor({
         isDestructive: true,
       }))
     if (!canClose) return
-    allowClosing()
+    setCanClose(true)
     onCancel()
   })
 
