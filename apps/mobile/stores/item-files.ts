@@ -1,8 +1,9 @@
+import type { ReportProgress } from "@acrewatt/formats/progress"
 import { partition, sortBy } from "es-toolkit"
 import type Joi from "joi"
 import pLimit from "p-limit"
 import type { FileSystem } from "@/services/file-system"
-import { readVersionedFile, writeVersionedFile } from "./versioned-file"
+import { readVersionedFile, validateContent, writeVersionedFile } from "./versioned-file"
 
 /** `{id}.{generation}.json` holds an item, and a non-empty `{id}.{generation}.removed` removes it. */
 const FILE_NAME_PATTERN = /^(.+)\.(\d+)\.(json|removed)$/
@@ -26,12 +27,18 @@ interface LoadedItems<Item> {
   lastGeneration: number
 }
 
+interface ItemBatch<Item> {
+  items: Item[]
+  firstGeneration: number
+  onProgress: ReportProgress | undefined
+}
+
 /** Writes all `items` or none, with consecutive generations from `firstGeneration`. */
-export async function writeItemFiles(
+export async function writeItemFiles<Item extends { id: string }>(
   files: FileSystem,
   directory: string,
-  items: { id: string }[],
-  firstGeneration: number,
+  schema: Joi.ObjectSchema<Item>,
+  { items, firstGeneration, onProgress }: ItemBatch<Item>,
 ): Promise<ItemFile[]> {
   const lastGeneration = firstGeneration + items.length - 1
   const markerPath =
@@ -41,6 +48,9 @@ export async function writeItemFiles(
   if (markerPath) await writeVersionedFile(files, markerPath, null)
   try {
     for (const [index, item] of items.entries()) {
+      await onProgress?.(index / items.length)
+      // An item that `schema` refuses would be saved now and unreadable after the next start.
+      validateContent(item, schema)
       const path = `${directory}/${item.id}.${firstGeneration + index}.json`
       await writeVersionedFile(files, path, item)
       writtenFiles.push({ id: item.id, path })

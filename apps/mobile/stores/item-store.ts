@@ -1,10 +1,10 @@
+import type { ReportProgress } from "@acrewatt/formats/progress"
 import { remove } from "es-toolkit"
 import type Joi from "joi"
 import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { FileSystem } from "@/services/file-system"
 import { type ItemFile, readItemFiles, writeItemFiles } from "./item-files"
-import { validateContent } from "./versioned-file"
 
 /**
  * expo-file-system has no fsync, so a power loss can leave a new file empty until the operating
@@ -23,8 +23,8 @@ export interface ItemStore<Item> extends StoreApi<ItemStoreState<Item>> {
   getItem: (id: string) => Item | undefined
   listItems: () => Item[]
   saveItem: (item: Item) => Promise<void>
-  /** Saves all `items` or none, even if the process ends meanwhile. */
-  saveItems: (items: Item[]) => Promise<void>
+  /** Saves all `items` or none, even if `onProgress` throws or the process ends meanwhile. */
+  saveItems: (items: Item[], onProgress?: ReportProgress) => Promise<void>
   removeItem: (id: string) => Promise<void>
   /**
    * Removes an item whose work has just been saved in other files, such as a submitted draft. A power
@@ -79,13 +79,11 @@ export async function openItemStore<Item extends { id: string }>(
     }
   }
 
-  async function saveItems(newItems: Item[]): Promise<void> {
-    // An item that `schema` refuses would be saved now and unreadable after the next start.
-    for (const item of newItems) validateContent(item, schema)
+  async function saveItems(newItems: Item[], onProgress?: ReportProgress): Promise<void> {
     await purgeObsoleteFiles()
-    const firstGeneration = lastGeneration + 1
+    const batch = { items: newItems, firstGeneration: lastGeneration + 1, onProgress }
     lastGeneration += newItems.length
-    for (const { id, path } of await writeItemFiles(files, directory, newItems, firstGeneration)) {
+    for (const { id, path } of await writeItemFiles(files, directory, schema, batch)) {
       markCurrentFileObsolete(id)
       pathsById.set(id, path)
     }
@@ -120,7 +118,7 @@ export async function openItemStore<Item extends { id: string }>(
     getItem: (id) => store.getState().items.get(id),
     listItems: () => [...store.getState().items.values()],
     saveItem: (item) => runSerially(saveItems, [item]),
-    saveItems: (items) => runSerially(saveItems, items),
+    saveItems: (items, onProgress) => runSerially(saveItems, items, onProgress),
     removeItem: (id) => runSerially(removeItem, id),
     softRemoveItem: (id) => runSerially(softRemoveItem, id),
     purgeObsoleteFiles: () => runSerially(purgeObsoleteFiles),

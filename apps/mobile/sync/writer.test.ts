@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { updateLease } from "@acrewatt/domain/land/update-lease"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
+import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { describe, expect, test } from "vitest"
 import { openUserStores } from "@/stores/user-stores"
 import { StorageError } from "@/stores/versioned-file"
@@ -27,16 +28,16 @@ async function openProject(contents) {
   const context = { ...stores, clock, services: { createId: randomUUID } }
   const writer = createWriter(context, { getState: () => ({ role: "admin" }) })
 
-  function signLeases(parcelIds) {
+  function signLeases(parcelIds, options) {
     const changes = { leaseStatus: "signed" }
     const inputs = parcelIds.map((parcelId) => ({ parcelId, recordId: null, changes }))
-    return writer.saveTransitions(updateLease, "cedar", inputs)
+    return writer.saveTransitions(updateLease, "cedar", inputs, options)
   }
 
   const listSignedIds = () =>
     PARCEL_IDS.filter((id) => view.getDocument("cedar", "parcels", id).leaseStatus === "signed")
 
-  return { files, mutations, signLeases, listSignedIds }
+  return { files, mutations, writer, signLeases, listSignedIds }
 }
 
 /** Replaces every write after the first two with `onWrite`. */
@@ -91,6 +92,25 @@ describe("a bulk change", () => {
     await expect(signLeases(PARCEL_IDS)).rejects.toThrow(StorageError)
 
     expect(await files.listNames("mutations")).toEqual([])
+  })
+
+  test("leaves no file if it is cancelled before its last item", async () => {
+    const { files, signLeases } = await openProject()
+    const onProgress = (fraction) => fraction > 0.8 && Promise.reject(new Error("cancelled"))
+
+    await expect(signLeases(PARCEL_IDS, { onProgress })).rejects.toThrow("cancelled")
+
+    expect(await files.listNames("mutations")).toEqual([])
+  })
+
+  test("bases its second write of a document on its first", async () => {
+    const { mutations, writer } = await openProject()
+    const batches = [[buildUpdate("parcels", "a", { ownerRef: "" })], [buildDelete("parcels", "a")]]
+
+    await writer.saveBatches({ projectId: "cedar", label: "Parcels", batches })
+
+    const [first, second] = mutations.listItems()
+    expect(second.writes[0].baseMutationId).toBe(first.id)
   })
 
   test("changes nothing if the transition refuses one of its inputs", async () => {

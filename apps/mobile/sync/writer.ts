@@ -8,6 +8,7 @@ import {
   type Transition,
 } from "@acrewatt/domain/sync/transition"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
+import { mapInSteps, type ReportProgress, scaleProgress } from "@acrewatt/formats/progress"
 import { sum } from "es-toolkit"
 import Joi from "joi"
 import pLimit from "p-limit"
@@ -35,7 +36,12 @@ export interface WriteRequest extends QueueOptions {
   writes: DocumentWrite[]
 }
 
-interface BatchRequest extends Pick<WriteRequest, "projectId" | "label"> {
+interface ProgressOptions {
+  /** If it throws, nothing is queued. */
+  onProgress?: ReportProgress
+}
+
+interface BatchRequest extends Pick<WriteRequest, "projectId" | "label">, ProgressOptions {
   batches: DocumentWrite[][]
 }
 
@@ -55,11 +61,12 @@ export interface Writer {
     input: Input,
     options?: QueueOptions,
   ) => Promise<void>
-  /** Queues one call for each of `inputs`, which must change different documents. */
+  /** Queues one call for each of `inputs`. No call may depend on the local effect of another. */
   saveTransitions: <Input extends object>(
     transition: Transition<Input>,
     projectId: string,
     inputs: Input[],
+    options?: Pick<QueueOptions, "groupId"> & ProgressOptions,
   ) => Promise<void>
 }
 
@@ -74,6 +81,16 @@ function assertWithinLimits(writes: DocumentWrite[]): void {
     sum(sizes) > MAX_MUTATION_BYTES
   if (isTooLarge)
     throw new UserFacingError("This is too large to sync. Split it into smaller parts.")
+}
+
+/** Bases each write on the previous write of its document, with which it would otherwise conflict. */
+function linkRepeatedWrites(mutations: Mutation[]): void {
+  const lastMutationIds = new Map<string, string>()
+  for (const { id, writes } of mutations) {
+    for (const write of writes)
+      write.baseMutationId = lastMutationIds.get(write.documentId) ?? write.baseMutationId
+    for (const { documentId } of writes) lastMutationIds.set(documentId, id)
+  }
 }
 
 export function createWriter(context: SyncContext, connection: Connection): Writer {
@@ -131,17 +148,28 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
     return buildMutation(request, { name: transition.name, input })
   }
 
+  /** Queues the mutation that `build` returns for each of `sources`, all or none. */
+  async function saveMutations<Source>(
+    sources: Source[],
+    onProgress: ReportProgress | undefined,
+    build: (source: Source) => Mutation,
+  ): Promise<void> {
+    const newMutations = await mapInSteps(sources, scaleProgress(onProgress, 0, 0.5), build)
+    linkRepeatedWrites(newMutations)
+    await mutations.saveItems(newMutations, scaleProgress(onProgress, 0.5, 1))
+  }
+
   return {
     saveWrites: (request) =>
       runSerially(async () => {
         if (!isQueued(request)) await mutations.saveItem(buildMutation(request))
       }),
 
-    saveBatches: ({ projectId, label, batches }) =>
+    saveBatches: ({ projectId, label, batches, onProgress }) =>
       runSerially(async () => {
         const groupId = services.createId()
-        await mutations.saveItems(
-          batches.map((writes) => buildMutation({ projectId, groupId, label, writes })),
+        await saveMutations(batches, onProgress, (writes) =>
+          buildMutation({ projectId, groupId, label, writes }),
         )
       }),
 
@@ -152,10 +180,12 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
         await mutations.saveItem(buildCall(transition, projectId, input, options))
       }),
 
-    saveTransitions: (transition, projectId, inputs) =>
+    saveTransitions: (transition, projectId, inputs, { groupId, onProgress } = {}) =>
       runSerially(async () => {
         await cache.loadScope(projectId)
-        await mutations.saveItems(inputs.map((input) => buildCall(transition, projectId, input)))
+        await saveMutations(inputs, onProgress, (input) =>
+          buildCall(transition, projectId, input, { groupId }),
+        )
       }),
   }
 }

@@ -3,7 +3,7 @@ import type { Project } from "@acrewatt/domain/projects/project"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { UnknownEncodingError } from "@acrewatt/formats/decode-text"
 import type { SourceFile } from "@acrewatt/formats/features/read-features"
-import type { ReportProgress } from "@acrewatt/formats/progress"
+import { mapInSteps, type ReportProgress, scaleProgress } from "@acrewatt/formats/progress"
 import { AmbiguousMappingError } from "@acrewatt/formats/readings/ambiguous-mapping-error"
 import {
   listImportCalls,
@@ -168,21 +168,16 @@ function ReadingImport({
   }
 
   function importPlan({ series }: ReadingImportPlan): void {
-    const groupId = services.createId()
-    stack.task.start(
-      "Saving the readings. Those saved so far stay if you cancel.",
-      async (onProgress) => {
-        for (const [index, entry] of series.entries()) {
-          for (const input of listImportCalls(entry)) {
-            await onProgress(index / series.length)
-            await writer.saveTransition(queueReadings, projectId, input, { groupId })
-          }
-        }
-        playSuccessHaptic()
-        showToast(`${formatCount(countReadings(series), "reading")} saved`)
-        navigation.goBack()
-      },
-    )
+    stack.task.start("Saving the readings", async (onProgress) => {
+      const calls = await mapInSteps(series, scaleProgress(onProgress, 0, 0.3), listImportCalls)
+      await writer.saveTransitions(queueReadings, projectId, calls.flat(), {
+        groupId: services.createId(),
+        onProgress: scaleProgress(onProgress, 0.3, 1),
+      })
+      playSuccessHaptic()
+      showToast(`${formatCount(countReadings(series), "reading")} saved`)
+      navigation.goBack()
+    })
   }
 
   return (

@@ -13,13 +13,13 @@ import { useAccess } from "@/hooks/use-access"
 import { useLoadStatus, useProject } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { playSuccessHaptic } from "@/lib/haptics"
-import { showErrorToast, showToast } from "@/lib/toast"
+import { showToast } from "@/lib/toast"
 import { ColumnsStep } from "./columns-step"
 import { ImportFlow } from "./import-flow"
 import type { ImportSettings } from "./import-settings"
 import { IMPORT_TARGETS, type ProjectImportTarget } from "./import-targets"
 import { PreviewStep } from "./preview-step"
-import { planImport, saveImport } from "./project-import"
+import { planImport } from "./project-import"
 
 function ProjectImport({
   project,
@@ -59,18 +59,10 @@ function ProjectImport({
     })
   }
 
-  function importPlan(plan: ImportPlan, summary: string): void {
+  function importPlan({ batches }: ImportPlan, summary: string): void {
     stack.task.start(`Importing ${summary}`, async (onProgress) => {
-      try {
-        await saveImport(
-          workspace,
-          { projectId: project.id, label: `Import of ${summary}`, plan },
-          onProgress,
-        )
-      } catch (error) {
-        showErrorToast("The import stopped. Import again to finish it; nothing is added twice.")
-        throw error
-      }
+      const label = `Import of ${summary}`
+      await workspace.writer.saveBatches({ projectId: project.id, label, batches, onProgress })
       playSuccessHaptic()
       showToast(`${summary} imported`)
       if (navigation.isFocused()) navigation.goBack()

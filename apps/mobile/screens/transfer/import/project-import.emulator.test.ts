@@ -12,7 +12,7 @@ import { waitUntil } from "@/test-support/test-client"
 import { toCountyPolygon, toCountyPosition } from "../../../../../dev/seed/demo-projects"
 import { seedDocuments } from "../../../../../dev/seed/seed-documents"
 import { suggestSettings } from "./import-settings"
-import { planImport, saveImport } from "./project-import"
+import { planImport } from "./project-import"
 
 function buildAreaFeature(properties, west = 0, width = 1) {
   const geometry = toCountyPolygon([
@@ -34,8 +34,9 @@ async function importFeatures(
   const project = workspace.view.getDocument(projectId, "projects", projectId)
   const layers = await readFeatures(buildTextFile(fileName, JSON.stringify({ features })))
   const settings = suggestSettings(target, project, layers, listColumns(layers))
-  const plan = await planImport(workspace, { project, layers, settings })
-  await saveImport(workspace, { projectId, label: "Import", plan }, onSaveProgress)
+  const { batches } = await planImport(workspace, { project, layers, settings })
+  const request = { projectId, label: "Import", batches, onProgress: onSaveProgress }
+  await workspace.writer.saveBatches(request)
 }
 
 test("a 15 MB import that is interrupted and repeated stores each parcel once and whole", async () => {

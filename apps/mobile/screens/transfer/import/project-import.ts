@@ -87,16 +87,3 @@ export async function planImport(
   const unreadFeatures = layers.flatMap((layer) => layer.skippedFeatures)
   return { ...plan, skippedFeatures: [...unreadFeatures, ...plan.skippedFeatures] }
 }
-
-/** Queues the batches of `plan` as one row of the sync queue, called `label`. */
-export async function saveImport(
-  { writer, services }: Workspace,
-  { projectId, label, plan }: { projectId: string; label: string; plan: ImportPlan },
-  onProgress?: ReportProgress,
-): Promise<void> {
-  const groupId = services.createId()
-  for (const [index, writes] of plan.batches.entries()) {
-    await onProgress?.(index / plan.batches.length)
-    await writer.saveWrites({ projectId, label, groupId, writes })
-  }
-}
