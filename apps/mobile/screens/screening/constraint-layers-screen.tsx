@@ -42,9 +42,13 @@ export function ConstraintLayersScreen({
       <StatusBanners className="mx-4 my-1" />
       <List
         data={layers}
-        keyExtractor={(layer) => layer.id}
+        keyExtractor={getLayerKey}
         renderItem={({ item }) => (
-          <LayerRow key={item.id} layer={item} parts={partsByKey[getLayerKey(item)] ?? []} />
+          <LayerRow
+            key={getLayerKey(item)}
+            layer={item}
+            parts={partsByKey[getLayerKey(item)] ?? []}
+          />
         )}
         ListHeaderComponent={
           <Text role="heading" variant="heading" className="px-4 py-2">
