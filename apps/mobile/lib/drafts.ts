@@ -34,10 +34,12 @@ export function createDraft(
   }
 }
 
-export function confirmDraftDeletion(): Promise<boolean> {
+export function confirmDraftDeletion(areFilesKept = false): Promise<boolean> {
   return requestConfirmation({
     title: "Delete this draft?",
-    message: "Its answers and files will be removed from this phone.",
+    message: areFilesKept
+      ? "Its answers will be removed now, and its files once you are online. To free their space sooner, open Offline storage in Settings."
+      : "Its answers and files will be removed from this phone.",
     confirmLabel: "Delete",
     isDestructive: true,
   })

@@ -4,6 +4,7 @@ import type { Attachment } from "@acrewatt/domain/media/media-item"
 import { buildMediaCreate } from "@acrewatt/domain/media/media-writes"
 import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
 import type { Discard } from "@/stores/discard-store"
+import { StorageError } from "@/stores/versioned-file"
 import type { Connection } from "./connection"
 import { removeUnusedAttachments } from "./local-media"
 import { fetchServerDocument } from "./server-document"
@@ -11,9 +12,26 @@ import type { SyncContext } from "./sync-context"
 import { createTaskRunner } from "./task-runner"
 import type { Writer } from "./writer"
 
+/** Returns true if the local copy already shows that the server waits for a file of `discard`. */
+async function hasPendingMedia({ cache, view }: SyncContext, discard: Discard): Promise<boolean> {
+  await cache.loadScope(discard.projectId)
+  return discard.attachments.some(
+    ({ id }) => view.getDocument(discard.projectId, "media", id)?.uploadState === "pending",
+  )
+}
+
+async function saveDiscard(context: SyncContext, discard: Discard): Promise<void> {
+  try {
+    await context.discards.saveItem(discard)
+  } catch (error) {
+    // Full storage blocks all new work, so it must not block a deletion that frees space.
+    if (!(error instanceof StorageError) || (await hasPendingMedia(context, discard))) throw error
+  }
+}
+
 /**
  * Runs `updateDraft`, after which no draft holds `attachments`, and removes their files. Those from
- * an earlier run stay until the next connection.
+ * an earlier run stay until the next connection, unless storage is full.
  */
 export async function discardAttachments(
   context: SyncContext,
@@ -21,12 +39,21 @@ export async function discardAttachments(
   attachments: Attachment[],
   updateDraft: () => Promise<void>,
 ): Promise<void> {
-  const { discards, initialDraftMediaIds, services } = context
+  const { initialDraftMediaIds, services } = context
   const earlierAttachments = attachments.filter(({ id }) => initialDraftMediaIds.has(id))
-  if (earlierAttachments.length > 0)
-    await discards.saveItem({ id: services.createId(), projectId, attachments: earlierAttachments })
+  const discard = { id: services.createId(), projectId, attachments: earlierAttachments }
+  if (earlierAttachments.length > 0) await saveDiscard(context, discard)
   await updateDraft()
   await removeUnusedAttachments(context, projectId, attachments)
+}
+
+/** Removes discarded files without asking the server, except where it is known to wait for one. */
+export async function removeDiscardedFiles(context: SyncContext): Promise<void> {
+  for (const discard of context.discards.listItems()) {
+    if (await hasPendingMedia(context, discard)) continue
+    await context.discards.removeItem(discard.id)
+    await removeUnusedAttachments(context, discard.projectId, discard.attachments)
+  }
 }
 
 /** Queues each discarded file that a MediaItem on the server waits for, and removes the others. */

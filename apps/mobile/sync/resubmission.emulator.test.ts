@@ -5,6 +5,7 @@ import { startProjectClient } from "@/test-support/project-client"
 import { saveDraft } from "@/test-support/save-draft"
 import { waitUntil } from "@/test-support/test-client"
 import { seedParcel } from "../../../dev/seed/land/seed-parcel"
+import { removeDiscardedFiles } from "./discards"
 import { deleteDraft, submitDraft } from "./submit-draft"
 
 /** Sends a lease form without its photo, and restarts offline with the files from before Submit. */
@@ -91,11 +92,14 @@ test("reports that a caption changed in a restored draft was not applied", async
   ])
 })
 
-test("uploads the photo of a record whose restored draft is deleted", async () => {
+test("uploads the photo of a pulled record whose restored draft is deleted to free storage", async () => {
   const { client, draft, pullProject, listServerDocuments } = await restoreSubmittedDraft()
   await pullProject()
+  client.goOffline()
 
   await deleteDraft(client.workspace, draft)
+  await removeDiscardedFiles(client.workspace)
+  client.goOnline()
 
   await expect.poll(() => listServerDocuments("media")).toMatchObject([{ uploadState: "done" }])
 })

@@ -1,11 +1,12 @@
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
-import { expect, test } from "vitest"
+import { describe, expect, test, vi } from "vitest"
 import { getMediaDirectory } from "@/stores/local-paths"
 import { startProjectClient } from "@/test-support/project-client"
 import { saveDraft } from "@/test-support/save-draft"
 import { startTestClient, waitUntil } from "@/test-support/test-client"
 import { seedParcel } from "../../../dev/seed/land/seed-parcel"
 import { seedDocuments } from "../../../dev/seed/seed-documents"
+import { removeDiscardedFiles } from "./discards"
 import { deleteDraft } from "./submit-draft"
 import { getUploadSummary } from "./upload-status"
 
@@ -228,13 +229,40 @@ test("removes the files of a deleted draft", async () => {
   expect(await client.workspace.files.listNames(getMediaDirectory(projectId))).toEqual([])
 })
 
-test("removes the files of a draft of an earlier run, which the server does not have", async () => {
-  const { client, projectId } = await startProjectClient("surveyor")
-  const { draft } = await saveDraft(client, projectId, "site-survey", { photoCount: 2 })
-  await client.restartApp()
-  const { workspace } = client
+describe("the files of a draft of an earlier run that is deleted offline", () => {
+  async function restartWithDraft() {
+    const { client, projectId } = await startProjectClient("surveyor")
+    const { draft } = await saveDraft(client, projectId, "site-survey", { photoCount: 2 })
+    client.goOffline()
+    await client.restartApp()
+    const listFileNames = () => client.workspace.files.listNames(getMediaDirectory(projectId))
+    return { client, draft, listFileNames }
+  }
 
-  await deleteDraft(workspace, draft)
+  test("are removed at the next connection", async () => {
+    const { client, draft, listFileNames } = await restartWithDraft()
+    await deleteDraft(client.workspace, draft)
 
-  await expect.poll(() => workspace.files.listNames(getMediaDirectory(projectId))).toEqual([])
+    client.goOnline()
+
+    await expect.poll(listFileNames).toEqual([])
+  })
+
+  test("are removed at the user's request", async () => {
+    const { client, draft, listFileNames } = await restartWithDraft()
+    await deleteDraft(client.workspace, draft)
+
+    await removeDiscardedFiles(client.workspace)
+
+    expect(await listFileNames()).toEqual([])
+  })
+
+  test("are removed at once if storage is full", async () => {
+    const { client, draft, listFileNames } = await restartWithDraft()
+    vi.spyOn(client.fileSystem, "writeFile").mockRejectedValue(new Error("ENOSPC"))
+
+    await deleteDraft(client.workspace, draft)
+
+    expect(await listFileNames()).toEqual([])
+  })
 })

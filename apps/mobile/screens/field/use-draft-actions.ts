@@ -54,7 +54,9 @@ export function useDraftActions(
   }
 
   async function deleteAndClose(): Promise<void> {
-    if (!(await confirmDraftDeletion())) return
+    const areFilesKept =
+      isOffline && form.draft.attachments.some(({ id }) => workspace.initialDraftMediaIds.has(id))
+    if (!(await confirmDraftDeletion(areFilesKept))) return
     await autosave.finishWith((draft) => deleteDraft(workspace, draft))
     closeForm("Draft deleted")
   }

@@ -25,6 +25,7 @@ import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import { requestConfirmation } from "@/lib/confirmation"
 import { formatBytes } from "@/lib/format-number"
+import { DiscardedFilesRow } from "./discarded-files-row"
 import { measureProjectStorage, type ProjectStorage } from "./project-storage"
 
 interface StorageRowProps {
@@ -110,13 +111,16 @@ export function OfflineStorageScreen(): ReactNode {
         keyExtractor={({ project }) => project.id}
         renderItem={({ item }) => <StorageRow storage={item} onClear={clearProject.run} />}
         ListHeaderComponent={
-          <Card className="mx-4 my-2">
-            <Stat label="Projects on this phone" value={formatBytes(totalBytes)} isLarge />
-            <Text variant="secondary">
-              Clearing removes only what can be downloaded again. Drafts, unsent work and files that
-              have not been uploaded always stay.
-            </Text>
-          </Card>
+          <>
+            <Card className="mx-4 my-2">
+              <Stat label="Projects on this phone" value={formatBytes(totalBytes)} isLarge />
+              <Text variant="secondary">
+                Clearing removes only what can be downloaded again. Drafts, unsent work and files
+                that have not been uploaded always stay.
+              </Text>
+            </Card>
+            <DiscardedFilesRow onRemoved={storage.reload} />
+          </>
         }
       />
     )
