@@ -1,4 +1,4 @@
-import { countDocuments, describeStatusOverlap } from "@/lib/document-counts"
+import { countDocuments, describeRevisions } from "@/lib/document-counts"
 import { formatNumber } from "@/lib/format-number"
 import {
   buildReviewRow,
@@ -39,13 +39,15 @@ export const DOCUMENT_WIDGETS = [
     title: "Approved",
     group: GROUP,
     inputNames: ["documentEntries"],
-    computeContent: ({ documentEntries }) =>
-      buildProgressCounter(
+    computeContent: ({ documentEntries }) => ({
+      caption: describeRevisions(documentEntries),
+      ...buildProgressCounter(
         countDocuments(documentEntries, "approved"),
         documentEntries.length,
         DOCUMENT_SCHEME.getLink("approved"),
         "document",
       ),
+    }),
   }),
   defineWidget({
     kind: "status_breakdown",
@@ -57,7 +59,7 @@ export const DOCUMENT_WIDGETS = [
       ...buildBreakdown(DOCUMENT_SCHEME, documentEntries.length, (status) =>
         countDocuments(documentEntries, status),
       ),
-      caption: describeStatusOverlap(documentEntries),
+      caption: describeRevisions(documentEntries),
     }),
   }),
   defineWidget({
@@ -73,7 +75,7 @@ export const DOCUMENT_WIDGETS = [
         : {
             type: "bars",
             rows,
-            caption: describeStatusOverlap(documentEntries),
+            caption: describeRevisions(documentEntries),
             link: ANALYTICS_LINK,
           }
     },
