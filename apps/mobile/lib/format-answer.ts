@@ -29,14 +29,23 @@ export function formatAnswer(
   return isDate ? format(parseISO(value), "d MMM yyyy") : value
 }
 
-/** Returns the first text and choice answers, which a list row can show without labels. */
-export function summarizeAnswers(fields: readonly TemplateField[], values: FieldValues): string {
+/** Returns the first text and choice answers. */
+export function listSummaryAnswers(
+  fields: readonly TemplateField[],
+  values: FieldValues,
+): { field: TemplateField; text: string }[] {
   return fields
     .filter(({ type }) => type === "text" || hasOptions(type))
     .flatMap((field) => {
       const value = values[field.key]
-      return value === undefined ? [] : [formatAnswer(field, value)]
+      return value === undefined ? [] : [{ field, text: formatAnswer(field, value) }]
     })
     .slice(0, SUMMARY_ANSWER_COUNT)
+}
+
+/** Returns the summary answers without their labels, for the single line of a list row. */
+export function summarizeAnswers(fields: readonly TemplateField[], values: FieldValues): string {
+  return listSummaryAnswers(fields, values)
+    .map(({ text }) => text)
     .join(" · ")
 }

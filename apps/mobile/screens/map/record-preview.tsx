@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text"
 import { useMemberName } from "@/hooks/use-documents"
 import { useRecordEntries, useRecordMedia } from "@/hooks/use-records"
 import { useTemplate } from "@/hooks/use-templates"
-import { summarizeAnswers } from "@/lib/format-answer"
+import { listSummaryAnswers } from "@/lib/format-answer"
 import { formatDate } from "@/lib/format-date"
 import { MapPanel, PanelScrollView } from "./map-panel"
 
@@ -28,7 +28,7 @@ export function RecordPreview({
   const template = useTemplate(record)
   const authorName = useMemberName(record.authorId)
   const photos = useRecordMedia(entry).filter((media) => media.hasPreview)
-  const summary = summarizeAnswers(template?.fields ?? [], record.values)
+  const answers = listSummaryAnswers(template?.fields ?? [], record.values)
 
   return (
     <MapPanel
@@ -44,10 +44,19 @@ export function RecordPreview({
       }
       onClose={onClose}
     >
-      <PanelScrollView>
-        {summary ? <Text numberOfLines={2}>{summary}</Text> : null}
+      <PanelScrollView className="gap-1">
+        {answers.map(({ field, text }) => (
+          <View key={field.key} className="flex-row flex-wrap justify-between gap-x-6">
+            <Text variant="secondary" className="max-w-full">
+              {field.label}
+            </Text>
+            <Text numberOfLines={2} className="max-w-full text-sm font-medium">
+              {text}
+            </Text>
+          </View>
+        ))}
         {photos.length > 0 && (
-          <View className="flex-row gap-2">
+          <View className="mt-2 flex-row gap-2">
             {photos.slice(0, MAX_THUMBNAIL_COUNT).map((media) => (
               <MediaThumbnail
                 key={media.id}
