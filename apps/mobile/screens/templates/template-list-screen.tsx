@@ -3,7 +3,6 @@ import { BUILT_IN_TEMPLATES, listLatestVersions } from "@acrewatt/domain/forms/t
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { useNavigation } from "@react-navigation/native"
 import { partition, sortBy } from "es-toolkit"
-import Lock from "lucide-react-native/icons/lock"
 import type { ReactNode } from "react"
 import { TemplateList } from "@/components/form/template-list"
 import { DownloadBanner } from "@/components/load-states"
@@ -14,6 +13,7 @@ import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAccess } from "@/hooks/use-access"
 import { useLoadStatus } from "@/hooks/use-documents"
 import { useOrgTemplates } from "@/hooks/use-templates"
+import { TemplateAccessBanner } from "./template-access-banner"
 
 export function TemplateListScreen(): ReactNode {
   const navigation = useNavigation()
@@ -42,9 +42,7 @@ export function TemplateListScreen(): ReactNode {
         header={
           <>
             <DownloadBanner scopeId={ORG_SCOPE} />
-            {!access.isAllowed && (
-              <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
-            )}
+            <TemplateAccessBanner access={access} />
             {access.isAllowed && isLoaded && ownTemplates.length === 0 && (
               <Banner message="Make a form of your own: clone a built-in template, or build one field by field." />
             )}

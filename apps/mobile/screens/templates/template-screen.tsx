@@ -5,13 +5,11 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import Archive from "lucide-react-native/icons/archive"
 import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import Copy from "lucide-react-native/icons/copy"
-import Lock from "lucide-react-native/icons/lock"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { MissingItemScreen } from "@/components/load-states"
 import { MenuButton } from "@/components/ui/action-sheet"
-import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Chip } from "@/components/ui/chip"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
@@ -22,6 +20,7 @@ import { useAction } from "@/hooks/use-action"
 import { useServices } from "@/hooks/use-services"
 import { showToast } from "@/lib/toast"
 import { runWithTimeout } from "@/sync/timeout"
+import { TemplateAccessBanner } from "./template-access-banner"
 import { TemplatePreview } from "./template-preview"
 import { useLatestTemplate } from "./use-latest-template"
 
@@ -85,9 +84,7 @@ export function TemplateScreen({ route }: StaticScreenProps<{ templateId: string
           <Chip label={DISCIPLINE_LABELS[template.discipline]} />
           {purposeDescription ? <Chip label={purposeDescription} tone="info" /> : null}
         </View>
-        {!access.isAllowed && (
-          <Banner icon={Lock} message={`You cannot edit templates. ${access.reason}`} />
-        )}
+        <TemplateAccessBanner access={access} />
         <TemplatePreview key={template.version} fields={template.fields} />
       </ScreenScrollView>
       {access.isAllowed && (
