@@ -23,6 +23,10 @@ test("compares the leased capacity with the target", () => {
   })
 })
 
+test("has no lease evidence until the capacity has been computed", () => {
+  expect(getLeaseEvidence(PARCELS, null, 180)).toBeNull()
+})
+
 test("counts signed parcels when no site gives a capacity", () => {
   expect(getLeaseEvidence(PARCELS, { securedMw: 0, estimatedMw: 0 }, 180).label).toBe(
     "1 of 2 parcels signed",

@@ -70,14 +70,14 @@ export function getShortlistEvidence(
     : { label: "No site shortlisted", tone: "warning" }
 }
 
-/** Counts parcels while the project has no site from which to estimate capacity. */
+/** Counts parcels if no site gives an estimate. `capacity` is null until it has been computed. */
 export function getLeaseEvidence(
   parcels: readonly Pick<Parcel, "leaseStatus">[],
   capacity: { securedMw: number; estimatedMw: number } | null,
   targetMw: number,
 ): Evidence | null {
-  if (parcels.length === 0) return null
-  if (capacity && capacity.estimatedMw > 0) {
+  if (parcels.length === 0 || !capacity) return null
+  if (capacity.estimatedMw > 0) {
     return {
       label: `${getCapacityQuantity(capacity.securedMw).value} of ${formatCapacity(targetMw)} under lease`,
       tone: capacity.securedMw >= targetMw ? "success" : "warning",
