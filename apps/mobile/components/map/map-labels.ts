@@ -77,14 +77,13 @@ function shiftPoint(point: GeoPoint, offsetX: number, zoom: number): GeoPoint {
 /** Returns the labels in view that do not overlap an earlier one, each at its final position. */
 export function layOutLabels(
   labels: readonly MapLabel[],
-  pinPoints: GeoPoint[],
+  pinPoints: (GeoPoint & { offsetY?: number })[],
   viewport: MapViewport,
 ): (MapLabel & { offsetY: number })[] {
-  const pinBoxes = pinPoints.map((point) => ({
-    ...toViewPixel(point, viewport),
-    width: PIN_SIZE,
-    height: PIN_SIZE,
-  }))
+  const pinBoxes = pinPoints.map((point) => {
+    const { x, y } = toViewPixel(point, viewport)
+    return { x, y: y + (point.offsetY ?? 0), width: PIN_SIZE, height: PIN_SIZE }
+  })
   const labelBoxes: Box[] = []
   const visibleLabels = []
   const metresPerPoint = getMetresPerPoint(viewport)

@@ -6,12 +6,15 @@ export interface MapPin {
   kind: "record" | "issue"
   id: string
   point: GeoPoint
+  /** The distance below `point`, in points. */
+  offsetY?: number
 }
 
 /** One or more pins that would overlap on screen. */
 interface PinCluster {
   id: string
   point: GeoPoint
+  offsetY?: number
   recordCount: number
   issueCount: number
   listPins: () => MapPin[]
@@ -19,13 +22,17 @@ interface PinCluster {
 
 /** In points. It keeps the 48-point touch targets of neighbouring clusters apart. */
 const CLUSTER_RADIUS = 64
+/** In points. It draws the pin of an item on an asset above the asset's dot. */
+const ASSET_PIN_OFFSET = -24
 
 /** Returns a pin for each of `items` that has a location. */
 export function createPins(
   kind: MapPin["kind"],
-  items: readonly { id: string; location: GeoPoint | null }[],
+  items: readonly { id: string; location: GeoPoint | null; assetId: string | null }[],
 ): MapPin[] {
-  return items.flatMap(({ id, location }) => (location ? [{ kind, id, point: location }] : []))
+  return items.flatMap(({ id, location, assetId }) =>
+    location ? [{ kind, id, point: location, offsetY: assetId ? ASSET_PIN_OFFSET : 0 }] : [],
+  )
 }
 
 /**
@@ -70,6 +77,7 @@ function toSingleCluster(pin: MapPin): PinCluster {
   return {
     id: `${pin.kind}-${pin.id}`,
     point: pin.point,
+    offsetY: pin.offsetY,
     recordCount: pin.kind === "record" ? 1 : 0,
     issueCount: pin.kind === "issue" ? 1 : 0,
     listPins: () => [pin],

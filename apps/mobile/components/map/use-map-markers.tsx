@@ -31,17 +31,17 @@ export function useMapMarkers(
     () =>
       layOutLabels(
         labels ?? [],
-        clusters.map((cluster) => cluster.point),
+        clusters.map(({ point, offsetY }) => ({ ...point, offsetY })),
         viewport,
       ),
     [labels, clusters, viewport],
   )
 
   return [
-    ...clusters.map(({ id, point, recordCount, issueCount, listPins }) => ({
+    ...clusters.map(({ id, point, offsetY = 0, recordCount, issueCount, listPins }) => ({
       id,
       point,
-      offsetY: 0,
+      offsetY,
       content: <PinMarker recordCount={recordCount} issueCount={issueCount} />,
       onPress: () => onPinsPress?.(listPins()),
     })),

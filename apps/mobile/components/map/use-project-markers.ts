@@ -10,10 +10,13 @@ import { useMemo } from "react"
 import { ASSET_HEALTH_TONES } from "@/lib/tones"
 import type { MapLabel } from "./map-labels"
 import { getLayerOpacity, type MapSettings } from "./map-layers"
+import { DENSE_ASSET_COUNT } from "./overlays/asset-overlay"
 import { createPins, type MapPin } from "./pin-clusters"
 import type { MapData } from "./use-map-data"
 
 const ASSET_LABEL_OFFSET = 22
+/** A dense plant labels its healthy assets only when zoomed in to this scale. */
+const DENSE_LABEL_METRES_PER_POINT = 4
 /** A rejected site is labelled only once it is about this wide on screen, in points. */
 const MIN_REJECTED_SITE_WIDTH = 64
 const HECTARE_SIDE_M = 100
@@ -46,6 +49,7 @@ export function useProjectLabels(
   const showsAssets = getLayerOpacity(settings, "assets") > 0
 
   return useMemo(() => {
+    const isDense = assets.length >= DENSE_ASSET_COUNT
     const assetLabels = sortBy(showsAssets ? assets : [], [(asset) => asset.health === "ok"]).map(
       ({ id, location, label, health }) => ({
         id: `asset-${id}`,
@@ -54,6 +58,7 @@ export function useProjectLabels(
         icon: ASSET_ICONS[health],
         iconTone: ASSET_HEALTH_TONES[health],
         offsetY: ASSET_LABEL_OFFSET,
+        maxMetresPerPoint: isDense && health === "ok" ? DENSE_LABEL_METRES_PER_POINT : undefined,
         onPress: () => onSelect({ kind: "asset", id }),
       }),
     )

@@ -24,7 +24,9 @@ export function MapSnapshot({ project, view, onPress }: MapSnapshotProps): React
   )
   const overlays = useProjectOverlays(project.boundary, data, settings)
   const pins = useProjectPins(data, settings)
-  const pressableLabels = useProjectLabels(data, settings, noop)
+  // The card is too small for the labels of healthy assets.
+  const assets = useMemo(() => data.assets.filter(({ health }) => health !== "ok"), [data.assets])
+  const pressableLabels = useProjectLabels({ ...data, assets }, settings, noop)
   const labels = useMemo(
     () => pressableLabels.map((label) => omit(label, ["onPress"])),
     [pressableLabels],

@@ -27,7 +27,8 @@ const BOTTOM_MARGIN = 36
 interface MapControlsProps {
   project: Project
   mapRef: RefObject<MapHandle | null>
-  panelHeight: number
+  hasPanel: boolean
+  bottomInset: number
   onOwnPositionChange: (fix: LocationFix | null) => void
   onOpenPanel: (panel: "measure" | "views") => void
   onAdd: () => void
@@ -36,7 +37,8 @@ interface MapControlsProps {
 export function MapControls({
   project,
   mapRef,
-  panelHeight,
+  hasPanel,
+  bottomInset,
   onOwnPositionChange,
   onOpenPanel,
   onAdd,
@@ -45,12 +47,11 @@ export function MapControls({
   const { right } = useSafeAreaInsets()
   const access = useAccess("addRecords")
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-  const hasPanel = panelHeight > 0
 
   return (
     <PassThroughView
       className="absolute items-end gap-3"
-      style={{ right: right + 16, bottom: panelHeight + BOTTOM_MARGIN }}
+      style={{ right: right + 16, bottom: bottomInset + BOTTOM_MARGIN }}
     >
       {!hasPanel && (
         <>

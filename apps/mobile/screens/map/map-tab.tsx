@@ -5,7 +5,7 @@ import { toPosition } from "@acrewatt/geo/positions"
 import { useRoute } from "@react-navigation/native"
 import Layers from "lucide-react-native/icons/layers"
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Crosshair } from "@/components/map/crosshair"
 import { MAP_HEADER_HEIGHT, MapHeader } from "@/components/map/map-header"
@@ -42,6 +42,8 @@ const MIN_BOTTOM_PADDING = 140
 const NO_PADDING = { top: 0, bottom: 0, horizontal: 0 }
 /** Pins that need this zoom to fill the view are listed, since they would not separate. */
 const MAX_CLUSTER_ZOOM = 19
+/** From this window width, the scale bar, attribution and controls fit beside a panel. */
+const WIDE_MIN_WIDTH = 1120
 
 export function MapTab({ project }: ProjectTabProps): ReactNode {
   const mapRef = useRef<MapHandle>(null)
@@ -57,8 +59,9 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
   const [panelHeight, setPanelHeight] = useState(0)
 
   const isMeasuring = mode.name === "measure"
+  const cornerInset = useWindowDimensions().width < WIDE_MIN_WIDTH ? panelHeight : 0
   // These panels are tall, so the map slides up to keep its middle in view.
-  const mapShift = ["layers", "views", "measure"].includes(mode.name) ? panelHeight / 2 : 0
+  const mapShift = ["layers", "views", "measure"].includes(mode.name) ? cornerInset / 2 : 0
   const item = mode.name === "preview" ? findItem(data, mode.key) : null
   const projectBounds = getBoundingBox(project.boundary)
   const padding = {
@@ -126,7 +129,7 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
           padding={padding}
           baseStyle={settings.baseStyle}
           overlays={[...projectOverlays, selectionOverlay, measurement.overlay, ownPositionOverlay]}
-          bottomInset={panelHeight - mapShift}
+          bottomInset={cornerInset - mapShift}
           onPress={handlePress}
           // Markers would intercept the taps that add points to a measurement.
           {...(!isMeasuring && {
@@ -141,7 +144,8 @@ export function MapTab({ project }: ProjectTabProps): ReactNode {
       <MapControls
         project={project}
         mapRef={mapRef}
-        panelHeight={panelHeight}
+        hasPanel={panelHeight > 0}
+        bottomInset={cornerInset}
         onOwnPositionChange={setOwnPosition}
         onOpenPanel={(name) => setMode({ name })}
         onAdd={() => setAddTarget({ point: null })}
