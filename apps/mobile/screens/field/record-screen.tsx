@@ -2,6 +2,7 @@ import type { RecordEntry, RecordReview } from "@acrewatt/domain/forms/field-rec
 import { getSubmitAction, type TemplateDefinition } from "@acrewatt/domain/forms/template"
 import type { Project } from "@acrewatt/domain/projects/project"
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
+import { range } from "es-toolkit"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import FilePen from "lucide-react-native/icons/file-pen"
 import FileText from "lucide-react-native/icons/file-text"
@@ -23,7 +24,7 @@ import { ListRow } from "@/components/ui/list-row"
 import { BottomBar, Screen, ScreenScrollView } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { Section } from "@/components/ui/section"
-import { ListSkeleton } from "@/components/ui/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
 import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { useAccess, useActor } from "@/hooks/use-access"
@@ -156,6 +157,25 @@ function RecordDetail({ project, record, template, correction }: RecordDetailPro
   )
 }
 
+function RecordSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="gap-6 px-4 pt-2">
+      <View className="flex-row items-center gap-3">
+        <Skeleton className="size-11 rounded-full" />
+        <Skeleton className="h-4 w-2/5" />
+      </View>
+      <Skeleton className="h-17" />
+      {range(5).map((index) => (
+        <View key={index} className="flex-row justify-between">
+          <Skeleton className="h-5 w-2/5" />
+          <Skeleton className="h-5 w-1/5" />
+        </View>
+      ))}
+      <Skeleton className="h-36" />
+    </SkeletonGroup>
+  )
+}
+
 export function RecordScreen({
   route,
 }: StaticScreenProps<{ projectId: string; recordId: string }>): ReactNode {
@@ -167,7 +187,7 @@ export function RecordScreen({
   const template = useTemplate(record)
 
   if (!project || !record || !template)
-    return <MissingItemScreen scopeId={projectId} noun="record" skeleton={<ListSkeleton />} />
+    return <MissingItemScreen scopeId={projectId} noun="record" skeleton={<RecordSkeleton />} />
   return (
     <RecordDetail
       key={recordId}

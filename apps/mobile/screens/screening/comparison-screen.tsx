@@ -1,6 +1,6 @@
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import type { StaticScreenProps } from "@react-navigation/native"
-import { sortBy, uniq, without } from "es-toolkit"
+import { range, sortBy, uniq, without } from "es-toolkit"
 import Columns3 from "lucide-react-native/icons/columns-3"
 import { type ReactNode, useState } from "react"
 import { FlatList, ScrollView, View } from "react-native"
@@ -9,11 +9,27 @@ import { MissingItemScreen, WhenLoaded } from "@/components/load-states"
 import { Pill } from "@/components/ui/pills"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
-import { ListSkeleton } from "@/components/ui/skeleton"
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
 import { useBottomInset } from "@/components/ui/use-bottom-inset"
 import { useProject } from "@/hooks/use-documents"
 import { useSiteAssessments } from "@/hooks/use-site-assessments"
 import { ComparisonHeader, ComparisonTable, MAX_COMPARED_SITE_COUNT } from "./comparison-table"
+
+function ComparisonSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup className="flex-row gap-3 px-4 pt-1">
+      {range(MAX_COMPARED_SITE_COUNT).map((columnIndex) => (
+        <View key={columnIndex} className="flex-1 gap-4">
+          <Skeleton className="h-10 rounded-full" />
+          <Skeleton className="h-22" />
+          {range(6).map((rowIndex) => (
+            <Skeleton key={rowIndex} className="mt-8 h-5 w-2/3" />
+          ))}
+        </View>
+      ))}
+    </SkeletonGroup>
+  )
+}
 
 /** Starts with `siteIds`. The highest ranked sites are added to fewer than two. */
 export function ComparisonScreen({
@@ -61,9 +77,9 @@ export function ComparisonScreen({
           )}
         />
       </View>
-      {!assessments && <ListSkeleton />}
+      {!assessments && <ComparisonSkeleton />}
       {assessments && columns.length < 2 && (
-        <WhenLoaded scopeId={projectId}>
+        <WhenLoaded scopeId={projectId} skeleton={<ComparisonSkeleton />}>
           <GoBackState
             icon={Columns3}
             title="Compare two or three sites"
