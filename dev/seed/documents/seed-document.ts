@@ -5,11 +5,13 @@ import {
   describeUpload,
   setDocumentVersionStatus,
 } from "@acrewatt/domain/documents/version-transitions"
+import { getZoneClock } from "@acrewatt/domain/operation/zone-clock"
 import { buildCreate, type DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import { add } from "date-fns"
 import { compact, pick } from "es-toolkit"
 import { buildAuditWrite } from "../../../apps/backend/src/core/audit"
 import { queryDocuments } from "../../../apps/backend/src/core/documents"
-import { DEMO_PROJECTS } from "../demo-projects"
+import { COUNTY_TIME_ZONE, DEMO_PROJECTS } from "../demo-projects"
 import { getTimeDaysAgo } from "../demo-values"
 import { seedDocuments } from "../seed-documents"
 import type { SeededOrganization } from "../seed-organization"
@@ -18,6 +20,13 @@ import { storeDemoFile } from "./demo-file"
 import { renderDemoPdf } from "./demo-pdfs"
 
 const LINKED_RECORD_COUNT = 2
+
+/** Returns an instant from 09:00 to 11:00 county time, `dayCount` days ago and never in the future. */
+function getWorkingTime(dayCount: number): number {
+  const clock = getZoneClock(COUNTY_TIME_ZONE)
+  const dayStart = clock.getDayStart(clock.getDate(getTimeDaysAgo(dayCount)))
+  return Math.min(add(dayStart, { hours: 9, minutes: (dayCount * 37) % 120 }).getTime(), Date.now())
+}
 
 async function createVersion(
   { orgId, members }: SeededOrganization,
@@ -29,8 +38,8 @@ async function createVersion(
   const id = `${documentId}-v${version}`
   const author = members[document.author]
   const wasApproved = status === "approved" || status === "superseded"
-  const uploadedAt = getTimeDaysAgo(ageDays)
-  const approvedAt = getTimeDaysAgo(ageDays - 1)
+  const uploadedAt = getWorkingTime(ageDays)
+  const approvedAt = getWorkingTime(ageDays - 1)
   const project =
     Object.values(DEMO_PROJECTS).find((demo) => demo.id === projectId) ?? DEMO_PROJECTS.cedarRidge
   const media = await storeDemoFile(
@@ -117,7 +126,7 @@ export async function seedVersionedDocument(
       status: versions.at(-1)?.status ?? "draft",
       currentVersion: versions.length,
       createdBy: organization.members[document.author].id,
-      createdAt: getTimeDaysAgo(versions[0]?.ageDays ?? 0),
+      createdAt: getWorkingTime(versions[0]?.ageDays ?? 0),
     }),
     ...versionWrites.flat(),
   ])
