@@ -3,6 +3,7 @@ import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import type { Route } from "@playwright/test"
 import { difference, kebabCase, noop } from "es-toolkit"
+import { readFromLatestMessage } from "../../dev/fakes/sent-mail"
 import { getDemoPaths } from "../../dev/seed/demo-paths"
 import { getTimeDaysAgo } from "../../dev/seed/demo-values"
 import { seedAccount } from "../../dev/seed/seed-account"
@@ -10,6 +11,7 @@ import { seedDemoData } from "../../dev/seed/seed-demo-data"
 import { seedDocuments } from "../../dev/seed/seed-documents"
 import type { SeededOrganization } from "../../dev/seed/seed-organization"
 import { writeCache } from "../benchmarks/stored-files"
+import type { AppPage } from "../support/app-page"
 import { setFontScale } from "../support/large-text"
 import { trackRequests } from "../support/pending-requests"
 import { expect, test as base, waitForRepaint } from "../support/screenshot-fixtures"
@@ -22,6 +24,8 @@ const SELECTED_SCREENS = process.env.SCREENS?.split(",") ?? ALL_SCREENS
 const SIGNED_OUT_SCREENS = ["SignUp", "ResetPassword", "CodeSignIn", "SignIn"]
 const ONBOARDING_SCREENS = ["Welcome", "Invitation"]
 const MEMBER_SCREENS = difference(ALL_SCREENS, [...SIGNED_OUT_SCREENS, ...ONBOARDING_SCREENS])
+
+const QUEUE_SCREENS = ["SyncQueue", "ExportUnsent"]
 
 const TIMEOUT_PER_SCREEN_MS = 20_000
 const NARROW_VIEWPORT = { width: 320, height: 692 }
@@ -39,6 +43,7 @@ interface Fixtures {
     state: string,
     organization: SeededOrganization,
     screenNames?: string[],
+    pathOverrides?: Record<string, string>,
   ) => Promise<void>
 }
 
@@ -54,8 +59,8 @@ const test = base.extend<Fixtures>({
       await waitForResponses()
     }
 
-    await provide(async (state, organization, screenNames = MEMBER_SCREENS) => {
-      const paths = getDemoPaths(organization)
+    await provide(async (state, organization, screenNames = MEMBER_SCREENS, pathOverrides = {}) => {
+      const paths = { ...getDemoPaths(organization), ...pathOverrides }
       for (const name of screenNames) {
         const hasState = state === "large-text" || SCREEN_STATES[name].includes(state)
         if (!hasState || !SELECTED_SCREENS.includes(name)) continue
@@ -159,6 +164,18 @@ test("many rows: 10,000 records", async ({ app, organization, captureState }) =>
   await captureState("many-rows", organization, ["MyWork"])
 })
 
+/** Leaves the app offline, so that the changes never reach the shared demo organisation. */
+async function queueParcelChanges(app: AppPage) {
+  await app.openPath("/projects/cedar-ridge/parcels")
+  await app.pressButton("Select parcels")
+  await app.goOffline()
+  for (const name of ["Select all", "Follow up"]) await app.pressButton(name)
+  await app.chooseOption("In a week")
+  await app.pressButton("Replace")
+  await app.pressButton(/items waiting to sync/)
+  await expect(app.getText(/^Follow-up set for/)).toBeHidden()
+}
+
 test.describe("narrow", () => {
   test.use({ viewport: NARROW_VIEWPORT })
 
@@ -173,7 +190,9 @@ test.describe("narrow", () => {
     await seedDemoData(organization)
     await lengthenNames(organization.orgId)
     await app.signIn(organization.members.owner)
-    await captureState("narrow", organization)
+    await captureState("narrow", organization, difference(MEMBER_SCREENS, QUEUE_SCREENS))
+    await queueParcelChanges(app)
+    await captureState("narrow", organization, QUEUE_SCREENS)
   })
 })
 
@@ -181,16 +200,29 @@ test.describe("large text", () => {
   test.use({ isMobile: true })
   test.beforeEach(({ page }) => setFontScale(page, 2))
 
-  test("before joining", async ({ app, organization, captureState }) => {
+  test("before joining", async ({ app, openSecondApp, organization, captureState }) => {
+    const invitee = await seedAccount()
     await app.openSignIn()
     await captureState("large-text", organization, SIGNED_OUT_SCREENS)
-    await app.signIn(await seedAccount())
-    await captureState("large-text", organization, ONBOARDING_SCREENS)
+    await app.signIn(invitee)
+    await captureState("large-text", organization, ["Welcome"])
+
+    const ownerApp = await openSecondApp()
+    await ownerApp.signIn(organization.members.owner)
+    await ownerApp.openPath("/invite")
+    await ownerApp.getField("Email").fill(invitee.email)
+    await ownerApp.pressButton("Send invitation")
+    await expect(ownerApp.getText("Invitation sent")).toBeVisible()
+    await captureState("large-text", organization, ["Invitation"], {
+      Invitation: await readFromLatestMessage(invitee.email, /\/join\/\w+/),
+    })
   })
 
   test("as a member", async ({ app, demo, captureState }) => {
     await app.signIn(demo.members.owner)
-    await captureState("large-text", demo)
+    await captureState("large-text", demo, difference(MEMBER_SCREENS, QUEUE_SCREENS))
+    await queueParcelChanges(app)
+    await captureState("large-text", demo, QUEUE_SCREENS)
   })
 })
 
