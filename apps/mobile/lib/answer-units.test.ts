@@ -23,6 +23,8 @@ test.each([
 })
 
 test.each([
+  ["roadWidthM", 42.05, "12.82 m"],
+  ["roadWidthM", 42, "12.8 m"],
   ["surveyedHa", 100, "40.47 ha"],
   ["temperatureC", 70, "21.11 °C"],
 ])("shows %s of %d in US units to a metric user as %s", (key, typedValue, expected) => {
@@ -31,9 +33,12 @@ test.each([
   expect(formatAnswer(FIELDS[key], storedValue, "metric")).toBe(expected)
 })
 
-test.each(["metric", "us"])("shows a number as it was typed in %s units", (unitSystem) => {
+test.each([
+  ["metric", 3],
+  ["us", 6],
+])("shows a number as it was typed in %s units", (unitSystem, maxFractionDigits) => {
   const typedValues = fc
-    .tuple(fc.integer({ min: -99_999_999, max: 99_999_999 }), fc.nat(6))
+    .tuple(fc.integer({ min: -99_999_999, max: 99_999_999 }), fc.nat(maxFractionDigits))
     .map(([digits, fractionDigitCount]) => digits / 10 ** fractionDigitCount)
 
   fc.assert(
@@ -43,7 +48,7 @@ test.each(["metric", "us"])("shows a number as it was typed in %s units", (unitS
         expect(toDisplayNumber(field, storedValue, unitSystem)).toBe(typedValue)
       }
     }),
-    { examples: [[0], [12.05], [12.345_678_91]] },
+    { examples: [[0], [12.05], [12.3456], [12.345_678_91]] },
   )
 })
 

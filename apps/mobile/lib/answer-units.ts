@@ -32,8 +32,8 @@ const FAHRENHEIT_UNITS = new Map<string, UsUnit>([
   ["hotSpotDeltaC", { symbol: "°F", factor: 5 / 9 }],
 ])
 
-/** A number with at most this many fraction digits is never rounded. */
-const EXACT_FRACTION_DIGITS = 6
+/** A number with this many more fraction digits than in the other unit system is a conversion. */
+const CONVERSION_FRACTION_DIGITS = 2
 const ROUNDED_FRACTION_DIGITS = 2
 
 function findUsUnit({ key, unit }: TemplateField): UsUnit | undefined {
@@ -47,6 +47,11 @@ function removeFloatError(value: number): number {
 
 function toUsValue(storedValue: number, { factor, offset = 0 }: UsUnit): number {
   return removeFloatError(storedValue / factor + offset)
+}
+
+/** Formats no string, because search indexing calls it for each number. */
+function hasAtMostThreeFractionDigits(value: number): boolean {
+  return Math.round(value * 1000) / 1000 === value
 }
 
 function countFractionDigits(value: number): number {
@@ -90,9 +95,10 @@ export function toDisplayNumber(
   const usUnit = findUsUnit(field)
   if (!usUnit) return storedValue
   const value = unitSystem === "us" ? toUsValue(storedValue, usUnit) : storedValue
-  if (value === round(value, EXACT_FRACTION_DIGITS)) return value
+  if (hasAtMostThreeFractionDigits(value)) return value
   const otherValue = unitSystem === "us" ? storedValue : toUsValue(storedValue, usUnit)
-  if (countFractionDigits(value) <= countFractionDigits(otherValue)) return value
+  const extraDigitCount = countFractionDigits(value) - countFractionDigits(otherValue)
+  if (extraDigitCount < CONVERSION_FRACTION_DIGITS) return value
   return Math.abs(value) < 1 ? Number(value.toPrecision(3)) : round(value, ROUNDED_FRACTION_DIGITS)
 }
 
