@@ -7,7 +7,8 @@ import backendManifest from "../package.json" with { type: "json" }
 /**
  * Prepares a directory that installs and loads on its own. The backend's registry dependencies are
  * listed in a generated package.json. The workspaces are bundled with theirs, some of which have no
- * CommonJS build. Call `rebuild` or `watch` on the result.
+ * CommonJS build. So are the devDependencies, whose unused modules would slow each cold start.
+ * Call `rebuild` or `watch` on the result.
  */
 export async function createFunctionsBundler(
   entryPoint: string,
