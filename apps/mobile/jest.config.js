@@ -1,10 +1,14 @@
-/** Prefixes of the packages that ship Flow, JSX, TypeScript or only ES modules. */
-const PACKAGES_TO_TRANSFORM = [
+/** Prefixes of the packages that ship Flow or rely on babel-preset-expo. */
+const BABEL_PACKAGES = [
   "react-native/(?!Libraries/Renderer/implementations)",
-  "react-native-(gesture-handler|keyboard-controller|reanimated|safe-area|worklets|zoom-toolkit)",
   "@react-native/(?!babel-preset)",
-  "@?expo",
   "jest-expo",
+]
+
+/** Prefixes of the other packages that ship JSX, TypeScript or only ES modules. */
+const ESBUILD_PACKAGES = [
+  "react-native-(gesture-handler|keyboard-controller|reanimated|safe-area|worklets|zoom-toolkit)",
+  "@?expo",
   "@react-navigation",
   "standard-navigation",
   "@rn-primitives",
@@ -34,10 +38,15 @@ function buildProject(platform) {
     testEnvironment: "node",
     clearMocks: true,
     transform: {
-      "\\.mjs$": babelTransform,
+      [`/node_modules/(${ESBUILD_PACKAGES.join("|")}).*\\.m?[jt]sx?$`]: [
+        "<rootDir>/apps/mobile/test-support/esbuild-transformer.js",
+        { platform },
+      ],
       "\\.[jt]sx?$": babelTransform,
     },
-    transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join("|")})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join("|")})`,
+    ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/apps/mobile/$1",
       // The build that listens over WebChannel. vitest.config.ts gives the reason.

@@ -10,20 +10,30 @@ const APP_DIRECTORY = path.dirname(__dirname)
 /** It mounts every screen. It runs last, because its demo data slows each later query. */
 const ALL_SCREENS_TEST = "root-stack.test.tsx"
 
-/** The iOS preset runs every file. The Android preset runs those whose code differs by platform. */
-const ANDROID_TESTS = [
+/** These hold an acceptance check, or cover code that differs by platform. */
+const BOTH_PLATFORM_TESTS = new Set([
   ALL_SCREENS_TEST,
   "form-fill-screen.test.tsx",
   "media-viewer-screen.test.tsx",
   "native-date-input.test.tsx",
   "number-field.test.tsx",
+  "project-editor.test.tsx",
   "report-screen.test.tsx",
   "sheet.test.tsx",
-]
+])
+
+/** Any other file runs once: on iOS, except this one, which evens out the two workers. */
+const ANDROID_ONLY_TEST = "accounts.test.tsx"
+
+function isForThisPlatform(filePath: string) {
+  const fileName = path.basename(filePath)
+  if (BOTH_PLATFORM_TESTS.has(fileName)) return true
+  return Platform.OS === (fileName === ANDROID_ONLY_TEST ? "android" : "ios")
+}
 
 const testPaths = readdirSync(APP_DIRECTORY, { recursive: true, encoding: "utf8" })
   .filter((filePath) => filePath.endsWith(".test.tsx") && !filePath.includes("node_modules"))
-  .filter((filePath) => Platform.OS === "ios" || ANDROID_TESTS.includes(path.basename(filePath)))
+  .filter(isForThisPlatform)
   .sort()
 
 for (const testPath of sortBy(testPaths, [(filePath) => filePath.endsWith(ALL_SCREENS_TEST)])) {
