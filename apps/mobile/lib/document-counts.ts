@@ -1,6 +1,7 @@
-// A document counts once, under the status of its latest version, so that the counts sum to the total.
+// Counts with the filter of the Documents tab, so that dashboards and reports agree with it.
 import type { DocumentStatus } from "@acrewatt/domain/documents/document"
-import type { DocumentEntry } from "./document-entries"
+import { sumBy } from "es-toolkit"
+import { type DocumentEntry, filterDocumentEntries } from "./document-entries"
 import { formatCount } from "./format-number"
 
 export const DOCUMENT_STATUS_ORDER: readonly DocumentStatus[] = [
@@ -14,18 +15,17 @@ export function filterByStatus(
   entries: readonly DocumentEntry[],
   status: DocumentStatus,
 ): DocumentEntry[] {
-  return entries.filter(({ document }) => document.status === status)
+  return filterDocumentEntries(entries, { query: "", status, discipline: null })
 }
 
 export function countDocuments(entries: readonly DocumentEntry[], status: DocumentStatus): number {
   return filterByStatus(entries, status).length
 }
 
-/** Describes the documents that have an approved version but count under a newer one, if any. */
-export function describeRevisions(entries: readonly DocumentEntry[]): string | undefined {
-  const revisionCount = entries.filter(
-    ({ document, approvedVersion }) => approvedVersion && document.status !== "approved",
-  ).length
-  if (revisionCount === 0) return undefined
-  return `${formatCount(revisionCount, "document in review or draft has", "documents in review or draft have")} an earlier approved version.`
+/** Explains why the status counts exceed the document count, if they do. */
+export function describeStatusOverlap(entries: readonly DocumentEntry[]): string | undefined {
+  const overlapCount =
+    sumBy(DOCUMENT_STATUS_ORDER, (status) => countDocuments(entries, status)) - entries.length
+  if (overlapCount === 0) return undefined
+  return `${formatCount(overlapCount, "approved document is", "approved documents are")} also counted under the status of a newer version.`
 }

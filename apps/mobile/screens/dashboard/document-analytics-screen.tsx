@@ -17,7 +17,7 @@ import { Text } from "@/components/ui/text"
 import { useDocumentEntries } from "@/hooks/use-document-entries"
 import { useProject } from "@/hooks/use-documents"
 import { useToday } from "@/hooks/use-today"
-import { countDocuments, describeRevisions } from "@/lib/document-counts"
+import { countDocuments, describeStatusOverlap } from "@/lib/document-counts"
 import type { DocumentEntry } from "@/lib/document-entries"
 import { BarRows, getMaxBarValue } from "./bar-rows"
 import {
@@ -48,13 +48,13 @@ function DocumentAnalytics({ project, entries }: DocumentAnalyticsProps): ReactN
   const breakdown = buildBreakdown(DOCUMENT_SCHEME, entries.length, (status) =>
     countDocuments(entries, status),
   )
-  const revisionNote = describeRevisions(entries)
+  const overlapNote = describeStatusOverlap(entries)
 
   const listHeader = (
     <View className="gap-6 px-4 py-2">
       <Card>
         <Chart project={project} content={breakdown} onOpenLink={openLink} />
-        {revisionNote ? <Text variant="caption">{revisionNote}</Text> : null}
+        {overlapNote ? <Text variant="caption">{overlapNote}</Text> : null}
       </Card>
       <Section title="Status by discipline">
         <BarRows rows={listDisciplineRows(entries)} onOpenLink={openLink} />

@@ -1,4 +1,4 @@
-import { countDocuments, describeRevisions } from "@/lib/document-counts"
+import { countDocuments, describeStatusOverlap } from "@/lib/document-counts"
 import { formatNumber } from "@/lib/format-number"
 import {
   buildReviewRow,
@@ -39,15 +39,13 @@ export const DOCUMENT_WIDGETS = [
     title: "Approved",
     group: GROUP,
     inputNames: ["documentEntries"],
-    computeContent: ({ documentEntries }) => ({
-      caption: describeRevisions(documentEntries),
-      ...buildProgressCounter(
+    computeContent: ({ documentEntries }) =>
+      buildProgressCounter(
         countDocuments(documentEntries, "approved"),
         documentEntries.length,
         DOCUMENT_SCHEME.getLink("approved"),
         "document",
       ),
-    }),
   }),
   defineWidget({
     kind: "status_breakdown",
@@ -59,7 +57,7 @@ export const DOCUMENT_WIDGETS = [
       ...buildBreakdown(DOCUMENT_SCHEME, documentEntries.length, (status) =>
         countDocuments(documentEntries, status),
       ),
-      caption: describeRevisions(documentEntries),
+      caption: describeStatusOverlap(documentEntries),
     }),
   }),
   defineWidget({
@@ -75,7 +73,7 @@ export const DOCUMENT_WIDGETS = [
         : {
             type: "bars",
             rows,
-            caption: describeRevisions(documentEntries),
+            caption: describeStatusOverlap(documentEntries),
             link: ANALYTICS_LINK,
           }
     },

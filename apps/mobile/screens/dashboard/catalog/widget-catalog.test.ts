@@ -179,12 +179,12 @@ test("counts document statuses within each discipline", () => {
   ])
 })
 
-test("counts an approved document with a newer draft once, and mentions its approved version", () => {
+test("says that an approved document with a newer draft counts under both statuses", () => {
   const documentEntries = [buildDocumentEntry("Layout", "civil", ["approved"], ["draft"])]
 
   expect(computeContent("status_breakdown", "documents", { documentEntries })).toMatchObject({
     totalCount: 1,
-    statusCounts: [{ label: "Draft", count: 1 }],
-    caption: "1 document in review or draft has an earlier approved version.",
+    statusCounts: [{ label: "Approved" }, { label: "Draft" }],
+    caption: expect.stringContaining("1 approved document is also counted"),
   })
 })

@@ -86,7 +86,7 @@ test("an issue that is ready for review counts as open", async () => {
   expect(await renderText({ issues })).toContain("2 open · 1 closed")
 })
 
-test("an approved document with a newer draft counts as a draft with a note, as on the dashboard", async () => {
+test("an approved document with a newer draft counts as approved, as on the dashboard", async () => {
   const documentEntries = buildDocumentEntries(
     [{ id: "permit", title: "Permit", discipline: "civil", status: "draft" }],
     [
@@ -95,9 +95,7 @@ test("an approved document with a newer draft counts as a draft with a note, as 
     ],
   )
 
-  expect(await renderText({ documentEntries })).toContain(
-    "Approved In all Civil 0 1 1 document in review or draft has an earlier approved version.",
-  )
+  expect(await renderText({ documentEntries })).toContain("Approved In all Civil 1 1")
 })
 
 test("a rejected site is left out", async () => {

@@ -12,7 +12,7 @@ import { getAreaHa } from "@acrewatt/geo/measurement"
 import { groupBy, orderBy, sumBy } from "es-toolkit"
 import {
   countDocuments,
-  describeRevisions,
+  describeStatusOverlap,
   DOCUMENT_STATUS_ORDER,
   filterByStatus,
 } from "@/lib/document-counts"
@@ -131,7 +131,7 @@ export function renderDocuments({ documentEntries: entries }: ReportData): Marku
   const statuses = DOCUMENT_STATUS_ORDER.flatMap((status) =>
     filterByStatus(entries, status).map(() => status),
   )
-  const revisionNote = describeRevisions(entries)
+  const overlapNote = describeStatusOverlap(entries)
   return renderSection("Documents", formatCount(entries.length, "document"), [
     renderBreakdown(statuses, DOCUMENT_STATUS_LABELS, DOCUMENT_STATUS_TONES),
     renderTable(rows, [
@@ -139,7 +139,7 @@ export function renderDocuments({ documentEntries: entries }: ReportData): Marku
       createCountColumn("Approved", ({ matches }) => countDocuments(matches, "approved")),
       createCountColumn("In all", ({ matches }) => matches.length),
     ]),
-    revisionNote && renderCaption(revisionNote),
+    overlapNote && renderCaption(overlapNote),
   ])
 }
 
