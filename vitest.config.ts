@@ -3,6 +3,8 @@ import { configDefaults, defineConfig } from "vitest/config"
 
 const BACKEND_TESTS = ["apps/backend/tests/**/*.test.ts"]
 const SYNC_TESTS = ["**/*.emulator.test.ts"]
+/** These run last, because their thousands of documents slow each later query of the emulator. */
+const BULK_SYNC_TESTS = ["**/{push,pull,project-import}.emulator.test.ts"]
 const REFERENCE_TESTS = ["**/*.reference.test.ts"]
 
 /** These replace modules or globals, so they cannot share a worker with other files. */
@@ -60,13 +62,13 @@ export default defineConfig({
         ...SYNC_OPTIONS,
         name: "emulator-sync",
         include: SYNC_TESTS,
-        exclude: [...configDefaults.exclude, `${ISOLATED_DIRECTORIES}/**`],
+        exclude: [...configDefaults.exclude, ...BULK_SYNC_TESTS, `${ISOLATED_DIRECTORIES}/**`],
         isolate: false,
       },
       {
         ...SYNC_OPTIONS,
-        name: "emulator-isolated",
-        include: [`${ISOLATED_DIRECTORIES}/**/*.emulator.test.ts`],
+        name: "emulator-sync-isolated",
+        include: [...BULK_SYNC_TESTS, `${ISOLATED_DIRECTORIES}/**/*.emulator.test.ts`],
       },
       { name: "reference", include: REFERENCE_TESTS },
     ].map((test) => ({ extends: true, test })),

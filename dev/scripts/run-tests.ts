@@ -4,8 +4,8 @@ import { runWithBackend } from "./backend"
 import { isBackendRunning } from "./prerequisites"
 import { runCommand } from "./run-command"
 
-/** The emulator tests come last, because their documents take the longest to clear. */
-const SUITES = ["test:unit", "test:components", "test:e2e", "test:emulator"]
+/** The browser tests come last, because the emulator is slower after them. */
+const SUITES = ["test:unit", "test:emulator", "test:components", "test:e2e"]
 
 // In a run of minutes, Java's optimising compiler uses more CPU time than it saves.
 process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC"
