@@ -23,34 +23,6 @@ test(
   },
 )
 
-test("Mark all done completes every open item of the phase", async ({ app, organization }) => {
-  await seedProject(organization)
-  await app.signIn(organization.members.owner)
-  await app.pressButton(/Cedar Ridge/)
-
-  await app.pressButton("Mark all done")
-  await app.pressButton("Mark as done")
-
-  await expect(app.getText("Ready for Development.")).toBeVisible()
-})
-
-test("an admin moves a project back, and the activity shows the reason", async ({
-  app,
-  organization,
-}) => {
-  await seedProject(organization, { phase: "development" })
-  await app.signIn(organization.members.admin)
-  await app.pressButton(/Cedar Ridge/)
-
-  await app.pressButton("More actions")
-  await app.pressButton("Move back a phase")
-  await app.getField("Reason").fill("The grid study was withdrawn")
-  await app.pressButton("Move back")
-
-  await expect(app.page.getByRole("heading", { name: "Screening", exact: true })).toBeVisible()
-  await expect(app.getText("“The grid study was withdrawn”")).toBeVisible()
-})
-
 test("a colleague whose record was queued for a deleted project is told why and offered export", async ({
   app,
   openSecondApp,

@@ -3,7 +3,6 @@ import { COUNTY_CENTER } from "../../dev/seed/demo-projects"
 import { PRAIRIE_GATE_TURBINES } from "../../dev/seed/operation/demo-assets"
 import { seedPlant } from "../../dev/seed/operation/seed-plant"
 import { expect, test } from "../support/fixtures"
-import { FormPage } from "../support/form-page"
 import { addDroneImages, buildScadaExport, logInspection } from "../support/operation-page"
 import { chooseFile } from "../support/transfer-page"
 
@@ -26,46 +25,6 @@ test(
       .toBe("fault")
   },
 )
-
-test("an inspection changes the asset's health at once with no signal", async ({
-  app,
-  organization,
-}) => {
-  const { projectId } = await seedPlant(organization)
-  await app.signIn(organization.members.operator)
-  await app.openPath(`/projects/${projectId}/assets`)
-  await app.pressButton(/^T03/)
-  await app.goOffline()
-
-  await logInspection(app, "Watch", "Oil on the tower")
-
-  await expect(app.getButton(/^Turbine inspection.*Waiting to sync/)).toBeVisible()
-  await app.pressButton("Back")
-  await expect(app.getButton(/^T03.*Watch/)).toBeVisible()
-})
-
-test("a correction moves an inspection and its pin to another asset", async ({
-  app,
-  organization,
-}) => {
-  const scope = await seedPlant(organization)
-  await app.signIn(organization.members.operator)
-  await app.openPath(`/projects/${scope.projectId}/assets/t01`)
-  await logInspection(app, "Fault", "Yaw motor seized")
-  await app.pressButton(/^Turbine inspection/)
-  await app.pressButton("More actions")
-  await app.pressButton("File a correction")
-
-  await app.pressButton(/^T01/)
-  await app.chooseOption(/^T02/)
-  await new FormPage(app).submit()
-
-  await app.openPath(`/projects/${scope.projectId}/assets/t01`)
-  await expect(app.getButton(/^Turbine inspection.*Corrected$/)).toBeVisible()
-  await expect
-    .poll(() => queryDocuments(scope, "records", { field: "assetId", value: "t02" }))
-    .toMatchObject([{ location: PRAIRIE_GATE_TURBINES[1].location }])
-})
 
 test("imported readings give an asset's energy, also after a restart with no signal", async ({
   app,

@@ -1,4 +1,3 @@
-import { queryDocuments } from "../../apps/backend/src/core/documents"
 import { toCountyPolygon, toCountyPosition } from "../../dev/seed/demo-projects"
 import { seedSite, UNCOVERED_OUTLINE } from "../../dev/seed/screening/seed-site"
 import { seedProject } from "../../dev/seed/seed-project"
@@ -30,32 +29,6 @@ for (const [description, offsets] of Object.entries(OUTSIDE_OUTLINES)) {
     },
   )
 }
-
-test("rejects all selected sites with one reason", async ({ app, organization }) => {
-  const { owner } = organization.members
-  const scope = await seedProject(organization)
-  for (const name of ["East Bench", "West Bench", "Hilltop"])
-    await seedSite(scope, owner.id, { name })
-  await app.signIn(owner)
-  await app.openPath(`/projects/${scope.projectId}/sites`)
-  await app.pressButton("Select")
-  await app.pressButton("Select all")
-  await app.page.getByRole("checkbox", { name: "Hilltop" }).click()
-
-  await app.pressButton("Reject")
-  await app.getField("Reason (optional)").fill("No access")
-  await app.pressButton("Reject sites")
-
-  await expect
-    .poll(async () => {
-      const sites = await queryDocuments(scope, "sites", {
-        field: "rejectionReason",
-        value: "No access",
-      })
-      return sites.map(({ name }) => name).sort()
-    })
-    .toEqual(["East Bench", "West Bench"])
-})
 
 test(
   "scores a site with a slope of 5%, the grid at 10 km and no overlap as 78",

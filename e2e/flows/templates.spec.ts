@@ -69,18 +69,3 @@ test("takes an admin's template through a contractor's record to its correction"
     await expect(adminApp.getText("2.4 m")).toBeVisible()
   })
 })
-
-test("the map offers the organisation's own issue form", async ({ app, organization }) => {
-  const { projectId } = await seedProject(organization)
-  await app.signIn(organization.members.admin)
-  await app.openPath("/template-editor?sourceId=issue-report")
-  await app.pressButton("Publish")
-  await expect(app.getButton(/^Issue report \(copy\)/)).toBeVisible()
-  await app.openPath(`/projects/${projectId}/map`)
-
-  await app.pressButton("Add")
-  await app.pressButton(/^Issue/)
-
-  await expect(app.getText("Choose a form")).toBeVisible()
-  await expect(app.getButton(/^Issue report \(copy\)/)).toBeVisible()
-})

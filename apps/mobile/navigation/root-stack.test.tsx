@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor, within } from "@testing-library/react-native"
 import { getAuth } from "firebase-admin/auth"
 import { Linking } from "react-native"
 import { openPath, pressButton, renderApp, signIn, typeText } from "@/test-support/render-app"
@@ -25,8 +25,9 @@ async function expectScreensToMount(routes: object, organization) {
       expect(paths).toHaveProperty(name)
       await openPath(paths[name])
       await waitFor(() => {
-        const isMounted = screen.UNSAFE_queryAllByType(component).length > 0
-        const isLoading = screen.queryAllByLabelText("Loading").length > 0
+        const instance = screen.UNSAFE_queryAllByType(component).at(-1)
+        const isMounted = instance !== undefined
+        const isLoading = isMounted && within(instance).queryAllByLabelText("Loading").length > 0
         expect({ name, isMounted, isLoading }).toEqual({ name, isMounted: true, isLoading: false })
       })
       const stringsOutsideText = listStringsOutsideText(screen.toJSON())

@@ -171,3 +171,18 @@ test("removes a downloaded project with its base map", async () => {
   expect(await screen.findByText("Not ready for offline")).toBeOnTheScreen()
   expect(offlinePacks.size).toBe(0)
 })
+
+test("offers the organisation's own issue form", async () => {
+  await renderApp(organization.members.admin)
+  await openPath("/template-editor?sourceId=issue-report")
+  await pressButton("Publish")
+  await screen.findByRole("button", { name: /^Issue report \(copy\)/ })
+  await openPath(`/projects/${projectId}/map`)
+  await nativeMap.waitUntilMounted()
+
+  await pressButton("Add")
+  await pressButton(/^Issue/)
+
+  expect(await screen.findByText("Choose a form")).toBeOnTheScreen()
+  expect(screen.getByRole("button", { name: /^Issue report \(copy\)/ })).toBeOnTheScreen()
+})

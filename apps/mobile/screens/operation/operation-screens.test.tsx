@@ -1,5 +1,6 @@
 import { buildCreate } from "@acrewatt/domain/sync/document-write"
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
+import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
 import { buildInspection } from "../../../../dev/seed/operation/asset-writes"
@@ -18,6 +19,13 @@ beforeAll(async () => {
 async function openPlant(role, { projectId }, path) {
   await renderApp(organization.members[role])
   await openPath(`/projects/${projectId}/${path}`)
+}
+
+async function logInspection(condition, findings) {
+  await pressButton("Log inspection")
+  await pressControl("radio", condition)
+  await typeText("Findings", findings)
+  await pressButton("Submit")
 }
 
 test("refuses assets before construction", async () => {
@@ -58,6 +66,40 @@ test("tells a landman who can log inspections", async () => {
   await openPlant("landman", await seedPlant(organization), "assets/t01")
 
   expect(await screen.findByText(/^You cannot log inspections/)).toBeOnTheScreen()
+})
+
+test("an inspection changes the asset's health at once with no signal", async () => {
+  await openPlant("operator", await seedPlant(organization), "assets")
+  await pressButton(/^T03/)
+  await act(async () => setAirplaneMode(true))
+
+  await logInspection("Watch", "Oil on the tower")
+
+  const inspectionRow = await screen.findByRole("button", { name: /^Turbine inspection/ })
+  expect(inspectionRow).toHaveTextContent(/Waiting to sync/)
+  await pressButton("Back")
+  expect(await screen.findByRole("button", { name: /^T03/ })).toHaveTextContent(/Watch/)
+})
+
+test("a correction moves an inspection and its pin to another asset", async () => {
+  const scope = await seedPlant(organization)
+  await openPlant("operator", scope, "assets/t01")
+  await logInspection("Fault", "Yaw motor seized")
+  for (const name of [/^Turbine inspection/, "More actions", "File a correction"])
+    await pressButton(name)
+
+  await pressButton(/^T01/)
+  await pressControl("radio", /^T02/)
+  await pressButton("Submit")
+
+  await waitFor(async () =>
+    expect(
+      await queryDocuments(scope, "records", { field: "assetId", value: "t02" }),
+    ).toMatchObject([{ location: PRAIRIE_GATE_TURBINES[1].location }]),
+  )
+  await openPath(`/projects/${scope.projectId}/assets/t01`)
+  const inspectionRow = await screen.findByRole("button", { name: /^Turbine inspection/ })
+  expect(inspectionRow).toHaveTextContent(/Corrected$/)
 })
 
 test("names the colleague who can edit a flight", async () => {

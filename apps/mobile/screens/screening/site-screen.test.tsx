@@ -3,12 +3,12 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { delay } from "es-toolkit"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
-import { openPath, pressButton, renderApp, typeText } from "@/test-support/render-app"
+import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
 import { toCountyPosition } from "../../../../dev/seed/demo-projects"
 import { seedSite, UNCOVERED_OUTLINE } from "../../../../dev/seed/screening/seed-site"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
-import { readDocument } from "../../../backend/src/core/documents"
+import { queryDocuments, readDocument } from "../../../backend/src/core/documents"
 
 /** An upper bound for one site. */
 const ANALYSIS_DURATION_MS = 1500
@@ -109,4 +109,27 @@ test("returns to the map after a site is shortlisted", async () => {
   await pressButton("Shortlist")
 
   expect(await screen.findByRole(/tab|button/, { name: /^Map/, selected: true })).toBeOnTheScreen()
+})
+
+test("rejects all selected sites with one reason", async () => {
+  const organization = await seedOrganization()
+  const { owner } = organization.members
+  const scope = await seedProject(organization)
+  for (const name of ["East Bench", "West Bench", "Hilltop"])
+    await seedSite(scope, owner.id, { name })
+  await renderApp(owner)
+  await openPath(`/projects/${scope.projectId}/sites`)
+  await pressButton("Select")
+  await pressButton("Select all")
+  await pressControl("checkbox", /Hilltop/)
+
+  await pressButton("Reject")
+  await typeText("Reason (optional)", "No access")
+  await pressButton("Reject sites")
+
+  await waitFor(async () => {
+    const filter = { field: "rejectionReason", value: "No access" }
+    const sites = await queryDocuments(scope, "sites", filter)
+    expect(sites.map(({ name }) => name).sort()).toEqual(["East Bench", "West Bench"])
+  })
 })
