@@ -37,7 +37,7 @@ export async function setFontScale(page: Page, fontScale: number) {
     const source = await response.text()
     await route.fulfill({
       response,
-      body: source.replaceAll("fontScale: 1,", `fontScale: ${fontScale},`),
+      body: source.replaceAll(/fontScale: ?1,/g, `fontScale: ${fontScale},`),
     })
   })
 }
