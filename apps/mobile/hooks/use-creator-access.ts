@@ -9,5 +9,6 @@ export function useCreatorAccess(action: Action, createdBy: string | undefined):
   const actor = useActor()
   const creatorId = createdBy ?? actor.id
   const reason = `Only ${useMemberName(creatorId)}, who added this, can edit or delete it.`
+  if (!access.isAllowed && access.cause === "plan") return access
   return creatorId === actor.id ? access : { isAllowed: false, cause: "role", reason }
 }

@@ -59,8 +59,11 @@ function getOverlapArea(box: Box, others: Box[]): number {
 }
 
 /** It is not clamped to the viewport, because it could move into another area. */
-function positionAreaLabel(box: Box, pinBoxes: Box[]): Box | undefined {
-  const candidates = AREA_LABEL_OFFSETS.map(({ x, y }) => ({ ...box, x: box.x + x, y: box.y + y }))
+function positionAreaLabel(box: Box, pinBoxes: Box[], viewportWidth: number): Box | undefined {
+  const offsets = AREA_LABEL_OFFSETS.filter(
+    ({ x }) => x === 0 || Math.min(box.x + x, viewportWidth - box.x - x) >= box.width / 2,
+  )
+  const candidates = offsets.map(({ x, y }) => ({ ...box, x: box.x + x, y: box.y + y }))
   return minBy(candidates, (candidate) => getOverlapArea(candidate, pinBoxes))
 }
 
@@ -98,7 +101,7 @@ export function layOutLabels(
     const preferredBox = { x, y: y + (label.offsetY ?? 0), width, height: LABEL_HEIGHT }
     const box =
       label.offsetY === undefined
-        ? positionAreaLabel(preferredBox, pinBoxes)
+        ? positionAreaLabel(preferredBox, pinBoxes, viewport.width)
         : positionDotLabel(preferredBox, pinBoxes, viewport.width)
     if (!box || getOverlapArea(box, labelBoxes) > 0) continue
     labelBoxes.push(box)

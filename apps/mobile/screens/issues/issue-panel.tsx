@@ -65,7 +65,7 @@ export function IssuePanel({ issue, today }: { issue: Issue; today: CalendarDate
           />
         )}
       </Panel>
-      {!canAssign && (
+      {!canAssign && (access.isAllowed || access.cause !== "plan") && (
         <Text variant="secondary">{access.isAllowed ? ASSIGN_ACCESS_MESSAGE : access.reason}</Text>
       )}
 

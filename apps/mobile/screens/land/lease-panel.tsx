@@ -67,7 +67,7 @@ export function LeasePanel({ parcel, today }: { parcel: Parcel; today: CalendarD
           onPress={() => setOpenSheet("assignee")}
         />
       </Panel>
-      {!access.isAllowed && (
+      {!access.isAllowed && access.cause !== "plan" && (
         <Text variant="secondary">{`You cannot change this lease. ${access.reason}`}</Text>
       )}
 

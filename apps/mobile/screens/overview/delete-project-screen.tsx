@@ -7,6 +7,7 @@ import Trash from "lucide-react-native/icons/trash"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { type ReactNode, useState } from "react"
 import { MissingItemScreen } from "@/components/load-states"
+import { NoAccessScreen } from "@/components/no-access-screen"
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { IconTile } from "@/components/ui/icon"
@@ -16,6 +17,7 @@ import { CloseButton, ScreenHeader } from "@/components/ui/screen-header"
 import { Panel } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { TextField } from "@/components/ui/text-field"
+import { useAccess } from "@/hooks/use-access"
 import { useAction } from "@/hooks/use-action"
 import { useProject } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
@@ -82,6 +84,8 @@ export function DeleteProjectScreen({
   route,
 }: StaticScreenProps<{ projectId: string }>): ReactNode {
   const project = useProject(route.params.projectId)
+  const access = useAccess("deleteProject")
   if (!project) return <MissingItemScreen scopeId={ORG_SCOPE} noun="project" />
+  if (!access.isAllowed) return <NoAccessScreen title="Delete project" reason={access.reason} />
   return <DeletionForm project={project} />
 }
