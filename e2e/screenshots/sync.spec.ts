@@ -96,7 +96,7 @@ test("refusals and notices", async ({ app, organization, captureScreen }) => {
   ])
   await app.goOnline()
   await app.pressButton("2 items need your attention")
-  await expect(app.getText("1 item to send")).toBeVisible()
+  await expect(app.getText("1 item not sent")).toBeVisible()
   await expect(app.getText(/^Saved\./)).toBeHidden()
   await captureScreen("sync-refused")
   await app.pressButton(/^Discard: /)

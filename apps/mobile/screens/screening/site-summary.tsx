@@ -22,13 +22,13 @@ interface SiteSummaryProps {
   onOpenAssumptions: () => void
 }
 
-/** Returns "2nd of 6 sites" or "2nd of 5 sites not rejected". A rejected or only site has no rank. */
+/** Returns "2nd of 6 sites" or "2nd of 5 sites left". A rejected or only site has no rank. */
 function useRankText(site: CandidateSite): string | null {
   const assessments = useSiteAssessments(site.projectId) ?? []
   const openAssessments = assessments.filter((assessment) => assessment.site.status !== "rejected")
   const index = openAssessments.findIndex((assessment) => assessment.site.id === site.id)
   if (index === -1 || openAssessments.length === 1) return null
-  const noun = openAssessments.length < assessments.length ? "sites not rejected" : "sites"
+  const noun = openAssessments.length < assessments.length ? "sites left" : "sites"
   return `${enUS.localize.ordinalNumber(index + 1)} of ${openAssessments.length} ${noun}`
 }
 

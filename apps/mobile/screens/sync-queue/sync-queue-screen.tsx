@@ -55,7 +55,7 @@ export function SyncQueueScreen(): ReactNode {
     <Screen>
       <ScreenHeader
         title="Sync"
-        subtitle={items.length > 0 ? `${formatCount(items.length, "item")} to send` : undefined}
+        subtitle={items.length > 0 ? `${formatCount(items.length, "item")} not sent` : undefined}
         trailing={<QueueMenu items={items} notices={notices} />}
       />
       {isOffline && (

@@ -75,6 +75,6 @@ export function describeUnitConversion(settings: FieldSettings): string {
   if (!field.unit) return ""
   const usUnit = getAnswerUnit(field, "us")
   return usUnit === field.unit
-    ? `Everyone enters this in ${field.unit}.`
+    ? "Everyone sees the same unit."
     : `Members who use US units enter and read this in ${usUnit}.`
 }

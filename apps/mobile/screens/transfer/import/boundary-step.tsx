@@ -23,7 +23,7 @@ function describeSimplification(
   const changePct = (Math.abs(changeHa) / getAreaHa(original)) * 100
   const share = changePct < 0.01 ? `under ${formatNumber(0.01, 2)}` : formatNumber(changePct, 2)
   return (
-    `The outline has ${formatNumber(countVertices(original))} points and the limit is ${MAX_BOUNDARY_VERTEX_COUNT}. ` +
+    `The original outline has ${formatNumber(countVertices(original))} points and the limit is ${MAX_BOUNDARY_VERTEX_COUNT}. ` +
     `Simplifying it ${changeHa < 0 ? "removes" : "adds"} ${formatArea(Math.abs(changeHa), unitSystem)} (${share}%).`
   )
 }
