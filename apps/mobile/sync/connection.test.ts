@@ -3,6 +3,7 @@ import { openConnection } from "./connection"
 
 test("connects when the network is back although no event reported it", async () => {
   vi.useFakeTimers()
+  onTestFinished(() => void vi.useRealTimers())
   const user = { id: "luis", membership: { orgId: "org", role: "landman" } }
   const getState = vi
     .fn()
