@@ -29,6 +29,9 @@ export async function typeText(label: string, text: string) {
 
 /** Follows a deep link such as `/projects/cedar-ridge/field`. */
 export async function openPath(path: string) {
+  // The navigator is replaced after a sign-in, and ignores a link until its effects have run.
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType("RNSScreenStack").length).not.toBe(0))
+  await act(async () => {})
   const [, onUrl] = jest.mocked(Linking).addEventListener.mock.calls.at(-1)!
   await act(async () => void onUrl({ url: `${DEV_CONFIG.urlSchemes.link}:/${path}` }))
 }
