@@ -18,6 +18,9 @@ import {
   type Transaction,
 } from "firebase-admin/firestore"
 
+/** Firestore's limit for the values of an `in` filter. */
+export const MAX_IN_VALUE_COUNT = 30
+
 /** An organisation, and within it a project id or `ORG_SCOPE`. */
 export interface Scope {
   orgId: string

@@ -16,11 +16,14 @@ import type { Query } from "firebase-admin/firestore"
 import Joi from "joi"
 import { defineCallable } from "../core/callable"
 import { requireMember } from "../core/caller"
-import { getCollection, getOrganizationScope, type Scope } from "../core/documents"
+import {
+  getCollection,
+  getOrganizationScope,
+  MAX_IN_VALUE_COUNT,
+  type Scope,
+} from "../core/documents"
 
 const PROJECT_CONCURRENCY = 20
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_IN_VALUE_COUNT = 30
 
 async function readLiveDocuments<Collection extends CollectionName>(
   query: Query,

@@ -1,57 +1,12 @@
-import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import { getAssetHealth } from "@acrewatt/domain/operation/asset-health"
 import { buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
-import { isEqual, pick } from "es-toolkit"
-import { getFirestore, type Query, type Transaction } from "firebase-admin/firestore"
+import { compact, isEqual, pick, uniq } from "es-toolkit"
+import { getFirestore } from "firebase-admin/firestore"
 import { onDocumentCreated } from "firebase-functions/v2/firestore"
 import { createServerStamp } from "../core/audit"
-import { addWrites, getCollection, readDocument, type Scope } from "../core/documents"
-
-const SELECTED_FIELDS = [
-  "syncedAt",
-  "deletedAt",
-  "assetId",
-  "createdAt",
-  "recordDate",
-  "correctsRecordId",
-  "values.condition",
-]
-
-async function queryRecords(query: Query, transaction: Transaction): Promise<FieldRecord[]> {
-  const { docs } = await transaction.get(query.select(...SELECTED_FIELDS))
-  return docs.map((record) =>
-    decodeDocument<"records">(record.id, { values: {}, ...record.data() }),
-  )
-}
-
-/** Returns the asset's records, their originals and the project's corrections, on whichever asset. */
-async function readHealthRecords(
-  scope: Scope,
-  assetId: string,
-  transaction: Transaction,
-): Promise<FieldRecord[]> {
-  const collection = getCollection(scope, "records")
-  const assetRecords = await queryRecords(collection.where("assetId", "==", assetId), transaction)
-  const corrections = await queryRecords(
-    collection.where("correctsRecordId", "!=", null),
-    transaction,
-  )
-  const recordsById = new Map(
-    [...assetRecords, ...corrections].map((record) => [record.id, record]),
-  )
-
-  // The loop also visits each id that it adds, and so follows a correction of a correction.
-  const correctedIds = new Set(assetRecords.map((record) => record.correctsRecordId))
-  for (const id of correctedIds) {
-    const record =
-      id && (recordsById.get(id) ?? (await readDocument(scope, "records", id, transaction)))
-    if (!record) continue
-    recordsById.set(record.id, record)
-    correctedIds.add(record.correctsRecordId)
-  }
-  return [...recordsById.values()].filter(({ deletedAt }) => deletedAt === null)
-}
+import { addWrites, readDocument, type Scope } from "../core/documents"
+import { readCorrectionChains, readHealthRecords } from "./health-records"
 
 /** Recomputes from all of the asset's records, so repeated and unordered events give one result. */
 async function recomputeHealth(scope: Scope, assetId: string): Promise<void> {
@@ -78,11 +33,10 @@ export const updateAssetHealth = onDocumentCreated(
     const scope = { orgId, projectId }
     const record = data && decodeDocument<"records">(data.id, data.data())
     if (!record?.assetId || record.values.condition === undefined) return
-    await recomputeHealth(scope, record.assetId)
 
-    if (record.correctsRecordId === null) return
-    const corrected = await readDocument(scope, "records", record.correctsRecordId)
-    if (corrected?.assetId && corrected.assetId !== record.assetId)
-      await recomputeHealth(scope, corrected.assetId)
+    // A correction can take the result from the asset of its original or of another correction.
+    const linkedRecords = await readCorrectionChains(scope, [record])
+    const assetIds = uniq(compact(linkedRecords.map(({ assetId }) => assetId)))
+    for (const assetId of assetIds) await recomputeHealth(scope, assetId)
   },
 )

@@ -186,4 +186,24 @@ describe("updateAssetHealth", () => {
       { health: "fault", healthSource: { observedAt: MIDNIGHT + MS_PER_HOUR } },
     ])
   })
+
+  test("clears the asset of a correction that a later one of the same record replaces", async () => {
+    const scope = await seedPlant(organization)
+    await seedInspection(scope, "original", "Fault", MIDNIGHT + MS_PER_HOUR)
+    await seedInspection(scope, "earlier", "Fault", MIDNIGHT + 2 * MS_PER_HOUR, {
+      assetId: "t02",
+      correctsRecordId: "original",
+    })
+    await runTrigger(scope, "earlier")
+    await seedInspection(scope, "later", "Fault", MIDNIGHT + 3 * MS_PER_HOUR, {
+      correctsRecordId: "original",
+    })
+
+    await runTrigger(scope, "later")
+
+    expect(await readDocument(scope, "assets", "t02")).toMatchObject({
+      health: "ok",
+      healthSource: null,
+    })
+  })
 })
