@@ -29,14 +29,11 @@ export async function queueDocumentUpload(
     ownerId: documentId,
   })
   const writes = target.id ? [mediaWrite] : [documentWrite, mediaWrite]
-  const groupId = attachment.id
 
-  await writer.saveWrites({ projectId, groupId, label: title, writes })
-  await writer.saveTransition(
+  await writer.saveWritesAndTransition(
+    { projectId, groupId: attachment.id, label: title, writes },
     addDocumentVersion,
-    projectId,
     { documentId, mediaId: attachment.id },
-    { groupId },
   )
   return documentId
 }

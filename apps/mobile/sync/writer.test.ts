@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { updateLease } from "@acrewatt/domain/land/update-lease"
 import { ORG_SCOPE } from "@acrewatt/domain/sync/collections"
-import { buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
+import { buildCreate, buildDelete, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { describe, expect, test } from "vitest"
 import { openUserStores } from "@/stores/user-stores"
 import { StorageError } from "@/stores/versioned-file"
@@ -37,7 +37,7 @@ async function openProject(contents) {
   const listSignedIds = () =>
     PARCEL_IDS.filter((id) => view.getDocument("cedar", "parcels", id).leaseStatus === "signed")
 
-  return { files, mutations, writer, signLeases, listSignedIds }
+  return { files, view, mutations, writer, signLeases, listSignedIds }
 }
 
 /** Replaces every write after the first two with `onWrite`. */
@@ -55,6 +55,32 @@ async function restartDuringBulkChange() {
   })
   return openProject(files.contents)
 }
+
+describe("a write with a call", () => {
+  function createSignedParcel(writer) {
+    const writes = [buildCreate("parcels", "new", { fieldEdits: {} })]
+    const request = { projectId: "cedar", label: "Parcel", writes }
+    const input = { parcelId: "new", recordId: null, changes: { leaseStatus: "signed" } }
+    return writer.saveWritesAndTransition(request, updateLease, input)
+  }
+
+  test("applies the call to the document that the write creates", async () => {
+    const { view, writer } = await openProject()
+
+    await createSignedParcel(writer)
+
+    expect(view.getDocument("cedar", "parcels", "new").leaseStatus).toBe("signed")
+  })
+
+  test("queues neither if storage fills between the two", async () => {
+    const { files, mutations, writer } = await openProject()
+    limitWrites(files, () => Promise.reject(new Error("ENOSPC")))
+
+    await expect(createSignedParcel(writer)).rejects.toThrow(StorageError)
+
+    expect(mutations.listItems()).toEqual([])
+  })
+})
 
 describe("a bulk change", () => {
   test("is complete after a restart", async () => {

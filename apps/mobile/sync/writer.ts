@@ -1,6 +1,10 @@
 import { PROJECT_DELETED_MESSAGE } from "@acrewatt/domain/projects/project"
 import type { CollectionDocument, ScopeId } from "@acrewatt/domain/sync/collections"
-import type { DocumentWrite } from "@acrewatt/domain/sync/document-write"
+import {
+  type DocumentWrite,
+  getOwnerWriteFields,
+  mergeFields,
+} from "@acrewatt/domain/sync/document-write"
 import { encodeFields } from "@acrewatt/domain/sync/firestore-encoding"
 import {
   applyTransition,
@@ -9,7 +13,7 @@ import {
 } from "@acrewatt/domain/sync/transition"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
 import { mapInSteps, type ReportProgress, scaleProgress } from "@acrewatt/formats/progress"
-import { sum } from "es-toolkit"
+import { sum, unionBy } from "es-toolkit"
 import Joi from "joi"
 import pLimit from "p-limit"
 import { listInQueueOrder, type Mutation } from "@/stores/mutation-store"
@@ -27,6 +31,11 @@ interface QueueOptions {
   mutationId?: string
   /** Joins several mutations in one row of the sync queue. */
   groupId?: string
+}
+
+interface CallOptions extends QueueOptions {
+  /** The results of writes that precede the call and are not in the local view yet. */
+  unsavedDocuments?: CollectionDocument[]
 }
 
 export interface WriteRequest extends QueueOptions {
@@ -60,6 +69,12 @@ export interface Writer {
     projectId: string,
     input: Input,
     options?: QueueOptions,
+  ) => Promise<void>
+  /** Queues the writes of `request`, and then a call of `transition` that queries their documents. */
+  saveWritesAndTransition: <Input extends object>(
+    request: Omit<WriteRequest, "mutationId">,
+    transition: Transition<Input>,
+    input: Input,
   ) => Promise<void>
   /** Queues one call for each of `inputs`. No call may depend on the local effect of another. */
   saveTransitions: <Input extends object>(
@@ -125,24 +140,43 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
     return documents.flatMap((document) => (document ? [{ collection, document }] : []))
   }
 
+  function listWrittenDocuments({
+    id,
+    projectId,
+    writes,
+    editedAt,
+  }: Mutation): CollectionDocument[] {
+    return writes.map((write) => {
+      const { collection, documentId } = write
+      const current = view.getDocument(projectId, collection, documentId)
+      const fields = getOwnerWriteFields(write, { mutationId: id, editedAt })
+      return { collection, document: mergeFields(documentId, current, fields) }
+    })
+  }
+
   /** The scope of `projectId` must be loaded. */
   function buildCall<Input extends object>(
     transition: Transition<Input>,
     projectId: string,
     uncheckedInput: Input,
-    { mutationId = services.createId(), groupId }: QueueOptions = {},
+    { mutationId = services.createId(), groupId, unsavedDocuments = [] }: CallOptions = {},
   ): Mutation {
     const input = Joi.attempt(uncheckedInput, transition.inputSchema, { presence: "required" })
     const project = view.getDocument(projectId, "projects", projectId)
     if (project?.deletedAt !== null) throw new UserFacingError(PROJECT_DELETED_MESSAGE)
 
+    const documents = unionBy(
+      unsavedDocuments,
+      transition.listQueries(input).flatMap((query) => runLocalQuery(projectId, query)),
+      ({ collection, document }) => `${collection}/${document.id}`,
+    )
     const { writes, summary } = applyTransition(transition, input, {
       actor: { id: context.userId, role: connection.getState().role },
       project,
       mutationId,
       deviceId: context.deviceId,
       editedAt: clock.getTimeMs(),
-      documents: transition.listQueries(input).flatMap((query) => runLocalQuery(projectId, query)),
+      documents,
     })
     const request = { mutationId, groupId, projectId, label: summary, writes }
     return buildMutation(request, { name: transition.name, input })
@@ -178,6 +212,15 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
         if (isQueued(options)) return
         await cache.loadScope(projectId)
         await mutations.saveItem(buildCall(transition, projectId, input, options))
+      }),
+
+    saveWritesAndTransition: (request, transition, input) =>
+      runSerially(async () => {
+        const { projectId, groupId } = request
+        await cache.loadScope(projectId)
+        const mutation = buildMutation(request)
+        const options = { groupId, unsavedDocuments: listWrittenDocuments(mutation) }
+        await mutations.saveItems([mutation, buildCall(transition, projectId, input, options)])
       }),
 
     saveTransitions: (transition, projectId, inputs, { groupId, onProgress } = {}) =>

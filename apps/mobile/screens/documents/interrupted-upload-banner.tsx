@@ -6,7 +6,7 @@ import { Banner } from "@/components/ui/banner"
 import { useAction } from "@/hooks/use-action"
 import { useWorkspace } from "@/hooks/use-workspace"
 
-/** For a file that was queued just before the process ended, so that it never became a version. */
+/** For a file whose `addDocumentVersion` call was discarded, or emptied by a power loss. */
 export function InterruptedUploadBanner({ media }: { media: MediaItem }): ReactNode {
   const { writer } = useWorkspace()
   const finish = useAction(() =>

@@ -62,7 +62,7 @@ export function UploadButton({
 
   const cancel = useAction(async () => {
     setAttachments([])
-    // A save that failed halfway has already queued its MediaItem, which needs the file.
+    // A file whose MediaItem has been queued meanwhile is still needed.
     const unqueued = attachments.filter(
       ({ id }) => !workspace.view.getDocument(project.id, "media", id),
     )

@@ -72,8 +72,8 @@ function SiteEditor({ project, site, startPoint }: SiteEditorProps): ReactNode {
           createdBy: userId,
           createdAt: clock.getTimeMs(),
         })
-    await writer.saveWrites({ projectId, label: `Outline of ${name}`, writes: [write] })
-    await writer.saveTransition(screenSiteTransition, projectId, { siteId })
+    const request = { projectId, label: `Outline of ${name}`, writes: [write] }
+    await writer.saveWritesAndTransition(request, screenSiteTransition, { siteId })
     playSuccessHaptic()
     if (site) navigation.goBack()
     else navigation.dispatch(StackActions.replace("Site", { projectId, siteId }))
