@@ -39,21 +39,37 @@ test("deleting a photo during its upload reports no conflict", async () => {
   expect(workspace.notices.listItems()).toEqual([])
 })
 
-test("a photo whose project is deleted during its upload stays on the phone only", async () => {
-  const { client, scope, projectId } = await startProjectClient("surveyor")
-  const { workspace, services } = client
-  const remove = vi.spyOn(services.mediaStore, "remove")
-  vi.spyOn(services.mediaStore, "put").mockImplementation(async () => {
-    await seedDocuments(scope, [buildDelete("projects", projectId)])
+describe("a photo whose project is deleted during its upload", () => {
+  async function uploadDuringDeletion({ client: { workspace, services }, scope, projectId }) {
+    vi.spyOn(services.mediaStore, "put").mockImplementation(async () => {
+      await seedDocuments(scope, [buildDelete("projects", projectId)])
+      await waitUntil(() => isProjectDeleted(workspace, projectId))
+    })
+    await queueRecord(workspace, projectId, 1)
     await waitUntil(() => isProjectDeleted(workspace, projectId))
+    await waitUntil(() => workspace.uploadRunner.getState().progress.size === 0)
+  }
+
+  test("stays on the phone only", async () => {
+    const project = await startProjectClient("surveyor")
+    const remove = vi.spyOn(project.client.services.mediaStore, "remove")
+
+    await uploadDuringDeletion(project)
+
+    expect(remove).toHaveBeenCalledOnce()
+    expect(project.client.workspace.uploads.listItems()).toHaveLength(1)
   })
 
-  await queueRecord(workspace, projectId, 1)
-  await waitUntil(() => isProjectDeleted(workspace, projectId))
-  await waitUntil(() => workspace.uploadRunner.getState().progress.size === 0)
+  test("is removed from the MediaStore by a retry if the first removal fails", async () => {
+    const project = await startProjectClient("surveyor")
+    const remove = vi.spyOn(project.client.services.mediaStore, "remove")
+    remove.mockRejectedValueOnce(new Error("Connection reset"))
+    await uploadDuringDeletion(project)
 
-  expect(remove).toHaveBeenCalledOnce()
-  expect(workspace.uploads.listItems()).toHaveLength(1)
+    await project.client.workspace.connection.refreshConnection()
+
+    await expect.poll(() => remove).toHaveResolved()
+  })
 })
 
 test("a photo that the server deletes before its preview is sent leaves the queue", async () => {

@@ -31,6 +31,8 @@ export function startUploads(
 ): TaskRunner {
   const { files, uploads, mutations, preferences, clock, requestTimeoutMs } = context
   const { mediaStore } = context.services
+  /** The uploads of deleted projects whose originals are known not to be in the MediaStore. */
+  const removedIds = new Set<string>()
 
   async function isDeletedOnServer(projectId: string, mediaId: string): Promise<boolean> {
     const media = await fetchServerDocument(context, projectId, "media", mediaId)
@@ -84,6 +86,12 @@ export function startUploads(
     )
   }
 
+  /** The server may have removed the files of a deleted project before this one arrived. */
+  async function removeOriginal(store: MediaStore, { id, storageKey }: Upload): Promise<void> {
+    await runWithTimeout(() => store.remove(storageKey), requestTimeoutMs)
+    removedIds.add(id)
+  }
+
   async function runNextStep(
     upload: Upload,
     onProgress: (fraction: number) => void,
@@ -93,13 +101,11 @@ export function startUploads(
       await uploadPreview(upload)
       // The user may have deleted the media in the meantime.
       if (uploads.getItem(id)) await uploads.saveItem({ ...upload, isPreviewPending: false })
+    } else if (mediaStore && isProjectDeleted(context, projectId)) {
+      await removeOriginal(mediaStore, upload)
     } else if (mediaStore) {
       await uploadOriginal(mediaStore, upload, onProgress)
-      // The server may have removed the project's files before this one arrived.
-      if (isProjectDeleted(context, projectId)) {
-        await runWithTimeout(() => mediaStore.remove(upload.storageKey), requestTimeoutMs)
-        return
-      }
+      if (isProjectDeleted(context, projectId)) return
       // Also if the MediaItem has been deleted: the push then removes the file from the MediaStore.
       const writes = [buildUpdate("media", id, { uploadState: "done" })]
       await writer.saveWrites({ mutationId: `${id}-uploaded`, projectId, groupId, label, writes })
@@ -110,7 +116,8 @@ export function startUploads(
   function isReady(upload: Upload): boolean {
     // While its mutation is queued, a repeated push would queue a finished upload again.
     if (mutations.getItem(upload.mutationId)) return false
-    if (isProjectDeleted(context, upload.projectId)) return false
+    if (isProjectDeleted(context, upload.projectId))
+      return mediaStore !== null && !upload.isPreviewPending && !removedIds.has(upload.id)
     if (upload.isPreviewPending) return true
     const { isVideoWifiOnly } = preferences.getState()
     return (
