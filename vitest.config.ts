@@ -3,7 +3,10 @@ import { configDefaults, defineConfig } from "vitest/config"
 
 const BACKEND_TESTS = ["apps/backend/tests/**/*.test.ts"]
 const SYNC_TESTS = ["**/*.emulator.test.ts"]
-/** These run last, because their thousands of documents slow each later query of the emulator. */
+/**
+ * These must run last, because their thousands of documents slow each later query of the emulator.
+ * Vitest orders projects by name, and `emulator-sync-isolated` sorts last.
+ */
 const BULK_SYNC_TESTS = ["**/{push,pull,project-import}.emulator.test.ts"]
 const REFERENCE_TESTS = ["**/*.reference.test.ts"]
 

@@ -17,7 +17,7 @@ await execa("expo", ["export", "--platform", "web", "--no-minify", "--max-worker
   preferLocal: true,
   stdio: "inherit",
 })
-// A minified bundle loads faster in each test. Metro's own minifier would take longer than it saves.
+// A minified bundle loads faster in each test. esbuild minifies faster than Metro's Terser.
 await build({
   entryPoints: [`${SCRIPT_DIRECTORY}/*.js`],
   outdir: SCRIPT_DIRECTORY,
