@@ -1,7 +1,11 @@
 import { EMPTY_CONSTRAINTS } from "@acrewatt/domain/screening/constraints"
 import { DEFAULT_SCREENING_SETTINGS } from "@acrewatt/domain/screening/default-settings"
 import { runToCompletion } from "@acrewatt/geo/computation"
-import { buildRectangle } from "@acrewatt/geo/test-support/local-shapes"
+import {
+  buildConstraints,
+  buildRasterLayer,
+  buildRectangle,
+} from "@acrewatt/geo/test-support/local-shapes"
 import { toMerged } from "es-toolkit"
 import { expect, test } from "vitest"
 import { computeLeaseEstimate, computeShortlistEstimate } from "./lease-calculator"
@@ -34,6 +38,21 @@ test("sums only shortlisted sites, and counts their overlap once", () => {
   )
 
   expect(estimatedMw).toBeCloseTo(1.5 * 59, 1)
+})
+
+test.each([
+  ["lease", computeLeaseEstimate],
+  ["shortlist", computeShortlistEstimate],
+])("the %s estimate reports a site without its slope window", (_, computeEstimate) => {
+  const project = { technology: "solar", boundary: BOUNDARY, screening: null }
+  const elevation = { ...buildRasterLayer("elevation", () => 0), isSubsampled: true }
+  const constraints = buildConstraints(elevation)
+
+  const estimate = runToCompletion(
+    computeEstimate({ project, sites: [WEST_SITE], parcels: [], constraints }),
+  )
+
+  expect(estimate.hasSparseSlopes).toBe(true)
 })
 
 test("follows a change of the property-line setback", () => {

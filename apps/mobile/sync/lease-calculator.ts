@@ -24,10 +24,14 @@ export interface LeaseInputs {
   constraints: Constraints
 }
 
-export interface LeaseEstimate extends LeaseCapacity {
+export interface EstimateAccuracy {
   /** True when constraint data does not cover every site, so that the figures may be too high. */
   isUpperBound: boolean
+  /** True when the slope window of a site has not been downloaded. */
+  hasSparseSlopes: boolean
 }
+
+export type LeaseEstimate = LeaseCapacity & EstimateAccuracy
 
 export type ShortlistEstimate = Omit<LeaseEstimate, "securedMw">
 
@@ -51,8 +55,16 @@ function createCalculator(project: Project, layouts: SiteLayout[]): Computation<
   return createLeaseCalculator(layouts, getScreeningSettings(project), origin)
 }
 
-function hasDataGaps(analysis: SiteAnalysis): boolean {
-  return listDataGaps(analysis).length > 0
+function getAccuracy(analyses: SiteAnalysis[]): EstimateAccuracy {
+  return {
+    isUpperBound: analyses.some((analysis) => listDataGaps(analysis).length > 0),
+    hasSparseSlopes: analyses.some((analysis) => analysis.hasSparseSlopes),
+  }
+}
+
+export function getEstimateLabel({ isUpperBound, hasSparseSlopes }: EstimateAccuracy): string {
+  if (hasSparseSlopes) return isUpperBound ? "Rough upper estimate" : "Rough estimate"
+  return isUpperBound ? "Upper estimate" : "Estimate"
 }
 
 function* getCalculator(project: Project, analyses: SiteAnalysis[]): Computation<LeaseCalculator> {
@@ -69,10 +81,7 @@ function* getCalculator(project: Project, analyses: SiteAnalysis[]): Computation
 export function* computeLeaseEstimate(inputs: LeaseInputs): Computation<LeaseEstimate> {
   const analyses = yield* analyzeSites(inputs)
   const calculator = yield* getCalculator(inputs.project, analyses)
-  return {
-    ...(yield* calculator.computeCapacity(inputs.parcels)),
-    isUpperBound: analyses.some(hasDataGaps),
-  }
+  return { ...(yield* calculator.computeCapacity(inputs.parcels)), ...getAccuracy(analyses) }
 }
 
 /** Counts overlapping land once. It is not cached, since it would evict the lease calculator. */
@@ -82,7 +91,7 @@ export function* computeShortlistEstimate(inputs: LeaseInputs): Computation<Shor
   const layouts = analyses.flatMap((analysis) => analysis.layouts)
   const calculator = yield* createCalculator(inputs.project, layouts)
   const { estimatedMw } = yield* calculator.computeCapacity([])
-  return { estimatedMw, isUpperBound: analyses.some(hasDataGaps) }
+  return { estimatedMw, ...getAccuracy(analyses) }
 }
 
 export function* computeParcelCapacities(

@@ -1,4 +1,5 @@
 import type { Project } from "@acrewatt/domain/projects/project"
+import { SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import {
   getScreeningSettings,
   listGenerationTypes,
@@ -9,15 +10,16 @@ import { Sheet, type SheetProps } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
 import { describeLeaseRule } from "@/lib/lease-rule"
+import type { EstimateAccuracy } from "@/sync/lease-calculator"
 
 interface LeaseAssumptionsSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   project: Project
-  isUpperBound: boolean
+  accuracy: EstimateAccuracy
 }
 
 export function LeaseAssumptionsSheet({
   project,
-  isUpperBound,
+  accuracy,
   ...sheetProps
 }: LeaseAssumptionsSheetProps): ReactNode {
   const unitSystem = useUnitSystem()
@@ -34,12 +36,13 @@ export function LeaseAssumptionsSheet({
         No setback applies between signed neighbours, so a parcel can add more than fits on its own
         land. Its figure is what signing it next would add.
       </Text>
-      {isUpperBound && (
+      {accuracy.isUpperBound && (
         <Banner
           tone="warning"
           message="Constraint data does not cover every site, so the real figures may be lower."
         />
       )}
+      {accuracy.hasSparseSlopes && <Banner tone="warning" message={SPARSE_SLOPES_MESSAGE} />}
     </Sheet>
   )
 }

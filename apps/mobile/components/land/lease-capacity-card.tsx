@@ -11,12 +11,12 @@ import { Stat } from "@/components/ui/stat"
 import { Text } from "@/components/ui/text"
 import { useLeaseCapacity } from "@/hooks/use-lease-capacity"
 import { formatCapacity, getCapacityQuantity } from "@/lib/units"
-import type { LeaseEstimate } from "@/sync/lease-calculator"
+import { getEstimateLabel, type LeaseEstimate } from "@/sync/lease-calculator"
 import { LeaseAssumptionsSheet } from "./lease-assumptions-sheet"
 
-function describeEstimate({ estimatedMw, isUpperBound }: LeaseEstimate): string {
+function describeEstimate({ estimatedMw, ...accuracy }: LeaseEstimate): string {
   if (estimatedMw === 0) return "Needs a candidate site with buildable land"
-  return `${isUpperBound ? "Upper estimate" : "Estimate"} · the sites hold ${formatCapacity(estimatedMw)} in all`
+  return `${getEstimateLabel(accuracy)} · the sites hold ${formatCapacity(estimatedMw)} in all`
 }
 
 interface LeaseCapacityCardProps {
@@ -59,7 +59,7 @@ export function LeaseCapacityCard({ project, onPress }: LeaseCapacityCardProps):
       </Card>
       <LeaseAssumptionsSheet
         project={project}
-        isUpperBound={estimate.isUpperBound}
+        accuracy={estimate}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />

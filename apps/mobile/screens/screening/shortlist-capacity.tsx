@@ -5,6 +5,7 @@ import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useShortlistCapacity } from "@/hooks/use-lease-capacity"
 import { formatCapacity } from "@/lib/units"
+import { getEstimateLabel } from "@/sync/lease-calculator"
 
 /** The capacity of the shortlisted sites, against the project's target. */
 export function ShortlistCapacity({ project }: { project: Project }): ReactNode {
@@ -25,7 +26,9 @@ export function ShortlistCapacity({ project }: { project: Project }): ReactNode 
         fraction={(estimate?.estimatedMw ?? 0) / project.capacityMw}
         tone="success"
       />
-      <Text variant="caption">Estimate · overlapping land counts once</Text>
+      <Text variant="caption">
+        {`${estimate ? getEstimateLabel(estimate) : "Estimate"} · overlapping land counts once`}
+      </Text>
     </View>
   )
 }

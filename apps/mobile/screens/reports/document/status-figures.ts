@@ -6,7 +6,7 @@ import type { Project } from "@acrewatt/domain/projects/project"
 import { sumBy } from "es-toolkit"
 import { formatCount, formatNumber, formatPercent } from "@/lib/format-number"
 import { formatCapacity, getCapacityQuantity, getEnergyQuantity } from "@/lib/units"
-import type { LeaseEstimate } from "@/sync/lease-calculator"
+import { getEstimateLabel, type LeaseEstimate } from "@/sync/lease-calculator"
 import type { Figure } from "./blocks"
 import { isOverdue, isUrgent } from "./issue-parts"
 import type { ReportData } from "./report-data"
@@ -36,7 +36,7 @@ function getCapacityFigure({ project, parcels }: ReportData, estimate: LeaseEsti
     label: parcels.length > 0 ? "Under signed lease" : "Capacity of the sites",
     value: (isUpperBound ? "≤" : "") + getCapacityQuantity(capacityMw).value,
     unit: capacityMw <= project.capacityMw ? `of ${formatCapacity(project.capacityMw)}` : "MW",
-    note: `${isUpperBound ? "Upper estimate" : "Estimate"}, ${formatPercent(capacityMw / project.capacityMw)} of target`,
+    note: `${getEstimateLabel({ ...estimate, isUpperBound })}, ${formatPercent(capacityMw / project.capacityMw)} of target`,
   }
 }
 

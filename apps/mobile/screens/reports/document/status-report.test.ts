@@ -56,6 +56,14 @@ test("capacity under lease is an upper bound where constraint data is missing", 
   )
 })
 
+test("capacity under lease is a rough estimate while a slope window is missing", async () => {
+  const estimate = { ...ESTIMATE, hasSparseSlopes: true }
+
+  expect(await renderText({ parcels: [buildParcel()] }, { estimate })).toContain(
+    "40 of 100 MW Rough estimate",
+  )
+})
+
 test("a site without its slope window is marked and counted", async () => {
   const screening = buildScreening([{ name: "Dry Fork" }, { name: "Long Draw" }])
   screening.assessments[0].hasSparseSlopes = true
