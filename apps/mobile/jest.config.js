@@ -37,6 +37,8 @@ function buildProject(platform) {
     // Resolves Firebase to its Node build, which can reach the emulators from Jest.
     testEnvironment: "node",
     clearMocks: true,
+    // Each look-up of a global is slow in Jest's sandbox, unless the global is listed here.
+    sandboxInjectedGlobals: ["Array", "Error", "Math", "Number", "Object", "String"],
     transform: {
       [`/node_modules/(${ESBUILD_PACKAGES.join("|")}).*\\.m?[jt]sx?$`]: [
         "<rootDir>/apps/mobile/test-support/esbuild-transformer.js",
@@ -49,6 +51,7 @@ function buildProject(platform) {
     ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/apps/mobile/$1",
+      "^lucide-react-native/icons/": "<rootDir>/apps/mobile/test-support/icon-mock.ts",
       // The build that listens over WebChannel. vitest.config.ts gives the reason.
       "^firebase/firestore$": "<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js",
       // The build that Metro picks. The Node build needs more than Expo's UTF-8-only TextDecoder.

@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from "@testing-library/react-native"
+import { chunk } from "es-toolkit"
 import { getAuth } from "firebase-admin/auth"
 import { Linking } from "react-native"
 import { openPath, pressButton, renderApp, signIn, typeText } from "@/test-support/render-app"
@@ -9,6 +10,9 @@ import { seedOrganization } from "../../../dev/seed/seed-organization"
 import { RootStack } from "./root-stack"
 
 const { SignedOut, Onboarding, Projects, Settings, Invitation } = RootStack.config.groups
+
+/** Each link adds a screen to the stack, and each query of the test searches all of them. */
+const ROUTES_PER_APP_START = 10
 
 /** React Native reports these as an error. The test renderer and a browser accept them. */
 function listStringsOutsideText(nodes) {
@@ -55,9 +59,13 @@ test("every screen of a user with no organisation opens from its link", async ()
 test("every screen of a member opens from its link on the demo data", async () => {
   const organization = await seedOrganization()
   await seedDemoData(organization)
-  await renderApp(organization.members.owner)
+  const { restartApp } = await renderApp(organization.members.owner)
+  const routes = Object.entries({ ...Projects.screens, ...Settings.screens })
 
-  await expectScreensToMount({ ...Projects.screens, ...Settings.screens }, organization)
+  for (const routeChunk of chunk(routes, ROUTES_PER_APP_START)) {
+    await restartApp()
+    await expectScreensToMount(Object.fromEntries(routeChunk), organization)
+  }
 }, 600_000)
 
 describe("a deep link", () => {

@@ -14,6 +14,9 @@ beforeAll(() => {
   Error.stackTraceLimit = 5
 })
 
+// React Native's preset wraps `Date.now` in a mock, which would record React's millions of calls.
+performance.now = Date.now
+
 // Where `Buffer` exists, this library takes Expo's TextDecoder for Node's. A phone has no `Buffer`.
 const nodeBuffer = globalThis.Buffer
 Object.assign(globalThis, { Buffer: undefined })

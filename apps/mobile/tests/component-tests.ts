@@ -22,13 +22,13 @@ const BOTH_PLATFORM_TESTS = new Set([
   "sheet.test.tsx",
 ])
 
-/** Any other file runs once: on iOS, except this one, which evens out the two workers. */
-const ANDROID_ONLY_TEST = "accounts.test.tsx"
+/** Any other file runs once: on iOS, except these, which even out the two workers. */
+const ANDROID_ONLY_TESTS = new Set(["accounts.test.tsx", "sync-queue-screen.test.tsx"])
 
 function isForThisPlatform(filePath: string) {
   const fileName = path.basename(filePath)
   if (BOTH_PLATFORM_TESTS.has(fileName)) return true
-  return Platform.OS === (fileName === ANDROID_ONLY_TEST ? "android" : "ios")
+  return Platform.OS === (ANDROID_ONLY_TESTS.has(fileName) ? "android" : "ios")
 }
 
 const testPaths = readdirSync(APP_DIRECTORY, { recursive: true, encoding: "utf8" })
