@@ -20,6 +20,14 @@ function findChromium() {
   )
 }
 
+const launchOptions = { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] }
+
+/** In a page that is open for seconds, V8's optimising compilers use more CPU time than they save. */
+const flowLaunchOptions = {
+  ...launchOptions,
+  args: [...launchOptions.args, "--js-flags=--no-turbofan --no-maglev"],
+}
+
 export default defineConfig({
   outputDir: "../test-results",
   reporter: "list",
@@ -36,10 +44,15 @@ export default defineConfig({
     contextOptions: { reducedMotion: "reduce" },
     actionTimeout: 40_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] },
+    launchOptions,
   },
   projects: [
-    { name: "flows", testDir: "flows", fullyParallel: true },
+    {
+      name: "flows",
+      testDir: "flows",
+      fullyParallel: true,
+      use: { launchOptions: flowLaunchOptions },
+    },
     { name: "benchmarks", testDir: "benchmarks", timeout: 600_000 },
     {
       name: "screenshots",
