@@ -12,7 +12,7 @@ export type PurgeDependencies = Pick<BackendDependencies, "removeProjectMedia">
 /** `recursiveDelete` holds up to 5,000 pending deletions for each collection. */
 export const PURGE_OPTIONS = { timeoutSeconds: 540, memory: "512MiB" } as const
 
-/** Holds the scope of each deleted project or organisation whose content is not yet removed. */
+/** Holds the scope of each deleted project or organisation that `finishDeletions` still purges. */
 export function getPendingPurges(): CollectionReference {
   return getFirestore().collection("pendingProjectPurges")
 }
@@ -40,5 +40,4 @@ async function purgeOrganization(scope: Scope, dependencies: PurgeDependencies):
 export async function purgeScope(scope: Scope, dependencies: PurgeDependencies): Promise<void> {
   if (scope.projectId === ORG_SCOPE) await purgeOrganization(scope, dependencies)
   else await purgeProject(scope, dependencies)
-  await getPendingPurge(scope).delete()
 }
