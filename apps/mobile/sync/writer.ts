@@ -70,7 +70,10 @@ export interface Writer {
     input: Input,
     options?: QueueOptions,
   ) => Promise<void>
-  /** Queues the writes of `request`, and then a call of `transition` that queries their documents. */
+  /**
+   * Queues the writes of `request` and then a call of `transition`, which must query their
+   * documents, as one row of the sync queue.
+   */
   saveWritesAndTransition: <Input extends object>(
     request: Omit<WriteRequest, "mutationId">,
     transition: Transition<Input>,
@@ -216,9 +219,9 @@ export function createWriter(context: SyncContext, connection: Connection): Writ
 
     saveWritesAndTransition: (request, transition, input) =>
       runSerially(async () => {
-        const { projectId, groupId } = request
-        await cache.loadScope(projectId)
+        await cache.loadScope(request.projectId)
         const mutation = buildMutation(request)
+        const { projectId, groupId } = mutation
         const options = { groupId, unsavedDocuments: listWrittenDocuments(mutation) }
         await mutations.saveItems([mutation, buildCall(transition, projectId, input, options)])
       }),
