@@ -8,7 +8,11 @@ import {
 } from "@acrewatt/geo/test-support/local-shapes"
 import { toMerged } from "es-toolkit"
 import { expect, test } from "vitest"
-import { computeLeaseEstimate, computeShortlistEstimate } from "./lease-calculator"
+import {
+  computeLeaseEstimate,
+  computeShortlistEstimate,
+  getEstimateLabel,
+} from "./lease-calculator"
 
 const BOUNDARY = buildRectangle(-100, -100, 2100, 1100)
 /** Each is 100 ha, or 59 MW of tracking solar. */
@@ -41,18 +45,31 @@ test("sums only shortlisted sites, and counts their overlap once", () => {
 })
 
 test.each([
-  ["lease", computeLeaseEstimate],
-  ["shortlist", computeShortlistEstimate],
-])("the %s estimate reports a site without its slope window", (_, computeEstimate) => {
-  const project = { technology: "solar", boundary: BOUNDARY, screening: null }
-  const elevation = { ...buildRasterLayer("elevation", () => 0), isSubsampled: true }
-  const constraints = buildConstraints(elevation)
+  { maxSlopePct: 10, expected: true },
+  { maxSlopePct: null, expected: false },
+])(
+  "without a slope window, maxSlopePct=$maxSlopePct gives usesSparseSlopes=$expected",
+  ({ maxSlopePct, expected }) => {
+    const screening = toMerged(DEFAULT_SCREENING_SETTINGS, { solar: { maxSlopePct } })
+    const project = { technology: "solar", boundary: BOUNDARY, screening }
+    const elevation = { ...buildRasterLayer("elevation", () => 0), isSubsampled: true }
+    const constraints = buildConstraints(elevation)
 
-  const estimate = runToCompletion(
-    computeEstimate({ project, sites: [WEST_SITE], parcels: [], constraints }),
-  )
+    const estimate = runToCompletion(
+      computeLeaseEstimate({ project, sites: [WEST_SITE], parcels: [], constraints }),
+    )
 
-  expect(estimate.hasSparseSlopes).toBe(true)
+    expect(estimate.usesSparseSlopes).toBe(expected)
+  },
+)
+
+test.each([
+  { isUpperBound: false, usesSparseSlopes: false, expected: "Estimate" },
+  { isUpperBound: true, usesSparseSlopes: false, expected: "Upper estimate" },
+  { isUpperBound: false, usesSparseSlopes: true, expected: "Rough estimate" },
+  { isUpperBound: true, usesSparseSlopes: true, expected: "Rough upper estimate" },
+])("labels an estimate as $expected", ({ expected, ...accuracy }) => {
+  expect(getEstimateLabel(accuracy)).toBe(expected)
 })
 
 test("follows a change of the property-line setback", () => {

@@ -1,7 +1,7 @@
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
-import { listDataGaps } from "@acrewatt/domain/screening/data-gaps"
+import { findExclusion, listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import { getScreeningSettings } from "@acrewatt/domain/screening/default-settings"
 import type { SiteAnalysis, SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import { getBoundingBox, getBoundingBoxCenter } from "@acrewatt/geo/bounding-box"
@@ -27,8 +27,8 @@ export interface LeaseInputs {
 export interface EstimateAccuracy {
   /** True when constraint data does not cover every site, so that the figures may be too high. */
   isUpperBound: boolean
-  /** True when the slope window of a site has not been downloaded. */
-  hasSparseSlopes: boolean
+  /** True when a slope limit applies to a site whose slope window has not been downloaded. */
+  usesSparseSlopes: boolean
 }
 
 export type LeaseEstimate = LeaseCapacity & EstimateAccuracy
@@ -58,12 +58,15 @@ function createCalculator(project: Project, layouts: SiteLayout[]): Computation<
 function getAccuracy(analyses: SiteAnalysis[]): EstimateAccuracy {
   return {
     isUpperBound: analyses.some((analysis) => listDataGaps(analysis).length > 0),
-    hasSparseSlopes: analyses.some((analysis) => analysis.hasSparseSlopes),
+    usesSparseSlopes: analyses.some(
+      ({ hasSparseSlopes, layouts }) =>
+        hasSparseSlopes && layouts.some((layout) => findExclusion(layout, "slope")),
+    ),
   }
 }
 
-export function getEstimateLabel({ isUpperBound, hasSparseSlopes }: EstimateAccuracy): string {
-  if (hasSparseSlopes) return isUpperBound ? "Rough upper estimate" : "Rough estimate"
+export function getEstimateLabel({ isUpperBound, usesSparseSlopes }: EstimateAccuracy): string {
+  if (usesSparseSlopes) return isUpperBound ? "Rough upper estimate" : "Rough estimate"
   return isUpperBound ? "Upper estimate" : "Estimate"
 }
 

@@ -1,5 +1,4 @@
 import type { Project } from "@acrewatt/domain/projects/project"
-import { SPARSE_SLOPES_MESSAGE } from "@acrewatt/domain/screening/data-gaps"
 import {
   getScreeningSettings,
   listGenerationTypes,
@@ -42,7 +41,12 @@ export function LeaseAssumptionsSheet({
           message="Constraint data does not cover every site, so the real figures may be lower."
         />
       )}
-      {accuracy.hasSparseSlopes && <Banner tone="warning" message={SPARSE_SLOPES_MESSAGE} />}
+      {accuracy.usesSparseSlopes && (
+        <Banner
+          tone="warning"
+          message="These figures are rough until every site's detailed terrain is downloaded."
+        />
+      )}
     </Sheet>
   )
 }

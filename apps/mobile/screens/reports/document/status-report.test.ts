@@ -57,7 +57,7 @@ test("capacity under lease is an upper bound where constraint data is missing", 
 })
 
 test("capacity under lease is a rough estimate while a slope window is missing", async () => {
-  const estimate = { ...ESTIMATE, hasSparseSlopes: true }
+  const estimate = { ...ESTIMATE, usesSparseSlopes: true }
 
   expect(await renderText({ parcels: [buildParcel()] }, { estimate })).toContain(
     "40 of 100 MW Rough estimate",
