@@ -10,8 +10,16 @@ const STAGES = [
   ["npm run test:unit", "npm run test:screens"],
 ]
 
-// In a run of minutes, Java's optimising compiler uses more CPU time than it saves.
-process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1"
+/** Each cuts the CPU time of the Firestore emulator. */
+const JAVA_OPTIONS = [
+  // In a run of minutes, the optimising compiler costs more than it saves.
+  "-XX:TieredStopAtLevel=1",
+  "-XX:+UseSerialGC -Xmn256m",
+  // Only Java for Linux has the second option.
+  "-XX:+IgnoreUnrecognizedVMOptions -XX:+UseTransparentHugePages",
+]
+
+process.env.JAVA_TOOL_OPTIONS ??= JAVA_OPTIONS.join(" ")
 // A larger young generation cuts the garbage collection time of Babel and React.
 process.env.NODE_OPTIONS ??= "--max-semi-space-size=64"
 
