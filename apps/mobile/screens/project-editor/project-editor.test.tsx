@@ -122,6 +122,9 @@ test("saves a boundary from which a vertex was removed", async () => {
   const organization = await seedOrganization()
   const { projectId } = await seedProject(organization)
   await renderApp(organization.members.owner)
+  // A boundary change is refused until the project has been pulled, which this empty state shows.
+  await openPath(`/projects/${projectId}/field`)
+  await screen.findByText("No field records yet")
   await openPath(`/project-editor/${projectId}`)
   await pressButton("Edit boundary")
 
