@@ -1,7 +1,26 @@
 import { PortalHost } from "@rn-primitives/portal"
-import type { ReactNode } from "react"
+import { type ReactNode, useEffect, useState } from "react"
 import { View } from "react-native"
 import { useHasOpenSheet } from "./open-sheets"
+
+/** Android's default for the longest gap between the taps of a double tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 300
+
+/** Takes the second tap of a double tap that has closed the last sheet, in place of the screen. */
+function TouchBlocker(): ReactNode {
+  const hasOpenSheet = useHasOpenSheet()
+  const [isBlocking, setIsBlocking] = useState(false)
+  if (hasOpenSheet && !isBlocking) setIsBlocking(true)
+
+  useEffect(() => {
+    if (hasOpenSheet) return undefined
+    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS)
+    return () => clearTimeout(timer)
+  }, [hasOpenSheet])
+
+  if (!isBlocking) return null
+  return <View testID="touch-blocker" collapsable={false} className="absolute inset-0" />
+}
 
 /**
  * Draws the open sheets above `children` and hides those from screen readers meanwhile. A dialog's
@@ -14,6 +33,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       <View collapsable={false} aria-hidden={useHasOpenSheet()} className="flex-1">
         {children}
       </View>
+      <TouchBlocker />
       <PortalHost />
     </>
   )

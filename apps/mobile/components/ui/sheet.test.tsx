@@ -60,6 +60,21 @@ test.each([
   expect(onClose).toHaveBeenCalledTimes(expectedCloseCount)
 })
 
+describe("after the last sheet closes", () => {
+  beforeEach(() => {
+    render(<Sheets openTitles={["Actions"]} />)
+    screen.rerender(<Sheets openTitles={[]} />)
+  })
+
+  test("the screen is covered against the second tap of a double tap", () => {
+    expect(screen.getByTestId("touch-blocker")).toBeOnTheScreen()
+  })
+
+  test("the screen is uncovered after a timeout", async () => {
+    await waitFor(() => expect(screen.queryByTestId("touch-blocker")).toBeNull())
+  })
+})
+
 describe("with a text field", () => {
   const onClose = jest.fn()
 
