@@ -11,15 +11,18 @@ import {
   type WriteStamp,
 } from "@acrewatt/domain/sync/document-write"
 import { decodeDocument, encodeFields } from "@acrewatt/domain/sync/firestore-encoding"
+import { chunk } from "es-toolkit"
 import {
   type CollectionReference,
+  type FieldPath,
   FieldValue,
   getFirestore,
+  type Query,
   type Transaction,
 } from "firebase-admin/firestore"
 
 /** Firestore's limit for the values of an `in` filter. */
-export const MAX_IN_VALUE_COUNT = 30
+const MAX_IN_VALUE_COUNT = 30
 
 /** An organisation, and within it a project id or `ORG_SCOPE`. */
 export interface Scope {
@@ -36,6 +39,11 @@ export function getCollection(
   collection: CollectionName,
 ): CollectionReference {
   return getFirestore().collection(getCollectionPath(orgId, projectId, collection))
+}
+
+/** Returns the queries that together match each document whose `field` is one of `values`. */
+export function buildInQueries(query: Query, field: string | FieldPath, values: string[]): Query[] {
+  return chunk(values, MAX_IN_VALUE_COUNT).map((valueChunk) => query.where(field, "in", valueChunk))
 }
 
 /** Every server write goes through this, since phones pull only what has a newer `syncedAt`. */

@@ -11,17 +11,12 @@ import {
 import { limitWorkLists } from "@acrewatt/domain/my-work/work-lists"
 import type { CollectionName, DocumentTypes } from "@acrewatt/domain/sync/collections"
 import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
-import { chunk, mapAsync, unionBy } from "es-toolkit"
+import { flatMapAsync, mapAsync, unionBy } from "es-toolkit"
 import type { Query } from "firebase-admin/firestore"
 import Joi from "joi"
 import { defineCallable } from "../core/callable"
 import { requireMember } from "../core/caller"
-import {
-  getCollection,
-  getOrganizationScope,
-  MAX_IN_VALUE_COUNT,
-  type Scope,
-} from "../core/documents"
+import { buildInQueries, getCollection, getOrganizationScope, type Scope } from "../core/documents"
 
 const PROJECT_CONCURRENCY = 20
 
@@ -56,12 +51,11 @@ async function readCorrectionRecords(scope: Scope, member: User): Promise<FieldR
       .where("review.outcome", "==", "correction_requested"),
   )
   const requestIds = requests.map(({ id }) => id)
-  const corrections = await mapAsync(chunk(requestIds, MAX_IN_VALUE_COUNT), (ids) =>
-    readLiveDocuments<"records">(
-      getCollection(scope, "records").where("correctsRecordId", "in", ids),
-    ),
+  const corrections = await flatMapAsync(
+    buildInQueries(getCollection(scope, "records"), "correctsRecordId", requestIds),
+    (query) => readLiveDocuments<"records">(query),
   )
-  return unionBy(requests, corrections.flat(), ({ id }) => id)
+  return unionBy(requests, corrections, ({ id }) => id)
 }
 
 async function countSubmittedRecords(scope: Scope): Promise<number> {

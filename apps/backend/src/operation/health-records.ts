@@ -1,8 +1,8 @@
 import type { FieldRecord } from "@acrewatt/domain/forms/field-record"
 import { decodeDocument } from "@acrewatt/domain/sync/firestore-encoding"
-import { chunk, compact, differenceBy, flatMapAsync, uniqBy } from "es-toolkit"
+import { compact, flatMapAsync } from "es-toolkit"
 import { FieldPath, type Query, type Transaction } from "firebase-admin/firestore"
-import { getCollection, MAX_IN_VALUE_COUNT, type Scope } from "../core/documents"
+import { buildInQueries, getCollection, type Scope } from "../core/documents"
 
 const SELECTED_FIELDS = [
   "syncedAt",
@@ -29,23 +29,22 @@ export async function readCorrectionChains(
   transaction?: Transaction,
 ): Promise<FieldRecord[]> {
   function queryMatches(field: string | FieldPath, values: string[]): Promise<FieldRecord[]> {
-    return flatMapAsync(chunk(values, MAX_IN_VALUE_COUNT), (valueChunk) =>
-      queryRecords(getCollection(scope, "records").where(field, "in", valueChunk), transaction),
-    )
+    const queries = buildInQueries(getCollection(scope, "records"), field, values)
+    return flatMapAsync(queries, (query) => queryRecords(query, transaction))
   }
 
-  const linkedRecords: FieldRecord[] = []
+  const recordsById = new Map<string, FieldRecord>()
   let newRecords = records
   while (newRecords.length > 0) {
-    linkedRecords.push(...newRecords)
+    for (const record of newRecords) recordsById.set(record.id, record)
     const ids = newRecords.map(({ id }) => id)
     const originalIds = compact(newRecords.map(({ correctsRecordId }) => correctsRecordId))
+    const unreadIds = originalIds.filter((id) => !recordsById.has(id))
     const corrections = await queryMatches("correctsRecordId", ids)
-    const originals = await queryMatches(FieldPath.documentId(), originalIds)
-    const matches = uniqBy([...corrections, ...originals], ({ id }) => id)
-    newRecords = differenceBy(matches, linkedRecords, ({ id }) => id)
+    const originals = await queryMatches(FieldPath.documentId(), unreadIds)
+    newRecords = [...corrections, ...originals].filter(({ id }) => !recordsById.has(id))
   }
-  return linkedRecords
+  return [...recordsById.values()]
 }
 
 /** Returns the asset's records with their originals and corrections, on whichever asset. */
