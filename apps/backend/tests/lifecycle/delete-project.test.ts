@@ -133,3 +133,12 @@ test("the schedule ends a purge a day after the deletion", async () => {
 
   expect(await isPurgePending()).toBe(false)
 })
+
+test("the schedule ends the purge of an interrupted deletion after a day", async () => {
+  const { runSchedule, isPurgePending } = await createInterruptedDeletion()
+  expect(await isPurgePending()).toBe(true)
+
+  await runSchedule(25)
+
+  expect(await isPurgePending()).toBe(false)
+})
