@@ -3,6 +3,7 @@ import { addDocumentVersion } from "@acrewatt/domain/documents/version-transitio
 import type { Attachment } from "@acrewatt/domain/media/media-item"
 import { buildMediaCreate } from "@acrewatt/domain/media/media-writes"
 import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import { removeAttachmentFiles } from "./attachments"
 import type { Workspace } from "./workspace"
 
 /** Without an `id`, the document is created. */
@@ -36,4 +37,14 @@ export async function queueDocumentUpload(
     { documentId, mediaId: attachment.id },
   )
   return documentId
+}
+
+/** Removes the files of a cancelled upload, except those whose MediaItem has been queued or sent. */
+export async function removeUnqueuedFiles(
+  { files, view }: Workspace,
+  projectId: string,
+  attachments: Attachment[],
+): Promise<void> {
+  const unqueued = attachments.filter(({ id }) => !view.getDocument(projectId, "media", id))
+  await removeAttachmentFiles(files, projectId, unqueued)
 }

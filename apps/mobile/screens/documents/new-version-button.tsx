@@ -11,8 +11,7 @@ import { requestConfirmation } from "@/lib/confirmation"
 import { formatBytes } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
 import type { PickedFile } from "@/services/file-picker"
-import { removeAttachmentFiles } from "@/sync/attachments"
-import { queueDocumentUpload } from "@/sync/document-uploads"
+import { queueDocumentUpload, removeUnqueuedFiles } from "@/sync/document-uploads"
 import { FileSourceSheet } from "./file-source-sheet"
 
 interface NewVersionButtonProps {
@@ -47,7 +46,7 @@ export function NewVersionButton({
       message: `${attachment.fileName} (${formatBytes(attachment.sizeBytes)}) will be added to ${document.title} as a draft. A version cannot be removed.`,
       confirmLabel: "Add version",
     })
-    if (!isConfirmed) return removeAttachmentFiles(workspace.files, project.id, [attachment])
+    if (!isConfirmed) return removeUnqueuedFiles(workspace, project.id, [attachment])
     await queueDocumentUpload(workspace, document, attachment)
     playSuccessHaptic()
     onQueued(attachment.id)

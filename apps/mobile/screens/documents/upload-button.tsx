@@ -19,8 +19,7 @@ import { formatBytes, formatCount } from "@/lib/format-number"
 import { playSuccessHaptic } from "@/lib/haptics"
 import { showErrorToast } from "@/lib/toast"
 import type { PickedFile } from "@/services/file-picker"
-import { removeAttachmentFiles } from "@/sync/attachments"
-import { queueDocumentUpload } from "@/sync/document-uploads"
+import { queueDocumentUpload, removeUnqueuedFiles } from "@/sync/document-uploads"
 import { DetailsForm } from "./details-form"
 import { FileSourceSheet } from "./file-source-sheet"
 
@@ -62,11 +61,7 @@ export function UploadButton({
 
   const cancel = useAction(async () => {
     setAttachments([])
-    // A file whose MediaItem has been queued meanwhile is still needed.
-    const unqueued = attachments.filter(
-      ({ id }) => !workspace.view.getDocument(project.id, "media", id),
-    )
-    await removeAttachmentFiles(workspace.files, project.id, unqueued)
+    await removeUnqueuedFiles(workspace, project.id, attachments)
   })
 
   function findDocument({
