@@ -1,7 +1,7 @@
 import type { Project } from "@acrewatt/domain/projects/project"
 import type { CandidateSite } from "@acrewatt/domain/screening/candidate-site"
 import type { Constraints } from "@acrewatt/domain/screening/constraints"
-import { findExclusion, listDataGaps } from "@acrewatt/domain/screening/data-gaps"
+import { hasExclusion, listDataGaps } from "@acrewatt/domain/screening/data-gaps"
 import { getScreeningSettings } from "@acrewatt/domain/screening/default-settings"
 import type { SiteAnalysis, SiteLayout } from "@acrewatt/domain/screening/site-analysis"
 import { getBoundingBox, getBoundingBoxCenter } from "@acrewatt/geo/bounding-box"
@@ -59,8 +59,7 @@ function getAccuracy(analyses: SiteAnalysis[]): EstimateAccuracy {
   return {
     isUpperBound: analyses.some((analysis) => listDataGaps(analysis).length > 0),
     usesSparseSlopes: analyses.some(
-      ({ hasSparseSlopes, layouts }) =>
-        hasSparseSlopes && layouts.some((layout) => findExclusion(layout, "slope")),
+      (analysis) => analysis.hasSparseSlopes && hasExclusion(analysis, "slope"),
     ),
   }
 }

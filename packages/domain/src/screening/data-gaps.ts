@@ -7,8 +7,13 @@ export const SPARSE_SLOPES_MESSAGE =
   "Slope and steep land are rough estimates until the site's detailed terrain is downloaded."
 
 /** Returns the causes that limit building but lack data, so that the buildable area is an upper bound. */
-export function listDataGaps({ layouts, uncoveredCauses }: SiteAnalysis): ExclusionCause[] {
-  return uncoveredCauses.filter((cause) => layouts.some((layout) => findExclusion(layout, cause)))
+export function listDataGaps(analysis: SiteAnalysis): ExclusionCause[] {
+  return analysis.uncoveredCauses.filter((cause) => hasExclusion(analysis, cause))
+}
+
+/** Returns true if `cause` limits building in any layout of the site. */
+export function hasExclusion({ layouts }: SiteAnalysis, cause: ExclusionCause): boolean {
+  return layouts.some((layout) => findExclusion(layout, cause))
 }
 
 export function findExclusion(layout: SiteLayout, cause: ExclusionCause): Exclusion | undefined {

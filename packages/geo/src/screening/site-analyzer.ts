@@ -1,6 +1,10 @@
 import type { AreaGeometry } from "@acrewatt/domain/geometry"
 import type { Technology } from "@acrewatt/domain/projects/project"
-import { type Constraints, getVectorLayers } from "@acrewatt/domain/screening/constraints"
+import {
+  type Constraints,
+  getRasterLayers,
+  getVectorLayers,
+} from "@acrewatt/domain/screening/constraints"
 import { listGenerationTypes } from "@acrewatt/domain/screening/default-settings"
 import type {
   GenerationType,
@@ -14,6 +18,7 @@ import type {
 import { isEqual } from "es-toolkit"
 import type { Computation } from "../computation"
 import { projectSite } from "../planar/shapes"
+import { listSiteRasters } from "../raster/raster-sampling"
 import { listMissingWindowBoxes } from "../raster/slope-windows"
 import { createBuildableAreaCalculator } from "./buildable-area"
 import { estimateCapacity } from "./capacity"
@@ -70,7 +75,9 @@ function* measureSite(
       ),
   )
   if (metrics.slopePct === undefined) uncoveredCauses.push("slope")
-  const hasSparseSlopes = listMissingWindowBoxes(geometry, constraints).length > 0
+  const hasSparseSlopes =
+    listMissingWindowBoxes(geometry, constraints).length > 0 &&
+    listSiteRasters(site, getRasterLayers(constraints, "elevation")).length > 0
   return { metrics, metricSources, uncoveredCauses, hasSparseSlopes }
 }
 
