@@ -30,7 +30,7 @@ export function addUpperBoundPrefix(assessment: SiteAssessment, text: string): s
 export function renderScore(assessment: SiteAssessment): Markup {
   const label = String(assessment.score ?? "Not enough data")
   return html`${renderChip(label, getAssessmentTone(assessment))}
-    <span class="caption">${describeMetricCount(assessment)}</span>
+    <span class="caption nowrap">${describeMetricCount(assessment)}</span>
     <div class="caption toned danger">${assessment.blockingFindings.join(" · ")}</div>`
 }
 

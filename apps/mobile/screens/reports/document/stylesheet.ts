@@ -54,6 +54,7 @@ footer { break-before: avoid; margin-top: 22px; padding-top: 8px; border-top: 1p
 
 .unbroken, tr, footer { break-inside: avoid }
 .unbroken:has(.long-text) { break-inside: auto }
+.nowrap { white-space: nowrap }
 .spaced { margin-top: 14px }
 .stack > * + * { margin-top: 7px }
 .split { display: flex; justify-content: space-between; align-items: baseline; gap: 16px }
