@@ -121,6 +121,10 @@ test("site drawing", async ({ app, organization, captureScreen }) => {
   await app.pressButton("Save")
   await expect(app.getText("5 of 5 metrics")).toBeVisible()
   await captureScreen("site-offline")
+
+  await app.openPath("/sync")
+  await expect(app.getText("Outline of Site 1")).toBeVisible()
+  await captureScreen("sync-outline")
 })
 
 test("site without data on a small phone", async ({ app, organization, captureScreen }) => {
