@@ -6,7 +6,7 @@ import { useHasOpenSheet } from "./open-sheets"
 /** Android's default for the longest gap between the taps of a double tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 300
 
-/** Takes the second tap of a double tap that has closed the last sheet, in place of the screen. */
+/** Covers the screens briefly after the last sheet closes, so that a double tap cannot reach them. */
 function TouchBlocker(): ReactNode {
   const hasOpenSheet = useHasOpenSheet()
   const [isBlocking, setIsBlocking] = useState(false)

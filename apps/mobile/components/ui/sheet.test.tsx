@@ -60,19 +60,13 @@ test.each([
   expect(onClose).toHaveBeenCalledTimes(expectedCloseCount)
 })
 
-describe("after the last sheet closes", () => {
-  beforeEach(() => {
-    render(<Sheets openTitles={["Actions"]} />)
-    screen.rerender(<Sheets openTitles={[]} />)
-  })
+test("touches are blocked for a limited time after the last sheet closes", async () => {
+  render(<Sheets openTitles={["Actions"]} />)
 
-  test("the screen is covered against the second tap of a double tap", () => {
-    expect(screen.getByTestId("touch-blocker")).toBeOnTheScreen()
-  })
+  screen.rerender(<Sheets openTitles={[]} />)
 
-  test("the screen is uncovered after a timeout", async () => {
-    await waitFor(() => expect(screen.queryByTestId("touch-blocker")).toBeNull())
-  })
+  expect(screen.getByTestId("touch-blocker")).toBeOnTheScreen()
+  await waitFor(() => expect(screen.queryByTestId("touch-blocker")).not.toBeOnTheScreen())
 })
 
 describe("with a text field", () => {
