@@ -18,7 +18,7 @@ import { useIsOffline, useWorkspace } from "@/hooks/use-workspace"
 const OFFLINE_CONTENT = {
   icon: CloudOff,
   title: "Not on this phone yet",
-  message: "This will download when you have a connection. Your work is safe on this phone.",
+  message: "This will download when you have a connection. Your work is safe.",
 }
 
 const FAILURE_CONTENT = {
