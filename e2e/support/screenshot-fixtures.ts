@@ -1,6 +1,7 @@
 import path from "node:path"
 import { AxeBuilder } from "@axe-core/playwright"
 import type { Page } from "@playwright/test"
+import { asyncNoop } from "es-toolkit"
 import { seedDemoData } from "../../dev/seed/seed-demo-data"
 import { seedOrganization, type SeededOrganization } from "../../dev/seed/seed-organization"
 import { expect, test as base } from "./fixtures"
@@ -73,6 +74,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       if (isProblem && !EXPECTED_CONSOLE_MESSAGES.test(message.text()))
         consoleMessages.add(message.text().slice(0, 300))
     })
+
+    // Playwright then waits for the touch blocker to go. Its retry of a blocked click would scroll.
+    const touchBlocker = page.locator("body:not(:has([role=dialog]))").getByTestId("touch-blocker")
+    await page.addLocatorHandler(touchBlocker, asyncNoop)
 
     const colorSchemes: ("dark" | "light")[] = ["dark", "light"]
     const waitForPreviews = trackRequests(page, /:(batchGet|runQuery).*mediaPreviews/s)
