@@ -1,4 +1,5 @@
 import {
+  type CollectionDocument,
   type CollectionName,
   type DocumentTypes,
   getCollectionPath,
@@ -11,7 +12,7 @@ import {
   type WriteStamp,
 } from "@acrewatt/domain/sync/document-write"
 import { decodeDocument, encodeFields } from "@acrewatt/domain/sync/firestore-encoding"
-import { chunk } from "es-toolkit"
+import { chunk, zip } from "es-toolkit"
 import {
   type CollectionReference,
   type FieldPath,
@@ -61,6 +62,21 @@ export async function readDocument<Collection extends CollectionName>(
   const reference = getCollection(scope, collection).doc(id)
   const data = (await (transaction ? transaction.get(reference) : reference.get())).data()
   return data && decodeDocument<Collection>(id, data)
+}
+
+/** Reads `keys` in one request, and returns the documents that exist, with tombstones. */
+export async function readDocuments(
+  scope: Scope,
+  keys: { collection: CollectionName; id: string }[],
+  transaction: Transaction,
+): Promise<CollectionDocument[]> {
+  if (keys.length === 0) return []
+  const references = keys.map(({ collection, id }) => getCollection(scope, collection).doc(id))
+  const snapshots = await transaction.getAll(...references)
+  return zip(keys, snapshots).flatMap(([{ collection, id }, snapshot]) => {
+    const data = snapshot.data()
+    return data ? [{ collection, document: decodeDocument(id, data) }] : []
+  })
 }
 
 /** Returns the documents whose `field` equals `value`, with tombstones. */

@@ -16,14 +16,14 @@ import {
   type TransitionResponse,
 } from "@acrewatt/domain/sync/transition"
 import { UserFacingError } from "@acrewatt/domain/user-facing-error"
-import { compact, keyBy, unionBy } from "es-toolkit"
+import { keyBy, partition, unionBy } from "es-toolkit"
 import { getFirestore, type Transaction } from "firebase-admin/firestore"
 import type { CallableOptions } from "firebase-functions/v2/https"
 import Joi from "joi"
 import { buildAuditWrite } from "./audit"
 import { type Callable, defineCallable } from "./callable"
 import { requireAccess, requireProject } from "./caller"
-import { addWrites, queryDocuments, readDocument, type Scope } from "./documents"
+import { addWrites, queryDocuments, readDocument, readDocuments, type Scope } from "./documents"
 
 /** Firestore allows 10 MiB, and counts the documents and index entries that a transaction changes. */
 const MAX_TRANSACTION_BYTES = 9_000_000
@@ -38,17 +38,18 @@ interface TransitionCall<Input> {
   input: Input
 }
 
-async function runQuery(
+async function runQueries(
   transaction: Transaction,
   scope: Scope,
-  query: DocumentQuery,
+  queries: DocumentQuery[],
 ): Promise<CollectionDocument[]> {
-  const { collection } = query
-  const documents =
-    "id" in query
-      ? compact([await readDocument(scope, collection, query.id, transaction)])
-      : await queryDocuments(scope, collection, query, transaction)
-  return documents.map((document) => ({ collection, document }))
+  const [idQueries, fieldQueries] = partition(queries, (query) => "id" in query)
+  const documents = await readDocuments(scope, idQueries, transaction)
+  for (const { collection, ...filter } of fieldQueries) {
+    const matches = await queryDocuments(scope, collection, filter, transaction)
+    documents.push(...matches.map((document) => ({ collection, document })))
+  }
+  return documents
 }
 
 function getDocumentKey({ collection, document }: CollectionDocument): string {
@@ -87,12 +88,11 @@ async function commitTransition<Input>(
   call: TransitionCall<Input>,
 ): Promise<TransitionResponse> {
   const { actor, scope, stamp, input } = call
-  const [project, earlierEntry, queryResults] = await Promise.all([
+  const [project, earlierEntry, documents] = await Promise.all([
     requireProject(scope, transaction),
     readDocument(scope, "auditEntries", stamp.mutationId, transaction),
-    Promise.all(transition.listQueries(input).map((query) => runQuery(transaction, scope, query))),
+    runQueries(transaction, scope, transition.listQueries(input)),
   ])
-  const documents = queryResults.flat()
   // The audit entry has the id of the mutation, so a repeated call finds its own result.
   if (earlierEntry)
     return { outcome: earlierEntry.outcome, documents: selectResponseDocuments(documents, scope) }
