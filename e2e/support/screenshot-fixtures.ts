@@ -76,7 +76,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     })
 
     // Playwright then waits for the touch blocker to go. Its retry of a blocked click would scroll.
-    const touchBlocker = page.locator("body:not(:has([role=dialog]))").getByTestId("touch-blocker")
+    const uncoveredScreen = page.locator("body:not(:has([role=dialog]))")
+    const topmostSheet = page.locator("body > :has([role=dialog])").last()
+    const touchBlocker = uncoveredScreen.or(topmostSheet).getByTestId("touch-blocker")
     await page.addLocatorHandler(touchBlocker, asyncNoop)
 
     const colorSchemes: ("dark" | "light")[] = ["dark", "light"]

@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
+import { PortalHost } from "@rn-primitives/portal"
+import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native"
 import { AccessibilityInfo, BackHandler } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 import { useKeyboardState } from "react-native-keyboard-controller"
@@ -60,13 +61,31 @@ test.each([
   expect(onClose).toHaveBeenCalledTimes(expectedCloseCount)
 })
 
-test("touches are blocked for a limited time after the last sheet closes", async () => {
-  render(<Sheets openTitles={["Actions"]} />)
+describe("touches are blocked for a limited time", () => {
+  function getBlockerCounts() {
+    const countBlockers = (scope) => scope.queryAllByTestId("touch-blocker").length
+    const sheetCount = countBlockers(within(screen.UNSAFE_getByType(PortalHost)))
+    return { sheet: sheetCount, screen: countBlockers(screen) - sheetCount }
+  }
 
-  screen.rerender(<Sheets openTitles={[]} />)
+  function waitUntilUnblocked(target) {
+    return waitFor(() => expect(getBlockerCounts()[target]).toBe(0))
+  }
 
-  expect(screen.getByTestId("touch-blocker")).toBeOnTheScreen()
-  await waitFor(() => expect(screen.queryByTestId("touch-blocker")).not.toBeOnTheScreen())
+  test.each([
+    ["sheet", "it opens", [], ["Actions"]],
+    ["sheet", "it replaces another", ["Actions"], ["Delete?"]],
+    ["screen", "the last sheet closes", ["Actions"], []],
+    ["sheet", "the one above it closes", ["Actions", "Delete?"], ["Actions"]],
+  ])("on a %s after %s", async (target, _event, initialTitles, openTitles) => {
+    render(<Sheets openTitles={initialTitles} />)
+    await waitUntilUnblocked("sheet")
+
+    screen.rerender(<Sheets openTitles={openTitles} />)
+
+    expect(getBlockerCounts()[target]).toBe(1)
+    await waitUntilUnblocked(target)
+  })
 })
 
 describe("with a text field", () => {

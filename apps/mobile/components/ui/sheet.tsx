@@ -20,6 +20,7 @@ import { confirmDiscard, type DiscardPrompt } from "@/lib/confirmation"
 import { IconButton } from "./icon-button"
 import { UnsavedFieldsContext, useIsSheetCovered } from "./open-sheets"
 import { Text } from "./text"
+import { TouchBlocker } from "./touch-blocker"
 
 const SPRING = { duration: 250, dampingRatio: 1 }
 const ENTRY_OFFSET = 400
@@ -74,20 +75,22 @@ function SheetTitle({ title }: { title: string }): ReactNode {
 function SheetBackdrop({ children, requestClose, ref }: SheetBackdropProps): ReactNode {
   // A tap that is meant to dismiss the keyboard must not dismiss the sheet.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  const isCovered = useIsSheetCovered(requestClose)
   return (
     <View
       ref={ref}
       collapsable={false}
-      aria-hidden={useIsSheetCovered(requestClose)}
+      aria-hidden={isCovered}
       className="absolute inset-0 justify-end overflow-hidden bg-black/50"
     >
       <Dialog.Overlay
         tabIndex={-1}
-        closeOnPress={!isKeyboardVisible}
-        onPress={isKeyboardVisible ? Keyboard.dismiss : undefined}
+        closeOnPress={false}
+        onPress={isKeyboardVisible ? Keyboard.dismiss : () => void requestClose()}
         style={StyleSheet.absoluteFill}
       />
       {children}
+      <TouchBlocker isCovered={isCovered} />
     </View>
   )
 }
@@ -112,8 +115,13 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Animated.View style={slideStyle}>
-        {/* By default it becomes the touch responder, which blocks scrolling on a phone. */}
-        <Dialog.Content aria-label={title} onStartShouldSetResponder={undefined}>
+        <Dialog.Content
+          aria-label={title}
+          // By default it becomes the touch responder, which blocks scrolling on a phone.
+          onStartShouldSetResponder={undefined}
+          // In a browser, a press on the touch blocker would otherwise close the sheet.
+          onPointerDownOutside={(event) => event.preventDefault()}
+        >
           <View
             className="w-full max-w-xl self-center rounded-t-3xl bg-card"
             style={{ maxHeight, paddingBottom: insets.bottom }}

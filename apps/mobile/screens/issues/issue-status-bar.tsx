@@ -19,7 +19,7 @@ interface StatusAction {
 }
 
 /** The opposite action replaces a pressed button, so the second tap of a double tap would undo it. */
-const DOUBLE_TAP_INTERVAL_MS = 500
+const BUTTON_ENABLE_DELAY_MS = 500
 
 const STATUS_ACTIONS = {
   requestReview: {
@@ -56,7 +56,7 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
     await writer.saveTransition(setIssueStatus, issue.projectId, { issueId: issue.id, status })
     playSuccessHaptic()
     showToast(toast)
-    await delay(DOUBLE_TAP_INTERVAL_MS)
+    await delay(BUTTON_ENABLE_DELAY_MS)
   })
 
   async function sendBack(reason: string): Promise<void> {
