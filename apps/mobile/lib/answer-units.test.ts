@@ -48,7 +48,7 @@ test.each([
         expect(toDisplayNumber(field, storedValue, unitSystem)).toBe(typedValue)
       }
     }),
-    { examples: [[0], [12.05], [12.3456], [12.345_678_91]] },
+    { seed: 1, examples: [[0], [12.05], [12.3456], [12.345_678_91]] },
   )
 })
 

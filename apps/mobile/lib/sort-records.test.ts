@@ -21,5 +21,6 @@ test("equals a full stable sort after any insertions, replacements and removals"
         expect(sortRecords(records)).toEqual(records.toSorted(compareRecordRecency))
       }
     }),
+    { seed: 1 },
   )
 })
