@@ -22,9 +22,15 @@ export class MapPage {
   async longPress(x: number, y: number) {
     const canvas = await this.waitUntilIdle()
     await canvas.hover({ position: { x, y } })
-    await this.app.page.mouse.down()
-    await expect(this.app.page.getByRole("dialog").first()).toBeVisible()
-    await this.app.page.mouse.up()
+    const box = (await canvas.boundingBox())!
+    // Playwright's touchscreen can only tap.
+    const session = await this.app.page.context().newCDPSession(this.app.page)
+    const touchPoints = [{ x: box.x + x, y: box.y + y }]
+    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints })
+    const sheet = this.app.page.locator("body > :has([role=dialog])")
+    await expect(sheet).toBeVisible()
+    await expect(sheet.getByTestId("touch-blocker")).toBeHidden()
+    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
   }
 
   /** Moves the crosshair of the outline editor or the pin picker. */

@@ -101,7 +101,11 @@ export function BrowserMapRenderer({ ref, ...props }: MapRendererProps): ReactEl
             : longPress.cancel()
         }
         onMouseUp={longPress.cancel}
-        onTouchEnd={longPress.cancel}
+        onTouchEnd={(event) => {
+          longPress.cancel()
+          // The click that follows would land on the sheet that the long press has opened.
+          if (longPress.hasFired()) event.originalEvent.preventDefault()
+        }}
         onTouchCancel={longPress.cancel}
         onMoveStart={() => {
           longPress.cancel()
