@@ -8,6 +8,7 @@ import { Pressable, View } from "react-native"
 import { MediaThumbnail } from "@/components/media/media-thumbnail"
 import { UploadChip } from "@/components/media/upload-status"
 import { Chip } from "@/components/ui/chip"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useIsTextLarge } from "@/components/ui/use-is-text-large"
@@ -60,7 +61,7 @@ export function RecordRow({
   return (
     <Pressable
       role="button"
-      onPress={openEntry}
+      onPress={guardAgainstDoubleTap(openEntry)}
       className="flex-row gap-3.5 px-4 py-3.5 active:bg-muted"
     >
       {cover ? (

@@ -25,6 +25,7 @@ export function SketchToolbar({
         icon={Undo2}
         label="Undo"
         isDisabled={!canUndo}
+        isRepeatable
         onPress={onUndo}
         className="size-13 rounded-xl"
       />

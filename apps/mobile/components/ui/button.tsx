@@ -3,6 +3,7 @@ import type { LucideProps } from "lucide-react-native"
 import type { ComponentType, ReactNode } from "react"
 import { ActivityIndicator, Pressable } from "react-native"
 import { cn } from "@/lib/cn"
+import { guardAgainstDoubleTap } from "./double-tap-guard"
 import { Icon } from "./icon"
 import { Text } from "./text"
 
@@ -61,7 +62,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className={cn(buttonVariants({ variant, size }), isDisabled && "opacity-40", className)}
     >
       {isLoading && (

@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { Pressable } from "react-native"
 import { cn } from "@/lib/cn"
+import { guardAgainstDoubleTap } from "./double-tap-guard"
 import { Icon } from "./icon"
 
 const iconButtonVariants = cva("size-12 items-center justify-center rounded-full", {
@@ -22,6 +23,8 @@ interface IconButtonProps extends VariantProps<typeof iconButtonVariants> {
   label: string
   onPress: () => void
   isDisabled?: boolean
+  /** Accepts both taps of a double tap, as a stepper must. */
+  isRepeatable?: boolean
   className?: string
 }
 
@@ -31,6 +34,7 @@ export function IconButton({
   onPress,
   variant,
   isDisabled = false,
+  isRepeatable = false,
   className,
 }: IconButtonProps): ReactNode {
   return (
@@ -38,7 +42,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={isRepeatable ? () => onPress() : guardAgainstDoubleTap(onPress)}
       className={cn(iconButtonVariants({ variant }), isDisabled && "opacity-40", className)}
     >
       <Icon as={icon} size={22} />

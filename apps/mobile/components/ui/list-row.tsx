@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { cn } from "@/lib/cn"
+import { guardAgainstDoubleTap } from "./double-tap-guard"
 import { Icon } from "./icon"
 import { Text } from "./text"
 import { useIsTextLarge } from "./use-is-text-large"
@@ -64,7 +65,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className={cn(rowClassName, "active:bg-muted")}
     >
       {content}

@@ -1,11 +1,15 @@
 import { PortalHost } from "@rn-primitives/portal"
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native"
+import Plus from "lucide-react-native/icons/plus"
 import { AccessibilityInfo, BackHandler } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { pressButton, typeText } from "@/test-support/render-app"
+import { Button } from "./button"
 import { ConfirmationHost } from "./confirmation-host"
+import { IconButton } from "./icon-button"
+import { ListRow } from "./list-row"
 import { Sheet } from "./sheet"
 import { SheetHost } from "./sheet-host"
 import { Text } from "./text"
@@ -85,6 +89,30 @@ describe("touches are blocked for a limited time", () => {
 
     expect(getBlockerCounts()[target]).toBe(1)
     await waitUntilUnblocked(target)
+  })
+
+  async function tapControl(control) {
+    render(<SheetHost>{control}</SheetHost>)
+    await waitUntilUnblocked("screen")
+    fireEvent.press(screen.getByRole("button"), { nativeEvent: { pageX: 100, pageY: 700 } })
+  }
+
+  test.each([
+    ["Button", Button, { label: "Save" }],
+    ["IconButton", IconButton, { icon: Plus, label: "Add" }],
+    ["ListRow", ListRow, { title: "Silt fence down" }],
+  ])("around a tap on %s", async (_name, Control, props) => {
+    await tapControl(<Control {...props} onPress={jest.fn()} />)
+
+    const expectedArea = { left: 68, top: 668, width: 64, height: 64 }
+    expect(screen.getByTestId("touch-blocker")).toHaveStyle(expectedArea)
+    await waitUntilUnblocked("screen")
+  })
+
+  test("except around a tap on a repeatable button", async () => {
+    await tapControl(<IconButton isRepeatable icon={Plus} label="Increase" onPress={jest.fn()} />)
+
+    expect(getBlockerCounts().screen).toBe(0)
   })
 })
 

@@ -58,6 +58,7 @@ export function ImagePager({
           icon={ChevronLeft}
           label="Previous image"
           variant="floating"
+          isRepeatable
           onPress={() => gallery.current?.setIndex(index - 1)}
           className="absolute bottom-3 left-3"
         />
@@ -67,6 +68,7 @@ export function ImagePager({
           icon={ChevronRight}
           label="Next image"
           variant="floating"
+          isRepeatable
           onPress={() => gallery.current?.setIndex(index + 1)}
           className="absolute right-3 bottom-3"
         />

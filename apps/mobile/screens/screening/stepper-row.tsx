@@ -84,6 +84,7 @@ export function StepperRow({
             icon={Minus}
             label={`Decrease ${accessibilityLabel}`}
             isDisabled={value <= min}
+            isRepeatable
             onPress={() => addStep(-step)}
             className="mr-auto active:bg-border"
           />
@@ -111,6 +112,7 @@ export function StepperRow({
             icon={Plus}
             label={`Increase ${accessibilityLabel}`}
             isDisabled={value >= max}
+            isRepeatable
             onPress={() => addStep(step)}
             className="ml-auto active:bg-border"
           />

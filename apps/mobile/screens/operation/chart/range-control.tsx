@@ -39,6 +39,7 @@ export function RangeControl({
         icon={ChevronLeft}
         label="Earlier"
         isDisabled={!onPrevious}
+        isRepeatable
         onPress={() => onPrevious?.()}
       />
       <View role="radiogroup" aria-label="Range" className="flex-1 flex-row">
@@ -70,6 +71,7 @@ export function RangeControl({
         icon={ChevronRight}
         label="Later"
         isDisabled={!onNext}
+        isRepeatable
         onPress={() => onNext?.()}
       />
     </View>
