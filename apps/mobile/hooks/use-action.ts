@@ -7,7 +7,11 @@ interface AsyncAction<Arguments extends unknown[]> {
   isPending: boolean
 }
 
-/** Runs `action` at most once at a time, and passes the message of a rejection to `onError`. */
+/**
+ * Runs `action` at most once at a time, and passes the message of a rejection to `onError`.
+ * `action` continues if the user leaves the screen. After a slow step it must therefore check
+ * `navigation.isFocused()`, because `goBack` and `popTo` act on whichever screen is on top.
+ */
 export function useAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
   onError: (message: string) => void = showErrorToast,

@@ -18,13 +18,25 @@ export const confirmationStore = createStore<{ pending: PendingConfirmation | nu
   pending: null,
 }))
 
-/** Asks the user in a sheet. Resolves with false if they cancel or dismiss it. */
-export async function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  const isConfirmed = await new Promise<boolean>((resolve) => {
-    confirmationStore.setState({ pending: { ...confirmation, resolve } })
+/** Closes the pending confirmation, if any, as if the user had cancelled it. */
+export function cancelConfirmation(): void {
+  confirmationStore.getState().pending?.resolve(false)
+}
+
+/** Asks the user in a sheet. Resolves with false if they cancel it or another request replaces it. */
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  cancelConfirmation()
+  return new Promise((resolve) => {
+    const pending: PendingConfirmation = {
+      ...confirmation,
+      resolve(isConfirmed) {
+        if (confirmationStore.getState().pending === pending)
+          confirmationStore.setState({ pending: null })
+        resolve(isConfirmed)
+      },
+    }
+    confirmationStore.setState({ pending })
   })
-  confirmationStore.setState({ pending: null })
-  return isConfirmed
 }
 
 export type DiscardPrompt = Pick<Confirmation, "title" | "message">

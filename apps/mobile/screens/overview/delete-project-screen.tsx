@@ -34,7 +34,7 @@ function DeletionForm({ project }: { project: Project }): ReactNode {
   const deletion = useAction(async () => {
     await deleteProject(workspace, project.id, typedName)
     showToast(`${project.name} has been deleted`)
-    navigation.dispatch(StackActions.popToTop())
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop())
   })
 
   return (

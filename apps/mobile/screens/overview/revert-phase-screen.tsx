@@ -44,7 +44,7 @@ function RevertForm({ project }: { project: Project }): ReactNode {
       await functions.call("revertPhase", { projectId: project.id, fromPhase, reason })
       showToast("The project has moved back a phase")
       markSaved()
-      navigation.goBack()
+      if (navigation.isFocused()) navigation.goBack()
     }),
   )
 

@@ -66,6 +66,7 @@ export function TemplateEditor({ templateId, initialContent }: TemplateEditorPro
     if (!(await publishTemplate(content))) return
     playSuccessHaptic()
     showToast("Template published")
+    if (!navigation.isFocused()) return
     markSaved()
     navigation.dispatch(StackActions.popTo("Templates"))
   }

@@ -67,7 +67,7 @@ export function MemberActions({ member }: { member: User }): ReactNode {
     const removal = { userId: member.id, successorId: successor.id }
     await functions.call("removeMember", removal, LONG_CALL_TIMEOUT_MS)
     showToast(`${member.displayName} has been removed`)
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
   }
 
   const sheetProps = {

@@ -43,7 +43,7 @@ function MemberDetails({ member }: { member: User }): ReactNode {
   const saveRole = useAction(async () => {
     await functions.call("setMemberRole", { userId: member.id, role })
     showToast(`${member.displayName} now has the role ${ROLE_LABELS[role]}`)
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
   })
 
   return (

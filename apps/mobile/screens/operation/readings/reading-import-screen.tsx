@@ -176,7 +176,7 @@ function ReadingImport({
       })
       playSuccessHaptic()
       showToast(`${formatCount(countReadings(series), "reading")} saved`)
-      navigation.goBack()
+      if (navigation.isFocused()) navigation.goBack()
     })
   }
 
