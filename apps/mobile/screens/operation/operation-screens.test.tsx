@@ -2,7 +2,9 @@ import { buildCreate } from "@acrewatt/domain/sync/document-write"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
+import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { suspendCalls } from "@/test-support/suspend-calls"
 import { buildInspection } from "../../../../dev/seed/operation/asset-writes"
 import { PRAIRIE_GATE_TURBINES } from "../../../../dev/seed/operation/demo-assets"
 import { seedPlant } from "../../../../dev/seed/operation/seed-plant"
@@ -17,8 +19,9 @@ beforeAll(async () => {
 })
 
 async function openPlant(role, { projectId }, path) {
-  await renderApp(organization.members[role])
+  const { services } = await renderApp(organization.members[role])
   await openPath(`/projects/${projectId}/${path}`)
+  return services
 }
 
 async function logInspection(condition, findings) {
@@ -117,6 +120,25 @@ test("names the colleague who can edit a flight", async () => {
   await openPlant("contractor", scope, "flights/june")
 
   expect(await screen.findByText(/who added this, can edit or delete it/)).toBeOnTheScreen()
+})
+
+test("uploads the images of a flight whose editor is closed during the save", async () => {
+  const scope = await seedPlant(organization)
+  const { fileSystem } = await openPlant("operator", scope, "edit-flight")
+  nativePickers.nextFiles = [buildTestPhoto()]
+  await pressButton("From files")
+  await screen.findByText(/^0 of 1 image matched/)
+  const resumeWrites = suspendCalls(fileSystem, "writeFile")
+
+  await pressButton("Save flight")
+  await pressButton("Close")
+  await pressButton("Discard")
+  await resumeWrites()
+
+  await waitFor(async () => {
+    const images = await queryDocuments(scope, "media", { field: "kind", value: "drone" })
+    expect(images).toMatchObject([{ uploadState: "done" }])
+  })
 })
 
 test("saves an asset that is placed with a pin", async () => {

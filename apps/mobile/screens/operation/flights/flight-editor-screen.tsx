@@ -87,6 +87,7 @@ function FlightEditor({
     assignImage,
     assignUnmatchedImages,
     removeImage,
+    saveWith,
   } = useFlightImages(project, flight)
   const flownAt =
     chosenDate ??
@@ -111,14 +112,11 @@ function FlightEditor({
       flight,
       creation,
     )
-    await saveInBatches(workspace, {
-      projectId,
-      label: `Drone flight of ${formatDate(flownAt)}`,
-      writes,
-    })
+    const label = `Drone flight of ${formatDate(flownAt)}`
+    await saveWith(() => saveInBatches(workspace, { projectId, label, writes }))
     playSuccessHaptic()
     markSaved()
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
   })
 
   const unmatchedCount = images.filter(({ assetId }) => assetId === null).length

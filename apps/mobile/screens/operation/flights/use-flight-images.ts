@@ -25,6 +25,8 @@ interface FlightImages {
   assignImage: (image: FlightImage, assetId: string | null) => void
   assignUnmatchedImages: (assetId: string | null) => void
   removeImage: (image: FlightImage) => void
+  /** Runs `save`. Unless it rejects, the copies of `images` stay, also if the user leaves meanwhile. */
+  saveWith: (save: () => Promise<void>) => Promise<void>
 }
 
 function isSameFile({ attachment }: FlightImage, file: PickedFile): boolean {
@@ -37,7 +39,7 @@ export function useFlightImages(
   flight: FlightWithImages | undefined,
 ): FlightImages {
   const projectId = project.id
-  const { files, view } = useWorkspace()
+  const { files } = useWorkspace()
   const assets = useDocuments(projectId, "assets")
   const attachFiles = useAttachFiles(project)
   const task = useProgressTask()
@@ -50,19 +52,14 @@ export function useFlightImages(
   const [fileErrors, setFileErrors] = useState<string[]>([])
   const [unsavedCopies] = useState(() => new Set<Attachment>())
 
-  useEffect(() => {
-    const unsubscribe = view.subscribe(() => {
-      for (const copy of unsavedCopies) {
-        if (view.getDocument(projectId, "media", copy.id)) unsavedCopies.delete(copy)
-      }
-    })
-    return () => {
-      unsubscribe()
+  useEffect(
+    () => () => {
       removeAttachmentFiles(files, projectId, [...unsavedCopies]).catch((error: unknown) =>
         console.warn("Cannot remove unsaved flight images", error),
       )
-    }
-  }, [files, view, projectId, unsavedCopies])
+    },
+    [files, projectId, unsavedCopies],
+  )
 
   async function addFile(file: PickedFile): Promise<void> {
     const { attachments, errorMessages } = images.some((image) => isSameFile(image, file))
@@ -105,6 +102,18 @@ export function useFlightImages(
     removeImage(image) {
       setImages(images.filter((other) => other !== image))
       setRemovedImageIds([...removedImageIds, image.attachment.id])
+    },
+    async saveWith(save) {
+      const copies = images
+        .map((image) => image.attachment)
+        .filter((copy) => unsavedCopies.has(copy))
+      for (const copy of copies) unsavedCopies.delete(copy)
+      try {
+        await save()
+      } catch (error) {
+        for (const copy of copies) unsavedCopies.add(copy)
+        throw error
+      }
     },
   }
 }
