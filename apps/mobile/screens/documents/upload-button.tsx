@@ -11,6 +11,7 @@ import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useAction } from "@/hooks/use-action"
 import { useAttachFiles } from "@/hooks/use-attach-files"
+import { useDiscardPrompt } from "@/hooks/use-discard-prompt"
 import { useDocuments } from "@/hooks/use-documents"
 import { useWorkspace } from "@/hooks/use-workspace"
 import type { DiscardPrompt } from "@/lib/confirmation"
@@ -58,6 +59,7 @@ export function UploadButton({
     if (result.errorMessages.length > 0) showErrorToast(result.errorMessages.join("\n"))
     setAttachments(result.attachments)
   })
+  useDiscardPrompt(pick.isPending)
 
   const cancel = useAction(async () => {
     setAttachments([])

@@ -1,11 +1,13 @@
 import type { Issue } from "@acrewatt/domain/issues/issue"
 import { buildMediaCreate } from "@acrewatt/domain/media/media-writes"
 import type { Project } from "@acrewatt/domain/projects/project"
+import { useNavigation } from "@react-navigation/native"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useAction } from "@/hooks/use-action"
 import { useAttachFiles } from "@/hooks/use-attach-files"
 import { useServices } from "@/hooks/use-services"
 import { useWorkspace } from "@/hooks/use-workspace"
+import { showErrorToast } from "@/lib/toast"
 import type { PickedFile } from "@/services/file-picker"
 
 interface AddPhotosAction {
@@ -17,6 +19,7 @@ interface AddPhotosAction {
 
 export function useAddIssuePhotos(project: Project, issue: Issue): AddPhotosAction {
   const { projectId } = issue
+  const navigation = useNavigation()
   const { writer, clock, userId, preferences } = useWorkspace()
   const { filePicker } = useServices()
   const attachFiles = useAttachFiles(project)
@@ -25,6 +28,8 @@ export function useAddIssuePhotos(project: Project, issue: Issue): AddPhotosActi
   async function savePhotos(pickedFiles: PickedFile[]): Promise<void> {
     const result = await attachFiles(pickedFiles, "photo")
     setErrorMessages(result.errorMessages)
+    if (result.errorMessages.length > 0 && !navigation.isFocused())
+      showErrorToast(result.errorMessages.join("\n"))
     const writes = result.attachments.map((attachment) =>
       buildMediaCreate(attachment, {
         projectId,

@@ -5,6 +5,7 @@ import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { suspendCalls } from "@/test-support/suspend-calls"
 import { createRectangle } from "../../../../dev/county/county-geometry"
 import { toCountyPosition } from "../../../../dev/seed/demo-projects"
 import { seedIssue } from "../../../../dev/seed/issues/seed-issue"
@@ -155,4 +156,20 @@ test("keeps my work from a project that was never downloaded after a restart in 
   await pressButton("My work")
 
   expect(await screen.findByText("Silt fence down")).toBeOnTheScreen()
+})
+
+test("reports an issue's photo that is refused after the user has left the issue", async () => {
+  const { contractor, scope, projectPath } = await seedEmptyProject()
+  const issueId = await seedIssue(scope, { createdBy: contractor.id })
+  const { services } = await renderApp(contractor)
+  await openPath(`${projectPath}/issues/${issueId}`)
+  nativePickers.nextFiles = [{ ...buildTestPhoto(), content: null }]
+  const resumeCopy = suspendCalls(services.fileSystem, "copyFromUri")
+  await pressButton("Add photos")
+  await pressButton("Choose from library")
+
+  await pressButton("Back")
+  await resumeCopy()
+
+  expect(await screen.findByText(/^photo.jpg could not be added/)).toBeOnTheScreen()
 })

@@ -2,9 +2,10 @@ import { readFileSync } from "node:fs"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { openBrowserAsync } from "expo-web-browser"
 import { Platform } from "react-native"
-import { nativePickers } from "@/test-support/native-modules/pickers"
+import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
 import { postMessage } from "@/test-support/native-modules/webview"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
+import { suspendCalls } from "@/test-support/suspend-calls"
 import { SAMPLE_MEDIA_DIRECTORY } from "../../../../dev/seed/lifecycle/demo-project-media"
 import { seedOrganization } from "../../../../dev/seed/seed-organization"
 import { seedProject } from "../../../../dev/seed/seed-project"
@@ -12,9 +13,10 @@ import { seedProject } from "../../../../dev/seed/seed-project"
 async function openProjectPath(path) {
   const organization = await seedOrganization()
   const { projectId } = await seedProject(organization)
-  await renderApp(organization.members.surveyor)
+  const { services } = await renderApp(organization.members.surveyor)
   await screen.findByText("Cedar Ridge")
   await openPath(`/projects/${projectId}/${path}`)
+  return services
 }
 
 async function openViewerLink() {
@@ -92,4 +94,18 @@ test("passes an encrypted PDF to the native renderer only on iOS", async () => {
     expect(screen.UNSAFE_queryAllByType("PdfRendererView")).toHaveLength(isIos ? 1 : 0)
     expect(screen.queryAllByText(/may be protected/)).toHaveLength(isIos ? 0 : 1)
   })
+})
+
+test("asks before leaving the project while a document is being copied", async () => {
+  const { fileSystem } = await openProjectPath("documents")
+  nativePickers.nextFiles = [buildTestPhoto()]
+  const resumeCopy = suspendCalls(fileSystem, "copyFromUri")
+  await pressButton("Upload")
+  await pressButton(/^Choose a file/)
+
+  await pressButton("Back")
+  await pressButton("Keep editing")
+  await resumeCopy()
+
+  expect(await screen.findByRole("button", { name: "Add document" })).toBeOnTheScreen()
 })
