@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
-import { useEffect, useRef } from "react"
-import { cancelConfirmation, confirmDiscard } from "@/lib/confirmation"
+import { useRef } from "react"
+import { useConfirmDiscard } from "./use-confirm-discard"
 
 /**
  * Asks before the screen closes with unsaved input, by any route including Android's back button.
@@ -8,27 +8,12 @@ import { cancelConfirmation, confirmDiscard } from "@/lib/confirmation"
  */
 export function useDiscardPrompt(hasUnsavedInput: boolean): (isSaved?: boolean) => void {
   const navigation = useNavigation()
+  const confirmDiscard = useConfirmDiscard(hasUnsavedInput)
   const isSavedRef = useRef(false)
-  const isPromptOpenRef = useRef(false)
-
-  async function showPrompt(): Promise<boolean> {
-    isPromptOpenRef.current = true
-    const isConfirmed = await confirmDiscard()
-    isPromptOpenRef.current = false
-    return isConfirmed
-  }
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isSavedRef.current || (await showPrompt())) navigation.dispatch(data.action)
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action)
   })
-
-  // A pending save can close the screen under the prompt, whose answer would then close the next one.
-  useEffect(
-    () => () => {
-      if (isPromptOpenRef.current) cancelConfirmation()
-    },
-    [],
-  )
 
   return function markSaved(isSaved = true) {
     isSavedRef.current = isSaved

@@ -1,12 +1,20 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useEffect } from "react"
 import { AccountReconciler } from "@/components/accounts/account-reconciler"
 import { ReauthenticationHost } from "@/components/accounts/reauthentication-host"
 import { ConfirmationHost } from "@/components/ui/confirmation-host"
 import { SheetHost } from "@/components/ui/sheet-host"
 import { ToastHost } from "@/components/ui/toast-host"
+import { useSessionState } from "@/hooks/use-services"
+import { cancelConfirmation } from "@/lib/confirmation"
 
-/** Draws sheets and toasts above every screen, where they can still navigate. */
-export function renderRootLayout({ children }: { children: ReactNode }): ReactElement {
+function RootLayout({ children }: { children: ReactNode }): ReactNode {
+  const { user } = useSessionState()
+
+  // A confirmation of one user must not be shown to the next.
+  useEffect(() => {
+    if (!user) cancelConfirmation()
+  }, [user])
+
   return (
     <>
       <SheetHost>
@@ -18,4 +26,9 @@ export function renderRootLayout({ children }: { children: ReactNode }): ReactEl
       <ToastHost />
     </>
   )
+}
+
+/** Draws sheets and toasts above every screen, where they can still navigate. */
+export function renderRootLayout({ children }: { children: ReactNode }): ReactElement {
+  return <RootLayout>{children}</RootLayout>
 }

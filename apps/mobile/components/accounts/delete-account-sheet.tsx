@@ -37,7 +37,8 @@ export function DeleteAccountSheet(props: Pick<SheetProps, "isOpen" | "onClose">
     await runWithRecentSignIn(() =>
       functions.call("deleteAccount", { email }, LONG_CALL_TIMEOUT_MS),
     )
-    await session.signOut()
+    // Another user can sign in during the call.
+    if (session.getState().user?.id === id) await session.signOut()
     await fileSystem.removePath(`users/${id}`)
     showToast("Your account has been deleted")
   }

@@ -119,20 +119,24 @@ describe("touches are blocked for a limited time", () => {
 describe("with a text field", () => {
   const onClose = jest.fn()
 
-  beforeEach(async () => {
-    jest.spyOn(BackHandler, "addEventListener")
-    render(
+  function Prompt({ isOpen }) {
+    return (
       <SheetHost>
         <TextPromptSheet
-          isOpen
+          isOpen={isOpen}
           title="Reject"
           fieldLabel="Reason"
           submitLabel="Save"
           onClose={onClose}
         />
         <ConfirmationHost />
-      </SheetHost>,
+      </SheetHost>
     )
+  }
+
+  beforeEach(async () => {
+    jest.spyOn(BackHandler, "addEventListener")
+    render(<Prompt isOpen />)
     await typeText("Reason", "Too steep")
   })
 
@@ -163,6 +167,15 @@ describe("with a text field", () => {
     await pressButton("Discard")
 
     expect(onClose).toHaveBeenCalledTimes(1)
+  })
+
+  test("cancels the unanswered prompt when a pending save closes the sheet", async () => {
+    await pressButton("Close")
+    await screen.findByText("Discard your changes?")
+
+    screen.rerender(<Prompt isOpen={false} />)
+
+    expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen()
   })
 
   test("closes without asking if the text equals its initial value", async () => {

@@ -15,8 +15,9 @@ import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-cont
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { scheduleOnRN } from "react-native-worklets"
+import { useConfirmDiscard } from "@/hooks/use-confirm-discard"
 import { cn } from "@/lib/cn"
-import { confirmDiscard, type DiscardPrompt } from "@/lib/confirmation"
+import type { DiscardPrompt } from "@/lib/confirmation"
 import { IconButton } from "./icon-button"
 import { UnsavedFieldsContext, useIsSheetCovered } from "./open-sheets"
 import { Text } from "./text"
@@ -161,6 +162,7 @@ function SheetPanel({ onClose, title, children, footer, className }: SheetProps)
  */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose, discardPrompt } = props
+  const confirmDiscard = useConfirmDiscard(isOpen)
   const [unsavedFieldIds] = useState(() => new Set<string>())
   // The portal host has no keys, so a sheet would inherit the back handler of the one it replaces.
   const portalKey = useId()

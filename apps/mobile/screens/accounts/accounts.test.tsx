@@ -185,6 +185,20 @@ describe("settings", () => {
     await pressButton("Cancel")
   })
 
+  test("cancels an open confirmation when the session expires", async () => {
+    const { services } = await renderApp((await seedOrganization()).members.landman)
+    await pressButton("Settings")
+    setAirplaneMode(true)
+    await pressButton("Sign out")
+    await screen.findByText("Sign out while offline?")
+
+    await services.auth.signOut()
+    setAirplaneMode(false)
+
+    expect(await screen.findByLabelText("Password")).toBeOnTheScreen()
+    expect(screen.queryAllByText("Sign out while offline?").length).toBe(0)
+  })
+
   test("keeps the preferences after a restart", async () => {
     const { restartApp } = await renderApp((await seedOrganization()).members.viewer)
     await pressButton("Settings")

@@ -87,7 +87,7 @@ function FlightEditor({
     assignImage,
     assignUnmatchedImages,
     removeImage,
-    saveWith,
+    runSave,
   } = useFlightImages(project, flight)
   const flownAt =
     chosenDate ??
@@ -113,7 +113,7 @@ function FlightEditor({
       creation,
     )
     const label = `Drone flight of ${formatDate(flownAt)}`
-    await saveWith(() => saveInBatches(workspace, { projectId, label, writes }))
+    await runSave(() => saveInBatches(workspace, { projectId, label, writes }))
     playSuccessHaptic()
     markSaved()
     if (navigation.isFocused()) navigation.goBack()

@@ -26,7 +26,7 @@ interface FlightImages {
   assignUnmatchedImages: (assetId: string | null) => void
   removeImage: (image: FlightImage) => void
   /** Runs `save`. Unless it rejects, the copies of `images` stay, also if the user leaves meanwhile. */
-  saveWith: (save: () => Promise<void>) => Promise<void>
+  runSave: (save: () => Promise<void>) => Promise<void>
 }
 
 function isSameFile({ attachment }: FlightImage, file: PickedFile): boolean {
@@ -103,7 +103,7 @@ export function useFlightImages(
       setImages(images.filter((other) => other !== image))
       setRemovedImageIds([...removedImageIds, image.attachment.id])
     },
-    async saveWith(save) {
+    async runSave(save) {
       const copies = images
         .map((image) => image.attachment)
         .filter((copy) => unsavedCopies.has(copy))
