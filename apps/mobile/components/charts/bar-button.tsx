@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit"
 import type { ComponentProps, ReactNode } from "react"
 import { Pressable, View } from "react-native"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Text } from "@/components/ui/text"
 import { SegmentedBar } from "./segmented-bar"
 
@@ -24,7 +25,7 @@ export function BarButton({
     <Pressable
       role="button"
       aria-label={compact([`${label}: ${valueText}`, caption]).join(", ")}
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className="min-h-12 gap-1.5 px-4 py-2 active:bg-muted"
     >
       <View className="flex-row gap-3">

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Text } from "@/components/ui/text"
 import { useIsTextLarge } from "@/components/ui/use-is-text-large"
 import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
@@ -23,7 +24,7 @@ export function LegendButton({ label, valueText, tone, onPress }: LegendButtonPr
     <Pressable
       role="button"
       aria-label={`${label}: ${valueText}`}
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className="-mx-2 min-h-12 flex-row items-center gap-2.5 rounded-lg px-2 active:bg-muted"
     >
       <View

@@ -3,6 +3,7 @@ import { expandBoundingBox } from "@acrewatt/geo/bounding-box"
 import { toPointGeometry } from "@acrewatt/geo/positions"
 import { type ReactNode, useMemo } from "react"
 import { Pressable, View } from "react-native"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { cn } from "@/lib/cn"
 import { createSelectionOverlay } from "./overlays/selection-overlay"
@@ -48,7 +49,7 @@ export function MapCard({
         <Pressable
           role="button"
           aria-label={label}
-          onPress={() => onPress()}
+          onPress={guardAgainstDoubleTap(onPress)}
           className="absolute inset-0 active:bg-black/10"
         />
       ) : (

@@ -12,6 +12,7 @@ import ImageIcon from "lucide-react-native/icons/image"
 import Play from "lucide-react-native/icons/play"
 import type { ReactNode } from "react"
 import { Pressable, StyleSheet, View } from "react-native"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { usePreviewUri } from "@/hooks/use-preview-uri"
 import { cn } from "@/lib/cn"
@@ -76,7 +77,7 @@ export function MediaThumbnail({
     <Pressable
       role="button"
       aria-label={`${upperFirst(MEDIA_KIND_NOUNS[media.kind])}: ${media.caption || media.fileName}`}
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className={cn(tileClassName, "active:opacity-70")}
     >
       {content}

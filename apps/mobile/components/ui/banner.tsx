@@ -5,6 +5,7 @@ import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { cn } from "@/lib/cn"
 import type { Tone } from "@/lib/tones"
+import { guardAgainstDoubleTap } from "./double-tap-guard"
 import { Icon } from "./icon"
 import { Text } from "./text"
 import { TONE_SOFT_CLASSES, TONE_TEXT_CLASSES } from "./tone-classes"
@@ -56,7 +57,7 @@ export function Banner({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className={cn(bannerClassName, "active:opacity-70")}
     >
       {content}

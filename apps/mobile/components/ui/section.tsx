@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { cn } from "@/lib/cn"
+import { guardAgainstDoubleTap } from "./double-tap-guard"
 import { Separator } from "./list-row"
 import { Text } from "./text"
 
@@ -39,7 +40,7 @@ export function Card({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={guardAgainstDoubleTap(onPress)}
       className={cn(cardClassName, "active:bg-muted")}
     >
       {children}

@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
 import { Pressable } from "react-native"
 import { DailyChart } from "@/components/charts/daily-chart"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { Card } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
@@ -57,7 +58,7 @@ export function ChartCard({ title, ...chartProps }: ChartProps & { title: string
     <Card className="grow gap-0 pt-1">
       <Pressable
         role="button"
-        onPress={() => onOpenLink(content.link)}
+        onPress={guardAgainstDoubleTap(() => onOpenLink(content.link))}
         className="min-h-12 flex-row items-center gap-2 py-2 active:opacity-70"
       >
         <Text numberOfLines={3} className="flex-1 font-semibold">

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { DonutChart } from "@/components/charts/donut-chart"
 import { Legend, LegendButton } from "@/components/charts/legend-button"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { formatNumber } from "@/lib/format-number"
 import type { DonutContent } from "./catalog/widget-content"
 import type { OpenLink } from "./use-open-link"
@@ -19,7 +20,7 @@ export function StatusBreakdown({ content, onOpenLink }: StatusBreakdownProps): 
       <Pressable
         role="button"
         aria-label={`All: ${totalText}`}
-        onPress={() => onOpenLink(content.link)}
+        onPress={guardAgainstDoubleTap(() => onOpenLink(content.link))}
         className="active:opacity-70"
       >
         <DonutChart

@@ -7,6 +7,7 @@ import Share from "lucide-react-native/icons/share"
 import { type ReactNode, useState } from "react"
 import { Pressable, View } from "react-native"
 import { MediaImage } from "@/components/media-image"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useAsyncValue } from "@/hooks/use-async-value"
@@ -78,7 +79,7 @@ export function DocumentPreview({ media }: { media: MediaItem }): ReactNode {
       <Pressable
         role="button"
         aria-label={hasViewer ? "Open full screen" : "Open in another app"}
-        onPress={hasViewer ? openViewer : share.run}
+        onPress={guardAgainstDoubleTap(hasViewer ? openViewer : share.run)}
         className="absolute inset-0 items-end p-2 active:bg-black/10"
       >
         <View className="size-9 items-center justify-center rounded-full bg-card shadow-md">

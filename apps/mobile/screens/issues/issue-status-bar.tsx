@@ -1,6 +1,5 @@
 import { type Issue, type IssueStatus, MAX_ISSUE_TEXT_LENGTH } from "@acrewatt/domain/issues/issue"
 import { canCloseIssue, setIssueStatus } from "@acrewatt/domain/issues/set-issue-status"
-import { delay } from "es-toolkit"
 import { type ReactNode, useState } from "react"
 import { TextPromptSheet } from "@/components/text-prompt-sheet"
 import { Button } from "@/components/ui/button"
@@ -17,9 +16,6 @@ interface StatusAction {
   label: string
   toast: string
 }
-
-/** The opposite action replaces a pressed button, so the second tap of a double tap would undo it. */
-const BUTTON_ENABLE_DELAY_MS = 500
 
 const STATUS_ACTIONS = {
   requestReview: {
@@ -56,7 +52,6 @@ export function IssueStatusBar({ issue }: { issue: Issue }): ReactNode {
     await writer.saveTransition(setIssueStatus, issue.projectId, { issueId: issue.id, status })
     playSuccessHaptic()
     showToast(toast)
-    await delay(BUTTON_ENABLE_DELAY_MS)
   })
 
   async function sendBack(reason: string): Promise<void> {

@@ -10,6 +10,7 @@ import { type ReactNode, useState } from "react"
 import { Pressable, View } from "react-native"
 import { SyncBadge } from "@/components/sync-badge"
 import { Chip } from "@/components/ui/chip"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
 import { CheckMark } from "@/components/ui/toggle-rows"
@@ -32,9 +33,9 @@ function DocumentLink({ document }: { document: ProjectDocument }): ReactNode {
       role="button"
       aria-label={`Open ${document.title}`}
       hitSlop={12}
-      onPress={() =>
-        navigation.navigate("Document", { projectId: document.projectId, documentId: document.id })
-      }
+      onPress={guardAgainstDoubleTap(() =>
+        navigation.navigate("Document", { projectId: document.projectId, documentId: document.id }),
+      )}
       className="max-w-full active:opacity-70"
     >
       <Chip label={document.title} icon={Paperclip} tone="info" />

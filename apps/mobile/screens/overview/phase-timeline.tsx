@@ -6,6 +6,7 @@ import { clamp } from "es-toolkit"
 import Check from "lucide-react-native/icons/check"
 import { type ReactNode, useRef, useState } from "react"
 import { Pressable, ScrollView, View } from "react-native"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
@@ -61,7 +62,9 @@ function PhaseStep({
     <Pressable
       role="button"
       aria-label={`${PHASE_LABELS[phase]}, ${state}${startDate && `, started ${startDate}`}`}
-      onPress={() => navigation.navigate("Checklist", { projectId: project.id, phase })}
+      onPress={guardAgainstDoubleTap(() =>
+        navigation.navigate("Checklist", { projectId: project.id, phase }),
+      )}
       className="active:opacity-70"
       style={{ minWidth }}
     >

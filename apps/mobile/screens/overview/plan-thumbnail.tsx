@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useMemo } from "react"
 import { Pressable } from "react-native"
 import Svg, { Path } from "react-native-svg"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { useDocuments } from "@/hooks/use-documents"
 import { getToneColor, useThemeColors } from "@/hooks/use-theme-colors"
 import { buildOutlinePath } from "@/lib/outline-path"
@@ -43,7 +44,9 @@ export function PlanThumbnail({ project: { id, boundary } }: { project: Project 
     <Pressable
       role="button"
       aria-label="Open the map"
-      onPress={() => navigation.navigate("ProjectHome", { projectId: id, screen: "Map" })}
+      onPress={guardAgainstDoubleTap(() =>
+        navigation.navigate("ProjectHome", { projectId: id, screen: "Map" }),
+      )}
       className="overflow-hidden rounded-xl border border-border bg-map-land active:opacity-70"
     >
       <Svg width={SIZE} height={SIZE} viewBox={`${CROP_MARGIN} ${CROP_MARGIN} ${SIZE} ${SIZE}`}>

@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native"
 import { SyncBadge } from "@/components/sync-badge"
 import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
 import { Chip } from "@/components/ui/chip"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { IconTile } from "@/components/ui/icon"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
@@ -71,7 +72,7 @@ export function PortfolioRow({ entry, onPress }: PortfolioRowProps): ReactNode {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress(id)}
+      onPress={guardAgainstDoubleTap(() => onPress(id))}
       className="flex-row gap-3 px-4 py-3.5 active:bg-muted"
     >
       <View role="img" aria-label={TECHNOLOGY_LABELS[technology]}>

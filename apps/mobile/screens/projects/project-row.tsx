@@ -9,6 +9,7 @@ import { describeProject } from "@/components/project-tab-header"
 import { SyncBadge } from "@/components/sync-badge"
 import { TECHNOLOGY_ICONS } from "@/components/technology-icons"
 import { Chip } from "@/components/ui/chip"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useIsPending } from "@/hooks/use-documents"
@@ -30,7 +31,9 @@ export function ProjectRow({ project, nowMs }: { project: Project; nowMs: number
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate("ProjectHome", { projectId: project.id })}
+      onPress={guardAgainstDoubleTap(() =>
+        navigation.navigate("ProjectHome", { projectId: project.id }),
+      )}
       className="flex-row items-center gap-3.5 px-4 py-3.5 active:bg-muted"
     >
       <OutlineThumbnail geometry={project.boundary} />

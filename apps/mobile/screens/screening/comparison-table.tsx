@@ -19,6 +19,7 @@ import { Pressable, View } from "react-native"
 import { OutlineThumbnail } from "@/components/outline-thumbnail"
 import { ScoreBadge } from "@/components/screening/score-badge"
 import { Banner } from "@/components/ui/banner"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useUnitSystem } from "@/hooks/use-workspace"
@@ -84,7 +85,9 @@ export function ComparisonHeader({ assessments }: { assessments: SiteAssessment[
           <Pressable
             key={siteId}
             role="button"
-            onPress={() => navigation.navigate("Site", { projectId, siteId })}
+            onPress={guardAgainstDoubleTap(() =>
+              navigation.navigate("Site", { projectId, siteId }),
+            )}
             className="flex-1 gap-0.5 active:opacity-60"
           >
             <View className="mb-1.5 flex-row flex-wrap gap-1.5">

@@ -9,6 +9,7 @@ import { enUS } from "date-fns/locale/en-US"
 import { compact } from "es-toolkit"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
+import { guardAgainstDoubleTap } from "@/components/ui/double-tap-guard"
 import { Text } from "@/components/ui/text"
 import { useSiteAssessments } from "@/hooks/use-site-assessments"
 import { getAssessmentTone } from "@/lib/score-tone"
@@ -49,7 +50,7 @@ export function SiteSummary({
         <Pressable
           role="button"
           accessibilityHint="Opens the setbacks and assumptions"
-          onPress={() => onOpenAssumptions()}
+          onPress={guardAgainstDoubleTap(onOpenAssumptions)}
           className="flex-row gap-3 active:opacity-60"
         >
           <YieldStats
