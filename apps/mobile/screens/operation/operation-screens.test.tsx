@@ -1,11 +1,10 @@
-import { buildCreate } from "@acrewatt/domain/sync/document-write"
+import { buildCreate, buildUpdate } from "@acrewatt/domain/sync/document-write"
 import { act, screen, waitFor } from "@testing-library/react-native"
 import { setAirplaneMode } from "@/test-support/native-modules/expo-network"
 import { nativeMap } from "@/test-support/native-modules/maplibre"
 import { buildTestPhoto, nativePickers } from "@/test-support/native-modules/pickers"
 import { openPath, pressButton, pressControl, renderApp, typeText } from "@/test-support/render-app"
 import { suspendCalls } from "@/test-support/suspend-calls"
-import { buildInspection } from "../../../../dev/seed/operation/asset-writes"
 import { PRAIRIE_GATE_TURBINES } from "../../../../dev/seed/operation/demo-assets"
 import { seedPlant } from "../../../../dev/seed/operation/seed-plant"
 import { seedDocuments } from "../../../../dev/seed/seed-documents"
@@ -41,18 +40,7 @@ test("refuses assets before construction", async () => {
 
 test("lists the asset in the worst health first", async () => {
   const scope = await seedPlant(organization)
-  const authorship = {
-    projectId: scope.projectId,
-    createdBy: organization.members.operator.id,
-    createdAt: Date.now(),
-  }
-  await seedDocuments(scope, [
-    buildCreate(
-      "records",
-      "fault",
-      buildInspection(PRAIRIE_GATE_TURBINES[2], { condition: "Fault" }, authorship),
-    ),
-  ])
+  await seedDocuments(scope, [buildUpdate("assets", "t03", { health: "fault" })])
 
   await openPlant("viewer", scope, "assets")
 
