@@ -88,11 +88,10 @@ async function commitTransition<Input>(
   call: TransitionCall<Input>,
 ): Promise<TransitionResponse> {
   const { actor, scope, stamp, input } = call
-  const [project, earlierEntry, documents] = await Promise.all([
-    requireProject(scope, transaction),
-    readDocument(scope, "auditEntries", stamp.mutationId, transaction),
-    runQueries(transaction, scope, transition.listQueries(input)),
-  ])
+  // In sequence, because a read that is pending when `requireProject` throws outlives the rollback.
+  const project = await requireProject(scope, transaction)
+  const earlierEntry = await readDocument(scope, "auditEntries", stamp.mutationId, transaction)
+  const documents = await runQueries(transaction, scope, transition.listQueries(input))
   // The audit entry has the id of the mutation, so a repeated call finds its own result.
   if (earlierEntry)
     return { outcome: earlierEntry.outcome, documents: selectResponseDocuments(documents, scope) }
